@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { dateSchema, emailSchema, idSchema, KINDS, timeZoneSchema } from '../records';
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+
+export const sessionRequestSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string('Enter the six-digit code.')
+    .max(32, { error: 'Enter the six-digit code.', abort: true })
+    .overwrite((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, 'Enter the six-digit code.'),
+  tz: timeZoneSchema,
+});
+export type SessionRequest = z.output<typeof sessionRequestSchema>;
+
+/** The synced account, with the figures that are derived from its ticks. */
+export const userSchema = z
+  .object({
+    id: idSchema,
+    ...KINDS.user.fields,
+    ...KINDS.user.serverFields,
+    xp: z.int(),
+    streakCurrent: z.int(),
+    streakBest: z.int(),
+    lastStreakDate: dateSchema.nullable(),
+  })
+  .omit({ deleted: true });
+export type User = z.output<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.output<typeof sessionSchema>;

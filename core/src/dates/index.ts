@@ -1,0 +1,2 @@
+export * from './calendarDates';
+export * from './clockTimes';

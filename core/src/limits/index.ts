@@ -1,0 +1,21 @@
+/** Every stated limit, set above what people really bring. Lengths count characters. */
+export const LIMITS = {
+  titleLength: 200,
+  nameLength: 80,
+  addressLength: 500,
+  fileNameLength: 255,
+  noteLength: 10_000,
+  journalLength: 50_000,
+  tripDays: 60,
+  freeTrips: 2,
+  packingQty: 999,
+  splitTravellers: 100,
+  reminderOffsetMin: 28 * 24 * 60,
+  daysBeforeTrip: 366,
+  attachmentBytes: 20 * 1024 * 1024,
+  photoEdgePx: 2048,
+  bodyBytes: 2 * 1024 * 1024,
+  pushChanges: 500,
+  /** A device stores a pull's answer as one value, and Android cannot read one over 2 MB. */
+  pullBytes: 1_500_000,
+} as const;

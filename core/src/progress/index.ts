@@ -1,0 +1,2 @@
+export * from './streaks';
+export * from './ticks';

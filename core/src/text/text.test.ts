@@ -1,0 +1,19 @@
+import { countOf, foldText } from '.';
+
+test.each([
+  ['Málaga', 'malaga'],
+  ['ŁÓDŹ', 'lodz'],
+  ['İstanbul', 'istanbul'],
+  ['Straße', 'strasse'],
+  ['京都', '京都'],
+])('%s folds to %s', (text, folded) => {
+  expect(foldText(text)).toBe(folded);
+});
+
+test('counts take the right ending', () => {
+  expect([countOf(1, 'night'), countOf(0, 'night'), countOf(2, 'person', 'people')]).toEqual([
+    '1 night',
+    '0 nights',
+    '2 people',
+  ]);
+});
