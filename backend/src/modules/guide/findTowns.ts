@@ -1,0 +1,19 @@
+import { type Coordinates, distanceKm } from '@dayfarer/core/geo';
+import { guideTowns } from './guideTowns';
+import type { GuideTown } from './schemas';
+
+/** The guide's towns within a distance, nearest first. */
+export function townsNear(point: Coordinates, withinKm: number): GuideTown[] {
+  return guideTowns()
+    .filter((town) => distanceKm(point, town) <= withinKm)
+    .sort((a, b) => distanceKm(point, a) - distanceKm(point, b));
+}
+
+export function nearestTown(point: Coordinates, withinKm = Infinity): GuideTown | null {
+  return townsNear(point, withinKm)[0] ?? null;
+}
+
+/** Most popular first. */
+export function townsOfCountry(countryCode: string): GuideTown[] {
+  return guideTowns().filter((town) => town.countryCode === countryCode);
+}
