@@ -1,0 +1,58 @@
+import Big from 'big.js';
+import { decimalsOf } from '../currencies';
+import type { Expense, Price, Trip } from '../records';
+
+type Cost = Price & Pick<Expense, 'category'>;
+type Budgeted = Pick<Trip, 'budget' | 'currency' | 'budgetRateToHome' | 'homeCurrency'>;
+
+/** Amounts are in the home currency, each an exact sum rounded once. */
+export interface Spending<Item = Expense> {
+  total: string;
+  /** The categories with any spending, the largest first. */
+  byCategory: { category: Expense['category']; total: string }[];
+  /** Left out of the totals, because their rate is for another home currency. */
+  needingRate: Item[];
+}
+
+/** Rounds half up, to the currency's ISO 4217 decimals. */
+export function roundMoney(amount: Big | string, currency: string): string {
+  const decimals = decimalsOf(currency);
+  return new Big(amount).round(decimals, Big.roundHalfUp).toFixed(decimals);
+}
+
+/** The exact, unrounded value at home, or null for a price that needs a rate. */
+export function homeValueOf(price: Price, homeCurrency: string): Big | null {
+  if (price.rateHomeCurrency === homeCurrency) return new Big(price.amount).times(price.rateToHome);
+  return price.currency === homeCurrency ? new Big(price.amount) : null;
+}
+
+export function spendingOf<Item extends Cost>(
+  expenses: readonly Item[],
+  homeCurrency: string
+): Spending<Item> {
+  const sums = new Map<Expense['category'], Big>();
+  const needingRate: Item[] = [];
+  for (const expense of expenses) {
+    const value = homeValueOf(expense, homeCurrency);
+    if (value) sums.set(expense.category, value.plus(sums.get(expense.category) ?? 0));
+    else needingRate.push(expense);
+  }
+  const total = [...sums.values()].reduce((all, sum) => all.plus(sum), new Big(0));
+  const byCategory = [...sums]
+    .sort(([, a], [, b]) => b.cmp(a))
+    .map(([category, sum]) => ({ category, total: roundMoney(sum, homeCurrency) }));
+  return { total: roundMoney(total, homeCurrency), byCategory, needingRate };
+}
+
+/** Null with no budget, and for a foreign budget that has no rate. */
+export function budgetAtHome(trip: Budgeted): string | null {
+  const rate = trip.currency === trip.homeCurrency ? '1' : trip.budgetRateToHome;
+  if (trip.budget === null || rate === null) return null;
+  return roundMoney(new Big(trip.budget).times(rate), trip.homeCurrency);
+}
+
+/** In the home currency, and negative when `total` is over the budget. */
+export function remainingBudget(trip: Budgeted, total: string): string | null {
+  const budget = budgetAtHome(trip);
+  return budget === null ? null : roundMoney(new Big(budget).minus(total), trip.homeCurrency);
+}
