@@ -1,5 +1,5 @@
 export type { CreationContext, FieldErrors } from './defineKind';
-export * from './derivedIds';
+export * from './ids';
 export * from './kinds';
 export { checkDecimals, EXPENSE_CATEGORIES, type Price, type Split } from './moneyKinds';
 export { PLACE_KINDS, RIDE_KINDS, TRIP_COLOR_COUNT } from './tripKinds';

@@ -1,4 +1,4 @@
-import { v5 } from 'uuid';
+import { v4, v5 } from 'uuid';
 import type { CalendarDate } from '../dates';
 
 // Stored ids derive from this value, so it can never change.
@@ -18,4 +18,9 @@ export function routineInstanceId(routineId: string, date: CalendarDate): string
 
 export function journalDayId(tripId: string, date: CalendarDate): string {
   return derivedId('journal', tripId, date);
+}
+
+/** A random id from 16 bytes of the platform's own generator, which Hermes does not have. */
+export function idFromRandomBytes(random: Uint8Array): string {
+  return v4({ random });
 }

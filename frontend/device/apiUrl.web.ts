@@ -1,0 +1,3 @@
+export function readApiUrl(): string {
+  return window.location.origin;
+}

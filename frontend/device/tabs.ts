@@ -1,0 +1,3 @@
+import { createSingleTab, type Tabs } from '../src/shared/services';
+
+export const tabs: Tabs = createSingleTab();

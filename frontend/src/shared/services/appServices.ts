@@ -1,0 +1,34 @@
+import { createContext, useContext } from 'react';
+import type { KeyValueStorage, Unsubscribe } from './keyValueStorage';
+import type { Tabs } from './tabs';
+
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface Presence {
+  isForeground(): boolean;
+  onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** A hint only: whether the server answers is found out by calling it. */
+  onNetworkChange(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+/** Everything that the app needs from outside itself. An entry point hands these in. */
+export interface AppServices {
+  apiUrl: string;
+  storage: KeyValueStorage;
+  tabs: Tabs;
+  token: TokenStore;
+  presence: Presence;
+  newId(): string;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices needs a ServicesContext above it.');
+  return services;
+}
