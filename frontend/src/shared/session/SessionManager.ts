@@ -1,0 +1,151 @@
+import { userSchema, type Session } from '@dayfarer/core/api';
+import { createStore } from 'zustand/vanilla';
+import { createApi, type Api } from '@/shared/api';
+import {
+  createLine,
+  readJson,
+  removeAll,
+  writeJson,
+  type AppServices,
+  type Unsubscribe,
+} from '@/shared/services';
+import { openWorkspace, type Workspace } from '@/shared/sync';
+import { checkFormat, markFormat, storageOf, type AccountStorage } from './accountStorage';
+
+const ACCOUNT_KEY = 'account';
+
+export type SessionState =
+  | { status: 'opening' }
+  | { status: 'unreadable'; cause: 'storage' | 'newerFormat' }
+  | { status: 'signedOut'; hasExpired: boolean }
+  | { status: 'signedIn'; workspace: Workspace };
+
+/** Clears what a feature keeps outside the account's storage, such as files and reminders. */
+export type AccountCleanup = (
+  account: AccountStorage & { services: AppServices; userId: string; keepUnsent: boolean }
+) => Promise<void>;
+
+/** Opens the signed-in account's workspace, and clears the device when the session ends. */
+export class SessionManager {
+  readonly store = createStore<SessionState>(() => ({ status: 'opening' }));
+  /** For the calls that come before a session. */
+  readonly publicApi: Api;
+  private readonly inTurn = createLine();
+  private active: (Session & { workspace: Workspace }) | null = null;
+
+  constructor(
+    private readonly services: AppServices,
+    private readonly cleanups: readonly AccountCleanup[]
+  ) {
+    this.publicApi = createApi({ baseUrl: services.apiUrl });
+  }
+
+  start(): Unsubscribe {
+    void this.reopen();
+    const stopListening = this.services.tabs.onAnnouncement(() => void this.reopen());
+    return () => {
+      stopListening();
+      void this.inTurn(() => this.close({ status: 'opening' }));
+    };
+  }
+
+  /** Follows the stored session, which another tab may have begun or ended. */
+  reopen(): Promise<void> {
+    return this.inTurn(async () => {
+      try {
+        await this.followStored();
+      } catch {
+        await this.close({ status: 'unreadable', cause: 'storage' });
+      }
+    });
+  }
+
+  signIn(session: Session): Promise<void> {
+    return this.inTurn(async () => {
+      const { storage, token, tabs } = this.services;
+      // A token left by another account must never be found beside this one's name.
+      await token.clear();
+      await markFormat(storage);
+      await writeJson(storage, ACCOUNT_KEY, session.user);
+      await token.write(session.token);
+      await this.open(session);
+      tabs.announce();
+    });
+  }
+
+  /** Clears everything, unsent work too. Offline, the server's session is left to expire. */
+  signOut(): Promise<void> {
+    this.active?.workspace.api
+      .send({ method: 'DELETE', url: '/auth/sessions/current' })
+      .catch(() => undefined);
+    return this.forget();
+  }
+
+  /** Clears everything without a call, for an account that the server no longer has. */
+  forget(): Promise<void> {
+    return this.inTurn(() => this.end({ keepUnsent: false }));
+  }
+
+  private async followStored(): Promise<void> {
+    const { storage } = this.services;
+    const [isReadable, user, token] = await Promise.all([
+      checkFormat(storage),
+      readJson(storage, ACCOUNT_KEY, userSchema),
+      this.services.token.read(),
+    ]);
+    if (!isReadable) return this.close({ status: 'unreadable', cause: 'newerFormat' });
+    if (user && token) return token === this.active?.token ? undefined : this.open({ user, token });
+    if (this.store.getState().status !== 'signedOut')
+      await this.close({ status: 'signedOut', hasExpired: false });
+  }
+
+  private async open({ user, token }: Session): Promise<void> {
+    if (this.active) await this.close({ status: 'opening' });
+    const { apiUrl, storage, tabs, presence, newId } = this.services;
+    const onExpired = (): void =>
+      void this.inTurn(async () => {
+        if (this.active?.token === token) await this.end({ keepUnsent: true });
+      });
+    const workspace = await openWorkspace({
+      ...storageOf(storage, user.id),
+      account: { ...user, deleted: false },
+      api: createApi({ baseUrl: apiUrl, session: { token, onExpired } }),
+      tabs,
+      presence,
+      newId,
+      now: () => Date.now(),
+    });
+    this.active = { user, token, workspace };
+    this.store.setState({ status: 'signedIn', workspace }, true);
+  }
+
+  private async close(next: SessionState): Promise<void> {
+    const { active } = this;
+    this.active = null;
+    this.store.setState(next, true);
+    await active?.workspace.close();
+  }
+
+  // The token goes last: if the app is killed halfway, the next start ends up here again.
+  private async end({ keepUnsent }: { keepUnsent: boolean }): Promise<void> {
+    if (!this.active) return;
+    const { services } = this;
+    const userId = this.active.user.id;
+    const stored = storageOf(services.storage, userId);
+    await this.close({ status: 'opening' });
+    try {
+      await Promise.allSettled(
+        this.cleanups.map((cleanup) => cleanup({ ...stored, services, userId, keepUnsent }))
+      );
+      await services.tabs.exclusive(async () => {
+        await removeAll(stored.cache);
+        if (!keepUnsent) await removeAll(stored.unsent);
+      });
+      await services.storage.removeMany([ACCOUNT_KEY]);
+    } finally {
+      await services.token.clear();
+      services.tabs.announce();
+      this.store.setState({ status: 'signedOut', hasExpired: keepUnsent }, true);
+    }
+  }
+}

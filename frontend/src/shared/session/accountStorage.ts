@@ -1,0 +1,27 @@
+import { readText, within, type KeyValueStorage } from '@/shared/services';
+
+const FORMAT_KEY = 'format';
+/** The layout of everything stored on the device. Raising it takes a migration in `checkFormat`. */
+const FORMAT = 1;
+
+export interface AccountStorage {
+  cache: KeyValueStorage;
+  unsent: KeyValueStorage;
+}
+
+/** Each account has its own keys, so one never sees what another left behind. */
+export function storageOf(storage: KeyValueStorage, userId: string): AccountStorage {
+  return {
+    cache: within(storage, `accounts/${userId}/cache/`),
+    unsent: within(storage, `accounts/${userId}/unsent/`),
+  };
+}
+
+/** False if a newer release wrote the data, which this one must then leave alone. */
+export async function checkFormat(storage: KeyValueStorage): Promise<boolean> {
+  return !(Number(await readText(storage, FORMAT_KEY)) > FORMAT);
+}
+
+export function markFormat(storage: KeyValueStorage): Promise<void> {
+  return storage.setMany([[FORMAT_KEY, String(FORMAT)]]);
+}

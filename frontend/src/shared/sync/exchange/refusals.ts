@@ -1,0 +1,121 @@
+import type { Change } from '@dayfarer/core/api';
+import { LIMITS } from '@dayfarer/core/limits';
+import { KIND_NAMES, tripScopeOf } from '@dayfarer/core/records';
+import { addressOf, fieldsOf, type Address, type HeldRecord } from '../heldRecord';
+import type { LocalData } from '../LocalData';
+import { TRIP_LOST_CODE, type Entry } from '../storage/Outbox';
+import type { Rollback } from '../storage/Replica';
+import { differing } from '../writer';
+
+interface Reason {
+  code: string;
+  message: string;
+}
+
+const TRIP_LOST: Reason = {
+  code: TRIP_LOST_CODE,
+  message: 'This trip was deleted, or is no longer shared with you.',
+};
+const ROLLED_BACK: Reason = {
+  code: 'rolled_back',
+  message: 'Dayfarer was restored from a backup that did not have this yet.',
+};
+
+/** Call it before the view changes, while the record and its trip still have their names. */
+export function refusalOf(
+  local: LocalData,
+  change: Address,
+  { code, message }: Reason
+): Entry['refusal'] {
+  const record = local.index.fields(change) ?? {};
+  const title = [record.title, record.name, record.fileName, record.note].find(Boolean);
+  const tripId = tripScopeOf(change);
+  const trip = tripId ? local.index.get({ kind: 'trip', id: tripId }) : undefined;
+  return {
+    code,
+    message,
+    title: typeof title === 'string' ? title : null,
+    tripName: trip?.name ?? null,
+  };
+}
+
+/** Unsent work in a trip that is gone is kept for the user to save, unless they deleted it here. */
+export function setAsideLostTrips(
+  local: LocalData,
+  tripIds: readonly string[],
+  acknowledged: ReadonlySet<string>
+): void {
+  if (tripIds.length === 0) return;
+  local.outbox.revise((entry) => {
+    const tripId = tripScopeOf(entry.change);
+    if (!tripId || !tripIds.includes(tripId)) return entry;
+    if (acknowledged.has(entry.id) || isDeletedHere(local, tripId)) return null;
+    return { ...entry, refusal: refusalOf(local, entry.change, TRIP_LOST) };
+  });
+}
+
+/** Lists what a restored server lacks, as changes that Retry sends to it again. */
+export function setAsideRollbacks(local: LocalData, rollbacks: readonly Rollback[]): void {
+  const changes = rollbacks
+    .flatMap((rollback) => changeToRedo(rollback) ?? [])
+    .sort((a, b) => KIND_NAMES.indexOf(a.kind) - KIND_NAMES.indexOf(b.kind));
+  local.outbox.add(
+    changes.map((change) => ({ change, refusal: refusalOf(local, change, ROLLED_BACK) }))
+  );
+}
+
+function changeToRedo({ before, now }: Rollback): Change | null {
+  const { updatedAt } = before.entity;
+  if (now ? now.entity.updatedAt > updatedAt : !isWorthRecreating(before)) return null;
+  const fields = differing(before.kind, now && fieldsOf(now), fieldsOf(before));
+  return Object.keys(fields).length > 0 ? { ...addressOf(before), fields, updatedAt } : null;
+}
+
+function isWorthRecreating({ kind, entity }: HeldRecord): boolean {
+  if (kind === 'traveller') return entity.role === 'companion';
+  return !entity.deleted || ('done' in entity && entity.done);
+}
+
+/** Queues a scope's refused changes again, in order and with their first stamps. */
+export function retryScope(local: LocalData, tripId: string | undefined): void {
+  local.outbox.revise((entry) =>
+    isRefusedIn(entry, tripId) ? { id: entry.id, change: entry.change } : entry
+  );
+}
+
+export function discardScope(local: LocalData, tripId: string | undefined): void {
+  local.outbox.revise((entry) => (isRefusedIn(entry, tripId) ? null : entry));
+}
+
+/** A trip that was refused for the free limit goes up once there is room, or goes when deleted. */
+export function reviewRefusedTrips(local: LocalData): void {
+  const { plans } = local;
+  const owned = plans
+    .trips()
+    .filter((trip) => trip.ownerId === plans.account.id && plans.isOnServer('trip', trip));
+  let room = plans.account.isPremium ? Infinity : LIMITS.freeTrips - owned.length;
+  const overLimit = local.outbox
+    .entries()
+    .filter(
+      ({ change, refusal }) => change.kind === 'trip' && refusal?.code === 'premium_required'
+    );
+
+  for (const tripId of new Set(overLimit.map(({ change }) => change.id))) {
+    if (isDeletedHere(local, tripId)) {
+      local.outbox.revise((entry) => (tripScopeOf(entry.change) === tripId ? null : entry));
+    } else if (plans.isOnServer('trip', { id: tripId })) {
+      retryScope(local, tripId);
+    } else if (room > 0) {
+      retryScope(local, tripId);
+      room -= 1;
+    }
+  }
+}
+
+function isRefusedIn({ change, refusal }: Entry, tripId: string | undefined): boolean {
+  return refusal !== undefined && tripScopeOf(change) === tripId;
+}
+
+function isDeletedHere(local: LocalData, id: string): boolean {
+  return local.index.get({ kind: 'trip', id })?.deleted === true;
+}

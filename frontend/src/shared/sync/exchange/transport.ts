@@ -1,0 +1,39 @@
+import {
+  MAX_WAIT_MS,
+  pullAnswerSchema,
+  pushAnswerSchema,
+  type Change,
+  type PullAnswer,
+  type PullRequest,
+  type PushAnswer,
+} from '@dayfarer/core/api';
+import type { Api } from '@/shared/api';
+
+// Long enough for a full batch on a poor mobile connection.
+const TIMEOUT_MS = 45_000;
+
+export interface Transport {
+  push(changes: readonly Change[], signal: AbortSignal): Promise<PushAnswer>;
+  pull(request: PullRequest, signal: AbortSignal): Promise<PullAnswer>;
+}
+
+export function createTransport(api: Api): Transport {
+  return {
+    push: (changes, signal) =>
+      api.fetch(pushAnswerSchema, {
+        method: 'POST',
+        url: '/sync/push',
+        data: { changes },
+        timeout: TIMEOUT_MS,
+        signal,
+      }),
+    pull: (request, signal) =>
+      api.fetch(pullAnswerSchema, {
+        method: 'POST',
+        url: '/sync/pull',
+        data: request,
+        timeout: TIMEOUT_MS + (request.wait ? MAX_WAIT_MS : 0),
+        signal,
+      }),
+  };
+}

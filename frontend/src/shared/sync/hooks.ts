@@ -1,0 +1,43 @@
+import { createContext, useContext, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { Connection } from './exchange/Scheduler';
+import type { LocalState } from './LocalData';
+import { groupRefused, type NotSyncedGroup } from './notSynced';
+import type { Plans } from './view/plans';
+import type { Workspace } from './workspace';
+
+export const WorkspaceContext = createContext<Workspace | null>(null);
+
+export function useWorkspace(): Workspace {
+  const workspace = useContext(WorkspaceContext);
+  if (!workspace) throw new Error('useWorkspace needs a signed-in account above it.');
+  return workspace;
+}
+
+/**
+ * Redraws when what `select` returns changes, compared one level deep. So return records, lists
+ * of them or a flat object of those, and derive anything deeper with `useMemo`.
+ */
+export function usePlans<Selected>(select: (plans: Plans) => Selected): Selected {
+  return useLocalState(({ plans }) => select(plans));
+}
+
+export function useLocalState<Selected>(select: (state: LocalState) => Selected): Selected {
+  return useStore(useWorkspace().local, useShallow(select));
+}
+
+export function useConnection(): Connection {
+  return useStore(useWorkspace().connection);
+}
+
+/** False when the server cannot be reached. */
+export function useIsOnline(): boolean {
+  return useStore(useWorkspace().connection, ({ link }) => link !== 'offline');
+}
+
+export function useNotSynced(): NotSyncedGroup[] {
+  const workspace = useWorkspace();
+  const refused = useLocalState((state) => state.refused);
+  return useMemo(() => groupRefused(refused, workspace.plans()), [refused, workspace]);
+}

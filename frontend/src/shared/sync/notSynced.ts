@@ -1,0 +1,47 @@
+import { tripScopeOf, type FieldValues, type Kind } from '@dayfarer/core/records';
+import type { Entry } from './storage/Outbox';
+import type { Plans } from './view/plans';
+
+export interface RefusedChange {
+  id: string;
+  kind: Kind;
+  recordId: string;
+  title: string | null;
+  fields: FieldValues;
+  reason: string;
+}
+
+/** One scope's refused changes, which Retry and Discard treat as a whole. */
+export interface NotSyncedGroup {
+  /** Undefined for the user's own tasks and routines. */
+  tripId: string | undefined;
+  tripName: string | null;
+  /** The trip is gone, so the work can be saved but no longer sent. */
+  isTripLost: boolean;
+  changes: RefusedChange[];
+}
+
+export function groupRefused(
+  refused: readonly Entry[],
+  plans: Pick<Plans, 'find'>
+): NotSyncedGroup[] {
+  const groups = new Map<string | undefined, NotSyncedGroup>();
+  for (const { id, change, refusal } of refused) {
+    if (!refusal) continue;
+    const tripId = tripScopeOf(change);
+    const isTripLost = tripId !== undefined && !plans.find('trip', { id: tripId });
+    const group = groups.get(tripId) ?? { tripId, tripName: null, isTripLost, changes: [] };
+    const { kind, id: recordId, fields } = change;
+    group.tripName ??= refusal.tripName;
+    group.changes.push({
+      id,
+      kind,
+      recordId,
+      title: refusal.title,
+      fields,
+      reason: refusal.message,
+    });
+    groups.set(tripId, group);
+  }
+  return [...groups.values()];
+}

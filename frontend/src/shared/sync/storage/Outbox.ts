@@ -1,0 +1,139 @@
+import { changeSchema } from '@dayfarer/core/api';
+import { compareText } from '@dayfarer/core/text';
+import { z } from 'zod';
+import { createLine, parseStored, type KeyValueStorage } from '@/shared/services';
+import { inBatches } from '../inBatches';
+import { keyOf } from '../heldRecord';
+
+/** Marks unsent work whose trip is gone. It is kept to be saved, and shown nowhere else. */
+export const TRIP_LOST_CODE = 'trip_lost';
+
+const entrySchema = z.object({
+  id: z.string(),
+  // A wrong clock can make any stamp; the server's answer puts it right.
+  change: changeSchema.extend({ updatedAt: z.string() }),
+  refusal: z
+    .object({
+      code: z.string(),
+      message: z.string(),
+      /** What the record and its trip were called, as both may be gone when this is read. */
+      title: z.string().nullable(),
+      tripName: z.string().nullable(),
+    })
+    .optional(),
+});
+const editSchema = z.array(entrySchema);
+
+export type Entry = z.output<typeof entrySchema>;
+
+/**
+ * The changes that the server has not confirmed, in the order in which they were made.
+ * Each edit has a storage key of its own, so two tabs never overwrite each other's.
+ */
+export class Outbox {
+  private edits = new Map<string, Entry[]>();
+  private byRecord = new Map<string, Entry[]>();
+  private lastNumber = 0;
+  private readonly unsaved = new Set<string>();
+  private readonly inTurn = createLine();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly newId: () => string,
+    private readonly onChange: (key: string) => void
+  ) {}
+
+  entries(): Entry[] {
+    return [...this.edits.values()].flat();
+  }
+
+  entriesFor(key: string): readonly Entry[] {
+    return this.byRecord.get(key) ?? [];
+  }
+
+  add(entries: readonly Omit<Entry, 'id'>[]): void {
+    for (const batch of inBatches(entries)) {
+      this.lastNumber += 1;
+      const name = `${String(this.lastNumber).padStart(10, '0')}-${this.newId().slice(-12)}`;
+      const edit = batch.map((entry, index) => ({ id: `${name}.${index}`, ...entry }));
+      this.edits.set(name, edit);
+      this.unsaved.add(name);
+      for (const entry of edit) this.onChange(this.index(entry));
+    }
+  }
+
+  /** Replaces each entry by what `revise` returns for it; null removes it. */
+  revise(revise: (entry: Entry) => Entry | null): void {
+    for (const [name, edit] of this.edits) {
+      const revised = edit.flatMap((entry) => {
+        const next = revise(entry);
+        if (next !== entry) {
+          this.unsaved.add(name);
+          this.onChange(keyOf(entry.change));
+        }
+        return next ?? [];
+      });
+      if (revised.length > 0) this.edits.set(name, revised);
+      else this.edits.delete(name);
+    }
+    this.reindex();
+  }
+
+  /** Returns whether there was anything to store. What fails is tried again by the next call. */
+  save(): Promise<boolean> {
+    return this.inTurn(async () => {
+      const names = [...this.unsaved].sort();
+      if (names.length === 0) return false;
+      this.unsaved.clear();
+      const gone = names.filter((name) => !this.edits.has(name));
+      const written = names
+        .filter((name) => this.edits.has(name))
+        .map((name): [string, string] => [name, JSON.stringify(this.edits.get(name))]);
+      try {
+        await Promise.all([this.storage.removeMany(gone), this.storage.setMany(written)]);
+        return true;
+      } catch (error) {
+        for (const name of names) this.unsaved.add(name);
+        throw error;
+      }
+    });
+  }
+
+  /** Reads what is stored, keeping what is not stored yet. Returns whether any edit was damaged. */
+  reload(): Promise<boolean> {
+    return this.inTurn(async () => {
+      const names = await this.storage.keys();
+      const texts = await this.storage.getMany(names);
+      const edits = [...this.edits].filter(([name]) => this.unsaved.has(name));
+      let isDamaged = false;
+      names.forEach((name, index) => {
+        if (texts[index] === null || this.unsaved.has(name)) return;
+        const stored = parseStored(texts[index], editSchema);
+        const edit = stored ?? this.edits.get(name);
+        if (!stored) this.unsaved.add(name);
+        if (edit) edits.push([name, edit]);
+        else isDamaged = true;
+        this.lastNumber = Math.max(this.lastNumber, parseInt(name, 10));
+      });
+
+      for (const key of this.byRecord.keys()) this.onChange(key);
+      this.edits = new Map(edits.sort(([a], [b]) => compareText(a, b)));
+      this.reindex();
+      for (const key of this.byRecord.keys()) this.onChange(key);
+      return isDamaged;
+    });
+  }
+
+  private reindex(): void {
+    this.byRecord = new Map();
+    for (const entry of this.entries()) this.index(entry);
+  }
+
+  private index(entry: Entry): string {
+    const key = keyOf(entry.change);
+    const entries = this.byRecord.get(key);
+    if (entries) entries.push(entry);
+    else this.byRecord.set(key, [entry]);
+    return key;
+  }
+}

@@ -1,0 +1,100 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Api } from '@/shared/api';
+import type { KeyValueStorage, Presence } from '@/shared/services';
+import { sleep } from './exchange/delays';
+import { Exchange } from './exchange/Exchange';
+import { discardScope, retryScope } from './exchange/refusals';
+import { Scheduler, type Connection } from './exchange/Scheduler';
+import { createTransport } from './exchange/transport';
+import { LocalData, type LocalOptions, type LocalState } from './LocalData';
+import type { Plans } from './view/plans';
+import { createWriter, type Writer } from './writer';
+
+/** One signed-in account's data on this device, kept in sync until it is closed. */
+export interface Workspace {
+  api: Api;
+  write: Writer;
+  /** For actions and background work; screens use `usePlans`. */
+  plans(): Plans;
+  local: StoreApi<LocalState>;
+  connection: StoreApi<Connection>;
+  /** For a feature's own notes about this account. Cleared when the session ends. */
+  cache: KeyValueStorage;
+  /** The same, for unsent work: it is kept when the session expires. */
+  unsent: KeyValueStorage;
+  /** Sends the queue and pulls. Fails with an `ApiError` if that cannot be done now. */
+  syncNow(): Promise<void>;
+  retry(tripId: string | undefined): void;
+  discard(tripId: string | undefined): void;
+  dismissLostEdit(): void;
+  close(): Promise<void>;
+}
+
+interface WorkspaceOptions extends LocalOptions {
+  api: Api;
+  presence: Presence;
+}
+
+export async function openWorkspace({
+  api,
+  presence,
+  ...options
+}: WorkspaceOptions): Promise<Workspace> {
+  const local = new LocalData(options);
+  await local.open();
+  const scheduler = createScheduler(local, new Exchange(local, createTransport(api)), presence);
+  const running = scheduler.run();
+  // A read that fails here fails again in the next sync, which reports it.
+  const stopListening = options.tabs.onAnnouncement(
+    () => void local.refresh().catch(() => scheduler.wake())
+  );
+
+  return {
+    api,
+    write: createWriter(local, () => scheduler.wake()),
+    plans: () => local.plans,
+    local: local.store,
+    connection: scheduler.store,
+    cache: options.cache,
+    unsent: options.unsent,
+    syncNow: () => scheduler.syncNow(),
+    retry(tripId) {
+      retryScope(local, tripId);
+      void local.saveQueue();
+      scheduler.wake();
+    },
+    discard(tripId) {
+      discardScope(local, tripId);
+      void local.saveQueue();
+    },
+    dismissLostEdit: () => local.dismissLostEdit(),
+    async close() {
+      stopListening();
+      scheduler.stop();
+      await running;
+      await local.saveQueue();
+    },
+  };
+}
+
+function createScheduler(local: LocalData, exchange: Exchange, presence: Presence): Scheduler {
+  let hasLoaded = false;
+  return new Scheduler(
+    {
+      async sync(signal) {
+        // A pull replaces records wherever they are stored, so it needs all of them in memory.
+        if (!hasLoaded) await local.loadHistory(() => sleep(0, signal));
+        hasLoaded = true;
+        await exchange.sync(signal);
+      },
+      waitForChanges: (signal) => exchange.pull(signal, true),
+      canWait: () => local.store.getState().waitingCount === 0 && hasPriority(local.plans),
+      hasUnsent: () => exchange.unsent().length > 0,
+    },
+    presence
+  );
+}
+
+function hasPriority(plans: Plans): boolean {
+  return plans.account.isPremium || plans.trips().some((trip) => trip.ownerIsPremium);
+}
