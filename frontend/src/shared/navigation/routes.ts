@@ -1,0 +1,37 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Today: undefined;
+  Calendar: undefined;
+  Trips: undefined;
+  Profile: undefined;
+};
+
+/** The screens that open over the tabs. Parameters are strings, because they travel in links. */
+export type StackRoutes = {
+  Task: { taskId: string };
+  Routines: undefined;
+  Search: undefined;
+  Trip: { tripId: string; tab?: 'itinerary' | 'packing' | 'expenses' | 'journal' };
+  TripEditor: { tripId?: string } | undefined;
+  Share: { tripId: string };
+  Paywall: undefined;
+  Settings: undefined;
+  Support: undefined;
+  Sync: undefined;
+};
+
+export type RootRoutes = StackRoutes & {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+};
+
+export type PageProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types its hooks
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into the library's
+    interface RootParamList extends RootRoutes {}
+  }
+}

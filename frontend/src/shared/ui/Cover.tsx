@@ -1,0 +1,35 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View, type ViewProps } from 'react-native';
+import { classes } from './classes';
+import { Landscape } from './Landscape';
+
+// Keeps white text readable on the brightest photo.
+const PHOTO_SHADE = ['rgba(0, 0, 0, 0.3)', 'rgba(0, 0, 0, 0.7)'] as const;
+
+interface CoverProps extends ViewProps {
+  colorIndex: number;
+  photoUri?: string | null;
+}
+
+/** A trip's picture, behind its children: a photo, or else drawn hills and sun. */
+export function Cover({
+  colorIndex,
+  photoUri,
+  className,
+  children,
+  ...props
+}: CoverProps): ReactNode {
+  return (
+    <View {...props} className={classes('overflow-hidden', className)}>
+      <Landscape colorIndex={colorIndex} scene="hills" />
+      {!!photoUri && (
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Image source={{ uri: photoUri }} resizeMode="cover" style={StyleSheet.absoluteFill} />
+          <LinearGradient colors={PHOTO_SHADE} style={StyleSheet.absoluteFill} />
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+
+interface DayHeadingProps {
+  /** "Day 2". */
+  title: string;
+  /** "Fri, Apr 16 · Kyoto". */
+  subtitle?: string;
+  /** "3 stops". */
+  detail?: string;
+}
+
+export function DayHeading({ title, subtitle, detail }: DayHeadingProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2 pb-2 pt-4">
+      <View className="h-[18px] w-1 rounded-full bg-brand" />
+      <Text role="heading" aria-level={2} variant="section">
+        {title}
+      </Text>
+      <Text variant="secondary" numberOfLines={1} className="flex-1 pt-0.5">
+        {subtitle}
+      </Text>
+      {!!detail && (
+        <Text variant="secondary" className="pt-0.5">
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}

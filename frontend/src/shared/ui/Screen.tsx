@@ -1,0 +1,65 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Footer } from './Footer';
+import { CoveredEdgeContext, TAB_BAR_HEIGHT, useIsWide, useTabBarGap } from './layout';
+import { ScreenScroll } from './ScreenScroll';
+
+export interface ScreenProps {
+  /** Stays in view under the body, and above the keyboard. */
+  footer?: ReactNode;
+  /** An `AddButton`. */
+  floating?: ReactNode;
+  /** Turn it off when the body brings its own scroller, such as a `ScreenList`. */
+  scroll?: boolean;
+  children: ReactNode;
+  testID?: string;
+}
+
+interface FrameProps extends ScreenProps {
+  header?: ReactNode;
+  /** Lets a cover reach the top edge. The header then keeps clear of the status bar itself. */
+  underStatusBar?: boolean;
+}
+
+/** The frame of every screen: safe areas, a readable width and room for the keyboard. */
+export function Screen({
+  header,
+  underStatusBar,
+  footer,
+  floating,
+  scroll = true,
+  children,
+  testID,
+}: FrameProps): ReactNode {
+  const { top, left, right } = useSafeAreaInsets();
+  const coveredEdge = useCoveredEdge();
+  return (
+    <View
+      role="main"
+      testID={testID}
+      className="flex-1 bg-page"
+      style={{ paddingTop: underStatusBar ? 0 : top, paddingLeft: left, paddingRight: right }}
+    >
+      <KeyboardAvoidingView behavior="padding" className="w-full max-w-readable flex-1 self-center">
+        {header}
+        <CoveredEdgeContext value={footer ? 0 : coveredEdge}>
+          <View className="flex-1">
+            {scroll ? <ScreenScroll>{children}</ScreenScroll> : children}
+            {floating}
+          </View>
+        </CoveredEdgeContext>
+        {footer && <Footer>{footer}</Footer>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+function useCoveredEdge(): number {
+  const { bottom } = useSafeAreaInsets();
+  const tabBarGap = useTabBarGap();
+  const isWide = useIsWide();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  return isTab && !isWide ? tabBarGap + TAB_BAR_HEIGHT : bottom;
+}

@@ -1,0 +1,21 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { useScrollPadding } from './layout';
+
+// FlashList would otherwise scroll a new first row out of view.
+const SHOW_NEW_ROWS = { disabled: true };
+
+/** A long list as the body of a screen with `scroll={false}`. */
+export function ScreenList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }
+): ReactNode {
+  const padding = useScrollPadding();
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={SHOW_NEW_ROWS}
+      contentContainerStyle={padding}
+      {...props}
+    />
+  );
+}

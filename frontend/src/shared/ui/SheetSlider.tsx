@@ -1,0 +1,62 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { MOTION_MS } from '../theme/tokens';
+import { Scrim } from './Scrim';
+import { SheetHeader } from './SheetHeader';
+import type { SheetControl } from './useSheet';
+
+const SLIDE = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
+
+interface SheetSliderProps {
+  control: SheetControl;
+  canDragAway: boolean;
+  sideMargin: number;
+  onPressOutside: () => void;
+  children: ReactNode;
+}
+
+/** The motion of a sheet: it slides to the height of its content while the scrim fades in. */
+export function SheetSlider({
+  control,
+  canDragAway,
+  sideMargin,
+  onPressOutside,
+  children,
+}: SheetSliderProps): ReactNode {
+  const sheet = useRef<BottomSheet>(null);
+  const position = useSharedValue(-1);
+  const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
+
+  useEffect(() => {
+    if (control.closing) sheet.current?.forceClose();
+  }, [control.closing]);
+
+  return (
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, fade]}>
+        <Scrim onPress={onPressOutside} />
+      </Animated.View>
+      <BottomSheet
+        ref={sheet}
+        // Unclipped, or a browser scrolls the sheet's frame to reach a field that has the focus.
+        detached
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={position}
+        animationConfigs={SLIDE}
+        backgroundComponent={null}
+        handleComponent={SheetHeader}
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        enablePanDownToClose={canDragAway}
+        onClose={control.close}
+        style={{ marginHorizontal: sideMargin }}
+      >
+        <BottomSheetView>{children}</BottomSheetView>
+      </BottomSheet>
+    </>
+  );
+}

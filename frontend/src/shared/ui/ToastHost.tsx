@@ -1,0 +1,69 @@
+import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SHADOWS } from '../theme/tokens';
+import { GUTTER, TAB_BAR_HEIGHT, useTabBarGap } from './layout';
+import { Text } from './Text';
+import { TextLink } from './TextLink';
+import { addToastHost, hideToast, useToastStore, type Toast } from './toastStore';
+
+const READ_MS = 4000;
+const READ_AND_ACT_MS = 8000;
+
+export function ToastHost({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
+  const id = useId();
+  useLayoutEffect(() => addToastHost(id), [id]);
+  const toast = useToastStore((state) => (state.hostIds.at(-1) === id ? state.toast : null));
+  const clearance = useToastStore((state) => state.clearance);
+  const covered = {
+    top: useSafeAreaInsets().top,
+    bottom: Math.max(clearance, useTabBarGap() + TAB_BAR_HEIGHT),
+  };
+
+  return (
+    <View aria-live="polite" style={[styles.host, { [edge]: covered[edge] + GUTTER }]}>
+      {toast && <ToastBar toast={toast} />}
+    </View>
+  );
+}
+
+function ToastBar({ toast }: { toast: Toast }): ReactNode {
+  const { message, action } = toast;
+
+  useEffect(() => {
+    const timer = setTimeout(hideToast, toast.action ? READ_AND_ACT_MS : READ_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View
+      testID="app-toast"
+      style={SHADOWS.floating}
+      className="min-h-12 w-full max-w-md flex-row items-center gap-4 rounded-control bg-text px-4 py-3"
+    >
+      <Text tone="page" numberOfLines={4} className="flex-1">
+        {message}
+      </Text>
+      {action && (
+        <TextLink
+          label={action.label}
+          tone="brandWash"
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+});

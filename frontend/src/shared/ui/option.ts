@@ -1,0 +1,15 @@
+import type { IconName } from './Icon';
+
+/** One of the choices that segments, chips or a picker offer. */
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+  icon?: IconName;
+}
+
+export interface ChoiceProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}

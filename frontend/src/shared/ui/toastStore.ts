@@ -1,0 +1,46 @@
+import { AccessibilityInfo, Platform } from 'react-native';
+import { create } from 'zustand';
+import type { Action } from './action';
+
+export interface Toast {
+  message: string;
+  action?: Action;
+}
+
+export interface ToastOptions {
+  undo?: () => void;
+  action?: Action;
+}
+
+interface ToastState {
+  toast: Toast | null;
+  /** The app and each open sheet has a host. The last one is on top, and shows the toast. */
+  hostIds: string[];
+  /** How far up the screen the add button reaches. */
+  clearance: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [], clearance: 0 }));
+
+export function showToast(message: string, { undo, action }: ToastOptions = {}): void {
+  useToastStore.setState({
+    toast: { message, action: undo ? { label: 'Undo', onPress: undo } : action },
+  });
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
+export function addToastHost(id: string): () => void {
+  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, id] }));
+  return () =>
+    useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((other) => other !== id) }));
+}
+
+export function keepToastsAbove(clearance: number): () => void {
+  useToastStore.setState({ clearance });
+  return () => useToastStore.setState({ clearance: 0 });
+}

@@ -1,0 +1,80 @@
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import type { ZodType } from 'zod';
+
+const SAVE_WITHIN_MS = 400;
+
+interface DraftOptions {
+  /** The stored text. */
+  value: string;
+  onSave: (text: string) => void;
+  /** Text that it refuses is not saved, and stays in the field with the reason. */
+  schema?: ZodType<string>;
+}
+
+interface DraftField {
+  value: string;
+  error: string | undefined;
+  onChangeText: (text: string) => void;
+  onFocus: () => void;
+  onBlur: () => void;
+}
+
+/**
+ * Props for a text field that saves as it is typed. While it has the focus it shows the user's own
+ * text, whatever a sync brings. Key the component by its record, so that a draft never changes hands.
+ */
+export function useDraft({ value, onSave, schema }: DraftOptions): DraftField {
+  const [draft, setDraft] = useState<string | null>(null);
+  const { saveSoon, flush } = useDelayedSave(onSave);
+  const error = draft === null ? undefined : schema?.safeParse(draft).error?.issues[0]?.message;
+
+  return {
+    value: draft ?? value,
+    error,
+    onChangeText(text) {
+      setDraft(text);
+      saveSoon(schema ? schema.safeParse(text).data : text);
+    },
+    onFocus: () => setDraft((typed) => typed ?? value),
+    onBlur() {
+      flush();
+      if (!error) setDraft(null);
+    },
+  };
+}
+
+interface DelayedSave {
+  /** Undefined withdraws the text that is waiting. */
+  saveSoon: (text: string | undefined) => void;
+  flush: () => void;
+}
+
+function useDelayedSave(onSave: (text: string) => void): DelayedSave {
+  const waiting = useRef<{ text?: string; timer?: ReturnType<typeof setTimeout> }>({});
+  const latestSave = useRef(onSave);
+  useLayoutEffect(() => {
+    latestSave.current = onSave;
+  });
+
+  const flush = useCallback(() => {
+    const { text, timer } = waiting.current;
+    waiting.current = {};
+    clearTimeout(timer);
+    if (text !== undefined) latestSave.current(text);
+  }, []);
+
+  useEffect(() => {
+    const appState = AppState.addEventListener('change', flush);
+    return () => {
+      appState.remove();
+      flush();
+    };
+  }, [flush]);
+
+  function saveSoon(text: string | undefined): void {
+    waiting.current = { text, timer: waiting.current.timer ?? setTimeout(flush, SAVE_WITHIN_MS) };
+  }
+
+  return { saveSoon, flush };
+}
