@@ -1,2 +1,4 @@
 export * from './nights';
+export * from './phases';
 export * from './stays';
+export * from './stops';

@@ -1,0 +1,41 @@
+import { daysBetween, type CalendarDate, type ClockTime } from '../dates';
+import { byOrder, placeAt, type Ordered } from '../order';
+import type { ItineraryItem } from '../records';
+import { countOf } from '../text';
+
+type Timed = Pick<ItineraryItem, 'id' | 'order' | 'time'>;
+
+/** One day's items, in the order of the itinerary. */
+export function stopsOn<Stop extends Ordered & Pick<ItineraryItem, 'dayDate'>>(
+  items: readonly Stop[],
+  date: CalendarDate
+): Stop[] {
+  return items.filter((item) => item.dayDate === date).sort(byOrder);
+}
+
+/**
+ * The writes that put a stop where its time says: before the first of the day's `others` that is
+ * later. One with no time goes last.
+ */
+export function placeByTime(
+  others: readonly Timed[],
+  id: string,
+  time: ClockTime | null
+): Ordered[] {
+  const later = others.findIndex((other) => time !== null && (other.time ?? '') > time);
+  return placeAt(others, id, later === -1 ? others.length : later);
+}
+
+/** A ride, or anything with a confirmation code. Somebody else holds it to its date. */
+export function isBooking(record: { confirmationCode: string; ride?: string | null }): boolean {
+  return !!record.ride || record.confirmationCode !== '';
+}
+
+/** "+1 day" after a night on the way, "−1 day" across the date line, and otherwise null. */
+export function arrivalDayMark({
+  dayDate,
+  arrivalDate,
+}: Pick<ItineraryItem, 'dayDate' | 'arrivalDate'>): string | null {
+  const days = dayDate && arrivalDate ? daysBetween(dayDate, arrivalDate) : 0;
+  return days === 0 ? null : `${days > 0 ? '+' : '−'}${countOf(Math.abs(days), 'day')}`;
+}
