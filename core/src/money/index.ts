@@ -1,2 +1,9 @@
+export * from './balances';
+export * from './countries';
 export * from './format';
+export * from './rates';
+export * from './reading';
+export * from './settling';
+export * from './splits';
 export * from './totals';
+export { decimalMarkOf, type DecimalMark } from './typedNumbers';

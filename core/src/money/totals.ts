@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { decimalsOf } from '../currencies';
 import type { Expense, Price, Trip } from '../records';
+import { rateInto } from './rates';
 
 type Cost = Price & Pick<Expense, 'category'>;
 type Budgeted = Pick<Trip, 'budget' | 'currency' | 'budgetRateToHome' | 'homeCurrency'>;
@@ -20,10 +21,24 @@ export function roundMoney(amount: Big | string, currency: string): string {
   return new Big(amount).round(decimals, Big.roundHalfUp).toFixed(decimals);
 }
 
+/** What is left of `amount` after `parts`: negative when they come to more. */
+export function amountLeft(amount: string, parts: readonly string[], currency: string): string {
+  const left = parts.reduce((rest, part) => rest.minus(part), new Big(amount));
+  return roundMoney(left, currency);
+}
+
+export function signOf(amount: string): -1 | 0 | 1 {
+  return new Big(amount).cmp(0);
+}
+
+export function withoutSign(amount: string): string {
+  return amount.replace('-', '');
+}
+
 /** The exact, unrounded value at home, or null for a price that needs a rate. */
 export function homeValueOf(price: Price, homeCurrency: string): Big | null {
-  if (price.rateHomeCurrency === homeCurrency) return new Big(price.amount).times(price.rateToHome);
-  return price.currency === homeCurrency ? new Big(price.amount) : null;
+  const rate = rateInto(price, homeCurrency);
+  return rate === null ? null : new Big(price.amount).times(rate);
 }
 
 export function spendingOf<Item extends Cost>(
@@ -54,5 +69,5 @@ export function budgetAtHome(trip: Budgeted): string | null {
 /** In the home currency, and negative when `total` is over the budget. */
 export function remainingBudget(trip: Budgeted, total: string): string | null {
   const budget = budgetAtHome(trip);
-  return budget === null ? null : roundMoney(new Big(budget).minus(total), trip.homeCurrency);
+  return budget === null ? null : amountLeft(budget, [total], trip.homeCurrency);
 }
