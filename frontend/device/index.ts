@@ -2,6 +2,8 @@ import { idFromRandomBytes } from '@dayfarer/core/records';
 import { getRandomValues } from 'expo-crypto';
 import type { AppServices } from '../src/shared/services';
 import { readApiUrl } from './apiUrl';
+import { haptics } from './haptics';
+import { createNotifications } from './notifications';
 import { presence } from './presence';
 import { storage } from './storage';
 import { tabs } from './tabs';
@@ -14,6 +16,8 @@ export function createDeviceServices(apiUrl: string = readApiUrl()): AppServices
     tabs,
     token,
     presence,
+    notifications: createNotifications(),
+    haptics,
     newId: () => idFromRandomBytes(getRandomValues(new Uint8Array(16))),
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createLine } from '@/shared/services';
+import { createMemoryNotifications } from './memoryNotifications';
 
 const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
 
@@ -78,6 +79,8 @@ export function createMemoryDevice(apiUrl) {
     storage: createMemoryStorage(),
     tabs: createBrowserTabs()(),
     presence: createMemoryPresence(),
+    notifications: createMemoryNotifications(),
+    haptics: { light: () => undefined },
     token: {
       read: async () => token,
       write: async (value) => void (token = value),

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import type { KeyValueStorage, Unsubscribe } from './keyValueStorage';
+import type { NotificationService } from './notificationService';
 import type { Tabs } from './tabs';
 
 export interface TokenStore {
@@ -15,6 +16,10 @@ export interface Presence {
   onNetworkChange(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 
+export interface Haptics {
+  light(): void;
+}
+
 /** Everything that the app needs from outside itself. An entry point hands these in. */
 export interface AppServices {
   apiUrl: string;
@@ -22,6 +27,8 @@ export interface AppServices {
   tabs: Tabs;
   token: TokenStore;
   presence: Presence;
+  notifications: NotificationService;
+  haptics: Haptics;
   newId(): string;
 }
 

@@ -1,5 +1,6 @@
 export * from './appServices';
 export * from './inTurn';
 export * from './keyValueStorage';
+export * from './notificationService';
 export * from './storedJson';
 export * from './tabs';
