@@ -1,0 +1,35 @@
+import { fastifyStatic } from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { sendNotFound } from './errorAnswers';
+
+const BASE = '/app';
+const CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const FILE_URL = /^[^?]*\.\w+(\?|$)/;
+
+export function serveWebApp(server: FastifyInstance, root: string): void {
+  for (const url of ['/', BASE]) {
+    server.get(url, { schema: { hide: true } }, (_request, reply) => reply.redirect(`${BASE}/`));
+  }
+  server.register(
+    async (app) => {
+      await app.register(fastifyStatic, {
+        root,
+        cacheControl: false,
+        setHeaders(reply, file) {
+          const lasting = CONTENT_HASH.test(file);
+          reply.header(
+            'cache-control',
+            lasting ? 'public, max-age=31536000, immutable' : 'no-cache'
+          );
+        },
+      });
+      // Any address that is not a file's is one of the app's own screens.
+      app.setNotFoundHandler((request, reply) => {
+        const isScreen = ['GET', 'HEAD'].includes(request.method) && !FILE_URL.test(request.url);
+        if (isScreen) reply.sendFile('index.html');
+        else sendNotFound(request, reply);
+      });
+    },
+    { prefix: BASE }
+  );
+}

@@ -1,0 +1,22 @@
+import type { JobAttempt, JobRunners, Worker } from './common/jobs';
+import type { Services } from './services';
+
+type Job = (services: Services, payload: never, attempt: JobAttempt) => Promise<void>;
+
+/** Every background job, by the name that it is stored under. */
+const JOBS = {};
+
+export type JobPayloads = { [Name in keyof typeof JOBS]: Parameters<(typeof JOBS)[Name]>[1] };
+
+export function startWorker(services: Services): Promise<Worker> {
+  const runners: JobRunners = {};
+  for (const [name, job] of Object.entries<Job>(JOBS)) {
+    runners[name] = (payload, attempt) =>
+      job(services, payload as never, attempt).catch((err: unknown) => {
+        services.logger.error({ err, job: name, ...attempt }, 'job failed');
+        // The queue stores a failed job's message, and the real one can hold users' data.
+        throw new Error('See the log.');
+      });
+  }
+  return services.runJobs(runners);
+}

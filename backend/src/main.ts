@@ -1,0 +1,22 @@
+import { createLogger } from './common/logger';
+import { runUntilStopped } from './common/process';
+import { readSettings } from './common/settings';
+import { startWorker } from './jobs';
+import { openProductionServices } from './productionServices';
+import { createServer } from './server';
+
+runUntilStopped(async () => {
+  const settings = readSettings(process.env);
+  const services = await openProductionServices(settings, createLogger('info'));
+  const worker = await startWorker(services);
+  const server = createServer(services);
+  await server.listen({ host: settings.host, port: settings.port }).catch((cause: unknown) => {
+    throw new Error(`HOST and PORT cannot be listened on. ${String(cause)}`, { cause });
+  });
+
+  return async () => {
+    await Promise.all([server.close(), worker.stop()]);
+    await services.close();
+    services.logger.info('stopped');
+  };
+});

@@ -1,0 +1,30 @@
+import type { Tick } from '@dayfarer/core/progress';
+import type { Database } from '../../common/postgres/database';
+import type { AccountStore } from './store';
+
+type Tables = {
+  users: { id: string; email: string };
+  tasks: Tick & { scopeId: string };
+  subtasks: Tick & { scopeId: string };
+};
+
+export function createPostgresAccountStore(database: Database): AccountStore {
+  const db = database.withTables<Tables>();
+  return {
+    async idOf(email) {
+      const user = await db
+        .selectFrom('users')
+        .select('id')
+        .where('email', '=', email)
+        .executeTakeFirst();
+      return user?.id;
+    },
+    ticks: (kind, userId) =>
+      db
+        .selectFrom(`${kind}s`)
+        .select(['done', 'doneAt', 'doneUtcOffsetMin', 'xpGranted'])
+        .where('scopeId', '=', userId)
+        .where('done', '=', true)
+        .execute(),
+  };
+}

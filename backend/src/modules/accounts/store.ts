@@ -1,0 +1,8 @@
+import type { Tick } from '@dayfarer/core/progress';
+
+/** Questions about accounts that the record store's look-ups by id do not answer. */
+export interface AccountStore {
+  idOf(email: string): Promise<string | undefined>;
+  /** Of deleted records too. */
+  ticks(kind: 'task' | 'subtask', userId: string): Promise<Tick[]>;
+}

@@ -1,0 +1,50 @@
+import type { Database } from '../../common/postgres/database';
+import type { CodeStore, SessionStore, SignInCode, StoredSession } from './store';
+
+export function createPostgresCodeStore(database: Database): CodeStore {
+  const db = database.withTables<{ signInCodes: SignInCode }>();
+  return {
+    lock: (emailHash) =>
+      db
+        .selectFrom('signInCodes')
+        .select(['emailHash', 'codeHash', 'wrongTries', 'expiresAt'])
+        .where('emailHash', '=', emailHash)
+        .forUpdate()
+        .executeTakeFirst(),
+    async save(code) {
+      await db
+        .insertInto('signInCodes')
+        .values(code)
+        .onConflict((conflict) => conflict.column('emailHash').doUpdateSet(code))
+        .execute();
+    },
+    async remove(emailHash) {
+      await db.deleteFrom('signInCodes').where('emailHash', '=', emailHash).execute();
+    },
+  };
+}
+
+export function createPostgresSessionStore(database: Database): SessionStore {
+  const db = database.withTables<{ sessions: StoredSession }>();
+  return {
+    async add(session) {
+      await db.insertInto('sessions').values(session).execute();
+    },
+    find: (tokenHash) =>
+      db
+        .selectFrom('sessions')
+        .select(['tokenHash', 'userId', 'expiresAt'])
+        .where('tokenHash', '=', tokenHash)
+        .executeTakeFirst(),
+    async extend(tokenHash, expiresAt) {
+      await db
+        .updateTable('sessions')
+        .set({ expiresAt })
+        .where('tokenHash', '=', tokenHash)
+        .execute();
+    },
+    async remove(tokenHash) {
+      await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+    },
+  };
+}

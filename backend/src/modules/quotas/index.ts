@@ -1,0 +1,3 @@
+export { createPostgresQuotaStore } from './postgresStore';
+export { refundQuota, spendQuota, type Quota } from './service';
+export type { QuotaStore, Usage } from './store';

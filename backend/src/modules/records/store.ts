@@ -1,0 +1,89 @@
+import type { FieldValues, Kind } from '@dayfarer/core/records';
+import type { Stamps } from './stamps';
+
+export interface RecordKey {
+  kind: Kind;
+  /** The id of the user or the trip that holds the record. */
+  scopeId: string;
+  id: string;
+}
+
+/** What the server remembers in order to merge. Devices never see it. */
+export interface History {
+  stamps: Stamps;
+  replacedTextIds?: string[];
+}
+
+export interface MergeableRecord extends RecordKey {
+  fields: FieldValues;
+  history: History;
+}
+
+export interface VersionedRecord extends RecordKey {
+  fields: FieldValues;
+  /** Each write takes its scope's next version, so no two records in a scope share one. */
+  version: number;
+  /** Its size in a pull's answer. */
+  jsonBytes: number;
+}
+
+export type StoredRecord = MergeableRecord & VersionedRecord;
+
+export interface VersionRange {
+  scopeId: string;
+  after: number;
+}
+
+export interface Room {
+  count: number;
+  bytes: number;
+}
+
+/** One store for every synced kind. */
+export interface RecordStore {
+  /** Those of the records that exist. */
+  find(kind: Kind, keys: readonly RecordKey[]): Promise<MergeableRecord[]>;
+  /**
+   * Records in the order of `ranges`, then of version. Given `room`, it ends with the first record
+   * that does not fit, so that the caller can tell that there are more.
+   */
+  since(kind: Kind, ranges: readonly VersionRange[], room?: Room): Promise<VersionedRecord[]>;
+  /** Writes whole records, each at most once, and raises their scopes' versions to theirs. */
+  save(kind: Kind, records: readonly StoredRecord[]): Promise<void>;
+}
+
+export interface Scope {
+  id: string;
+  /** A user's scope is its own owner. */
+  ownerId: string;
+  version: number;
+  closed: boolean;
+}
+
+export interface ScopeHead {
+  id: string;
+  version: number;
+  /** The newest version of each kind, so that a pull reads only the kinds that changed. */
+  kindVersions: Partial<Record<Kind, number>>;
+  ownerIsPremium: boolean;
+}
+
+export interface VisibleScopes {
+  /** Changes when a backup is restored. */
+  epoch: string;
+  /** The user's own scope, then those of their trips. */
+  heads: ScopeHead[];
+}
+
+export interface ScopeStore {
+  /** False if the id is or ever was taken. */
+  create(id: string, ownerId: string): Promise<boolean>;
+  /** Locks, in the order of their ids, those that exist and are of this type. */
+  lock(type: 'user' | 'trip', ids: readonly string[]): Promise<Scope[]>;
+  /** Undefined if there is no such user. */
+  visibleTo(userId: string): Promise<VisibleScopes | undefined>;
+  /** Removes all of a scope's records for good. */
+  close(id: string): Promise<void>;
+  /** Makes every device pull afresh. */
+  renewEpoch(): Promise<void>;
+}

@@ -1,0 +1,65 @@
+import { changeSchema, MAX_CLOCK_LEAD_MS, type Change, type Problem } from '@dayfarer/core/api';
+import { isTripPart, parseFields, tripScopeOf, type FieldValues } from '@dayfarer/core/records';
+import { ApiError, invalidFields } from '../../common/errors';
+import type { RecordKey } from '../records';
+
+/** A change that is sound by itself, before it is held against what is stored. */
+export interface Edit extends RecordKey {
+  /** Its place in the push. */
+  index: number;
+  fields: FieldValues;
+  stamp: string;
+  /** `stamp` in milliseconds. */
+  at: number;
+}
+
+/** Throws `clock_ahead`, which refuses the whole push, if the change's stamp is in the future. */
+export function readChange(
+  given: unknown,
+  index: number,
+  userId: string,
+  now: Date
+): Edit | Problem {
+  const { data: change, error } = changeSchema.safeParse(given);
+  if (error) {
+    const faults = error.issues.map(({ path, message }) => [path[0] ?? 'change', message]);
+    return invalidFields(Object.fromEntries(faults));
+  }
+
+  const { kind, id, updatedAt: stamp } = change;
+  const at = Date.parse(stamp);
+  if (at > now.getTime() + MAX_CLOCK_LEAD_MS) {
+    throw new ApiError('clock_ahead', "This device's clock is ahead.", {
+      extra: { clock: now.toISOString() },
+    });
+  }
+
+  const misplaced = checkPlace(change, userId);
+  if (misplaced) return misplaced;
+  const fields = parseFields(kind, change.fields);
+  if (!fields.ok) return invalidFields(fields.errors);
+  return {
+    index,
+    kind,
+    scopeId: tripScopeOf(change) ?? userId,
+    id,
+    fields: fields.value,
+    stamp,
+    at,
+  };
+}
+
+export function deletesTrip({ kind, fields }: Edit): boolean {
+  return kind === 'trip' && fields.deleted === true;
+}
+
+function checkPlace({ kind, id, tripId }: Change, userId: string): Problem | null {
+  if (isTripPart(kind)) return tripId ? null : invalidFields({ tripId: 'This is required.' });
+  if (tripId && (kind !== 'trip' || tripId !== id)) {
+    return invalidFields({ tripId: 'This kind of record is not inside a trip.' });
+  }
+  if (kind === 'user' && id !== userId) {
+    return { code: 'not_found', message: 'This is not your account.' };
+  }
+  return null;
+}

@@ -1,0 +1,38 @@
+import type { PullAnswer } from '@dayfarer/core/api';
+import type { Services } from '../../services';
+import type { Cursor } from './cursor';
+import { pull } from './pull';
+
+/**
+ * Holds a priority user's pull until it has news or `until` aborts, and then reads it afresh. It has
+ * no database connection while it waits.
+ */
+export async function heldPull(
+  services: Services,
+  userId: string,
+  cursor: Cursor,
+  until: AbortSignal
+): Promise<PullAnswer> {
+  let wake = (): void => undefined;
+  // Subscribing before the first read leaves no moment in which a change goes unnoticed.
+  const scopeIds = cursor.scopes.map(([id]) => id);
+  const unsubscribe = services.changes.subscribe(scopeIds, () => wake());
+  until.addEventListener('abort', () => wake());
+  try {
+    for (;;) {
+      const isLastRead = until.aborted;
+      const woken = new Promise<void>((resolve) => {
+        wake = resolve;
+      });
+      const { answer, hasPriority } = await pull(services, userId, cursor);
+      if (isLastRead || !hasPriority || hasNews(answer)) return answer;
+      await woken;
+    }
+  } finally {
+    unsubscribe();
+  }
+}
+
+function hasNews({ records, removedTripIds, more }: PullAnswer): boolean {
+  return records.length > 0 || removedTripIds.length > 0 || more;
+}

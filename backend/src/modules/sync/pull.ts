@@ -1,0 +1,76 @@
+import type { PullAnswer } from '@dayfarer/core/api';
+import { signedOut } from '../../common/errors';
+import type { Services } from '../../services';
+import { syncRecordOf, type VersionedRecord, type VisibleScopes } from '../records';
+import { encodeCursor, type Cursor } from './cursor';
+import { readPage } from './page';
+
+export interface Pulled {
+  answer: PullAnswer;
+  /** The user is Premium, or a member of a Premium owner's trip. */
+  hasPriority: boolean;
+}
+
+export async function pull(
+  services: Services,
+  userId: string,
+  cursor: Cursor | null
+): Promise<Pulled> {
+  const visible = await visibleScopes(services, userId);
+  const reset = cursor !== null && !fits(cursor, visible, userId);
+  const from = cursor && !reset ? cursor : { scopes: [] };
+  const { records, next, more } = await readPage(services.stores.records, visible.heads, from);
+  if (await reachesPastMembership(services, userId, visible, records)) {
+    return pull(services, userId, cursor);
+  }
+
+  const versions = versionsOf(visible);
+  const answer: PullAnswer = {
+    records: records.map(syncRecordOf),
+    removedTripIds: from.scopes.map(([id]) => id).filter((id) => !versions.has(id)),
+    cursor: encodeCursor({ epoch: visible.epoch, ...next }),
+    more,
+    clock: records.reduce(laterStamp, services.clock().toISOString()),
+  };
+  if (reset) answer.reset = true;
+  return { answer, hasPriority: visible.heads.some((head) => head.ownerIsPremium) };
+}
+
+async function visibleScopes({ stores }: Services, userId: string): Promise<VisibleScopes> {
+  const visible = await stores.scopes.visibleTo(userId);
+  if (!visible) throw signedOut();
+  return visible;
+}
+
+/** A cursor ahead of the database shows a restore, even if nobody renewed the epoch. */
+function fits({ epoch, scopes }: Cursor, visible: VisibleScopes, userId: string): boolean {
+  const versions = versionsOf(visible);
+  return (
+    epoch === visible.epoch &&
+    scopes.some(([id]) => id === userId) &&
+    scopes.every(([id, , goal]) => goal <= (versions.get(id) ?? Infinity))
+  );
+}
+
+/** Whether the page holds something that was written to a trip after the user had lost it. */
+async function reachesPastMembership(
+  services: Services,
+  userId: string,
+  visible: VisibleScopes,
+  records: readonly VersionedRecord[]
+): Promise<boolean> {
+  const versions = versionsOf(visible);
+  const newer = records.filter(({ scopeId, version }) => version > (versions.get(scopeId) ?? 0));
+  if (newer.length === 0) return false;
+  const stillVisible = versionsOf(await visibleScopes(services, userId));
+  return newer.some(({ scopeId }) => !stillVisible.has(scopeId));
+}
+
+function versionsOf({ heads }: VisibleScopes): Map<string, number> {
+  return new Map(heads.map((head) => [head.id, head.version]));
+}
+
+function laterStamp(stamp: string, { fields }: VersionedRecord): string {
+  const updatedAt = String(fields.updatedAt);
+  return updatedAt > stamp ? updatedAt : stamp;
+}

@@ -1,0 +1,81 @@
+import type { PushAnswer, Refusal } from '@dayfarer/core/api';
+import { definitionOf } from '@dayfarer/core/records';
+import type { Services, Transaction } from '../../services';
+import { lockAccount, lockScopes, tripKey } from '../records';
+import { alignTripsWithAccount, deleteTrip } from '../trips';
+import { Draft } from './draft';
+import { deletesTrip, readChange, type Edit } from './edits';
+import { editRecord, referencesIn } from './recordEdits';
+import { editInTrip } from './tripEdits';
+
+/** Applies changes in order, in one transaction. A refused one leaves the others untouched. */
+export async function push(
+  services: Services,
+  userId: string,
+  changes: readonly unknown[]
+): Promise<PushAnswer> {
+  const now = services.clock();
+  const edits: Edit[] = [];
+  const refused: Refusal[] = [];
+  changes.forEach((change, index) => {
+    const read = readChange(change, index, userId, now);
+    if ('code' in read) refused.push({ index, ...read });
+    else edits.push(read);
+  });
+
+  if (edits.length > 0) {
+    refused.push(...(await services.transaction((tx) => applyEdits(tx, userId, edits, now))));
+  }
+  return { refused: refused.sort((a, b) => a.index - b.index) };
+}
+
+async function applyEdits(
+  tx: Transaction,
+  userId: string,
+  edits: readonly Edit[],
+  now: Date
+): Promise<Refusal[]> {
+  const draft = await openDraft(tx, userId, edits);
+  let refused: { scopeId: string; refusal: Refusal }[] = [];
+  for (const edit of edits) {
+    const { index, scopeId } = edit;
+    const problem = isInTrip(edit) ? await editInTrip(draft, edit) : editRecord(draft, edit);
+    if (problem) refused.push({ scopeId, refusal: { index, ...problem } });
+    // What came before a trip's deletion no longer matters, also when the push is sent again.
+    else if (deletesTrip(edit)) refused = refused.filter((each) => each.scopeId !== scopeId);
+  }
+
+  await draft.save();
+  for (const tripId of draft.deletedTripIds) await deleteTrip(tx, tripId);
+  if (edits.some(reachesOtherTrips)) await alignTripsWithAccount(tx, userId, now);
+  return refused.map(({ refusal }) => refusal);
+}
+
+/** Locks the scopes that the edits can change, and reads the records that they need. */
+async function openDraft(tx: Transaction, userId: string, edits: readonly Edit[]): Promise<Draft> {
+  const tripIds = [...new Set(edits.filter(isInTrip).map((edit) => edit.scopeId))];
+  // A new trip is counted against the free limit under its owner's lock.
+  const needsOwnScope = edits.some((edit) => edit.kind === 'trip' || !isInTrip(edit));
+  const locked = edits.some(reachesOtherTrips)
+    ? await lockAccount(tx, userId, tripIds)
+    : await lockScopes(tx, { userId: needsOwnScope ? userId : undefined, tripIds });
+
+  const draft = new Draft(tx, userId, locked);
+  const referred = edits.flatMap((edit) => {
+    const defaults = definitionOf(edit.kind).contextDefaults?.(edit.fields, { userId });
+    return referencesIn(edit, defaults ? { ...defaults, ...edit.fields } : edit.fields);
+  });
+  // A trip that appeared after the locks were taken must not be seen, as it is not locked.
+  const lockedIds = new Set(locked.map((scope) => scope.id));
+  const keys = [...tripIds.map(tripKey), ...edits, ...referred];
+  await draft.load(keys.filter((key) => lockedIds.has(key.scopeId)));
+  return draft;
+}
+
+function isInTrip({ kind }: Edit): boolean {
+  return definitionOf(kind).scope === 'trip';
+}
+
+function reachesOtherTrips(edit: Edit): boolean {
+  return deletesTrip(edit) || (edit.kind === 'user' && 'displayName' in edit.fields);
+}

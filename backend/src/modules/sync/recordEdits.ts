@@ -1,0 +1,68 @@
+import type { Problem } from '@dayfarer/core/api';
+import {
+  checkRecord,
+  definitionOf,
+  type FieldErrors,
+  type Fields,
+  type FieldValues,
+  type Kind,
+} from '@dayfarer/core/records';
+import { invalidFields } from '../../common/errors';
+import { altersValues, type MergeableRecord, type RecordKey } from '../records';
+import { READ_ONLY_TRIP } from '../trips';
+import type { Draft } from './draft';
+import type { Edit } from './edits';
+import { SERVER_RULES } from './kindRules';
+import { createRecord, mergeFields } from './merge';
+
+export const OWNER_ONLY: Problem = {
+  code: 'forbidden',
+  message: "Only the trip's owner can change this.",
+};
+
+/** Applies an edit in the caller's own scope, or in `trip`, of which they are a member. */
+export function editRecord(draft: Draft, given: Edit, trip?: Fields<'trip'>): Problem | null {
+  const { userId } = draft;
+  const { prepare, merge = mergeFields, forbid } = SERVER_RULES[given.kind] ?? {};
+  const stored = draft.get(given);
+  const edit = prepare?.(given, stored?.fields) ?? given;
+  const merged = stored
+    ? merge(stored, edit)
+    : createRecord(edit, { userId, homeCurrency: trip?.homeCurrency });
+  if (merged === stored) return null;
+
+  const denial = (trip && checkRights(edit.kind, trip, userId)) ?? forbid?.(merged.fields);
+  if (denial) return stored && !altersValues(stored.fields, merged.fields) ? null : denial;
+
+  const errors = checkRecord(edit.kind, merged.fields) ?? checkReferences(draft, merged, stored);
+  if (errors) return invalidFields(errors);
+  draft.put(merged);
+  return null;
+}
+
+/** The records that these fields point to, each with the field that does. */
+export function referencesIn(
+  { kind, scopeId }: RecordKey,
+  fields: FieldValues
+): (RecordKey & { field: string })[] {
+  return Object.entries(definitionOf(kind).references ?? {}).flatMap(([field, target]) => {
+    const id = fields[field];
+    return typeof id === 'string' ? [{ kind: target as Kind, scopeId, id, field }] : [];
+  });
+}
+
+function checkRights(kind: Kind, trip: Fields<'trip'>, userId: string): Problem | null {
+  if (definitionOf(kind).ownerOnly && trip.ownerId !== userId) return OWNER_ONLY;
+  return trip.readOnly ? READ_ONLY_TRIP : null;
+}
+
+function checkReferences(
+  draft: Draft,
+  merged: MergeableRecord,
+  stored: MergeableRecord | undefined
+): FieldErrors | null {
+  const broken = referencesIn(merged, merged.fields).find(
+    (target) => target.id !== stored?.fields[target.field] && !draft.get(target)
+  );
+  return broken ? { [broken.field]: `This ${broken.kind} does not exist.` } : null;
+}

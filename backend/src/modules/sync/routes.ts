@@ -1,0 +1,76 @@
+import {
+  clockAheadSchema,
+  MAX_WAIT_MS,
+  pullAnswerSchema,
+  pullRequestSchema,
+  pushAnswerSchema,
+  pushRequestSchema,
+} from '@dayfarer/core/api';
+import type { FastifyReply } from 'fastify';
+import type { Api, Routes } from '../../common/http';
+import { authenticate } from '../auth';
+import { decodeCursor } from './cursor';
+import { heldPull } from './heldPull';
+import { pull } from './pull';
+import { push } from './push';
+
+export const syncRoutes: Routes = (api, services) => {
+  const holdLimit = limitHolds(api);
+  // Records were checked on their way in, so here the answers' schemas only describe.
+  api.setSerializerCompiler(() => JSON.stringify);
+
+  api.post(
+    '/sync/push',
+    {
+      schema: {
+        summary: 'Send changes',
+        body: pushRequestSchema,
+        response: { 200: pushAnswerSchema, 409: clockAheadSchema },
+      },
+    },
+    ({ caller, body }) => push(services, caller.id, body.changes)
+  );
+
+  api.post(
+    '/sync/pull',
+    {
+      schema: {
+        summary: 'Fetch what changed since a cursor',
+        body: pullRequestSchema,
+        response: { 200: pullAnswerSchema },
+      },
+    },
+    async ({ caller, body, headers }, reply) => {
+      const cursor = body.cursor === null ? null : decodeCursor(body.cursor);
+      if (!body.wait || !cursor) return (await pull(services, caller.id, cursor)).answer;
+
+      const answer = await heldPull(services, caller.id, cursor, holdLimit(reply));
+      // The device may have signed out while it waited.
+      if (answer.records.length > 0) await authenticate(services, headers.authorization);
+      return answer;
+    }
+  );
+};
+
+/** Makes signals that abort when the time is up, the device hangs up or the server closes. */
+function limitHolds(api: Api): (reply: FastifyReply) => AbortSignal {
+  const holds = new Set<AbortController>();
+  let isClosing = false;
+  api.addHook('preClose', async () => {
+    isClosing = true;
+    for (const hold of holds) hold.abort();
+  });
+
+  return (reply) => {
+    if (isClosing || reply.raw.closed) return AbortSignal.abort();
+    const hold = new AbortController();
+    const timer = setTimeout(() => hold.abort(), MAX_WAIT_MS);
+    holds.add(hold);
+    reply.raw.once('close', () => {
+      clearTimeout(timer);
+      holds.delete(hold);
+      hold.abort();
+    });
+    return hold.signal;
+  };
+}

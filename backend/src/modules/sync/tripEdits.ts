@@ -1,0 +1,64 @@
+import type { Problem } from '@dayfarer/core/api';
+import { LIMITS } from '@dayfarer/core/limits';
+import { checkRecord, type Fields } from '@dayfarer/core/records';
+import { invalidFields } from '../../common/errors';
+import { listTrips, readAccount, tripKey } from '../records';
+import { memberTraveller, TRIP_NOT_FOUND } from '../trips';
+import type { Draft } from './draft';
+import { deletesTrip, type Edit } from './edits';
+import { createRecord } from './merge';
+import { editRecord, OWNER_ONLY } from './recordEdits';
+
+const TRIP_LIMIT: Problem = {
+  code: 'premium_required',
+  message: `The free plan holds ${LIMITS.freeTrips} trips. Get Premium, or delete a trip.`,
+};
+
+/** Applies an edit to a trip, or to a record inside one. */
+export async function editInTrip(draft: Draft, edit: Edit): Promise<Problem | null> {
+  const trip = draft.get(tripKey(edit.scopeId))?.fields as Fields<'trip'> | undefined;
+  if (!trip) return edit.kind === 'trip' ? editMissingTrip(draft, edit) : TRIP_NOT_FOUND;
+  if (!trip.memberIds.includes(draft.userId)) return TRIP_NOT_FOUND;
+  if (!deletesTrip(edit)) return editRecord(draft, edit, trip);
+
+  if (trip.ownerId !== draft.userId) return OWNER_ONLY;
+  draft.deletedTripIds.add(edit.id);
+  return null;
+}
+
+async function editMissingTrip(draft: Draft, edit: Edit): Promise<Problem | null> {
+  const formerScope = draft.scope(edit.id);
+  if (!formerScope) return createTrip(draft, edit);
+  const repeatsDeletion = deletesTrip(edit) && formerScope.ownerId === draft.userId;
+  return repeatsDeletion ? null : TRIP_NOT_FOUND;
+}
+
+async function createTrip(draft: Draft, edit: Edit): Promise<Problem | null> {
+  const { userId } = draft;
+  const owner = await readAccount(draft.tx, userId);
+  const fields = { ...edit.fields, ownerIsPremium: owner.isPremium };
+  const trip = createRecord({ ...edit, fields }, { userId });
+  const errors = checkRecord('trip', trip.fields);
+  if (errors) return deletesTrip(edit) ? TRIP_NOT_FOUND : invalidFields(errors);
+
+  const needsRoom = !owner.isPremium && !deletesTrip(edit);
+  if (needsRoom && (await countOwnedTrips(draft)) >= LIMITS.freeTrips) return TRIP_LIMIT;
+  if (!(await draft.claimTripId(edit.id))) return TRIP_NOT_FOUND;
+
+  const traveller: Edit = {
+    ...edit,
+    kind: 'traveller',
+    id: userId,
+    fields: memberTraveller(owner),
+  };
+  draft.put(trip);
+  draft.put(createRecord(traveller, { userId }));
+  if (deletesTrip(edit)) draft.deletedTripIds.add(edit.id);
+  return null;
+}
+
+async function countOwnedTrips(draft: Draft): Promise<number> {
+  const stored = await listTrips(draft.tx, draft.userId);
+  const owned = stored.filter((trip) => trip.ownerId === draft.userId);
+  return owned.length + draft.createdTripIds.size - draft.deletedTripIds.size;
+}

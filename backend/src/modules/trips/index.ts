@@ -1,0 +1,2 @@
+export { READ_ONLY_TRIP, requireTrip, TRIP_NOT_FOUND } from './access';
+export { addMember, alignTripsWithAccount, deleteTrip, memberTraveller } from './service';

@@ -1,0 +1,52 @@
+import type { Account, Fields, Trip } from '@dayfarer/core/records';
+import type { Transaction } from '../../services';
+import { listTrips, readAccount, writeRecord } from '../records';
+
+/** How an account appears among a trip's people. */
+export function memberTraveller({ displayName }: Account): Partial<Fields<'traveller'>> {
+  return { name: displayName, role: 'member', deleted: false };
+}
+
+/** The caller has locked the member's scope and the trip, and has read `trip` since. */
+export async function addMember(
+  tx: Transaction,
+  trip: Pick<Trip, 'id' | 'memberIds'>,
+  member: Account,
+  now: Date
+): Promise<void> {
+  const memberIds = [...new Set([...trip.memberIds, member.id])];
+  await writeRecord(tx, 'trip', { id: trip.id }, { memberIds }, now);
+  await writeRecord(
+    tx,
+    'traveller',
+    { id: member.id, tripId: trip.id },
+    memberTraveller(member),
+    now
+  );
+  tx.announce(member.id);
+}
+
+/** Final: every trip that goes, goes through here. The caller has locked it. */
+export async function deleteTrip(tx: Transaction, tripId: string): Promise<void> {
+  await tx.scopes.close(tripId);
+  tx.announce(tripId);
+}
+
+/**
+ * Brings up to date all that a user's trips take from their account. It runs, under `lockAccount`,
+ * after the account's name or plan has changed and after one of its trips was deleted.
+ */
+export async function alignTripsWithAccount(
+  tx: Transaction,
+  userId: string,
+  now: Date
+): Promise<void> {
+  const account = await readAccount(tx, userId);
+  const traveller = memberTraveller(account);
+  for (const trip of await listTrips(tx, userId)) {
+    await writeRecord(tx, 'traveller', { id: userId, tripId: trip.id }, traveller, now);
+    if (trip.ownerId === userId && trip.ownerIsPremium !== account.isPremium) {
+      await writeRecord(tx, 'trip', { id: trip.id }, { ownerIsPremium: account.isPremium }, now);
+    }
+  }
+}

@@ -1,0 +1,19 @@
+import type { Logger } from './common/logger';
+import { createSmtpMailer } from './common/mail';
+import { WEB_APP_DIR } from './common/paths';
+import type { Settings } from './common/settings';
+import { openPostgresStorage } from './postgresStorage';
+import type { Services } from './services';
+
+export async function openProductionServices(
+  settings: Settings,
+  logger: Logger
+): Promise<Services> {
+  return {
+    ...(await openPostgresStorage(settings.databaseUrl, logger)),
+    settings: { ...settings, webAppDir: WEB_APP_DIR },
+    clock: () => new Date(),
+    logger,
+    mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
+  };
+}

@@ -1,0 +1,13 @@
+import type { Routes } from './common/http';
+import { accountRoutes } from './modules/accounts';
+import { authRoutes } from './modules/auth';
+import { healthRoutes } from './modules/health';
+import { syncRoutes } from './modules/sync';
+
+/** Each gets a Fastify context of its own, so its hooks and body parsers touch no other. */
+export const ROUTES: Record<string, Routes> = {
+  accounts: accountRoutes,
+  auth: authRoutes,
+  health: healthRoutes,
+  sync: syncRoutes,
+};

@@ -1,0 +1,30 @@
+import type { Database } from './common/postgres/database';
+import { createPostgresAccountStore } from './modules/accounts';
+import { createPostgresCodeStore, createPostgresSessionStore } from './modules/auth';
+import { createPostgresQuotaStore } from './modules/quotas';
+import { createPostgresRecordStore, createPostgresScopeStore } from './modules/records';
+
+const POSTGRES_STORES = {
+  accounts: createPostgresAccountStore,
+  codes: createPostgresCodeStore,
+  quotas: createPostgresQuotaStore,
+  records: createPostgresRecordStore,
+  scopes: createPostgresScopeStore,
+  sessions: createPostgresSessionStore,
+};
+
+export type Stores = {
+  [Name in keyof typeof POSTGRES_STORES]: ReturnType<(typeof POSTGRES_STORES)[Name]>;
+};
+
+export type StoreFactories<Source> = { [Name in keyof Stores]: (source: Source) => Stores[Name] };
+
+export function createStores<Source>(factories: StoreFactories<Source>, source: Source): Stores {
+  const stores: Record<string, unknown> = {};
+  for (const [name, create] of Object.entries(factories)) stores[name] = create(source);
+  return stores as Stores;
+}
+
+export function createPostgresStores(db: Database): Stores {
+  return createStores(POSTGRES_STORES, db);
+}
