@@ -1,0 +1,14 @@
+import type { AccountStore } from '../../../backend/src/modules/accounts';
+import type { MemoryDatabase } from './database';
+import { recordTable } from './records';
+
+export function createMemoryAccountStore(db: MemoryDatabase): AccountStore {
+  return {
+    idOf: async (email) =>
+      recordTable(db, 'user').where(({ fields }) => fields.email === email)[0]?.id,
+    ticks: async (kind, userId) =>
+      recordTable(db, kind)
+        .where(({ scopeId, fields }) => scopeId === userId && fields.done)
+        .map(({ fields }) => fields),
+  };
+}

@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { KIND_NAMES, type Fields, type Kind } from '@dayfarer/core/records';
+import { compareText } from '@dayfarer/core/text';
+import {
+  keyText,
+  type RecordStore,
+  type Room,
+  type Scope,
+  type ScopeHead,
+  type ScopeStore,
+  type StoredRecord,
+} from '../../../backend/src/modules/records';
+import type { MemoryDatabase, Table } from './database';
+
+type ScopeRow = Scope & Pick<ScopeHead, 'kindVersions'>;
+
+export function recordTable<K extends Kind>(
+  db: MemoryDatabase,
+  kind: K
+): Table<StoredRecord & { fields: Fields<K> }> {
+  return db.table(kind);
+}
+
+export function createMemoryRecordStore(db: MemoryDatabase): RecordStore {
+  const scopes = db.table<ScopeRow>('scopes');
+  for (const kind of KIND_NAMES) db.table<StoredRecord>(kind, (record) => [record.scopeId]);
+
+  return {
+    find: async (kind, keys) =>
+      keys.flatMap((key) => recordTable(db, kind).get(keyText(key)) ?? []),
+
+    async since(kind, ranges, room) {
+      const records = ranges.flatMap(({ scopeId, after }) =>
+        recordTable(db, kind)
+          .where((record) => record.scopeId === scopeId && record.version > after)
+          .sort((a, b) => a.version - b.version)
+      );
+      return room ? records.slice(0, countFitting(records, room) + 1) : records;
+    },
+
+    async save(kind, records) {
+      for (const record of records) {
+        const scope = scopes.get(record.scopeId);
+        if (!scope) throw new Error('A record needs a scope.');
+        db.table<StoredRecord>(kind).set(keyText(record), record);
+        scopes.update(scope.id, {
+          version: Math.max(scope.version, record.version),
+          kindVersions: { ...scope.kindVersions, [kind]: record.version },
+        });
+      }
+    },
+  };
+}
+
+export function createMemoryScopeStore(db: MemoryDatabase): ScopeStore {
+  const scopes = db.table<ScopeRow>('scopes');
+  let epoch = randomUUID();
+
+  const headOf = (id: string, ownerIsPremium: boolean): ScopeHead => {
+    const { version = 0, kindVersions = {} } = scopes.get(id) ?? {};
+    return { id, version, kindVersions, ownerIsPremium };
+  };
+
+  return {
+    async create(id, ownerId) {
+      if (scopes.get(id)) return false;
+      scopes.set(id, { id, ownerId, version: 0, kindVersions: {}, closed: false });
+      return true;
+    },
+
+    lock: async (type, ids) =>
+      [...new Set(ids)]
+        .flatMap((id) => scopes.get(id) ?? [])
+        .filter((scope) => (scope.id === scope.ownerId) === (type === 'user')),
+
+    async visibleTo(id) {
+      const user = recordTable(db, 'user').get(keyText({ kind: 'user', scopeId: id, id }));
+      if (!user) return undefined;
+      const trips = recordTable(db, 'trip')
+        .where((trip) => trip.fields.memberIds.includes(id))
+        .map((trip) => headOf(trip.id, trip.fields.ownerIsPremium))
+        .sort((a, b) => compareText(a.id, b.id));
+      return { epoch, heads: [headOf(id, user.fields.isPremium), ...trips] };
+    },
+
+    async close(id) {
+      db.deleteAllOf(id);
+      scopes.update(id, { closed: true, kindVersions: {} });
+    },
+
+    async renewEpoch() {
+      epoch = randomUUID();
+    },
+  };
+}
+
+function countFitting(records: readonly StoredRecord[], room: Room): number {
+  let bytes = 0;
+  const firstTooMany = records.findIndex((record, index) => {
+    bytes += record.jsonBytes;
+    return index >= room.count || bytes > room.bytes;
+  });
+  return firstTooMany === -1 ? records.length : firstTooMany;
+}

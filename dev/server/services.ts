@@ -1,0 +1,34 @@
+import type { Logger } from '../../backend/src/common/logger';
+import type { Mailer } from '../../backend/src/common/mail';
+import { WEB_APP_DIR } from '../../backend/src/common/paths';
+import { DEFAULT_REQUESTS_PER_MINUTE } from '../../backend/src/common/settings';
+import { openPostgresStorage } from '../../backend/src/postgresStorage';
+import type { ServerSettings, Services } from '../../backend/src/services';
+import { openMemoryStorage } from './memory/storage';
+
+interface DevOptions {
+  /** Without it, everything is kept in memory. */
+  databaseUrl?: string;
+  logger: Logger;
+  mailer: Mailer;
+  settings?: Partial<ServerSettings>;
+}
+
+/** The services of the dev server, and of every server that a test starts in its own process. */
+export async function openDevServices(options: DevOptions): Promise<Services> {
+  const { databaseUrl, logger, mailer, settings } = options;
+  return {
+    ...(databaseUrl ? await openPostgresStorage(databaseUrl, logger) : openMemoryStorage()),
+    settings: {
+      publicUrl: 'http://localhost',
+      supportEmail: 'support@dayfarer.test',
+      trustProxy: false,
+      requestsPerMinute: DEFAULT_REQUESTS_PER_MINUTE,
+      webAppDir: WEB_APP_DIR,
+      ...settings,
+    },
+    clock: () => new Date(),
+    logger,
+    mailer,
+  };
+}

@@ -1,0 +1,24 @@
+import { updateAccount } from '../../backend/src/modules/accounts';
+import { lockScopes, readAccount, readRecord } from '../../backend/src/modules/records';
+import { addMember } from '../../backend/src/modules/trips';
+import type { Storage } from '../../backend/src/services';
+
+type Identified = { id: string };
+
+/** Short cuts that set a scene directly in the stores. */
+export function arrangeWith(storage: Storage, now: () => Date) {
+  return {
+    makePremium: (user: Identified, isPremium = true) =>
+      storage.transaction((tx) => {
+        const premiumSource = isPremium ? 'operator' : null;
+        return updateAccount(tx, user.id, { isPremium, premiumSource }, now());
+      }),
+
+    addMember: (trip: Identified, user: Identified) =>
+      storage.transaction(async (tx) => {
+        await lockScopes(tx, { userId: user.id, tripIds: [trip.id] });
+        const stored = await readRecord(tx, 'trip', { id: trip.id });
+        await addMember(tx, stored!, await readAccount(tx, user.id), now());
+      }),
+  };
+}
