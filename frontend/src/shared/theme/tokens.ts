@@ -84,6 +84,7 @@ export const RADII = { control: 12, card: 16, sheet: 24 } as const;
 
 export const SHADOWS = {
   card: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.05)' },
+  bar: { boxShadow: '0 3px 14px rgba(0, 0, 0, 0.12)' },
   floating: { boxShadow: '0 4px 14px rgba(0, 0, 0, 0.16)' },
 } as const;
 

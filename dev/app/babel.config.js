@@ -1,0 +1,1 @@
+module.exports = require('@dayfarer/frontend/babel.config');

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@dayfarer/frontend/scripts/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);

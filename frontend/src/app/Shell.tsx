@@ -1,0 +1,38 @@
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { SignInPage } from '@/pages/sign-in/SignInPage';
+import { UnreadablePage } from '@/pages/trouble/UnreadablePage';
+import { useSessionState } from '@/shared/session';
+import { ThemeProvider } from '@/shared/theme/ThemeProvider';
+import { useAppFonts } from '@/shared/theme/useAppFonts';
+import { ErrorBoundary } from './ErrorBoundary';
+import { SessionScope } from './SessionScope';
+import { SignedInApp } from './SignedInApp';
+import { useThemePreference } from './useThemePreference';
+
+/** Shows what the session's state calls for, once the splash screen can go. */
+export function Shell({ signInExtras }: { signInExtras: ReactNode }): ReactNode {
+  const session = useSessionState();
+  const isReady = useAppFonts() && session.status !== 'opening';
+  const preference = useThemePreference(session);
+
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+
+  return (
+    <ThemeProvider preference={preference}>
+      {isReady && (
+        <ErrorBoundary key={session.status}>
+          <SessionScope>
+            {session.status === 'unreadable' && <UnreadablePage cause={session.cause} />}
+            {session.status === 'signedOut' && (
+              <SignInPage hasExpired={session.hasExpired} extras={signInExtras} />
+            )}
+            {session.status === 'signedIn' && <SignedInApp workspace={session.workspace} />}
+          </SessionScope>
+        </ErrorBoundary>
+      )}
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,5 @@
+import type { AccountCleanup } from '@/shared/session';
+import { forgetOpenLink } from './navigation/links';
+
+/** What has to go from the device when a session ends, besides the account's storage. */
+export const ACCOUNT_CLEANUPS: readonly AccountCleanup[] = [forgetOpenLink];

@@ -1,0 +1,21 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Suspense, use, type ReactNode } from 'react';
+
+const FOREVER = new Promise<never>(() => {});
+
+/**
+ * The browser's counterpart of `freezeOnBlur`. A suspended screen keeps its state, but is neither
+ * redrawn nor within reach of a keyboard or a screen reader.
+ */
+export function RestWhenCovered({ children }: { children: ReactNode }): ReactNode {
+  const isInFront = useIsFocused();
+  return (
+    <Suspense>
+      <Gate isOpen={isInFront}>{children}</Gate>
+    </Suspense>
+  );
+}
+
+function Gate({ isOpen, children }: { isOpen: boolean; children: ReactNode }): ReactNode {
+  return isOpen ? children : use(FOREVER);
+}

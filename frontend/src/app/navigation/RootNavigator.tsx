@@ -1,0 +1,44 @@
+import { NavigationContainer, type DocumentTitleOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { navigationTheme } from '@/shared/theme/libraryThemes';
+import { useScheme } from '@/shared/theme/usePalette';
+import { ErrorBoundary } from '../ErrorBoundary';
+import { LINKS } from './links';
+import { RestWhenCovered } from './RestWhenCovered';
+import { STACK_SCREENS } from './screens';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const DOCUMENT_TITLE: DocumentTitleOptions = {
+  formatter: (options) => (options?.title ? `${options.title} · Dayfarer` : 'Dayfarer'),
+};
+
+export function RootNavigator(): ReactNode {
+  const scheme = useScheme();
+  const theme = useMemo(() => navigationTheme(scheme), [scheme]);
+  return (
+    <NavigationContainer theme={theme} linking={LINKS} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Group
+          screenLayout={({ navigation, children }) => (
+            <RestWhenCovered>
+              <ErrorBoundary onBack={navigation.goBack}>{children}</ErrorBoundary>
+            </RestWhenCovered>
+          )}
+        >
+          {Object.entries(STACK_SCREENS).map(([name, { page, title }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={page as ComponentType}
+              options={{ title }}
+            />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,30 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
+import { Platform } from 'react-native';
+import type { RootRoutes } from '@/shared/navigation/routes';
+import type { AccountCleanup } from '@/shared/session';
+import { STACK_SCREENS } from './screens';
+import { TABS } from './tabs';
+
+const BASE_PATH = 'app';
+
+export const LINKS: LinkingOptions<RootRoutes> = {
+  prefixes: ['dayfarer://'],
+  // The latest link, not the first: one may have arrived while the user was signing in.
+  getInitialURL: getLinkingURL,
+  config: {
+    path: BASE_PATH,
+    // Puts the tabs under a linked screen, so that it has a way back.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: Object.fromEntries(TABS.map(({ name }) => [name, name.toLowerCase()])) },
+      ...Object.fromEntries(Object.entries(STACK_SCREENS).map(([name, { path }]) => [name, path])),
+    },
+  },
+};
+
+/** After signing out, the next sign-in opens Today. An expired session returns to where it was. */
+export const forgetOpenLink: AccountCleanup = async ({ keepUnsent: hasExpired }) => {
+  if (Platform.OS !== 'web') clearInitialURL();
+  else if (!hasExpired) window.history.replaceState(null, '', `/${BASE_PATH}/`);
+};

@@ -1,0 +1,23 @@
+import type { Account } from '@dayfarer/core/records';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/shared/ui/Avatar';
+import { Pill } from '@/shared/ui/Pill';
+import { Text } from '@/shared/ui/Text';
+
+export function ProfileHeader({ account }: { account: Account }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3 px-4 pb-4 pt-[30px]">
+      <Avatar name={account.displayName} size={52} />
+      <View className="flex-1">
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {account.displayName}
+        </Text>
+        <Text variant="secondary" numberOfLines={1}>
+          {account.email}
+        </Text>
+      </View>
+      {account.isPremium && <Pill label="Premium" tint="brand" />}
+    </View>
+  );
+}
