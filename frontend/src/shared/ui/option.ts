@@ -6,6 +6,8 @@ export interface Option<Value> {
   label: string;
   detail?: string;
   icon?: IconName;
+  /** Other names that a search finds it by. */
+  keywords?: readonly string[];
 }
 
 export interface ChoiceProps<Value> {

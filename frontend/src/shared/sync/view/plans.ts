@@ -26,6 +26,7 @@ export interface Plans {
   /** False for a moment after a start, while old months and past trips' contents are read. */
   hasHistory: boolean;
   find<K extends Kind>(kind: K, ref: Ref<K>): Entity<K> | undefined;
+  findEvenIfDeleted<K extends Kind>(kind: K, ref: Ref<K>): Entity<K> | undefined;
   /** True for a deleted record too. */
   everExisted<K extends Kind>(kind: K, ref: Ref<K>): boolean;
   isOnServer<K extends Kind>(kind: K, ref: Ref<K>): boolean;
@@ -64,6 +65,7 @@ export function createPlans({ index, ticks, isServed, ...facts }: Sources): Plan
       const entity = index.get(addressFor(kind, ref));
       return entity && 'deleted' in entity && entity.deleted ? undefined : entity;
     },
+    findEvenIfDeleted: (kind, ref) => index.get(addressFor(kind, ref)),
     everExisted: (kind, ref) => index.get(addressFor(kind, ref)) !== undefined,
     isOnServer: (kind, ref) => isServed(addressFor(kind, ref)),
     trips: () => index.list('trip', LIST.all),

@@ -1,0 +1,21 @@
+import { matchOptions } from '@/shared/ui/matchOptions';
+import { currencyOptions } from './currencyOptions';
+
+test('the given currencies come first, once each, and the rest follow by name', () => {
+  const codes = currencyOptions(['JPY', 'EUR', 'JPY', 'nonsense']).map(({ value }) => value);
+  expect(codes.slice(0, 3)).toEqual(['JPY', 'EUR', 'AFN']);
+  expect(new Set(codes).size).toBe(codes.length);
+});
+
+test.each([
+  ['yen', 'JPY'],
+  ['chf', 'CHF'],
+  ['try', 'TRY'],
+  ['Portugal', 'EUR'],
+  ['espana', 'EUR'],
+  ['india', 'INR'],
+  ['UK', 'GBP'],
+  ['thai', 'THB'],
+])('searching for %s puts %s first', (query, code) => {
+  expect(matchOptions(currencyOptions(['USD']), query)[0].value).toBe(code);
+});
