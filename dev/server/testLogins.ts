@@ -1,0 +1,42 @@
+import { sessionSchema } from '@dayfarer/core/api';
+import { timeZoneSchema } from '@dayfarer/core/records';
+import { z } from 'zod';
+import type { Routes } from '../../backend/src/common/http';
+import { openAccount, updateAccount } from '../../backend/src/modules/accounts';
+import { startSession } from '../../backend/src/modules/auth';
+import { push } from '../../backend/src/modules/sync';
+import type { Services } from '../../backend/src/services';
+import { samplePlans } from '../samples';
+
+const FREE_EMAIL = 'free@dayfarer.test';
+const PREMIUM_EMAIL = 'premium@dayfarer.test';
+
+export const TEST_LOGINS = [
+  { email: PREMIUM_EMAIL, label: 'Premium, with sample plans' },
+  { email: FREE_EMAIL, label: 'Free, with nothing yet' },
+];
+
+/** Gives the Premium login its sample plans, unless it exists. The free one needs nothing. */
+export async function seedTestLogins(services: Services, tz: string): Promise<void> {
+  if (await services.stores.accounts.idOf(PREMIUM_EMAIL)) return;
+  const now = services.clock();
+  const userId = await services.transaction(async (tx) => {
+    const id = await openAccount(tx, PREMIUM_EMAIL, tz, now);
+    const fields = { displayName: 'Premium Tester', isPremium: true, premiumSource: 'operator' };
+    await updateAccount(tx, id, fields, now);
+    return id;
+  });
+  const { refused } = await push(services, userId, samplePlans(userId, tz, now));
+  if (refused.length > 0) throw new Error(`Sample plans were refused: ${JSON.stringify(refused)}`);
+}
+
+/** Signs the test logins, and nobody else, in without a code. */
+export const testLoginRoutes: Routes = (api, services) => {
+  const body = z.object({ email: z.enum([FREE_EMAIL, PREMIUM_EMAIL]), tz: timeZoneSchema });
+  api.get('/dev/logins', { schema: { hide: true } }, () => TEST_LOGINS);
+  api.post(
+    '/dev/sessions',
+    { schema: { hide: true, body, response: { 200: sessionSchema } } },
+    (request) => startSession(services, request.body.email, request.body.tz)
+  );
+};
