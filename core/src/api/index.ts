@@ -1,4 +1,5 @@
 export * from './ai';
 export * from './auth';
 export * from './errors';
+export * from './places';
 export * from './sync';

@@ -1,0 +1,5 @@
+export type { KnownPlace } from './gazetteer';
+export { locateDestination, placeById, placeNamedIn } from './locate';
+export { mainTownsOf, nearestTown, townsNear } from './nearby';
+export { searchPlaces } from './search';
+export { countryOfZone } from './zones';
