@@ -2,6 +2,7 @@ import type { Routes } from './common/http';
 import { accountRoutes } from './modules/accounts';
 import { authRoutes } from './modules/auth';
 import { healthRoutes } from './modules/health';
+import { placeRoutes } from './modules/places';
 import { syncRoutes } from './modules/sync';
 
 /** Each gets a Fastify context of its own, so its hooks and body parsers touch no other. */
@@ -9,5 +10,6 @@ export const ROUTES: Record<string, Routes> = {
   accounts: accountRoutes,
   auth: authRoutes,
   health: healthRoutes,
+  places: placeRoutes,
   sync: syncRoutes,
 };
