@@ -1,6 +1,7 @@
 import type { Routes } from './common/http';
 import { accountRoutes } from './modules/accounts';
 import { authRoutes } from './modules/auth';
+import { guideRoutes } from './modules/guide';
 import { healthRoutes } from './modules/health';
 import { placeRoutes } from './modules/places';
 import { syncRoutes } from './modules/sync';
@@ -9,6 +10,7 @@ import { syncRoutes } from './modules/sync';
 export const ROUTES: Record<string, Routes> = {
   accounts: accountRoutes,
   auth: authRoutes,
+  guide: guideRoutes,
   health: healthRoutes,
   places: placeRoutes,
   sync: syncRoutes,

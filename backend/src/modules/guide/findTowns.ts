@@ -9,10 +9,6 @@ export function townsNear(point: Coordinates, withinKm: number): GuideTown[] {
     .sort((a, b) => distanceKm(point, a) - distanceKm(point, b));
 }
 
-export function nearestTown(point: Coordinates, withinKm = Infinity): GuideTown | null {
-  return townsNear(point, withinKm)[0] ?? null;
-}
-
 /** Most popular first. */
 export function townsOfCountry(countryCode: string): GuideTown[] {
   return guideTowns().filter((town) => town.countryCode === countryCode);
