@@ -155,8 +155,9 @@ export class Replica {
     return true;
   }
 
+  /** Leftovers only take room, so a failure here can wait for the next start. */
   removeLeftovers(): Promise<void> {
-    return this.files.keepOnly(this.manifest.chunks);
+    return this.files.keepOnly(this.manifest.chunks).catch(() => undefined);
   }
 
   private beginFreshPull(afterRestore: boolean): void {

@@ -1,0 +1,123 @@
+import { ApiError } from '@/shared/api';
+import { InvalidRecordError } from '@/shared/sync';
+import { discardScope, retryScope } from '@/shared/sync/exchange/refusals';
+import { edit, newTask, newTrip } from '../support/changes';
+import { describeInMemory } from '../support/eachStore';
+import { openEngine, syncAll, transportTo } from './support/engine';
+
+describeInMemory('a change that cannot be synced', (server) => {
+  async function collaboratorsPhone() {
+    const [owner, friend, trip] = [await server.signIn(), await server.signIn(), newTrip()];
+    await owner.save(trip);
+    await server.addMember(trip, friend);
+    const phone = await openEngine(server, friend);
+    await phone.sync();
+    return { owner, trip, phone };
+  }
+
+  async function phoneWithThirdTrip() {
+    const user = await server.signIn();
+    const first = newTrip();
+    await user.save(first, newTrip());
+    const phone = await openEngine(server, user);
+    const tripId = phone.write.create('trip', newTrip({ name: 'Third' }).fields);
+    phone.write.create('packingItem', { tripId, name: 'Socks' });
+    await syncAll(phone);
+    return { user, first, phone, tripId };
+  }
+
+  test('is listed with its reason, blocks nothing, and leaves the record as the server has it', async () => {
+    const { trip, phone } = await collaboratorsPhone();
+    phone.write.update('trip', trip, { name: 'Mine now' });
+    phone.write.create('packingItem', { tripId: trip.id, name: 'Socks' });
+    await phone.sync();
+
+    const restarted = await phone.restart();
+    expect(restarted.notSynced()).toMatchObject([
+      { tripId: trip.id, isTripLost: false, changes: [{ reason: expect.stringMatching(/owner/) }] },
+    ]);
+    expect(restarted.plans().trips()).toMatchObject([{ name: 'Kyoto' }]);
+    expect(restarted.state().waitingCount).toBe(0);
+
+    discardScope(restarted.local, trip.id);
+    expect((await restarted.restart()).notSynced()).toEqual([]);
+  });
+
+  test('stays on its device as a third trip, and goes up once there is room', async () => {
+    const { user, first, phone, tripId } = await phoneWithThirdTrip();
+    expect(phone.plans().inTrip('packingItem', tripId)).toHaveLength(1);
+    expect(phone.notSynced()).toMatchObject([{ tripName: 'Third', isTripLost: false }]);
+
+    await user.save(edit(first, { deleted: true }));
+    await syncAll(phone);
+
+    expect(phone.notSynced()).toEqual([]);
+    expect(await user.all('packingItem')).toMatchObject([{ tripId, name: 'Socks' }]);
+  });
+
+  test('goes with a third trip that the user deletes', async () => {
+    const { user, phone, tripId } = await phoneWithThirdTrip();
+    phone.write.remove('trip', { id: tripId });
+    await syncAll(phone);
+
+    expect([phone.notSynced(), phone.plans().trips().length]).toEqual([[], 2]);
+    expect(await user.all('trip')).toHaveLength(2);
+  });
+
+  test('is kept, with its names, when its trip is lost', async () => {
+    const { owner, trip, phone } = await collaboratorsPhone();
+    phone.write.create('itineraryItem', { tripId: trip.id, title: 'Tea ceremony' });
+    await owner.save(edit(trip, { deleted: true }));
+    await phone.sync();
+
+    expect(phone.plans().inTrip('itineraryItem', trip.id)).toEqual([]);
+    expect(phone.notSynced()).toMatchObject([
+      { tripName: 'Kyoto', isTripLost: true, changes: [{ title: 'Tea ceremony' }] },
+    ]);
+  });
+
+  test('is singled out when a proxy turns its whole batch away, and Retry keeps its stamp', async () => {
+    const user = await server.signIn();
+    const direct = transportTo(server, user);
+    let limit = 5000;
+    const push = async (changes) => {
+      if (JSON.stringify(changes).length > limit)
+        throw new ApiError({ status: 413, body: '<html>' });
+      return direct.push(changes);
+    };
+    const phone = await openEngine(server, user, { transport: { ...direct, push } });
+    for (const notes of ['', '', 'x'.repeat(6000), ''])
+      phone.write.create('task', { title: 'Task', notes });
+    await phone.sync();
+    expect(await user.all('task')).toHaveLength(3);
+
+    const [{ change }] = phone.state().refused;
+    limit = Infinity;
+    retryScope(phone.local, undefined);
+    await phone.sync();
+    expect(await user.read(change)).toMatchObject({ updatedAt: change.updatedAt });
+  });
+
+  test('is never queued if it is invalid, and neither is the rest of its batch', async () => {
+    const phone = await openEngine(server, await server.signIn());
+    const addBoth = () => ['Fine', ''].forEach((title) => phone.write.create('task', { title }));
+
+    expect(() => phone.write.batch(addBoth)).toThrow(InvalidRecordError);
+    expect([phone.plans().openTasks(), phone.state().waitingCount]).toEqual([[], 0]);
+  });
+});
+
+describeInMemory('an abandoned pull', (server) => {
+  test('is ignored when its answer comes after all', async () => {
+    const user = await server.signIn();
+    await user.save(newTask());
+    const phone = await openEngine(server, user);
+    const attempt = new AbortController();
+
+    const pulling = phone.exchange.pull(attempt.signal);
+    attempt.abort();
+
+    await expect(pulling).rejects.toThrow('abandoned');
+    expect(phone.plans().openTasks()).toEqual([]);
+  });
+});

@@ -1,0 +1,61 @@
+import { tripScopeOf } from '@dayfarer/core/records';
+import { keyOf } from '@/shared/sync/heldRecord';
+
+const contentOf = (change) => `${keyOf(change)} ${JSON.stringify(change.fields)}`;
+
+/** Watches storage and the wire from outside, to say afterwards what must have become of each edit. */
+export function createLedger() {
+  const stored = new Map();
+  const accepted = [];
+
+  return {
+    noteStored(key, value) {
+      if (!key.includes('/outbox/') || value === undefined) return;
+      for (const { change } of JSON.parse(value)) stored.set(contentOf(change), change);
+    },
+
+    notePush(changes, { refused }) {
+      accepted.push(...changes.filter((_, index) => !refused.some((each) => each.index === index)));
+    },
+
+    /** Stored edits that reached neither the server nor "Not synced", in trips that nobody deleted. */
+    lostEdits(refusedEntries) {
+      const kept = new Set(
+        [...accepted, ...refusedEntries.map(({ change }) => change)].map(contentOf)
+      );
+      const deletedTrips = [...stored.values()]
+        .filter(({ kind, fields }) => kind === 'trip' && fields.deleted)
+        .map(({ id }) => id);
+      return [...stored]
+        .filter(
+          ([content, change]) => !kept.has(content) && !deletedTrips.includes(tripScopeOf(change))
+        )
+        .map(([content]) => content);
+    },
+
+    /** For each record, the value with the latest stamp in each field. */
+    expectedFields() {
+      const records = new Map();
+      // Of two equal stamps the first to arrive stays, so that one is applied last here.
+      const inOrder = accepted
+        .toReversed()
+        .toSorted((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt));
+      for (const change of inOrder.filter(({ kind }) => kind !== 'journalEntry')) {
+        const fields = { ...records.get(keyOf(change))?.fields, ...change.fields };
+        records.set(keyOf(change), { ...change, fields });
+      }
+      return [...records.values()];
+    },
+
+    /** The texts of a journal entry that nobody replaced. */
+    expectedTexts(record) {
+      const writes = accepted
+        .filter((change) => keyOf(change) === keyOf(record))
+        .map(({ fields }) => fields);
+      const replaced = writes.flatMap(({ replacesTextIds }) => replacesTextIds);
+      return new Set(
+        writes.filter(({ textId }) => !replaced.includes(textId)).map(({ text }) => text)
+      );
+    },
+  };
+}
