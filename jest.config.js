@@ -7,6 +7,12 @@ const ESM_ONLY_PACKAGES = [
   '@borewit',
 ];
 
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/frontend/src/$1',
+  // Jest misreads this package's export patterns, so Node resolves it.
+  '^chrono-node/en$': require.resolve('chrono-node/en'),
+};
+
 /** `*.test.ts` runs on Node; `*.test.tsx` runs under the iOS and the Android preset. */
 module.exports = {
   testTimeout: 60_000,
@@ -17,7 +23,7 @@ module.exports = {
       testMatch: ['<rootDir>/{core,backend,frontend,dev,test}/**/*.test.ts'],
       transform: { '\\.(ts|m?js)$': '<rootDir>/test/support/esbuildTransform.js' },
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
-      moduleNameMapper: { '^@/(.*)$': '<rootDir>/frontend/src/$1' },
+      moduleNameMapper,
     },
   ],
 };

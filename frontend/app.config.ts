@@ -30,6 +30,8 @@ const config: ExpoConfig = {
       monochromeImage: asset('adaptive-icon.png'),
       backgroundColor: light.brand,
     },
+    // Reminders ring on the minute only with these: the first on Android 12, the second from 13.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: asset('favicon.png') },

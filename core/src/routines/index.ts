@@ -1,5 +1,6 @@
 import { isWithin, weekdayOf, type CalendarDate, type DateRange } from '../dates';
 import { routineInstanceId, type Routine, type Task } from '../records';
+import { compareNullsLast, compareText } from '../text';
 
 export type RoutineInstance = Pick<
   Task,
@@ -37,4 +38,8 @@ export function instanceOf(routine: Routine, date: CalendarDate): RoutineInstanc
     dueTime: routine.time,
     reminderOffsetMin: routine.time ? routine.reminderOffsetMin : null,
   };
+}
+
+export function byTimeOfDay(a: Routine, b: Routine): number {
+  return compareNullsLast(a.time, b.time) || compareText(a.title, b.title);
 }

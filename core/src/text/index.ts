@@ -33,6 +33,12 @@ export function compareText(a: string, b: string): number {
   return a < b ? -1 : 1;
 }
 
+/** For dates and times that may be missing. */
+export function compareNullsLast(a: string | null, b: string | null): number {
+  if (a === null || b === null) return Number(a === null) - Number(b === null);
+  return compareText(a, b);
+}
+
 /** "1 night", "3 nights". */
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;

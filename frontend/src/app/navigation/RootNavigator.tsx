@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { navigationTheme } from '@/shared/theme/libraryThemes';
 import { useScheme } from '@/shared/theme/usePalette';
+import { DayKeeper } from '../DayKeeper';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { LINKS } from './links';
 import { RestWhenCovered } from './RestWhenCovered';
@@ -39,6 +40,7 @@ export function RootNavigator(): ReactNode {
           ))}
         </Stack.Group>
       </Stack.Navigator>
+      <DayKeeper />
     </NavigationContainer>
   );
 }

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
+import { RoutinesPage } from '@/pages/routines/RoutinesPage';
 import { SyncPage } from '@/pages/sync/SyncPage';
+import { TaskPage } from '@/pages/task/TaskPage';
 import type { PageProps, StackRoutes } from '@/shared/navigation/routes';
 
 type StackScreens = {
@@ -13,5 +15,7 @@ type StackScreens = {
 };
 
 export const STACK_SCREENS: StackScreens = {
+  Task: { page: TaskPage, path: 'tasks/:taskId', title: 'Task' },
+  Routines: { page: RoutinesPage, path: 'routines', title: 'Routines' },
   Sync: { page: SyncPage, path: 'sync', title: 'Sync' },
 };

@@ -1,14 +1,43 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ProgressPills } from '@/features/progress/ui/ProgressPills';
+import { useHasReminders } from '@/features/reminders/model/useReminders';
+import { RestingNote } from '@/features/routines/ui/RestingNote';
+import { NewTaskSheet } from '@/features/tasks/ui/NewTaskSheet';
+import { TodayTasks } from '@/features/tasks/ui/TodayTasks';
 import { formatDate } from '@/shared/format/dates';
+import { PermissionBanner } from '@/shared/notifications/PermissionBanner';
 import { useToday } from '@/shared/time/useToday';
-import { EmptyState } from '@/shared/ui/EmptyState';
+import { AddButton } from '@/shared/ui/AddButton';
 import { TabScreen } from '@/shared/ui/TabScreen';
+import { useOpenTask } from '../task/useOpenTask';
 
 export function TodayPage(): ReactNode {
   const today = useToday();
+  const openTask = useOpenTask();
+  const hasReminders = useHasReminders();
+  const [adding, setAdding] = useState(false);
+  const add = (): void => setAdding(true);
+
+  const aboveTasks = <View className="gap-3">{hasReminders && <PermissionBanner />}</View>;
+
   return (
-    <TabScreen title="Today" overline={formatDate(today, 'long')}>
-      <EmptyState icon="white-balance-sunny" title="Nothing planned — add a task." />
+    <TabScreen
+      title="Today"
+      overline={formatDate(today, 'long')}
+      actions={<ProgressPills />}
+      scroll={false}
+      floating={<AddButton label="New task" onPress={add} />}
+      testID="tasks-today-screen"
+    >
+      <TodayTasks
+        today={today}
+        header={aboveTasks}
+        footer={<RestingNote today={today} />}
+        onOpen={openTask}
+        onAdd={add}
+      />
+      {adding && <NewTaskSheet date={today} onClose={() => setAdding(false)} />}
     </TabScreen>
   );
 }

@@ -1,0 +1,28 @@
+import { countOf } from '@dayfarer/core/text';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatNumber } from '@/shared/format/numbers';
+import { Pill } from '@/shared/ui/Pill';
+import { useProgress } from '../model/useProgress';
+
+export function ProgressPills(): ReactNode {
+  const { streakCurrent, xp } = useProgress();
+  const streak = countOf(streakCurrent, 'day');
+  const points = `${formatNumber(xp)} XP`;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`Streak of ${streak}, ${points}`}
+      className="shrink flex-row flex-wrap gap-2"
+    >
+      <Pill
+        icon="fire"
+        label={streak}
+        tint={streakCurrent > 0 ? 'brand' : 'neutral'}
+        testID="progress-today-streak"
+      />
+      <Pill icon="star-four-points" label={points} testID="progress-today-xp" />
+    </View>
+  );
+}

@@ -1,0 +1,138 @@
+import { clockTimeAt, localDate, type CalendarDate, type ClockTime } from '@dayfarer/core/dates';
+import { LIMITS } from '@dayfarer/core/limits';
+import { dateSchema } from '@dayfarer/core/records';
+import { casual, GB, type ParsedResult } from 'chrono-node/en';
+
+type Span = readonly [start: number, end: number];
+
+/** Something understood in a title. */
+export interface Understood<Value> {
+  value: Value;
+  /** Stays the same while other parts of the title are typed. */
+  key: string;
+  /** The words that said it, which the saved title can do without. */
+  spans: readonly Span[];
+}
+
+export interface When {
+  date?: Understood<CalendarDate>;
+  time?: Understood<ClockTime>;
+}
+
+/** What chrono found, with the word that leads up to it. */
+interface Phrase {
+  result: ParsedResult;
+  start: number;
+  text: string;
+  isLed: boolean;
+  isLast: boolean;
+}
+
+// Chrono finds a date in "sun cream" and a time in "for 30 minutes". These keep what people mean.
+const LEAD = /\b(?:due\s+)?(?:on|by|at|due|this|next)\s+$/i;
+const STARTS_LED = /^(?:on|by|at|due|this|next)\s/i;
+const NOT_A_DEADLINE = /\b(?:every|each|since|from|about|of|last)\s+$/i;
+const CLOCK =
+  /(?:\b(?:at|by)\s+|@\s*)?\b(?:\d{1,2}(?:[:.]\d\d)?\s*[ap]\.?m\b\.?|\d{1,2}:\d\d|noon|midday)/i;
+const BARE_HOUR = /\bat\s+\d{1,2}(?:\.\d\d)?(?:\s*o.?clock)?\b/i;
+const DELAY = /\bin\s+(?:\S+\s+){0,3}?\d*(?:min(?:ute)?|h(?:ou)?r|day|week|month)s?\b/i;
+const NAMED_DAY = /\b(?:today|tonight|tomorrow|tmrw?|next\s+(?:week|month))\b/i;
+const WEEKDAY = /\b(?:mon|tues|wednes|thurs|fri|satur|sun)day\b|\b(?:mon|tues?|thu|thurs|fri)\b/i;
+const MONTH = /(?:\b|\d)(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
+const DAY_AND_MONTH = /\d\/\d/;
+const WITH_YEAR = /\d[/.-]\d+[/.-]\d/;
+const LAST_AFTERNOON_HOUR = 6;
+
+/** The date and the time that a title names, such as "tomorrow 9am". */
+export function readWhen(title: string, now: Date, isDayFirst: boolean): When {
+  const when: When = {};
+  if (title.length > 2 * LIMITS.titleLength) return when;
+  // The British parser takes "April 15" for a month in 2015, so it gets only dates in digits.
+  const parser = isDayFirst && (DAY_AND_MONTH.test(title) || WITH_YEAR.test(title)) ? GB : casual;
+  for (const result of parser.parse(title, now, { forwardDate: true })) {
+    const phrase = phraseOf(result, title);
+    if (phrase) Object.assign(when, readPhrase(phrase, localDate(now)));
+  }
+  return when;
+}
+
+export function withoutWords(
+  title: string,
+  parts: readonly (Understood<unknown> | undefined)[]
+): string {
+  const spans = parts.flatMap((part) => part?.spans ?? []);
+  if (spans.length === 0) return title;
+  const blanked = spans.reduce(
+    (text, [start, end]) => text.slice(0, start) + ' '.repeat(end - start) + text.slice(end),
+    title
+  );
+  return blanked
+    .replace(/\s+/g, ' ')
+    .replace(/ ([,.!?])(?= |$)/g, '$1')
+    .replace(/^[ ,:–-]+|[ ,:–-]+$/g, '');
+}
+
+function phraseOf(result: ParsedResult, title: string): Phrase | null {
+  const before = title.slice(0, result.index);
+  const after = title.slice(result.index + result.text.length);
+  if (NOT_A_DEADLINE.test(before) || /^['’]s/.test(after)) return null;
+  const lead = LEAD.exec(before)?.[0] ?? '';
+  const text = lead + result.text;
+  return {
+    result,
+    start: result.index - lead.length,
+    text,
+    isLed: STARTS_LED.test(text),
+    isLast: /^[\s.!]*$/.test(after),
+  };
+}
+
+function readPhrase(phrase: Phrase, today: CalendarDate): When {
+  const { result, start, text } = phrase;
+  const end = start + text.length;
+  // A range says more than a task can hold, so its words stay.
+  const cut = (...spans: Span[]): Span[] => (result.end ? [] : spans);
+  const when: When = {};
+
+  const clock = clockIn(phrase);
+  const clockStart = clock ? start + clock.index : end;
+  const clockEnd = clockStart + (clock?.[0].length ?? 0);
+  if (result.start.isCertain('hour') && (clock || DELAY.test(text))) {
+    const value = timeOf(phrase, clock?.[0]);
+    when.time = clock
+      ? { value, key: value, spans: cut([clockStart, clockEnd]) }
+      : { value, key: text, spans: cut([start, end]) };
+  }
+
+  const date = localDate(result.start.date());
+  if (namesDay(phrase, clock !== null) && date >= today && dateSchema.safeParse(date).success) {
+    const key = when.time && !clock ? when.time.key : date;
+    when.date = { value: date, key, spans: cut([start, clockStart], [clockEnd, end]) };
+  }
+  return when;
+}
+
+function clockIn({ result, text, isLast, isLed }: Phrase): RegExpExecArray | null {
+  const isVerse = !isLed && /^\d:\d[^05]$/.test(text);
+  if (isVerse) return null;
+  const hasDay = result.start.isCertain('day') || result.start.isCertain('weekday');
+  return CLOCK.exec(text) ?? (isLast || hasDay ? BARE_HOUR.exec(text) : null);
+}
+
+/** Nobody who writes "at 5" means five in the morning. */
+function timeOf({ result: { start } }: Phrase, clock: string | undefined): ClockTime {
+  const hour = start.get('hour') ?? 0;
+  const isOpen = clock !== undefined && !start.isCertain('meridiem') && !/(?:^|\s)0/.test(clock);
+  const isAfternoon = isOpen && hour >= 1 && hour <= LAST_AFTERNOON_HOUR;
+  return clockTimeAt((isAfternoon ? hour + 12 : hour) * 60 + (start.get('minute') ?? 0));
+}
+
+function namesDay({ result: { start }, text, isLed, isLast }: Phrase, hasClock: boolean): boolean {
+  if (NAMED_DAY.test(text) || DELAY.test(text)) return true;
+  const isMeant = isLed || hasClock;
+  if (!start.isCertain('day')) {
+    return start.isCertain('weekday') && (isMeant || (isLast && WEEKDAY.test(text)));
+  }
+  if (MONTH.test(text)) return true;
+  return WITH_YEAR.test(text) || (isMeant && DAY_AND_MONTH.test(text));
+}

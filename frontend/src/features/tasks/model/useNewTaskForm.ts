@@ -1,0 +1,61 @@
+import type { CalendarDate } from '@dayfarer/core/dates';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+import { z } from 'zod';
+import { formatDate } from '@/shared/format/dates';
+import { useNow } from '@/shared/time/useNow';
+import { blankTask, newTaskSchema, understand, type NewTask, type TypedTask } from './newTask';
+import { withoutWords } from './readWhen';
+
+interface NewTaskForm {
+  control: Control<TypedTask, unknown, NewTask>;
+  /** What saving would make. */
+  task: NewTask;
+  typedTitle: string;
+  pick: (field: 'dueDate' | 'dueTime', value: string) => void;
+  clear: (field: 'dueDate' | 'dueTime') => void;
+  setReminder: (offsetMin: number | null) => void;
+  /** Saves, and makes the form ready for the next task. */
+  submit: () => void;
+}
+
+export function useNewTaskForm(date: CalendarDate, onSave: (task: NewTask) => void): NewTaskForm {
+  const now = useNow();
+  const isDayFirst = formatDate('2000-01-31', 'short').startsWith('31');
+  const { control, handleSubmit, reset, setFocus, setValue } = useForm<TypedTask, unknown, NewTask>(
+    {
+      defaultValues: blankTask(date),
+      resolver: zodResolver(
+        z.transform((form: TypedTask) => understand(form, now, isDayFirst).task).pipe(newTaskSchema)
+      ),
+    }
+  );
+  const typed = useWatch({ control, compute: (form) => form });
+  const understood = understand(typed, now, isDayFirst);
+  const fromTitle = { dueDate: understood.date, dueTime: understood.time };
+
+  return {
+    control,
+    task: understood.task,
+    typedTitle: typed.title,
+    pick(field, value) {
+      setValue('title', withoutWords(typed.title, [fromTitle[field]]));
+      setValue(field, value);
+    },
+    clear(field) {
+      const part = fromTitle[field];
+      if (part) return setValue('dismissed', [...typed.dismissed, part.key]);
+      setValue(field, null);
+      if (field === 'dueTime') return;
+      setValue('dueTime', null);
+      setValue('reminderOffsetMin', null);
+    },
+    setReminder: (offsetMin) => setValue('reminderOffsetMin', offsetMin),
+    submit: () =>
+      void handleSubmit((task) => {
+        onSave(task);
+        setFocus('title');
+        reset(blankTask(typed.dueDate), { keepFieldsRef: true });
+      })(),
+  };
+}

@@ -1,0 +1,8 @@
+import type { Tick } from '@dayfarer/core/progress';
+import type { ReactNode } from 'react';
+import { Pill } from '@/shared/ui/Pill';
+
+export function EarnedXp({ tick }: { tick: Tick }): ReactNode {
+  if (!tick.done || tick.xpGranted === 0) return null;
+  return <Pill label={`+${tick.xpGranted} XP`} tint="good" />;
+}

@@ -1,0 +1,30 @@
+import type { Task } from '@dayfarer/core/records';
+import type { ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { ScreenScroll } from '@/shared/ui/ScreenScroll';
+import { Subtasks } from './Subtasks';
+import { TaskSchedule } from './TaskSchedule';
+import { TaskNotes, TaskTitle } from './TaskTexts';
+import { TaskTrip } from './TaskTrip';
+
+interface TaskEditorProps {
+  task: Task;
+  onOpenRoutines: () => void;
+}
+
+/** Every edit is saved as it is made. */
+export function TaskEditor({ task, onOpenRoutines }: TaskEditorProps): ReactNode {
+  const scroller = useAnimatedRef<ScrollView>();
+  return (
+    <ScreenScroll ref={scroller}>
+      <View className="gap-4">
+        <TaskTitle task={task} />
+        <TaskSchedule task={task} onOpenRoutines={onOpenRoutines} />
+        <Subtasks taskId={task.id} scroller={scroller} />
+        <TaskNotes task={task} />
+        <TaskTrip task={task} />
+      </View>
+    </ScreenScroll>
+  );
+}

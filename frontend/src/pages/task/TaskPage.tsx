@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTaskActions } from '@/features/tasks/model/useTaskActions';
+import { TaskEditor } from '@/features/tasks/ui/TaskEditor';
+import type { PageProps } from '@/shared/navigation/routes';
+import { usePlans } from '@/shared/sync';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { IconButton } from '@/shared/ui/IconButton';
+import { Spinner } from '@/shared/ui/Spinner';
+import { StackScreen } from '@/shared/ui/StackScreen';
+
+export function TaskPage({ route, navigation }: PageProps<'Task'>): ReactNode {
+  const { taskId } = route.params;
+  const task = usePlans((plans) => plans.find('task', { id: taskId }));
+  const isLoading = usePlans((plans) => !plans.hasPulled || !plans.hasHistory);
+  const { remove } = useTaskActions();
+
+  function deleteTask(): void {
+    navigation.goBack();
+    remove('task', taskId);
+  }
+
+  if (!task) {
+    return (
+      <StackScreen title="Task">
+        {isLoading ? (
+          <Spinner />
+        ) : (
+          <EmptyState
+            icon="trash-can-outline"
+            tint="neutral"
+            title="This task is gone"
+            message="It was deleted, here or on another device."
+            action={{ label: 'Go back', onPress: navigation.goBack }}
+          />
+        )}
+      </StackScreen>
+    );
+  }
+
+  return (
+    <StackScreen
+      title="Task"
+      scroll={false}
+      action={
+        <IconButton
+          icon="trash-can-outline"
+          label="Delete task"
+          onPress={deleteTask}
+          className="-mr-2.5"
+        />
+      }
+      testID="tasks-detail-screen"
+    >
+      <TaskEditor
+        key={task.id}
+        task={task}
+        onOpenRoutines={() => navigation.navigate('Routines')}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useServices } from '../services';
+import { Text } from '../ui/Text';
+import { useNotificationPermission } from './permission';
+import { PermissionBanner } from './PermissionBanner';
+
+/** Says what could keep a reminder that has just been set from ringing. */
+export function ReminderNotice(): ReactNode {
+  const { ringsWhileClosed } = useServices().notifications;
+  const { status } = useNotificationPermission();
+  if (status !== 'granted') return <PermissionBanner />;
+  if (ringsWhileClosed) return null;
+  return <Text variant="secondary">In a browser, reminders ring only while Dayfarer is open.</Text>;
+}
