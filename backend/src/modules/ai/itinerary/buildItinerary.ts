@@ -1,0 +1,101 @@
+import { setImmediate } from 'node:timers/promises';
+import type { ItineraryParameters, ItineraryResult } from '@dayfarer/core/api';
+import { compareText } from '@dayfarer/core/text';
+import type { TripSnapshot } from '../tripSnapshot';
+import { fitBudget } from './costs/fitBudget';
+import { fundsOf, pricingFor } from './costs/funds';
+import { frameDays } from './days/frames';
+import { findAlternatives } from './output/alternatives';
+import { assembleBudget, assembleDays } from './output/assemble';
+import { faultsIn } from './output/checkPlan';
+import { budgetNotices, pricingNotices, stopNotices } from './output/notices';
+import { chooseCandidates } from './stops/candidates';
+import { groupIntoDays } from './stops/groupIntoDays';
+import type {
+  Candidate,
+  DayFrame,
+  DayPlan,
+  LocatedTown,
+  Noted,
+  ProposedSight,
+  Town,
+} from './types';
+import { resolveDestinations } from './where/destinations';
+import { isLocated } from './where/towns';
+
+/** The share of the work that is done when the first day is begun, and when the last is planned. */
+const PROGRESS = { daysBegun: 0.1, daysPlanned: 0.9 };
+
+interface PlannerHooks {
+  /** Called between steps. Throwing from it stops the work. */
+  onProgress?(share: number): Promise<void> | void;
+  /** Suggests sights for towns that the guide does not cover. */
+  proposeSights?(towns: LocatedTown[]): Promise<Noted<Map<Town, ProposedSight[]>>>;
+}
+
+/** The same trip and parameters give the same plan. Other requests are served between its steps. */
+export async function buildItinerary(
+  snapshot: TripSnapshot,
+  parameters: ItineraryParameters,
+  hooks: PlannerHooks = {}
+): Promise<ItineraryResult> {
+  const pause = async (share = PROGRESS.daysPlanned): Promise<void> => {
+    await hooks.onProgress?.(share);
+    await setImmediate();
+  };
+  const items = snapshot.itineraryItems;
+
+  const route = resolveDestinations(snapshot);
+  const towns = [...new Set(route.value.map(({ town }) => town))];
+  await pause(PROGRESS.daysBegun / 2);
+  const proposed = await hooks.proposeSights?.(
+    towns.filter(isLocated).filter(({ guide }) => !guide)
+  );
+  const pools = chooseCandidates(towns, {
+    items,
+    parameters,
+    proposals: proposed?.value ?? new Map(),
+  });
+  await pause(PROGRESS.daysBegun);
+  const fullPlan = await planDays(frameDays(route.value, items, parameters), pools, pause);
+
+  const usualPricing = pricingFor(snapshot, parameters);
+  const funds = fundsOf(snapshot, route.value, usualPricing);
+  const fit = funds && (await fitBudget(fullPlan, { pools, funds, pricing: usualPricing }, pause));
+  const days = fit?.days ?? fullPlan;
+  const pricing = { ...usualPricing, comfort: fit?.comfort ?? usualPricing.comfort };
+  const spare = fit && (fit.spare.gt(0) ? fit.spare : fit.spare.times(0));
+  const alternatives = await findAlternatives(days, { pools, pricing, spare }, pause);
+
+  const plan: ItineraryResult = {
+    ...assembleDays(days, alternatives, pricing),
+    budget: fit && assembleBudget(fit, funds, pricing),
+    notices: [
+      ...route.notices,
+      ...(proposed?.notices ?? []),
+      ...stopNotices(days, pools),
+      ...(fit ? budgetNotices(fullPlan, fit, funds, pricing) : []),
+      ...pricingNotices(pricing, snapshot.trip.currency),
+    ],
+  };
+  const faults = faultsIn(plan, snapshot);
+  if (faults.length > 0) throw new Error(`The plan failed its check: ${faults.join('; ')}`);
+  return plan;
+}
+
+async function planDays(
+  frames: DayFrame[],
+  pools: ReadonlyMap<Town, Candidate[]>,
+  pause: (share: number) => Promise<void>
+): Promise<DayPlan[]> {
+  const days: DayPlan[] = [];
+  const sharePerDay = (PROGRESS.daysPlanned - PROGRESS.daysBegun) / frames.length;
+  const pauseAfter = (daysInTown: number): Promise<void> =>
+    pause(PROGRESS.daysBegun + sharePerDay * (days.length + daysInTown));
+
+  for (const [town, candidates] of pools) {
+    const townFrames = frames.filter((frame) => frame.town === town);
+    days.push(...(await groupIntoDays(townFrames, candidates, pauseAfter)));
+  }
+  return days.sort((a, b) => compareText(a.frame.date, b.frame.date));
+}

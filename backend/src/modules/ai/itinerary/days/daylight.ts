@@ -1,0 +1,56 @@
+import type { CalendarDate } from '@dayfarer/core/dates';
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone.js';
+import utc from 'dayjs/plugin/utc.js';
+import { getTimes } from 'suncalc';
+import { clock, DAY_MIN } from '../numbers';
+import type { Daylight, Town } from '../types';
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+const SHORT_DAY_MIN = clock(7);
+const ANYWHERE: Daylight = {
+  start: clock(7),
+  end: clock(18, 30),
+  sunset: null,
+  darkFrom: clock(20),
+  isShort: false,
+};
+const MIDNIGHT_SUN: Daylight = {
+  start: 0,
+  end: DAY_MIN,
+  sunset: null,
+  darkFrom: null,
+  isShort: false,
+};
+
+export function utcOffsetMin({ tz }: Town, date: CalendarDate): number {
+  return dayjs.tz(`${date} 12:00`, tz).utcOffset();
+}
+
+export function daylightOn(town: Town, date: CalendarDate): Daylight {
+  if (!town.position) return ANYWHERE;
+  const offset = utcOffsetMin(town, date);
+  const midnight = dayjs.utc(date).subtract(offset, 'minute');
+  const { lat, lng } = town.position;
+  const sun = getTimes(midnight.add(12, 'hour').toDate(), lat, lng, 0, offset);
+  if (sun.alwaysUp) return MIDNIGHT_SUN;
+
+  const timeOf = (instant: Date): number => dayjs(instant).diff(midnight, 'minute');
+  const noon = timeOf(sun.solarNoon);
+  const sunset = sun.sunset && timeOf(sun.sunset);
+  const sunAfterNoon = (sunset ?? noon) - noon;
+  const isShort = 2 * sunAfterNoon < SHORT_DAY_MIN;
+  // Far from the equator twilight lasts for hours, and its brighter half is good for sightseeing.
+  const duskAfterNoon = sun.dusk ? timeOf(sun.dusk) - noon : 0;
+  const withTwilight = Math.max(clock(2), Math.round((sunAfterNoon + duskAfterNoon) / 2));
+  const lightAfterNoon = isShort ? withTwilight : sunAfterNoon;
+  return {
+    start: noon - lightAfterNoon,
+    end: noon + lightAfterNoon,
+    sunset,
+    darkFrom: sun.nauticalDusk && timeOf(sun.nauticalDusk),
+    isShort,
+  };
+}

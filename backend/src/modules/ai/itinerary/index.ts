@@ -1,0 +1,2 @@
+export { buildItinerary } from './buildItinerary';
+export type { LocatedTown, Noted, ProposedSight, Town } from './types';

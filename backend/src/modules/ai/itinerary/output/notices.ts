@@ -1,0 +1,106 @@
+import { formatEstimate } from '@dayfarer/core/money';
+import { countOf } from '@dayfarer/core/text';
+import type Big from 'big.js';
+import type { BudgetFit } from '../costs/fitBudget';
+import type { Funds } from '../costs/funds';
+import type { Pricing } from '../costs/prices';
+import { highestFirst } from '../numbers';
+import { MUST_SEE_APPEAL } from '../stops/appeal';
+import { isSight } from '../stops/candidates';
+import { unusedOf } from '../stops/fillGaps';
+import { isOpenOn } from '../stops/openingHours';
+import type { Candidate, DayPlan, Town } from '../types';
+import { listOf } from '../words';
+
+/** Tells of each fallback in the choice of stops, and of famous sights that are missing. */
+export function stopNotices(
+  days: readonly DayPlan[],
+  pools: ReadonlyMap<Town, Candidate[]>
+): string[] {
+  const townsWhere = (test: (day: DayPlan) => boolean): string =>
+    listOf([
+      ...new Set(
+        days
+          .filter((day) => day.frame.town.position && test(day))
+          .flatMap(({ frame }) => frame.town.name ?? [])
+      ),
+    ]);
+  const fallsBack = ({ stops }: DayPlan): boolean => !stops.every(isSight);
+
+  const outsideGuide = townsWhere((day) => !day.frame.town.guide);
+  const exhausted = townsWhere((day) => day.frame.town.guide !== null && fallsBack(day));
+  const unverified = townsWhere(({ stops }) => stops.some(({ origin }) => origin === 'model'));
+  const dark = townsWhere(({ frame }) => frame.daylight.isShort);
+  const closed = listOf(
+    [...pools].flatMap(([town, pool]) => closedThroughout(town, pool, days)),
+    4
+  );
+  const fullDays = days.filter(
+    ({ visits, frame }) => visits.length === 0 && !frame.transfer
+  ).length;
+
+  return [
+    outsideGuide &&
+      `The guide does not cover ${outsideGuide}, so the plan uses general ideas and any places nearby.`,
+    exhausted &&
+      `The guide ran out of sights that fit in ${exhausted}, so some days have general ideas or nearby towns.`,
+    unverified &&
+      `Sights marked as unverified in ${unverified} come from a language model. Check them before you go.`,
+    closed && `Usually closed or out of season on your dates: ${closed}.`,
+    dark &&
+      `Days are short in ${dark} at this time of year, so outdoor stops are kept to the hours of light.`,
+    fullDays > 0 &&
+      `Nothing was added on ${countOf(fullDays, 'day')} that your own items and travel already fill.`,
+  ].filter((notice): notice is string => Boolean(notice));
+}
+
+function closedThroughout(town: Town, pool: Candidate[], days: readonly DayPlan[]): string[] {
+  const frames = days.map(({ frame }) => frame).filter((frame) => frame.town === town);
+  return pool
+    .filter((sight) => isSight(sight) && sight.appeal >= MUST_SEE_APPEAL)
+    .filter((sight) => !frames.some((frame) => isOpenOn(sight, frame)))
+    .map(({ title }) => title);
+}
+
+export function budgetNotices(
+  fullPlan: readonly DayPlan[],
+  fit: BudgetFit,
+  funds: Funds,
+  { currency }: Pricing
+): string[] {
+  const money = (amount: Big): string => formatEstimate(amount.toFixed(), currency, 'en');
+  const dropped = unusedOf(
+    fullPlan.flatMap(({ stops }) => stops.filter(isSight)),
+    fit.days
+  );
+  const notices: string[] = [];
+
+  if (fit.spare.lt(0)) {
+    notices.push(
+      `This is the cheapest plan, and the budget still falls short by about ${money(fit.spare.abs())}.`
+    );
+  } else if (fit.comfort === 'thrifty' || fit.comfort === 'shoestring') {
+    notices.push('To fit the budget, meals are kept simple.');
+  }
+  if (dropped.length > 0) {
+    const titles = highestFirst(dropped, ({ appeal }) => appeal).map(({ title }) => title);
+    notices.push(`Left out to save money: ${listOf(titles, 3)}.`);
+  }
+  if (fit.forLodging.gt(0)) {
+    const nights = countOf(funds.unpaidNights.length, 'night');
+    const standard = fit.comfort === 'shoestring' ? ', at hostel prices' : '';
+    notices.push(
+      `About ${money(fit.forLodging)} is set aside for ${nights} not yet paid${standard}.`
+    );
+  }
+  return notices;
+}
+
+export function pricingNotices({ currency, partySize }: Pricing, tripCurrency: string): string[] {
+  const scope = `Costs are for ${countOf(partySize, 'person', 'people')}, without the journey from home and back.`;
+  if (currency === tripCurrency) return [scope];
+  return [
+    `No rate is known for ${tripCurrency}, so costs are in US dollars and are not fitted to a budget.`,
+    scope,
+  ];
+}

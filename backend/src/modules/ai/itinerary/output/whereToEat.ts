@@ -1,0 +1,30 @@
+import type { Candidate, DayPlan, MealVisit } from '../types';
+import { inTown } from '../where/towns';
+
+/** After a longer break, people have wandered off or gone back to their lodging. */
+const STILL_THERE_MIN = 55;
+const OUTSKIRTS_KM = 10;
+/** A tour or a cruise is no place to be near. */
+const NOT_A_PLACE =
+  /\b(from|to|tour|cruise|ride|show|trip|safari|ferry|walk|hike|trek|class|dance)\b/i;
+
+/** "near Nishiki Market", "in Trastevere", "in Kyoto". */
+export function whereToEat(meal: MealVisit, { visits, frame }: DayPlan): string {
+  const index = visits.indexOf(meal);
+  const [before, after] = [visits[index - 1], visits[index + 1]];
+  const cameFrom = before?.type === 'stop' && meal.hop.km === 0 ? before : null;
+
+  const neighbours: Candidate[] = [];
+  if (cameFrom && meal.start - cameFrom.end <= STILL_THERE_MIN) neighbours.push(cameFrom.stop);
+  if (after?.type === 'stop' && after.start - meal.end <= STILL_THERE_MIN)
+    neighbours.push(after.stop);
+  const stop = neighbours.find(({ placeName }) => placeName && !NOT_A_PLACE.test(placeName));
+  if (stop) return nextTo(stop);
+  return cameFrom && cameFrom.stop.kmFromTown > OUTSKIRTS_KM ? 'on the way' : inTown(frame.town);
+}
+
+function nextTo({ placeName, kind }: Candidate): string {
+  const name = (placeName ?? '').replace(/ \(.*\)/, '');
+  const isArea = kind === 'district' && !/street|road|avenue|lane/i.test(name);
+  return `${isArea ? 'in' : 'near'} ${name}`;
+}

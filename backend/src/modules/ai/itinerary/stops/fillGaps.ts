@@ -1,0 +1,114 @@
+import { highestFirst } from '../numbers';
+import type { Candidate, DayPlan } from '../types';
+import { isSight } from './candidates';
+import { affinity, effortOf, growNearby, lacksSights, topUp } from './growDay';
+import { isOutOfTown } from './hops';
+import { solveDay } from './solver';
+
+/** A day that uses less of its time than this is given general ideas. */
+const THIN_DAY_SHARE = { withSights: 0.5, withoutEnough: 0.6 };
+const MOST_IDEAS_A_DAY = { full: 4, light: 2 };
+const SMALL_EXTRA_MIN = 90;
+const EXTRAS_TRIED = 30;
+
+export function unusedOf(candidates: readonly Candidate[], days: readonly DayPlan[]): Candidate[] {
+  const used = new Set(days.flatMap(({ stops }) => stops));
+  return candidates.filter((candidate) => !used.has(candidate));
+}
+
+export function withoutStops(day: DayPlan, dropped: readonly Candidate[]): DayPlan {
+  if (dropped.length === 0) return day;
+  return (
+    solveDay(
+      day.frame,
+      day.stops.filter((stop) => !dropped.includes(stop))
+    ) ?? day
+  );
+}
+
+/**
+ * Gives each thin day of one town what is left: sights first, then a nearby town, then general
+ * ideas. With `onlyIndex`, the other days change only by giving up a sight that they can spare.
+ */
+export function fillGaps(
+  townDays: readonly DayPlan[],
+  candidates: readonly Candidate[],
+  onlyIndex?: number
+): DayPlan[] {
+  let days = [...townDays];
+  const indexes = onlyIndex === undefined ? [...days.keys()] : [onlyIndex];
+  for (const index of indexes) days = withEnoughSights(days, index, candidates);
+  for (const [turn, index] of indexes.entries()) {
+    const day = days[index];
+    const thinDays = days.filter((each, at) => indexes.includes(at, turn) && isThin(each)).length;
+    if (day) days[index] = withFallbacks(day, unusedOf(candidates, days), thinDays);
+  }
+  return days;
+}
+
+function withEnoughSights(
+  days: DayPlan[],
+  index: number,
+  candidates: readonly Candidate[]
+): DayPlan[] {
+  const day = days[index];
+  if (!day || !lacksSights(day)) return days;
+  const toppedUp = topUp(day, unusedOf(candidates, days).filter(isSight));
+  if (!lacksSights(toppedUp)) return days.with(index, toppedUp);
+
+  const spare = days.flatMap(spareSightOf).filter((sight) => candidates.includes(sight));
+  const helped = topUp(toppedUp, spare);
+  return days.map((other) =>
+    other === day
+      ? helped
+      : withoutStops(
+          other,
+          other.stops.filter((stop) => helped.stops.includes(stop))
+        )
+  );
+}
+
+/** Of a day with more sights than it needs, the one that belongs there least. */
+function spareSightOf(day: DayPlan): Candidate[] {
+  const sights = day.stops.filter(isSight);
+  if (sights.length <= Math.max(1, day.frame.minSights)) return [];
+  const looseness = (sight: Candidate): number =>
+    sight.appeal / affinity({ ...day, stops: day.stops.filter((stop) => stop !== sight) }, sight);
+  return highestFirst(
+    sights.filter((sight) => !isOutOfTown(sight)),
+    looseness
+  ).slice(0, 1);
+}
+
+function isThin(day: DayPlan): boolean {
+  const share = lacksSights(day) ? THIN_DAY_SHARE.withoutEnough : THIN_DAY_SHARE.withSights;
+  return (day.frame.isFull || lacksSights(day)) && effortOf(day) < day.frame.effortMin * share;
+}
+
+function withFallbacks(start: DayPlan, unused: Candidate[], thinDays: number): DayPlan {
+  let day = start;
+  if (day.stops.length === 0) {
+    day = growNearby(
+      day,
+      unused.filter(({ origin }) => origin === 'nearbyTown'),
+      1
+    );
+  }
+  if (isThin(day)) {
+    const ideas = unused.filter(({ origin }) => origin === 'idea');
+    const most = day.frame.isFull ? MOST_IDEAS_A_DAY.full : MOST_IDEAS_A_DAY.light;
+    const share = Math.min(most - day.stops.length, Math.floor(ideas.length / thinDays));
+    day = growNearby(day, ideas, day.stops.length + Math.max(1, share));
+  }
+  return day.visits.length === 0 && !day.frame.transfer ? withSmallExtra(day, unused) : day;
+}
+
+/** A day that its own items already fill still gets one small suggestion, if the clock allows. */
+function withSmallExtra(day: DayPlan, unused: Candidate[]): DayPlan {
+  const small = unused.filter((stop) => stop.durationMin <= SMALL_EXTRA_MIN && !isOutOfTown(stop));
+  for (const stop of highestFirst(small, (each) => affinity(day, each)).slice(0, EXTRAS_TRIED)) {
+    const solved = solveDay(day.frame, [stop]);
+    if (solved) return solved;
+  }
+  return day;
+}

@@ -1,0 +1,54 @@
+import { clock, DAY_MIN } from '../numbers';
+import type { Candidate, DayFrame, Span, StartWindow } from '../types';
+import { KIND_RULES } from './kinds';
+
+const LATEST_MORNING_START = clock(11);
+const MORNING_REACH_KM = 120;
+/** Squares, parks and streets have no closing time, but a day's sightseeing has. */
+const OPEN_AIR_CLOSES = clock(19, 30);
+
+export function isOpenOn({ months, closedWeekdays }: Candidate, frame: DayFrame): boolean {
+  return !closedWeekdays.includes(frame.weekday) && (months?.includes(frame.month) ?? true);
+}
+
+/** When a visit may start on that day, or null if it cannot be made. */
+export function startWindowOf(stop: Candidate, frame: DayFrame): StartWindow | null {
+  const hours = isOpenOn(stop, frame) ? visitingHours(stop, frame) : null;
+  if (!hours) return null;
+  const earliest = Math.max(hours.start, frame.hours.start, frame.firstStopAt);
+  const lastStart = Math.min(hours.end, frame.hours.end) - stop.durationMin;
+  const morningEnds = Math.max(LATEST_MORNING_START, hours.start + 30);
+  const needsMorning = stop.timeOfDay === 'morning' && stop.kmFromTown <= MORNING_REACH_KM;
+  const latest = needsMorning ? Math.min(lastStart, morningEnds) : lastStart;
+  return earliest <= latest ? { earliest, latest } : null;
+}
+
+function visitingHours(stop: Candidate, frame: DayFrame): Span | null {
+  const { sunset, darkFrom } = frame.daylight;
+  if (stop.timeOfDay === 'dark') {
+    return darkFrom === null ? null : { start: Math.max(darkFrom, clock(20)), end: DAY_MIN - 1 };
+  }
+  if (stop.timeOfDay === 'evening' || stop.kind === 'nightlife') {
+    const evening = stop.kind === 'show' ? clock(19) : clock(17, 30);
+    return { start: Math.max(evening, clock(KIND_RULES[stop.kind].opens)), end: frame.bedtime };
+  }
+  // When the sun sets too late to wait for, a sunset spot is visited by day like any other.
+  const lastSunset = Math.min(frame.hours.end, frame.bedtime) - 90;
+  if (stop.timeOfDay === 'sunset' && sunset !== null && sunset <= lastSunset) {
+    return { start: sunset - stop.durationMin - 10, end: sunset + 20 };
+  }
+  return daytimeHours(stop, frame);
+}
+
+function daytimeHours(stop: Candidate, { daylight }: DayFrame): Span {
+  const { opens, closes } = KIND_RULES[stop.kind];
+  const start = clock(stop.timeOfDay === 'morning' ? Math.min(opens, 9) : opens);
+  // A place that takes all day, such as a theme park, stays open for that long.
+  const end = Math.max(clock(closes), start + stop.durationMin + 60);
+  if (stop.indoors) return { start, end };
+  const isOpenAir = stop.ticketUsd === 0 && stop.kind !== 'history' && stop.kind !== 'food';
+  return {
+    start: Math.max(start, daylight.start),
+    end: Math.min(isOpenAir ? Math.max(end, OPEN_AIR_CLOSES) : end, daylight.end),
+  };
+}

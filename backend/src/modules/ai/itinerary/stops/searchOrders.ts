@@ -1,0 +1,222 @@
+import type { Coordinates } from '@dayfarer/core/geo';
+import { clock, roundUp } from '../numbers';
+import type { Candidate, DayFrame, DayPlan, Hop, Meal, StartWindow, Visit } from '../types';
+import { hopBetween, NO_HOP } from './hops';
+import { startWindowOf } from './openingHours';
+
+// An order costs its kilometres between stops. These small weights settle near ties.
+const KM_PER_AWKWARD_MIN = 0.003;
+const LODGING_LEG_WEIGHT = 0.02;
+
+const VISIT_WITH_LUNCH_MIN = 210;
+const DINNER_BACK_IN_TOWN_KM = 7;
+const FREE_TIME_FROM = clock(15);
+/** The index in `Search.places` of the town's centre, which stands in for the lodging. */
+const TOWN = 0;
+
+/** Each task has one bit in `State.todo`. */
+type Task = StartWindow & { bit: number } & ({ stop: Candidate; place: number } | { meal: Meal });
+
+interface State {
+  todo: number;
+  place: number;
+  now: number;
+  commitmentsKept: number;
+  hasSetOut: boolean;
+  cost: number;
+  visits: Visit[];
+}
+
+interface Search {
+  frame: DayFrame;
+  tasks: Task[];
+  /** The town, then where each commitment starts and ends, then the stops. */
+  places: (Coordinates | null)[];
+  hops: (Hop | undefined)[];
+  reached: Map<number, State[]>;
+  best: (Pick<DayPlan, 'visits' | 'wayBack'> & { cost: number }) | null;
+}
+
+/**
+ * The shortest order of `stops` that keeps opening hours, daylight, meals and the day's
+ * commitments, with its times; null if there is none. It is a branch and bound over all orders.
+ */
+export function searchOrders(frame: DayFrame, stops: Candidate[]): DayPlan | null {
+  const places = [null, ...frame.commitments.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt])];
+  const tasks: Task[] = [];
+  for (const stop of stops) {
+    const window = startWindowOf(stop, frame);
+    if (!window) return null;
+    tasks.push({ ...window, bit: 1 << tasks.length, stop, place: places.push(stop.position) - 1 });
+  }
+  for (const meal of frame.meals) {
+    tasks.push({ earliest: meal.earliest, latest: meal.latest, bit: 1 << tasks.length, meal });
+  }
+
+  const search: Search = { frame, tasks, places, hops: [], reached: new Map(), best: null };
+  explore(search, {
+    todo: (1 << tasks.length) - 1,
+    place: TOWN,
+    now: frame.hours.start,
+    commitmentsKept: 0,
+    hasSetOut: false,
+    cost: 0,
+    visits: [],
+  });
+  return search.best && { frame, stops, visits: search.best.visits, wayBack: search.best.wayBack };
+}
+
+function explore(search: Search, state: State): void {
+  if (search.best && state.cost >= search.best.cost) return;
+  const open = search.tasks.filter((task) => state.todo & task.bit);
+  if (open.some((task) => task.latest < state.now) || !isNewWay(search, state)) return;
+
+  for (const task of open) {
+    const next = 'stop' in task ? afterStop(search, state, task) : afterMeal(search, state, task);
+    if (next && leavesTimeToGoOn(search, next)) explore(search, next);
+  }
+  const afterCommitment = afterNextCommitment(search, state);
+  if (afterCommitment) explore(search, afterCommitment);
+  else if (open.length === 0) finish(search, state);
+}
+
+/** False when the same tasks were already done, ending in the same place, sooner and for less. */
+function isNewWay({ reached, places }: Search, state: State): boolean {
+  const key = (state.todo * places.length + state.place) * places.length + state.commitmentsKept;
+  const rivals = reached.get(key) ?? [];
+  const isBeaten = rivals.some(
+    ({ now, cost }) =>
+      now <= state.now && cost + (state.now - now) * KM_PER_AWKWARD_MIN <= state.cost
+  );
+  if (!isBeaten) reached.set(key, [...rivals, state]);
+  return !isBeaten;
+}
+
+function afterStop(
+  search: Search,
+  state: State,
+  task: Task & { stop: Candidate; place: number }
+): State | null {
+  const { stop, place } = task;
+  const hop = hopOf(search, state.place, place);
+  const start = tidyTime(search, Math.max(state.now + hop.minutes, task.earliest));
+  if (start > task.latest) return null;
+
+  const end = start + stop.durationMin;
+  const included = search.tasks
+    .filter((other) => 'meal' in other)
+    .find(({ meal, bit }) => state.todo & bit && servesMeal(stop, meal, start));
+  if (isDinnerOut(stop) && !included) return null;
+  const readyAt = Math.max(state.now + hop.minutes, search.frame.firstStopAt);
+  const idleMin = start < FREE_TIME_FROM ? start - readyAt : 0;
+  return {
+    todo: state.todo & ~task.bit & ~(included?.bit ?? 0),
+    place,
+    now: end,
+    commitmentsKept: state.commitmentsKept,
+    hasSetOut: true,
+    cost: state.cost + legCost(hop, state.hasSetOut) + idleMin * KM_PER_AWKWARD_MIN,
+    visits: [
+      ...state.visits,
+      { type: 'stop', stop, start, end, hop, includedMeal: included?.meal ?? null },
+    ],
+  };
+}
+
+function isDinnerOut({ kind, timeOfDay }: Candidate): boolean {
+  return kind === 'food' && timeOfDay === 'evening';
+}
+
+/** A night market is dinner, and a long visit that runs through lunchtime has lunch in it. */
+function servesMeal(stop: Candidate, meal: Meal, start: number): boolean {
+  if (meal.name === 'Dinner') return isDinnerOut(stop);
+  const runsThrough = start <= meal.earliest + 30 && start + stop.durationMin >= meal.latest - 30;
+  return runsThrough && stop.durationMin >= VISIT_WITH_LUNCH_MIN;
+}
+
+function afterMeal(
+  search: Search,
+  state: State,
+  { meal, bit }: Task & { meal: Meal }
+): State | null {
+  const wayBack = hopOf(search, state.place, TOWN);
+  const goesBack = meal.name === 'Dinner' && wayBack.km > DINNER_BACK_IN_TOWN_KM;
+  const hop = goesBack ? wayBack : NO_HOP;
+  const endsDay = state.todo === bit && state.commitmentsKept === search.frame.commitments.length;
+  const unhurried = Math.min(meal.ideal, search.frame.hours.end - meal.durationMin - 60);
+  const start = tidyTime(
+    search,
+    Math.max(state.now + hop.minutes, meal.earliest, endsDay ? unhurried : 0)
+  );
+  if (start > meal.latest) return null;
+
+  const end = start + meal.durationMin;
+  const idleMin =
+    start < FREE_TIME_FROM ? start - Math.max(state.now, search.frame.firstStopAt) : 0;
+  const awkwardMin = idleMin + Math.abs(start - meal.ideal);
+  return {
+    todo: state.todo & ~bit,
+    place: goesBack ? TOWN : state.place,
+    now: end,
+    commitmentsKept: state.commitmentsKept,
+    hasSetOut: state.hasSetOut,
+    cost: state.cost + legCost(hop, !endsDay) + awkwardMin * KM_PER_AWKWARD_MIN,
+    visits: [...state.visits, { type: 'meal', meal, start, end, hop }],
+  };
+}
+
+function afterNextCommitment(search: Search, state: State): State | null {
+  const commitment = search.frame.commitments[state.commitmentsKept];
+  if (!commitment) return null;
+  const startPlace = nextCommitmentPlace(state);
+  const isOnRoute = state.hasSetOut && commitment.startsAt !== null;
+  return {
+    ...state,
+    place: startPlace + 1,
+    now: Math.max(state.now, commitment.end),
+    commitmentsKept: state.commitmentsKept + 1,
+    hasSetOut: state.hasSetOut || commitment.endsAt !== null,
+    cost:
+      state.cost +
+      legCost(
+        hopOf(search, state.place, startPlace),
+        isOnRoute || (state.hasSetOut && state.todo > 0)
+      ),
+  };
+}
+
+function leavesTimeToGoOn(search: Search, state: State): boolean {
+  const { commitments, hours } = search.frame;
+  const arrivalAt = (place: number): number =>
+    state.now + hopOf(search, state.place, place).minutes;
+  const commitment = commitments[state.commitmentsKept];
+  if (commitment && arrivalAt(nextCommitmentPlace(state)) > commitment.start) return false;
+  return arrivalAt(TOWN) <= hours.end;
+}
+
+function finish(search: Search, { place, cost, visits }: State): void {
+  const wayBack = hopOf(search, place, TOWN);
+  const total = cost + legCost(wayBack, false);
+  if (!search.best || total < search.best.cost) search.best = { cost: total, visits, wayBack };
+}
+
+function nextCommitmentPlace({ commitmentsKept }: State): number {
+  return 1 + 2 * commitmentsKept;
+}
+
+function hopOf({ hops, places, frame }: Search, from: number, to: number): Hop {
+  return (hops[from * places.length + to] ??= hopBetween(
+    places[from] ?? null,
+    places[to] ?? null,
+    frame.town
+  ));
+}
+
+function legCost(hop: Hop, isBetweenStops: boolean): number {
+  return isBetweenStops ? hop.km : hop.km * LODGING_LEG_WEIGHT;
+}
+
+/** Quarter hours read well and leave some slack, which a short winter day cannot spare. */
+function tidyTime({ frame }: Search, time: number): number {
+  return roundUp(time, frame.daylight.isShort ? 5 : 15);
+}
