@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { dayCount } from '../dates';
+import { dayCount, type DateRange } from '../dates';
 import { LIMITS } from '../limits';
-import { defineKind } from './defineKind';
+import { defineKind, type FieldErrors } from './defineKind';
 import { checkDecimals } from './moneyKinds';
 import {
   currencySchema,
@@ -69,16 +69,19 @@ export const trip = defineKind({
     currency: homeCurrency,
     homeCurrency: currency,
   }),
-  check(record) {
-    if (record.endDate < record.startDate) {
-      return { endDate: 'The trip ends before it starts. Pick a later end date.' };
-    }
-    if (dayCount(record) > LIMITS.tripDays) {
-      return { endDate: `A trip can last at most ${LIMITS.tripDays} days.` };
-    }
-    return checkDecimals('budget', record.budget, record.currency);
-  },
+  check: (record) =>
+    checkTripDates(record) ?? checkDecimals('budget', record.budget, record.currency),
 });
+
+export function checkTripDates(dates: DateRange): FieldErrors | null {
+  if (dates.endDate < dates.startDate) {
+    return { endDate: 'The trip ends before it starts. Pick a later end date.' };
+  }
+  if (dayCount(dates) > LIMITS.tripDays) {
+    return { endDate: `A trip can last at most ${LIMITS.tripDays} days.` };
+  }
+  return null;
+}
 
 export const destination = defineKind({
   scope: 'trip',

@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 import { RoutinesPage } from '@/pages/routines/RoutinesPage';
 import { SyncPage } from '@/pages/sync/SyncPage';
 import { TaskPage } from '@/pages/task/TaskPage';
+import { TripPage } from '@/pages/trip/TripPage';
+import { TripEditorPage } from '@/pages/trip-editor/TripEditorPage';
 import type { PageProps, StackRoutes } from '@/shared/navigation/routes';
 
 type StackScreens = {
@@ -18,4 +20,6 @@ export const STACK_SCREENS: StackScreens = {
   Task: { page: TaskPage, path: 'tasks/:taskId', title: 'Task' },
   Routines: { page: RoutinesPage, path: 'routines', title: 'Routines' },
   Sync: { page: SyncPage, path: 'sync', title: 'Sync' },
+  Trip: { page: TripPage, path: 'trips/:tripId/:tab?', title: 'Trip' },
+  TripEditor: { page: TripEditorPage, path: 'trip-editor/:tripId?', title: 'Trip details' },
 };

@@ -8,12 +8,14 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
+export type TripTab = 'itinerary' | 'packing' | 'expenses' | 'journal';
+
 /** The screens that open over the tabs. Parameters are strings, because they travel in links. */
 export type StackRoutes = {
   Task: { taskId: string };
   Routines: undefined;
   Search: undefined;
-  Trip: { tripId: string; tab?: 'itinerary' | 'packing' | 'expenses' | 'journal' };
+  Trip: { tripId: string; tab?: TripTab; date?: string };
   TripEditor: { tripId?: string } | undefined;
   Share: { tripId: string };
   Paywall: undefined;

@@ -1,0 +1,76 @@
+import { datesIn, isWithin, type CalendarDate, type DateRange } from '@dayfarer/core/dates';
+import { distanceKm, hasCoordinates } from '@dayfarer/core/geo';
+import { byOrder } from '@dayfarer/core/order';
+import type { Destination, ItineraryItem } from '@dayfarer/core/records';
+import { compareText } from '@dayfarer/core/text';
+import { destinationOn, staysOf, stopsOn } from '@dayfarer/core/trips';
+
+/** A section of the itinerary. The last one has no date: it is Unscheduled. */
+export interface Day {
+  date: CalendarDate | null;
+  title: string;
+  destination: Destination | undefined;
+}
+
+export type ItineraryRow = { key: string; day: Day } & (
+  | { type: 'heading'; stopCount: number }
+  | { type: 'stop'; item: ItineraryItem; kmToNext: number | null }
+  | { type: 'foot' }
+);
+
+/** Nearer than this, two stops are at the same place. */
+const SAME_PLACE_KM = 0.02;
+
+export function daysOf(trip: DateRange, destinations: readonly Destination[]): Day[] {
+  const stays = staysOf(trip, destinations);
+  const dated = datesIn(trip).map((date, index) => ({
+    date,
+    title: `Day ${index + 1}`,
+    destination: destinationOn(stays, date),
+  }));
+  return [...dated, { date: null, title: 'Unscheduled', destination: undefined }];
+}
+
+/** An item keeps a date that falls outside the trip, so that lengthening the trip puts it back. */
+export function sectionOf(date: CalendarDate | null, trip: DateRange): Day['date'] {
+  return isWithin(date, trip) ? date : null;
+}
+
+/** Unscheduled keeps the days that it took over together, after the items with no date. */
+export function stopsIn(
+  items: readonly ItineraryItem[],
+  section: Day['date'],
+  trip: DateRange
+): ItineraryItem[] {
+  if (section !== null) return stopsOn(items, section);
+  return items
+    .filter((item) => !isWithin(item.dayDate, trip))
+    .sort((a, b) => compareText(a.dayDate ?? '', b.dayDate ?? '') || byOrder(a, b));
+}
+
+export function itineraryRows(
+  trip: DateRange,
+  days: readonly Day[],
+  items: readonly ItineraryItem[]
+): ItineraryRow[] {
+  return days.flatMap((day): ItineraryRow[] => {
+    const stops = stopsIn(items, day.date, trip);
+    return [
+      { type: 'heading', key: `heading-${day.date}`, day, stopCount: stops.length },
+      ...stops.map((item, index) => ({
+        type: 'stop' as const,
+        key: item.id,
+        day,
+        item,
+        kmToNext: day.date ? kmBetween(item, stops[index + 1]) : null,
+      })),
+      { type: 'foot', key: `foot-${day.date}`, day },
+    ];
+  });
+}
+
+function kmBetween(from: ItineraryItem, to: ItineraryItem | undefined): number | null {
+  if (!to || from.ride || !hasCoordinates(from) || !hasCoordinates(to)) return null;
+  const km = distanceKm(from, to);
+  return km < SAME_PLACE_KM ? null : km;
+}

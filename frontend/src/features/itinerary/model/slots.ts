@@ -1,0 +1,63 @@
+import type { ItineraryRow } from './rows';
+import type { StopTarget } from './stopEdits';
+
+// A slot is the gap above a stop or a day's foot, and is known by that row's index.
+
+export interface Lift {
+  /** The index of the lifted row. */
+  from: number;
+  height: number;
+  slot: number;
+}
+
+const EDGE_PX = 56;
+const TOP_SPEED_PX_PER_MS = 0.9;
+
+/** The slot in which the lifted row would lie nearest to `top`, where it is being held. */
+export function nearestSlot(
+  rows: readonly ItineraryRow[],
+  { from, height }: Omit<Lift, 'slot'>,
+  top: number,
+  topOfRow: (index: number) => number
+): number {
+  let nearest = { slot: from + 1, distance: Infinity };
+  rows.forEach((row, slot) => {
+    if (row.type === 'heading' || slot === from) return;
+    const distance = Math.abs(topOfRow(slot) - (slot > from ? height : 0) - top);
+    if (distance < nearest.distance) nearest = { slot, distance };
+  });
+  return nearest.slot;
+}
+
+/** The next slot above or below a stop, which may be in another day. */
+export function adjacentSlot(rows: readonly ItineraryRow[], from: number, step: -1 | 1): number {
+  const slot = step < 0 ? from - 1 : from + 2;
+  return rows[slot]?.type === 'heading' ? slot + step : slot;
+}
+
+/** Where the stop at `from` goes when dropped in `slot`, or null if that is where it is. */
+export function targetOf(
+  rows: readonly ItineraryRow[],
+  from: number,
+  slot: number
+): StopTarget | null {
+  const [lifted, below] = [rows[from], rows[slot]];
+  if (lifted?.type !== 'stop' || !below || slot === from + 1) return null;
+  return {
+    dayDate: below.day === lifted.day ? lifted.item.dayDate : below.day.date,
+    beforeId: below.type === 'stop' ? below.item.id : null,
+  };
+}
+
+/** How far a row steps aside to open the slot. */
+export function shiftOf({ from, height, slot }: Lift, index: number): number {
+  if (index > from && index < slot) return -height;
+  return index >= slot && index < from ? height : 0;
+}
+
+/** Points a millisecond, negative upwards, for a row carried `travel` points towards an edge. */
+export function edgeScrollSpeed(middle: number, travel: number, viewportHeight: number): number {
+  const depth = travel < 0 ? EDGE_PX - middle : middle - (viewportHeight - EDGE_PX);
+  const reach = Math.min(Math.max(0, depth), Math.abs(travel), EDGE_PX) / EDGE_PX;
+  return Math.sign(travel) * reach ** 2 * TOP_SPEED_PX_PER_MS;
+}

@@ -1,0 +1,99 @@
+import { addDays, daysBetween, type CalendarDate } from '@dayfarer/core/dates';
+import { byOrder, placeAt, type Ordered } from '@dayfarer/core/order';
+import type { ItineraryItem, NewFields, WritableFields } from '@dayfarer/core/records';
+import { placeByTime } from '@dayfarer/core/trips';
+import type { Workspace } from '@/shared/sync';
+
+type Editor = Pick<Workspace, 'plans' | 'write'>;
+type Dated = Pick<ItineraryItem, 'dayDate' | 'arrivalDate'>;
+export type StopChanges = Partial<WritableFields<'itineraryItem'>>;
+
+export interface StopTarget {
+  dayDate: CalendarDate | null;
+  /** The stop to go before, or null to go last. Left out, the stop's time decides. */
+  beforeId?: string | null;
+}
+
+/** A ride takes as long on any day, so its arrival follows its departure. */
+export function arrivalAfterMove(ride: Dated, dayDate: CalendarDate | null): CalendarDate | null {
+  if (!ride.arrivalDate || !ride.dayDate || !dayDate) return null;
+  return addDays(ride.arrivalDate, daysBetween(ride.dayDate, dayDate));
+}
+
+export function addStop(editor: Editor, tripId: string, fields: NewFields<'itineraryItem'>): void {
+  const others = neighboursOn(editor, { tripId }, fields.dayDate ?? null);
+  // The new stop has no id yet, so it is placed under an empty one.
+  const { own, pushedAside } = splitWrites(placeByTime(others, '', fields.time ?? null), '');
+  editor.write.batch(() => {
+    editor.write.create('itineraryItem', { ...fields, tripId, order: own?.order });
+    reorder(editor, tripId, pushedAside);
+  });
+}
+
+/** A stop that gets another day or time moves to where that time says. */
+export function editStop(editor: Editor, opened: ItineraryItem, changes: StopChanges): void {
+  const item = editor.plans().find('itineraryItem', opened) ?? opened;
+  const { dayDate, time } = { ...item, ...changes };
+  const moves = dayDate !== item.dayDate || (time !== null && time !== item.time);
+  const writes = moves ? placeByTime(neighboursOn(editor, item, dayDate), item.id, time) : [];
+  writeStop(editor, item, changes, writes);
+}
+
+/** Returns the way back. */
+export function moveStop(editor: Editor, item: ItineraryItem, target: StopTarget): () => void {
+  const { dayDate, beforeId } = target;
+  const follower = neighboursOn(editor, item, item.dayDate).find((next) => byOrder(item, next) < 0);
+  place(editor, item, { dayDate, arrivalDate: arrivalAfterMove(item, dayDate) }, beforeId);
+  return () => place(editor, item, item, follower?.id ?? null);
+}
+
+function place(
+  editor: Editor,
+  item: ItineraryItem,
+  { dayDate, arrivalDate }: Dated,
+  beforeId: StopTarget['beforeId']
+): void {
+  const others = neighboursOn(editor, item, dayDate);
+  const index = others.findIndex((other) => other.id === beforeId);
+  const writes =
+    beforeId === undefined
+      ? placeByTime(others, item.id, item.time)
+      : placeAt(others, item.id, index === -1 ? others.length : index);
+  writeStop(editor, item, { dayDate, arrivalDate }, writes);
+}
+
+function writeStop(
+  editor: Editor,
+  item: ItineraryItem,
+  changes: StopChanges,
+  writes: Ordered[]
+): void {
+  const { own, pushedAside } = splitWrites(writes, item.id);
+  editor.write.batch(() => {
+    editor.write.update('itineraryItem', item, { ...changes, order: own?.order });
+    reorder(editor, item.tripId, pushedAside);
+  });
+}
+
+function neighboursOn(
+  editor: Editor,
+  stop: { id?: string; tripId: string },
+  dayDate: CalendarDate | null
+): ItineraryItem[] {
+  return editor
+    .plans()
+    .inTrip('itineraryItem', stop.tripId)
+    .filter((other) => other.dayDate === dayDate && other.id !== stop.id)
+    .sort(byOrder);
+}
+
+function splitWrites(writes: Ordered[], id: string): { own?: Ordered; pushedAside: Ordered[] } {
+  return {
+    own: writes.find((each) => each.id === id),
+    pushedAside: writes.filter((each) => each.id !== id),
+  };
+}
+
+function reorder({ write }: Editor, tripId: string, writes: Ordered[]): void {
+  for (const { id, order } of writes) write.update('itineraryItem', { id, tripId }, { order });
+}

@@ -1,0 +1,81 @@
+import type { CalendarDate } from '@dayfarer/core/dates';
+import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { formatDate } from '@/shared/format/dates';
+import { formatNumber } from '@/shared/format/numbers';
+import { Chip } from '@/shared/ui/Chip';
+import type { Day } from '../model/rows';
+
+/** Leaves the chip before the chosen one in view. */
+const LEAD_IN_PX = 120;
+
+interface DayChipsProps {
+  days: readonly Day[];
+  today: CalendarDate;
+  chosen: Day['date'];
+  onChoose: (date: Day['date']) => void;
+}
+
+export function DayChips({ days, today, chosen, onChoose }: DayChipsProps): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
+  const reveal = useCallback(
+    (left: number) => scroller.current?.scrollTo({ x: Math.max(0, left - LEAD_IN_PX), animated }),
+    [animated]
+  );
+
+  return (
+    <View role="radiogroup" aria-label="Jump to a day">
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-2 px-4"
+      >
+        {days.map(({ date, title }) => (
+          <DayChip
+            key={`${title} ${date}`}
+            date={date}
+            label={date ? chipLabel(date, today) : title}
+            isChosen={date === chosen}
+            onChoose={onChoose}
+            onReveal={reveal}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+function chipLabel(date: CalendarDate, today: CalendarDate): string {
+  if (date === today) return 'Today';
+  return `${formatDate(date, 'weekdayShort')} ${formatNumber(Number(date.slice(8)))}`;
+}
+
+interface DayChipProps extends Pick<DayChipsProps, 'onChoose'> {
+  date: Day['date'];
+  label: string;
+  isChosen: boolean;
+  onReveal: (left: number) => void;
+}
+
+const DayChip = memo(function DayChip(props: DayChipProps): ReactNode {
+  const { date, label, isChosen, onChoose, onReveal } = props;
+  const left = useRef(0);
+
+  useEffect(() => {
+    if (isChosen) onReveal(left.current);
+  }, [isChosen, onReveal]);
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => {
+        left.current = nativeEvent.layout.x;
+        if (isChosen) onReveal(left.current);
+      }}
+    >
+      <Chip role="radio" label={label} selected={isChosen} onPress={() => onChoose(date)} />
+    </View>
+  );
+});

@@ -1,0 +1,86 @@
+import type { CalendarDate } from '@dayfarer/core/dates';
+import { countOf } from '@dayfarer/core/text';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { DayHeading } from '@/shared/ui/DayHeading';
+import { ScreenList } from '@/shared/ui/ScreenList';
+import type { Day, ItineraryRow } from '../model/rows';
+import { useDayInView } from '../model/useDayInView';
+import type { Itinerary } from '../model/useItinerary';
+import { useStopDrag } from '../model/useStopDrag';
+import { DayChips } from './DayChips';
+import { subtitleOf } from './dayLabels';
+import { CarriedStop, DragContext, StepAside } from './DragLayers';
+import { StopRow, type StopControls } from './StopRow';
+
+interface ItineraryListProps {
+  itinerary: Itinerary;
+  today: CalendarDate;
+  /** The day that the list opens at. */
+  firstDate: Day['date'];
+  /** Null on a trip that cannot be edited. */
+  controls: StopControls | null;
+  /** Scrolls away above the first day. */
+  header?: ReactElement | null;
+  renderFoot: (day: Day) => ReactNode;
+}
+
+const keyOf = (row: ItineraryRow): string => row.key;
+const typeOf = (row: ItineraryRow): string => row.type;
+
+export function ItineraryList(props: ItineraryListProps): ReactNode {
+  const { itinerary, today, firstDate, controls, header, renderFoot } = props;
+  const { days, rows, actions } = itinerary;
+  const listRef = useRef<FlashListRef<ItineraryRow>>(null);
+  const [firstIndex] = useState(() => rows.findIndex((row) => row.day.date === firstDate));
+  const dayInView = useDayInView(listRef, firstDate);
+  const { drag, grip, travel } = useStopDrag({ rows, listRef, onDrop: actions.move });
+
+  const renderRow = useCallback<ListRenderItem<ItineraryRow>>(
+    ({ item: row, index }) => (
+      <StepAside index={index}>
+        {row.type === 'heading' && (
+          <DayHeading
+            title={row.day.title}
+            subtitle={subtitleOf(row.day)}
+            detail={row.stopCount > 0 ? countOf(row.stopCount, 'stop') : undefined}
+          />
+        )}
+        {row.type === 'stop' && (
+          <StopRow
+            item={row.item}
+            kmToNext={row.kmToNext}
+            isUnscheduled={row.day.date === null}
+            grip={grip}
+            controls={controls}
+          />
+        )}
+        {row.type === 'foot' && renderFoot(row.day)}
+      </StepAside>
+    ),
+    [controls, grip, renderFoot]
+  );
+
+  return (
+    <>
+      <DayChips days={days} today={today} chosen={dayInView.date} onChoose={dayInView.jumpTo} />
+      <View className="flex-1">
+        <DragContext value={drag}>
+          <ScreenList
+            ref={listRef}
+            testID="itinerary-trip-list"
+            data={drag?.rows ?? rows}
+            keyExtractor={keyOf}
+            getItemType={typeOf}
+            renderItem={renderRow}
+            initialScrollIndex={firstIndex > 0 ? firstIndex : undefined}
+            ListHeaderComponent={header}
+            onScroll={dayInView.onScroll}
+          />
+        </DragContext>
+        {drag && <CarriedStop drag={drag} travel={travel} />}
+      </View>
+    </>
+  );
+}

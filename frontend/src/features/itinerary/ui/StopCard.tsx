@@ -1,0 +1,119 @@
+import { formatEstimate } from '@dayfarer/core/money';
+import type { ItineraryItem } from '@dayfarer/core/records';
+import { arrivalDayMark } from '@dayfarer/core/trips';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { formatDate } from '@/shared/format/dates';
+import { deviceLocale } from '@/shared/format/deviceLocale';
+import { formatDuration, formatTime } from '@/shared/format/times';
+import { Card } from '@/shared/ui/Card';
+import { classes } from '@/shared/ui/classes';
+import { CopyChip } from '@/shared/ui/CopyChip';
+import { Icon } from '@/shared/ui/Icon';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+import { RIDE_ICONS } from './rideIcons';
+
+const TIME_COLUMN_PX = deviceLocale.uses24HourClock ? 52 : 72;
+
+interface StopCardProps {
+  item: ItineraryItem;
+  /** Under Unscheduled, where no heading gives it. */
+  showsDate?: boolean;
+  onPress?: () => void;
+  /** A card with none cannot be edited or opened, so it shows its whole text. */
+  handle?: ReactNode;
+}
+
+export function StopCard({ item, showsDate, onPress, handle }: StopCardProps): ReactNode {
+  const timeWidth = TIME_COLUMN_PX * Math.min(useWindowDimensions().fontScale, 1.7);
+  const layout = classes(
+    'min-h-[54px] flex-1 flex-row items-center py-2.5 pl-3.5',
+    !handle && 'pr-3.5'
+  );
+  const content = (
+    <>
+      <View style={{ width: timeWidth }}>
+        <Text variant={item.time ? 'label' : 'secondary'} aria-hidden={!item.time}>
+          {item.time ? formatTime(item.time) : '—'}
+        </Text>
+      </View>
+      <StopText item={item} showsDate={showsDate} lines={handle ? 2 : undefined} />
+    </>
+  );
+
+  return (
+    <Card>
+      <View className="flex-row">
+        {onPress ? (
+          <Touchable onPress={onPress} className={classes('rounded-card', layout)}>
+            {content}
+          </Touchable>
+        ) : (
+          <View className={layout}>{content}</View>
+        )}
+        {handle}
+      </View>
+      {item.confirmationCode !== '' && (
+        <View className="-mt-2 flex-row px-3.5 pb-1.5" style={{ marginLeft: timeWidth }}>
+          <CopyChip code={item.confirmationCode} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+type StopTextProps = Pick<StopCardProps, 'item' | 'showsDate'> & { lines: number | undefined };
+
+function StopText({ item, showsDate, lines }: StopTextProps): ReactNode {
+  const date = showsDate && item.dayDate && formatDate(item.dayDate);
+  const facts = [date, ...factsOf(item)].filter(Boolean).join(' · ');
+  const dayMark = arrivalDayMark(item);
+  return (
+    <View className="flex-1">
+      <Text weight="semibold" numberOfLines={lines}>
+        {item.ride && <Icon name={RIDE_ICONS[item.ride]} size={16} tone="brandText" />}
+        {item.ride && ' '}
+        {item.title}
+      </Text>
+      {facts !== '' && (
+        <Text variant="secondary" numberOfLines={lines}>
+          {item.source === 'ai' && <Icon name="creation" size={13} tone="brand" />}
+          {item.source === 'ai' && ' '}
+          {facts}
+        </Text>
+      )}
+      {!!(item.arrivalTime ?? dayMark) && (
+        <Text variant="secondary">
+          {item.ride ? 'Arrives ' : 'Until '}
+          {item.arrivalTime && `${formatTime(item.arrivalTime)} `}
+          <Text variant="label" tone="warn">
+            {dayMark}
+          </Text>
+        </Text>
+      )}
+      {item.note !== '' && (
+        <Text variant="secondary" numberOfLines={lines}>
+          {item.note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function factsOf(item: ItineraryItem): (string | false | null)[] {
+  const { title, placeName, durationMin, estimatedCost, estimatedCurrency } = item;
+  const isPriced = !!estimatedCost && !!estimatedCurrency && Number(estimatedCost) > 0;
+  return [
+    item.source === 'ai' && 'Suggested',
+    routeOf(item) ?? (placeName !== null && !title.includes(placeName) && placeName),
+    !!durationMin && formatDuration(durationMin),
+    isPriced && `about ${formatEstimate(estimatedCost, estimatedCurrency)}`,
+  ];
+}
+
+function routeOf({ fromName, toName }: ItineraryItem): string | null {
+  if (fromName && toName) return `${fromName} → ${toName}`;
+  if (fromName) return `From ${fromName}`;
+  return toName && `To ${toName}`;
+}

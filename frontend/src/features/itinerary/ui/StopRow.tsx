@@ -1,0 +1,38 @@
+import type { ItineraryItem } from '@dayfarer/core/records';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Leg } from '@/shared/ui/Leg';
+import type { Grip } from '../model/useStopDrag';
+import { StopCard } from './StopCard';
+import { StopHandle } from './StopHandle';
+
+export interface StopControls {
+  onEdit: (item: ItineraryItem) => void;
+  onMenu: (item: ItineraryItem) => void;
+}
+
+interface StopRowProps {
+  item: ItineraryItem;
+  kmToNext: number | null;
+  isUnscheduled: boolean;
+  grip: Grip;
+  /** Null on a trip that cannot be edited. */
+  controls: StopControls | null;
+}
+
+export const StopRow = memo(function StopRow(props: StopRowProps): ReactNode {
+  const { item, kmToNext, isUnscheduled, grip, controls } = props;
+  return (
+    <View testID="itinerary-day-stop" className={kmToNext === null ? 'pb-2' : undefined}>
+      <StopCard
+        item={item}
+        showsDate={isUnscheduled}
+        onPress={controls ? () => controls.onEdit(item) : undefined}
+        handle={
+          controls && <StopHandle item={item} grip={grip} onPress={() => controls.onMenu(item)} />
+        }
+      />
+      {kmToNext !== null && <Leg km={kmToNext} />}
+    </View>
+  );
+});

@@ -1,0 +1,68 @@
+import type { CalendarDate, DateRange } from '@dayfarer/core/dates';
+import { compareText, countOf } from '@dayfarer/core/text';
+import { nightsWithoutLodging } from '@dayfarer/core/trips';
+import { useState, type ReactNode } from 'react';
+import { formatDateRange } from '@/shared/format/dates';
+import { Card } from '@/shared/ui/Card';
+import { ListRow } from '@/shared/ui/ListRow';
+import { SectionHeading } from '@/shared/ui/SectionHeading';
+import {
+  newLodgingValues,
+  type LodgingActions,
+  type LodgingEntry,
+  type TypedLodging,
+} from '../model/lodgingForm';
+import { LodgingRow } from './LodgingRow';
+import { LodgingSheet } from './LodgingSheet';
+
+interface LodgingSectionProps {
+  /** Null until a new trip has its dates. */
+  dates: DateRange | null;
+  today: CalendarDate;
+  lodgings: readonly LodgingEntry[];
+  /** Null on a trip that cannot be edited. */
+  actions: LodgingActions | null;
+}
+
+export function LodgingSection({
+  dates,
+  today,
+  lodgings,
+  actions,
+}: LodgingSectionProps): ReactNode {
+  const [opened, setOpened] = useState<LodgingEntry | TypedLodging | null>(null);
+  const inOrder = [...lodgings].sort((a, b) => compareText(a.checkIn, b.checkIn));
+  const openNights = dates ? nightsWithoutLodging(dates, lodgings) : [];
+  if (!actions && lodgings.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeading
+        title="Lodging"
+        detail={openNights.length > 0 ? `${countOf(openNights.length, 'night')} to book` : ''}
+      />
+      <Card divided>
+        {inOrder.map((lodging) => (
+          <LodgingRow
+            key={lodging.id}
+            lodging={lodging}
+            when={formatDateRange({ startDate: lodging.checkIn, endDate: lodging.checkOut }, today)}
+            onPress={actions ? () => setOpened(lodging) : undefined}
+          />
+        ))}
+        {actions && (
+          <ListRow
+            icon="plus"
+            title="Add lodging"
+            tone="brandText"
+            strong
+            onPress={() => setOpened(newLodgingValues(dates, lodgings, openNights[0]))}
+          />
+        )}
+      </Card>
+      {actions && opened && (
+        <LodgingSheet opened={opened} actions={actions} onClose={() => setOpened(null)} />
+      )}
+    </>
+  );
+}

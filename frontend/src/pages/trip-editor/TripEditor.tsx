@@ -1,0 +1,67 @@
+import { checkTripDates, type Trip } from '@dayfarer/core/records';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import type { DestinationValues } from '@/features/destinations/model/destinations';
+import { DestinationsSection } from '@/features/destinations/ui/DestinationsSection';
+import { LodgingSection } from '@/features/lodging/ui/LodgingSection';
+import { MovePlanDialog } from '@/features/trips/ui/MovePlanDialog';
+import { TripColorField } from '@/features/trips/ui/TripColorField';
+import { TripDatesFields } from '@/features/trips/ui/TripDatesFields';
+import { TripMoneyFields } from '@/features/trips/ui/TripMoneyFields';
+import { useToday } from '@/shared/time/useToday';
+import { Button } from '@/shared/ui/Button';
+import { FormTextField } from '@/shared/ui/form/FormTextField';
+import { SectionHeading } from '@/shared/ui/SectionHeading';
+import { StackScreen } from '@/shared/ui/StackScreen';
+import { DeleteTripButton } from './DeleteTripButton';
+import { useTripEditor } from './useTripEditor';
+
+/** Edits `trip` for its owner, or plans a new one. */
+export function TripEditor({ trip }: { trip?: Trip }): ReactNode {
+  const { form, opened, destinations, lodgings, moveQuestion, submit, allowLeaving } =
+    useTripEditor(trip);
+  const today = useToday();
+  const [startDate, endDate] = useWatch({ control: form.control, name: ['startDate', 'endDate'] });
+  const picked = startDate && endDate ? { startDate, endDate } : null;
+  const dates = picked && !checkTripDates(picked) ? picked : null;
+
+  function addDestination(destination: DestinationValues): void {
+    destinations.add(destination);
+    if (form.getValues('name').trim() !== '') return;
+    form.setValue('name', destination.name, { shouldValidate: true });
+  }
+
+  return (
+    <StackScreen
+      title={trip ? 'Edit trip' : 'New trip'}
+      footer={<Button label={trip ? 'Save trip' : 'Create trip'} onPress={submit} />}
+    >
+      <View className="gap-4 pt-2">
+        <FormTextField
+          control={form.control}
+          name="name"
+          label="Trip name"
+          placeholder="Where to?"
+          autoFocus={!trip}
+        />
+        <TripDatesFields form={form} />
+        <TripColorField form={form} />
+      </View>
+      <DestinationsSection
+        dates={dates}
+        destinations={destinations.items}
+        actions={{ ...destinations, add: addDestination }}
+      />
+      <LodgingSection dates={dates} today={today} lodgings={lodgings.items} actions={lodgings} />
+      <SectionHeading title="Money" />
+      <TripMoneyFields
+        form={form}
+        opened={opened}
+        localCurrencies={destinations.items.flatMap(({ currency }) => currency ?? [])}
+      />
+      {trip && <DeleteTripButton trip={trip} onLeaving={allowLeaving} />}
+      {moveQuestion && <MovePlanDialog {...moveQuestion} />}
+    </StackScreen>
+  );
+}

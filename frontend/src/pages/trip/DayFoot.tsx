@@ -1,0 +1,58 @@
+import { lodgingForNight } from '@dayfarer/core/trips';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Day } from '@/features/itinerary/model/rows';
+import {
+  newLodgingValues,
+  type LodgingEntry,
+  type TypedLodging,
+} from '@/features/lodging/model/lodgingForm';
+import { NightCard } from '@/features/lodging/ui/NightCard';
+import { usePlans } from '@/shared/sync';
+import { Chip } from '@/shared/ui/Chip';
+import { ChipRow } from '@/shared/ui/ChipRow';
+import type { TripTabProps } from './tripTabProps';
+
+interface DayFootProps extends Omit<TripTabProps, 'date'> {
+  day: Day;
+  onAddStop: () => void;
+  onOpenLodging: (lodging: LodgingEntry | TypedLodging) => void;
+}
+
+/** What follows a day's stops. The list recycles it, so it keeps no state. */
+export function DayFoot({ trip, canEdit, day, onAddStop, onOpenLodging }: DayFootProps): ReactNode {
+  const { date, title } = day;
+  const lodgings = usePlans((plans) => plans.inTrip('lodging', trip.id));
+  const lodging = date ? lodgingForNight(lodgings, date) : undefined;
+  const lacksLodging = date !== null && date < trip.endDate && !lodging;
+
+  return (
+    <View testID="itinerary-day-foot">
+      {date && lodging && (
+        <NightCard
+          lodging={lodging}
+          date={date}
+          onPress={canEdit ? () => onOpenLodging(lodging) : undefined}
+        />
+      )}
+      <ChipRow className="pt-0.5">
+        {canEdit && (
+          <Chip
+            label="Add stop"
+            aria-label={`Add stop to ${title}`}
+            icon="plus"
+            onPress={onAddStop}
+          />
+        )}
+        {canEdit && lacksLodging && (
+          <Chip
+            label="Lodging"
+            aria-label={`Add lodging to ${title}`}
+            icon="bed-outline"
+            onPress={() => onOpenLodging(newLodgingValues(trip, lodgings, date))}
+          />
+        )}
+      </ChipRow>
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { isWithin } from '@dayfarer/core/dates';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { sectionOf, type Day } from '@/features/itinerary/model/rows';
+import { useItinerary } from '@/features/itinerary/model/useItinerary';
+import { ItineraryList } from '@/features/itinerary/ui/ItineraryList';
+import type { StopControls } from '@/features/itinerary/ui/StopRow';
+import { StopSheets, type OpenStopSheet } from '@/features/itinerary/ui/StopSheets';
+import type { LodgingEntry, TypedLodging } from '@/features/lodging/model/lodgingForm';
+import { useLodgingActions } from '@/features/lodging/model/useLodgingActions';
+import { LodgingSheet } from '@/features/lodging/ui/LodgingSheet';
+import { useToday } from '@/shared/time/useToday';
+import { DayFoot } from './DayFoot';
+import { TabFrame } from './TabFrame';
+import type { TripTabProps } from './tripTabProps';
+
+export function ItineraryTab({ trip, canEdit, date }: TripTabProps): ReactNode {
+  const today = useToday();
+  const itinerary = useItinerary(trip);
+  const lodgingActions = useLodgingActions(trip.id);
+  const [stopSheet, setStopSheet] = useState<OpenStopSheet | null>(null);
+  const [lodging, setLodging] = useState<LodgingEntry | TypedLodging | null>(null);
+  const usualDate = isWithin(today, trip) ? today : trip.startDate;
+
+  const controls = useMemo<StopControls>(
+    () => ({
+      onEdit: (item) => setStopSheet({ type: 'edit', item }),
+      onMenu: (item) => setStopSheet({ type: 'menu', item }),
+    }),
+    []
+  );
+
+  const renderFoot = useCallback(
+    (day: Day) => (
+      <DayFoot
+        trip={trip}
+        canEdit={canEdit}
+        day={day}
+        onAddStop={() => setStopSheet({ type: 'new', date: day.date })}
+        onOpenLodging={setLodging}
+      />
+    ),
+    [trip, canEdit]
+  );
+
+  return (
+    <TabFrame>
+      <ItineraryList
+        itinerary={itinerary}
+        today={today}
+        firstDate={sectionOf(date ?? usualDate, trip)}
+        controls={canEdit ? controls : null}
+        renderFoot={renderFoot}
+      />
+      {stopSheet && <StopSheets open={stopSheet} itinerary={itinerary} onChange={setStopSheet} />}
+      {lodging && (
+        <LodgingSheet opened={lodging} actions={lodgingActions} onClose={() => setLodging(null)} />
+      )}
+    </TabFrame>
+  );
+}

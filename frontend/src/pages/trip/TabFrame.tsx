@@ -1,0 +1,23 @@
+import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Footer } from '@/shared/ui/Footer';
+import { CoveredEdgeContext } from '@/shared/ui/layout';
+import type { ScreenProps } from '@/shared/ui/Screen';
+
+type TabFrameProps = Pick<ScreenProps, 'footer' | 'floating' | 'children'>;
+
+/** Gives a tab of the trip a footer or an add button of its own. The tab brings its scroller. */
+export function TabFrame({ footer, floating, children }: TabFrameProps): ReactNode {
+  const coveredEdge = use(CoveredEdgeContext);
+  return (
+    <>
+      <CoveredEdgeContext value={footer ? 0 : coveredEdge}>
+        <View className="flex-1">
+          {children}
+          {floating}
+        </View>
+      </CoveredEdgeContext>
+      {footer && <Footer>{footer}</Footer>}
+    </>
+  );
+}

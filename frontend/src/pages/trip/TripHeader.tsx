@@ -1,0 +1,23 @@
+import { byOrder } from '@dayfarer/core/order';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import type { OpenTrip } from '@/features/trips/model/useTrip';
+import { TripCover } from '@/features/trips/ui/TripCover';
+import { usePlans } from '@/shared/sync';
+import { useToday } from '@/shared/time/useToday';
+import { TripMenu } from './TripMenu';
+
+export function TripHeader(open: OpenTrip): ReactNode {
+  const { trip } = open;
+  const today = useToday();
+  const isInFront = useIsFocused();
+  const destinations = usePlans((plans) => plans.inTrip('destination', trip.id));
+  const names = [...destinations].sort(byOrder).map(({ name }) => name);
+  return (
+    <TripCover trip={trip} today={today} destinationNames={[...new Set(names)]}>
+      {isInFront && <StatusBar style="light" />}
+      <TripMenu {...open} />
+    </TripCover>
+  );
+}

@@ -1,0 +1,27 @@
+import { spendingOf } from '@dayfarer/core/money';
+import type { Trip } from '@dayfarer/core/records';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo, type ReactNode } from 'react';
+import { useIsTripRefused, useTrip } from '@/features/trips/model/useTrip';
+import { TripCard } from '@/features/trips/ui/TripCard';
+import { usePlans } from '@/shared/sync';
+import { useToday } from '@/shared/time/useToday';
+
+export const TripListCard = memo(function TripListCard({ trip }: { trip: Trip }): ReactNode {
+  const { id, homeCurrency } = trip;
+  const navigation = useNavigation();
+  const today = useToday();
+  const isRefused = useIsTripRefused(id);
+  const { status } = useTrip(id);
+  const expenses = usePlans((plans) => plans.inTrip('expense', id));
+  const spending = useMemo(() => spendingOf(expenses, homeCurrency), [expenses, homeCurrency]);
+  return (
+    <TripCard
+      trip={trip}
+      today={today}
+      spending={status === 'ready' ? spending : null}
+      isRefused={isRefused}
+      onPress={() => navigation.navigate('Trip', { tripId: id })}
+    />
+  );
+});
