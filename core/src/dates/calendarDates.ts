@@ -17,6 +17,10 @@ export function addDays(date: CalendarDate, days: number): CalendarDate {
   return dayjs.utc(date).add(days, 'day').toISOString().slice(0, 10);
 }
 
+export function addMonths(date: CalendarDate, months: number): CalendarDate {
+  return dayjs.utc(date).add(months, 'month').format('YYYY-MM-DD');
+}
+
 /** Negative when `to` is the earlier date. */
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / (24 * 60 * MINUTE_MS);
@@ -38,6 +42,10 @@ export function isWithin(date: CalendarDate | null, { startDate, endDate }: Date
 /** 1 for Monday to 7 for Sunday. */
 export function weekdayOf(date: CalendarDate): number {
   return dayjs.utc(date).day() || 7;
+}
+
+export function startOfWeek(date: CalendarDate, firstWeekday: number): CalendarDate {
+  return addDays(date, -((weekdayOf(date) - firstWeekday + 7) % 7));
 }
 
 /** The date that this device's own clock shows at `now`. */

@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
 import { RoutinesPage } from '@/pages/routines/RoutinesPage';
+import { SettingsPage } from '@/pages/settings/SettingsPage';
 import { SyncPage } from '@/pages/sync/SyncPage';
 import { TaskPage } from '@/pages/task/TaskPage';
 import { TripPage } from '@/pages/trip/TripPage';
 import { TripEditorPage } from '@/pages/trip-editor/TripEditorPage';
+import { TripTodosPage } from '@/pages/trip-todos/TripTodosPage';
 import type { PageProps, StackRoutes } from '@/shared/navigation/routes';
 
 type StackScreens = {
@@ -19,6 +21,8 @@ type StackScreens = {
 export const STACK_SCREENS: StackScreens = {
   Task: { page: TaskPage, path: 'tasks/:taskId', title: 'Task' },
   Routines: { page: RoutinesPage, path: 'routines', title: 'Routines' },
+  TripTodos: { page: TripTodosPage, path: 'trips/:tripId/to-dos', title: 'Trip to-dos' },
+  Settings: { page: SettingsPage, path: 'settings', title: 'Settings' },
   Sync: { page: SyncPage, path: 'sync', title: 'Sync' },
   Trip: { page: TripPage, path: 'trips/:tripId/:tab?', title: 'Trip' },
   TripEditor: { page: TripEditorPage, path: 'trip-editor/:tripId?', title: 'Trip details' },

@@ -1,14 +1,63 @@
-import type { ReactNode } from 'react';
-import { formatDate } from '@/shared/format/dates';
+import type { CalendarDate } from '@dayfarer/core/dates';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { useMonthTitle } from '@/features/calendar/model/useMonthTitle';
+import { DayItinerary } from '@/features/calendar/ui/DayItinerary';
+import { MonthControls } from '@/features/calendar/ui/MonthControls';
+import { MonthGrid } from '@/features/calendar/ui/MonthGrid';
+import { RoutinesToCome } from '@/features/routines/ui/RoutinesToCome';
+import { DayTasks } from '@/features/tasks/ui/DayTasks';
+import { NewTaskSheet } from '@/features/tasks/ui/NewTaskSheet';
 import { useToday } from '@/shared/time/useToday';
-import { EmptyState } from '@/shared/ui/EmptyState';
+import { AddButton } from '@/shared/ui/AddButton';
 import { TabScreen } from '@/shared/ui/TabScreen';
+import { useOpenTask } from '../task/useOpenTask';
 
 export function CalendarPage(): ReactNode {
+  const navigation = useNavigation();
+  const openTask = useOpenTask();
   const today = useToday();
+  const [adding, setAdding] = useState(false);
+  // Null follows today over midnight.
+  const [picked, setPicked] = useState<CalendarDate | null>(null);
+  const select = useCallback(
+    (date: CalendarDate) => setPicked(date === today ? null : date),
+    [today]
+  );
+  const selected = picked ?? today;
+  // The grid answers a tap first, and the day's rows follow.
+  const listed = useDeferredValue(selected);
+  const add = (): void => setAdding(true);
+  const openTrip = (tripId: string): void => navigation.navigate('Trip', { tripId });
+
   return (
-    <TabScreen title={formatDate(today, 'monthAndYear')}>
-      <EmptyState icon="calendar-month-outline" title="Nothing planned this month" />
+    <TabScreen
+      title={useMonthTitle(selected)}
+      actions={<MonthControls selected={selected} today={today} onSelect={select} />}
+      scroll={false}
+      floating={<AddButton label="New task" onPress={add} />}
+      testID="calendar-month-screen"
+    >
+      <DayTasks
+        date={listed}
+        today={today}
+        onOpen={openTask}
+        onAdd={add}
+        header={
+          <MonthGrid selected={selected} today={today} onSelect={select} onOpenTrip={openTrip} />
+        }
+        footer={
+          <>
+            <DayItinerary date={listed} onOpenTrip={openTrip} />
+            <RoutinesToCome
+              date={listed}
+              today={today}
+              onOpen={() => navigation.navigate('Routines')}
+            />
+          </>
+        }
+      />
+      {adding && <NewTaskSheet date={selected} onClose={() => setAdding(false)} />}
     </TabScreen>
   );
 }

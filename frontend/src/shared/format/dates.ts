@@ -13,6 +13,7 @@ const DATE_STYLES = {
   /** Monday, April 12, 2027 */
   longWithYear: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
   monthAndYear: { month: 'long', year: 'numeric' },
+  monthShortAndYear: { month: 'short', year: 'numeric' },
   month: { month: 'long' },
   monthShort: { month: 'short' },
   weekday: { weekday: 'long' },

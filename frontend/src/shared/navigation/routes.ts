@@ -17,6 +17,7 @@ export type StackRoutes = {
   Search: undefined;
   Trip: { tripId: string; tab?: TripTab; date?: string };
   TripEditor: { tripId?: string } | undefined;
+  TripTodos: { tripId: string };
   Share: { tripId: string };
   Paywall: undefined;
   Settings: undefined;

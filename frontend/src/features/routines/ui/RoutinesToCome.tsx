@@ -1,0 +1,36 @@
+import type { CalendarDate } from '@dayfarer/core/dates';
+import type { ReactNode } from 'react';
+import { routinesToCome } from '@/shared/agenda';
+import { formatTime } from '@/shared/format/times';
+import { usePlans } from '@/shared/sync';
+import { Card } from '@/shared/ui/Card';
+import { ListRow } from '@/shared/ui/ListRow';
+import { SectionHeading } from '@/shared/ui/SectionHeading';
+
+interface RoutinesToComeProps {
+  date: CalendarDate;
+  today: CalendarDate;
+  onOpen: () => void;
+}
+
+export function RoutinesToCome({ date, today, onOpen }: RoutinesToComeProps): ReactNode {
+  const routines = usePlans((plans) => routinesToCome(plans, date, today));
+  if (routines.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title="Routines to come" />
+      <Card divided>
+        {routines.map(({ id, title, time }) => (
+          <ListRow
+            key={id}
+            icon="repeat"
+            title={title}
+            subtitle={time && formatTime(time)}
+            chevron
+            onPress={onOpen}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}
