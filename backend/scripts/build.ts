@@ -5,7 +5,7 @@ import { buildSync } from 'esbuild';
 buildSync({
   absWorkingDir: path.join(__dirname, '..'),
   entryPoints: ['src/main.ts'],
-  outdir: 'dist',
+  outdir: process.argv[2] ?? 'dist',
   bundle: true,
   platform: 'node',
   target: 'node20',

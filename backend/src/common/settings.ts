@@ -13,7 +13,7 @@ const proxySchema = z.union([
 ]);
 const proxyListSchema = z.preprocess((text) => String(text).split(/\s*,\s*/), z.array(proxySchema));
 const trustProxySchema = z.union(
-  [z.stringbool(), proxyListSchema],
+  [z.stringbool({ truthy: ['true'], falsy: ['false', '0'] }), proxyListSchema],
   'must be true, false, or a list of addresses and ranges'
 );
 

@@ -1,0 +1,104 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { newTask } from '../support/changes';
+import { createTestDatabase, DATABASE_URL, runSql } from '../support/database';
+import { describeWithDatabase } from '../support/eachStore';
+import { eventually } from '../support/eventually';
+import { spawnServer, startProductionServer } from '../support/productionServer';
+
+const BACKEND = path.join(__dirname, '../../backend');
+const SCRIPT = 'index-0123456789abcdef0123456789abcdef.js';
+
+/** A release far from any node_modules, with two files in place of the web app. */
+function buildRelease(root: string) {
+  const build = [require.resolve('tsx/cli'), 'scripts/build.ts', path.join(root, 'backend/dist')];
+  execFileSync(process.execPath, build, { cwd: BACKEND });
+  for (const folder of ['data', 'migrations']) {
+    cpSync(path.join(BACKEND, folder), path.join(root, 'backend', folder), { recursive: true });
+  }
+  mkdirSync(path.join(root, 'frontend/dist'), { recursive: true });
+  writeFileSync(path.join(root, 'frontend/dist/index.html'), '<title>Dayfarer</title>');
+  writeFileSync(path.join(root, 'frontend/dist', SCRIPT), 'start();');
+  return path.join(root, 'backend/dist/main.js');
+}
+
+describeWithDatabase('the production build, copied elsewhere', () => {
+  let root, entry, server;
+  beforeAll(async () => {
+    root = mkdtempSync(path.join(tmpdir(), 'dayfarer-release-'));
+    entry = buildRelease(root);
+    server = await startProductionServer({ entry });
+  });
+  afterAll(async () => {
+    await server?.close();
+    rmSync(root, { recursive: true });
+  });
+
+  test('signs in over SMTP, stops cleanly, and keeps data and sessions', async () => {
+    const [user, task] = [await server.signIn(), newTask()];
+    await user.save(task);
+
+    expect(await server.process().stop()).toBe(0);
+    await server.restart();
+
+    expect(await user.read(task)).toMatchObject(task.fields);
+  });
+
+  test('serves the web app under /app', async () => {
+    const get = (url: string) => server.request('GET', url);
+    expect((await get('/')).headers.get('location')).toBe('/app/');
+    for (const url of ['/app/', '/app/trips/7?from=a.b']) {
+      const { status, bytes, headers } = await get(url);
+      expect([status, String(bytes)]).toEqual([200, '<title>Dayfarer</title>']);
+      expect(headers.get('cache-control')).toBe('no-cache');
+      expect(headers.get('content-security-policy')).toMatch(/^default-src 'self';/);
+    }
+    expect((await get(`/app/${SCRIPT}`)).headers.get('cache-control')).toMatch(/immutable/);
+    expect((await get('/app/gone.js')).body.error.code).toBe('not_found');
+  });
+
+  test('stops at a missing or wrong setting, and names it', async () => {
+    const env = { ...server.env, SMTP_URL: '', PORT: 'eighty' };
+    await expect(spawnServer(env, entry)).rejects.toThrow(/SMTP_URL is required\.\nPORT must be/);
+  });
+
+  test('migrates once when three servers start together', async () => {
+    const database = await createTestDatabase();
+    const env = { ...server.env, DATABASE_URL: database.url, PORT: '0' };
+    const starts = await Promise.allSettled([1, 2, 3].map(() => spawnServer(env, entry)));
+    const servers = starts.flatMap((start) => start.value ?? []);
+    await Promise.all(servers.map((each) => each.stop()));
+    await database.drop();
+
+    expect(servers).toHaveLength(3);
+    expect(servers.filter(({ logs }) => logs.join().includes('migrated'))).toHaveLength(1);
+  });
+
+  test('answers 503 while the database is away, and recovers', async () => {
+    const user = await server.signIn();
+    const name = new URL(server.databaseUrl).pathname.slice(1);
+    await runSql(DATABASE_URL, `alter database ${name} allow_connections false`);
+    await runSql(
+      DATABASE_URL,
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      [name]
+    );
+
+    await eventually(async () => expect((await server.request('GET', '/health')).status).toBe(503));
+    expect((await user.request('GET', '/me')).body.error.code).toBe('unavailable');
+
+    await runSql(DATABASE_URL, `alter database ${name} allow_connections true`);
+    expect((await user.request('GET', '/me')).status).toBe(200);
+  });
+
+  test('says so when the mail server is down', async () => {
+    const cutOff = await startProductionServer({ entry });
+    await cutOff.inbox.close();
+    const answer = await cutOff.request('POST', '/auth/codes', { email: 'a@example.com' });
+    await cutOff.close();
+
+    expect([answer.status, answer.body.error.code]).toEqual([503, 'mail_unavailable']);
+  });
+});
