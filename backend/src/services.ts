@@ -34,6 +34,8 @@ export interface ServerSettings extends Pick<
   webAppDir: string;
   /** Where the web app is served from, if not by this server. */
   corsOrigins?: string[];
+  /** How long a waiting pull is held, if not for `MAX_WAIT_MS`. */
+  holdMs?: number;
 }
 
 /** All that the server takes from outside. The entry point chooses what stands behind each. */

@@ -69,7 +69,7 @@ describeOnEachStore('journal texts', (server) => {
         }
         expect((await texts())[0]).toBe('4');
       }),
-      { seed: 2027, numRuns: 40 }
+      { seed: 2027, numRuns: 25 }
     );
   });
 

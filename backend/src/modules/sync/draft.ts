@@ -45,6 +45,8 @@ export class Draft {
     if (!(await this.tx.scopes.create(id, this.userId))) return false;
     this.locked.push({ id, ownerId: this.userId, version: 0, closed: false });
     this.createdTripIds.add(id);
+    // The owner's other devices are not yet waiting on the trip itself.
+    this.tx.announce(this.userId);
     return true;
   }
 

@@ -15,7 +15,7 @@ import { pull } from './pull';
 import { push } from './push';
 
 export const syncRoutes: Routes = (api, services) => {
-  const holdLimit = limitHolds(api);
+  const holdLimit = limitHolds(api, services.settings.holdMs);
   // Records were checked on their way in, so here the answers' schemas only describe.
   api.setSerializerCompiler(() => JSON.stringify);
 
@@ -53,7 +53,7 @@ export const syncRoutes: Routes = (api, services) => {
 };
 
 /** Makes signals that abort when the time is up, the device hangs up or the server closes. */
-function limitHolds(api: Api): (reply: FastifyReply) => AbortSignal {
+function limitHolds(api: Api, holdMs = MAX_WAIT_MS): (reply: FastifyReply) => AbortSignal {
   const holds = new Set<AbortController>();
   let isClosing = false;
   api.addHook('preClose', async () => {
@@ -64,7 +64,7 @@ function limitHolds(api: Api): (reply: FastifyReply) => AbortSignal {
   return (reply) => {
     if (isClosing || reply.raw.closed) return AbortSignal.abort();
     const hold = new AbortController();
-    const timer = setTimeout(() => hold.abort(), MAX_WAIT_MS);
+    const timer = setTimeout(() => hold.abort(), holdMs);
     holds.add(hold);
     reply.raw.once('close', () => {
       clearTimeout(timer);
