@@ -1,3 +1,4 @@
+import './src/app/configureZod';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { createDeviceServices } from './device';

@@ -1,3 +1,4 @@
+import '@/app/configureZod';
 import { createDeviceServices } from '@dayfarer/frontend/device';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';

@@ -18,6 +18,11 @@ body :is(input, textarea, dialog):focus-visible {
   outline: none;
 }
 
+/* The compiled reset would give an empty field, and so its caret, a pale grey. */
+body :placeholder-shown:is(input, textarea) {
+  color: rgb(var(--text));
+}
+
 dialog::backdrop {
   background: none;
 }

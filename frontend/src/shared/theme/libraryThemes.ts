@@ -1,17 +1,17 @@
 import type { Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { FONTS, PALETTES, type Scheme } from './tokens';
 
 export function paperTheme(scheme: Scheme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const palette = PALETTES[scheme];
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     fonts: configureFonts({
       config: { fontFamily: FONTS.regular, fontWeight: '400', letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: palette.brand,
       onPrimary: palette.onBrand,
       primaryContainer: palette.brandWash,

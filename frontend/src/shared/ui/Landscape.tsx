@@ -34,9 +34,9 @@ export const Landscape = memo(function Landscape({ colorIndex, scene }: Landscap
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <LinearGradient
         colors={[base, glow]}
-        locations={[0.5, 1]}
-        start={{ x: 0.42, y: 1 }}
-        end={{ x: 0.58, y: 0 }}
+        locations={[0.55, 1]}
+        start={{ x: 0.39, y: 1 }}
+        end={{ x: 0.61, y: 0 }}
         style={StyleSheet.absoluteFill}
       />
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>

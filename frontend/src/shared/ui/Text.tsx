@@ -39,6 +39,7 @@ export function Text({
   const preset = VARIANTS[variant];
   return (
     <NativeText
+      aria-level={props.role === 'heading' ? 1 : undefined}
       {...props}
       className={classes(
         preset.size,

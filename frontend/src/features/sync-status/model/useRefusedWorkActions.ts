@@ -20,7 +20,7 @@ export function useRefusedWorkActions(): RefusedWorkActions {
       const confirmed = await confirm({
         title: 'Discard these changes?',
         message: 'They are only on this device, so they cannot be brought back.',
-        confirmLabel: 'Discard',
+        confirmLabel: 'Discard changes',
         danger: true,
       });
       if (confirmed) workspace.discard(tripId);
