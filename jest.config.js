@@ -13,6 +13,33 @@ const moduleNameMapper = {
   '^chrono-node/en$': require.resolve('chrono-node/en'),
 };
 
+function phoneProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const babelOptions = {
+    configFile: require.resolve('./frontend/babel.config.js'),
+    caller: { name: 'metro', bundler: 'jest', platform },
+  };
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: ['<rootDir>/{frontend,dev,test}/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list|@gorhom|uuid))',
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/screens/support/noStyles.js',
+      ...preset.moduleNameMapper,
+      ...moduleNameMapper,
+    },
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.js'],
+  };
+}
+
 /** `*.test.ts` runs on Node; `*.test.tsx` runs under the iOS and the Android preset. */
 module.exports = {
   testTimeout: 60_000,
@@ -25,5 +52,7 @@ module.exports = {
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
       moduleNameMapper,
     },
+    phoneProject('ios'),
+    phoneProject('android'),
   ],
 };

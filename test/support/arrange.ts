@@ -1,13 +1,18 @@
 import { updateAccount } from '../../backend/src/modules/accounts';
+import { startSession } from '../../backend/src/modules/auth';
 import { lockScopes, readAccount, readRecord } from '../../backend/src/modules/records';
 import { addMember } from '../../backend/src/modules/trips';
-import type { Storage } from '../../backend/src/services';
+import type { Services, Storage } from '../../backend/src/services';
 
 type Identified = { id: string };
 
 /** Short cuts that set a scene directly in the stores. */
 export function arrangeWith(storage: Storage, now: () => Date) {
   return {
+    /** Needs no code, so it spends none of the client's allowance of them. */
+    startSession: (email: string, tz: string) =>
+      startSession({ ...storage, clock: now } as Services, email, tz),
+
     makePremium: (user: Identified, isPremium = true) =>
       storage.transaction((tx) => {
         const premiumSource = isPremium ? 'operator' : null;

@@ -1,0 +1,2 @@
+// Style sheets are Metro's to compile; under Jest they are empty.
+module.exports = {};
