@@ -28,7 +28,8 @@ export function CalendarPage(): ReactNode {
   // The grid answers a tap first, and the day's rows follow.
   const listed = useDeferredValue(selected);
   const add = (): void => setAdding(true);
-  const openTrip = (tripId: string): void => navigation.navigate('Trip', { tripId });
+  const openTrip = (tripId: string, date?: CalendarDate): void =>
+    navigation.navigate('Trip', { tripId, date });
 
   return (
     <TabScreen

@@ -16,6 +16,11 @@ export function TripMenu({ trip, isOwner, canEdit }: OpenTrip): ReactNode {
     isOwner && canEdit
       ? { label: 'Edit trip', icon: 'pencil-outline', onPress: openEditor }
       : { label: 'Details and lodging', icon: 'information-outline', onPress: openEditor },
+    {
+      label: 'Trip to-dos',
+      icon: 'checkbox-marked-circle-outline',
+      onPress: () => navigation.navigate('TripTodos', { tripId: trip.id }),
+    },
     isOwner && {
       label: 'Delete trip',
       icon: 'trash-can-outline',

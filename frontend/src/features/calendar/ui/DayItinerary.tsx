@@ -13,7 +13,7 @@ import { SectionHeading } from '@/shared/ui/SectionHeading';
 
 interface DayItineraryProps {
   date: CalendarDate;
-  onOpenTrip: (tripId: string) => void;
+  onOpenTrip: (tripId: string, date: CalendarDate) => void;
 }
 
 /** The plan of each trip that is under way on a date. */
@@ -31,7 +31,7 @@ function TripDay({ trip, date, onOpenTrip }: DayItineraryProps & { trip: Trip })
   const row = {
     leading: <View style={{ backgroundColor }} className="mx-1.5 h-3 w-3 rounded-full" />,
     chevron: true,
-    onPress: () => onOpenTrip(trip.id),
+    onPress: () => onOpenTrip(trip.id, date),
   };
 
   return (
