@@ -2,29 +2,27 @@ import { rateAfterChange } from '@dayfarer/core/money';
 import type { Trip } from '@dayfarer/core/records';
 import type { Workspace } from '@/shared/sync';
 import { changedValues } from '@/shared/ui/form/changedValues';
-import type { CheckedTrip } from './tripForm';
+import { tripFormSchema, tripValuesOf, type CheckedTrip } from './tripForm';
+
+type Editor = Pick<Workspace, 'plans' | 'write'>;
 
 /** Writes what the editor changed, and converts the spending to a new home currency. */
-export function updateTrip(
-  { plans, write }: Pick<Workspace, 'plans' | 'write'>,
-  opened: Trip,
-  { homeChange, ...fields }: CheckedTrip
-): void {
-  const { startDate, endDate, budget, currency, budgetRateToHome, homeCurrency, ...rest } = fields;
-  write.update('trip', opened, changedValues(opened, rest));
-  // Written whole as the user saw them: half of another device's pair could end before it starts.
-  const groups = [
-    { startDate, endDate },
-    { budget, currency, budgetRateToHome, homeCurrency },
-  ];
-  for (const group of groups) {
-    if (Object.keys(changedValues<Partial<Trip>>(opened, group)).length > 0)
-      write.update('trip', opened, group);
+export function updateTrip(editor: Editor, opened: Trip, checked: CheckedTrip): void {
+  const { homeChange, name, colorIndex, startDate, endDate, ...money } = checked;
+  // As the form reads it, so that 1000 becoming 1000.00 is no change.
+  const before = tripFormSchema(null).safeParse(tripValuesOf(opened)).data ?? opened;
+  // A group goes whole, as the user saw it: one date beside another device's could be reversed.
+  for (const group of [{ name }, { colorIndex }, { startDate, endDate }, money]) {
+    const changes = changedValues<Partial<Trip>>(before, group);
+    if (Object.keys(changes).length > 0) editor.write.update('trip', opened, group);
   }
+  if (money.homeCurrency !== opened.homeCurrency) convertSpending(editor, opened.id, checked);
+}
 
-  if (homeCurrency === opened.homeCurrency) return;
+function convertSpending({ plans, write }: Editor, tripId: string, checked: CheckedTrip): void {
+  const { homeChange, homeCurrency } = checked;
   for (const kind of ['expense', 'settlement'] as const) {
-    for (const price of plans().inTrip(kind, opened.id)) {
+    for (const price of plans().inTrip(kind, tripId)) {
       if (homeChange) write.update(kind, price, rateAfterChange(price, homeChange));
       else if (price.currency === homeCurrency) {
         write.update(kind, price, { rateToHome: '1', rateHomeCurrency: homeCurrency });
