@@ -41,8 +41,10 @@ export function readAmount(
   }
 
   const candidates = strayLabel ? [] : readingsOf(digits, decimalMark);
-  const whole = decimalsOf(currency) === 0 && candidates.find((each) => !each.includes('.'));
-  const reading = checked(whole || candidates[0], typedAmount('12.5', currency, decimalMark));
+  const hasFraction = decimalsOf(currency) > 0;
+  const whole = !hasFraction && candidates.find((each) => !each.includes('.'));
+  const example = hasFraction ? typedAmount('12.5', currency, decimalMark) : '1500';
+  const reading = checked(whole || candidates[0], example);
   if (!reading.ok) return reading;
   if (!allowZero && new Big(reading.value).eq(0)) return refuse(NOT_POSITIVE);
   const tooFine = checkDecimals('amount', reading.value, currency)?.amount;

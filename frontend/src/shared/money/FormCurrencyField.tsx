@@ -12,6 +12,7 @@ interface CurrencyFieldProps extends Unbound<FieldProps> {
   preferred?: readonly string[];
   /** Shows the code in place of the name, beside an amount. */
   compact?: boolean;
+  /** Runs before the form takes and checks a new currency: the place to replace a stale rate. */
   onPick?: (currency: string) => void;
 }
 
@@ -40,8 +41,8 @@ export function FormCurrencyField<
       error={error}
       onChange={(currency) => {
         if (currency === value) return;
-        onChange(currency);
         onPick?.(currency);
+        onChange(currency);
       }}
     />
   );

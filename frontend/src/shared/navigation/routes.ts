@@ -18,6 +18,7 @@ export type StackRoutes = {
   Trip: { tripId: string; tab?: TripTab; date?: string };
   TripEditor: { tripId?: string } | undefined;
   TripTodos: { tripId: string };
+  SettleUp: { tripId: string };
   Share: { tripId: string };
   Paywall: undefined;
   Settings: undefined;

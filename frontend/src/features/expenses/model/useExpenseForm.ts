@@ -1,0 +1,65 @@
+import type { Expense, Trip } from '@dayfarer/core/records';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { formatAmount } from '@/shared/format/money';
+import { useWorkspace } from '@/shared/sync';
+import { useToday } from '@/shared/time/useToday';
+import { useToast } from '@/shared/ui/useToast';
+import {
+  editedExpense,
+  expenseFormSchema,
+  expenseValues,
+  newExpenseValues,
+  type ExpenseFields,
+  type ExpenseValues,
+} from './expenseForm';
+import type { Person } from './people';
+import { useRecheck } from './useRecheck';
+import { usePeople } from './useTripCosts';
+
+interface ExpenseForm {
+  form: UseFormReturn<ExpenseValues, unknown, ExpenseFields>;
+  people: Person[];
+  isDirty: boolean;
+  save: () => void;
+  remove: () => void;
+}
+
+export function useExpenseForm(
+  trip: Trip,
+  expense: Expense | undefined,
+  onDone: () => void
+): ExpenseForm {
+  const { write, plans } = useWorkspace();
+  const toast = useToast();
+  const today = useToday();
+  const people = usePeople(trip.id);
+  const [defaultValues] = useState(() =>
+    expense
+      ? expenseValues(expense, trip.homeCurrency)
+      : newExpenseValues(plans(), trip, people, today)
+  );
+  const form = useForm({ defaultValues, resolver: zodResolver(expenseFormSchema) });
+  const { isDirty, dirtyFields } = form.formState;
+  useRecheck(form);
+
+  const save = form.handleSubmit((fields) => {
+    if (expense) {
+      write.update('expense', expense, editedExpense(fields, dirtyFields));
+    } else {
+      write.create('expense', { tripId: trip.id, ...fields });
+      toast(`${formatAmount(fields.amount, fields.currency)} added`);
+    }
+    onDone();
+  });
+
+  function remove(): void {
+    if (!expense) return;
+    write.remove('expense', expense);
+    toast('Expense deleted', { undo: () => write.restore('expense', expense) });
+    onDone();
+  }
+
+  return { form, people, isDirty, save: () => void save(), remove };
+}

@@ -1,0 +1,70 @@
+import { signOf, withoutSign } from '@dayfarer/core/money';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatAmount } from '@/shared/format/money';
+import { Avatar } from '@/shared/ui/Avatar';
+import { Card } from '@/shared/ui/Card';
+import { ListRow } from '@/shared/ui/ListRow';
+import { SectionHeading } from '@/shared/ui/SectionHeading';
+import { Text } from '@/shared/ui/Text';
+import type { Person } from '../model/people';
+import type { Standing } from '../model/standings';
+
+const BY_SIGN = {
+  1: { label: 'to get back', tone: 'good' },
+  0: { label: 'settled', tone: 'quiet' },
+  [-1]: { label: 'to pay', tone: 'warn' },
+} as const;
+
+interface StandingsProps {
+  standings: readonly Standing[];
+  currency: string;
+  /** Opens a companion, or a new one. Left out on a read-only trip. */
+  onOpenCompanion?: (companion?: Person) => void;
+}
+
+export function Standings({ standings, ...shared }: StandingsProps): ReactNode {
+  const { onOpenCompanion } = shared;
+  return (
+    <>
+      <SectionHeading title="Balances" />
+      <Card divided>
+        {standings.map((standing) => (
+          <StandingRow key={standing.person.id} {...standing} {...shared} />
+        ))}
+        {onOpenCompanion && (
+          <ListRow
+            icon="plus"
+            title="Add a companion"
+            tone="brandText"
+            strong
+            onPress={() => onOpenCompanion()}
+          />
+        )}
+      </Card>
+    </>
+  );
+}
+
+function StandingRow(props: Standing & Omit<StandingsProps, 'standings'>): ReactNode {
+  const { person, paid, share, balance, currency, onOpenCompanion } = props;
+  const { label, tone } = BY_SIGN[signOf(balance)];
+  const canOpen = onOpenCompanion && person.role === 'companion';
+  return (
+    <ListRow
+      title={person.isYou ? 'You' : person.name}
+      subtitle={`Paid\u00a0${formatAmount(paid, currency)} · share\u00a0${formatAmount(share, currency)}`}
+      leading={<Avatar name={person.name} />}
+      trailing={
+        <View className="items-end">
+          <Text weight="semibold" tone={tone}>
+            {formatAmount(withoutSign(balance), currency)}
+          </Text>
+          <Text variant="secondary">{label}</Text>
+        </View>
+      }
+      onPress={canOpen ? () => onOpenCompanion(person) : undefined}
+      testID="expenses-settle-balance"
+    />
+  );
+}
