@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { TripTab } from '@/shared/navigation/routes';
+import { ExpensesTab } from './ExpensesTab';
 import { ItineraryTab } from './ItineraryTab';
+import { PackingTab } from './PackingTab';
 import type { TripTabProps } from './tripTabProps';
 
 interface TabEntry {
@@ -12,4 +14,6 @@ interface TabEntry {
 /** The first one opens when a link names none. */
 export const TRIP_TABS: [TabEntry, ...TabEntry[]] = [
   { value: 'itinerary', label: 'Itinerary', Content: ItineraryTab },
+  { value: 'packing', label: 'Packing', Content: PackingTab },
+  { value: 'expenses', label: 'Expenses', Content: ExpensesTab },
 ];
