@@ -10,6 +10,7 @@ import { PermissionBanner } from '@/shared/notifications/PermissionBanner';
 import { useToday } from '@/shared/time/useToday';
 import { AddButton } from '@/shared/ui/AddButton';
 import { TabScreen } from '@/shared/ui/TabScreen';
+import { SearchButton } from '../search/SearchButton';
 import { useOpenTask } from '../task/useOpenTask';
 
 export function TodayPage(): ReactNode {
@@ -25,7 +26,12 @@ export function TodayPage(): ReactNode {
     <TabScreen
       title="Today"
       overline={formatDate(today, 'long')}
-      actions={<ProgressPills />}
+      actions={
+        <>
+          <ProgressPills />
+          <SearchButton />
+        </>
+      }
       scroll={false}
       floating={<AddButton label="New task" onPress={add} />}
       testID="tasks-today-screen"
