@@ -2,5 +2,8 @@ export * from './ai';
 export * from './auth';
 export * from './errors';
 export * from './places';
+export * from './purchases';
+export * from './sharing';
 export * from './sights';
+export * from './support';
 export * from './sync';

@@ -8,6 +8,11 @@ export const LIMITS = {
   journalLength: 50_000,
   tripDays: 60,
   freeTrips: 2,
+  /** Members and pending invites together. */
+  tripMembers: 50,
+  invitesPerDay: 60,
+  supportRequestsPerDay: 10,
+  receiptLength: 200_000,
   packingQty: 999,
   splitTravellers: 100,
   reminderOffsetMin: 28 * 24 * 60,

@@ -10,6 +10,9 @@ export type TabRoutes = {
 
 export type TripTab = 'itinerary' | 'packing' | 'expenses' | 'journal';
 
+/** The part of Premium that the user reached for. */
+export type Perk = 'trips' | 'sharing' | 'ai';
+
 /** The screens that open over the tabs. Parameters are strings, because they travel in links. */
 export type StackRoutes = {
   Task: { taskId: string };
@@ -20,7 +23,11 @@ export type StackRoutes = {
   TripTodos: { tripId: string };
   SettleUp: { tripId: string };
   Share: { tripId: string };
-  Paywall: undefined;
+  Invite: { inviteId: string };
+  Paywall: { perk?: Perk } | undefined;
+  Subscription: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
   Settings: undefined;
   Support: undefined;
   Sync: undefined;
