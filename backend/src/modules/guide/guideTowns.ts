@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { z } from 'zod';
 import { dataPath } from '../../common/paths';
-import { parseTable } from './parseTable';
+import { parseTable } from '../../common/parseTable';
 import { type GuideTown, type Sight, sightRowSchema, townRowSchema } from './schemas';
 
 function readRanked<Row>(fileName: string, rowSchema: z.ZodType<Row>): (Row & { rank: number })[] {

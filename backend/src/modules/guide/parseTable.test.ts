@@ -1,4 +1,4 @@
-import { parseTable } from './parseTable';
+import { parseTable } from '../../common/parseTable';
 import { sightRowSchema } from './schemas';
 
 const HEADER = 'name,kind,lat,lng,minutes,price,setting,time,months,closed';

@@ -1,0 +1,1 @@
+export { usualWeather, WET_MONTH_MM, type Weather } from './usualWeather';
