@@ -1,0 +1,1 @@
+export { generatePackingList } from './generatePackingList';

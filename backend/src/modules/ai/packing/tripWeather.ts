@@ -1,0 +1,82 @@
+import { datesIn, dayCount, type DateRange } from '@dayfarer/core/dates';
+import { distanceKm, hasCoordinates, type Coordinates } from '@dayfarer/core/geo';
+import { staysOf } from '@dayfarer/core/trips';
+import { usualWeather, type Weather } from '../../climate';
+import { locateDestination, mainTownsOf, placeNamedIn, type KnownPlace } from '../../places';
+import type { TripSnapshot } from '../tripSnapshot';
+
+/** The dates spent at one destination. `place` is undefined for one that could not be found. */
+export interface Visit extends DateRange {
+  name: string;
+  place: KnownPlace | undefined;
+}
+
+/** The usual weather at one place in one month of the trip. */
+export interface Spell extends Weather {
+  placeName: string;
+  month: number;
+  lat: number;
+  elevationM: number;
+}
+
+/** Further from any known town than this, a point is at sea or in the wilds. */
+const SAME_GROUND_KM = 100;
+const DAYS_A_TOWN = 4;
+const MAX_TOWNS_A_COUNTRY = 3;
+/** A month that a stay only brushes has much the same weather as the one beside it. */
+const DAYS_TO_COUNT_A_MONTH = 7;
+
+/** With no destination, the trip's name may say where it goes. */
+export function visitsOf({ trip, destinations }: TripSnapshot): Visit[] {
+  if (destinations.length === 0) {
+    const place = placeNamedIn(trip.name);
+    return place
+      ? [{ startDate: trip.startDate, endDate: trip.endDate, name: place.name, place }]
+      : [];
+  }
+  return staysOf(trip, destinations).map(({ destination, ...dates }) => {
+    const found = locateDestination(destination);
+    const place = found && hasCoordinates(destination) ? movedTo(destination, found) : found;
+    return { ...dates, name: destination.name, place };
+  });
+}
+
+export function spellsOf(visits: Visit[]): Spell[] {
+  const spells = visits.flatMap((visit) =>
+    spotsOf(visit).flatMap((spot) =>
+      monthsOf(visit).map((month): Spell => {
+        const { name: placeName, lat, elevationM } = spot;
+        return { placeName, month, lat, elevationM, ...usualWeather(spot, month) };
+      })
+    )
+  );
+  return [
+    ...new Map(
+      spells.map((spell) => [`${spell.month} ${spell.lat} ${spell.placeName}`, spell])
+    ).values(),
+  ];
+}
+
+function movedTo({ lat, lng }: Coordinates, place: KnownPlace): KnownPlace {
+  const isNear = distanceKm({ lat, lng }, place) <= SAME_GROUND_KM;
+  return { ...place, lat, lng, elevationM: isNear ? place.elevationM : 0 };
+}
+
+/** A country or region has no one climate, so it takes that of the towns where visitors go. */
+function spotsOf(visit: Visit): KnownPlace[] {
+  const { name, place } = visit;
+  if (!place) return [];
+  if (place.kind === 'town' || place.radiusKm > 0) return [{ ...place, name }];
+  const mostTowns = place.kind === 'country' ? MAX_TOWNS_A_COUNTRY : 1;
+  const towns = mainTownsOf(place, Math.min(mostTowns, Math.ceil(dayCount(visit) / DAYS_A_TOWN)));
+  return towns.length > 1 ? towns : [{ ...(towns[0] ?? place), name }];
+}
+
+function monthsOf(range: DateRange): number[] {
+  const monthByDay = datesIn(range).map((date) => Number(date.slice(5, 7)));
+  const middle = monthByDay[Math.floor(monthByDay.length / 2)];
+  const daysIn = (month: number): number => monthByDay.filter((each) => each === month).length;
+  return [...new Set(monthByDay)].filter(
+    (month) => month === middle || daysIn(month) >= DAYS_TO_COUNT_A_MONTH
+  );
+}

@@ -1,0 +1,1 @@
+export { summarizeTrip } from './summarizeTrip';
