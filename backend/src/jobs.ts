@@ -1,10 +1,17 @@
 import type { JobAttempt, JobRunners, Worker } from './common/jobs';
+import { reviewPurchase } from './modules/billing';
+import { mailInvite } from './modules/sharing';
+import { mailSupportRequest } from './modules/support';
 import type { Services } from './services';
 
 type Job = (services: Services, payload: never, attempt: JobAttempt) => Promise<void>;
 
 /** Every background job, by the name that it is stored under. */
-const JOBS = {};
+const JOBS = {
+  mailInvite,
+  mailSupportRequest,
+  reviewPurchase,
+};
 
 export type JobPayloads = { [Name in keyof typeof JOBS]: Parameters<(typeof JOBS)[Name]>[1] };
 

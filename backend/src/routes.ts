@@ -1,17 +1,25 @@
 import type { Routes } from './common/http';
+import { accountDeletionRoutes } from './modules/accountDeletion';
 import { accountRoutes } from './modules/accounts';
 import { authRoutes } from './modules/auth';
+import { billingRoutes } from './modules/billing';
 import { guideRoutes } from './modules/guide';
 import { healthRoutes } from './modules/health';
 import { placeRoutes } from './modules/places';
+import { sharingRoutes } from './modules/sharing';
+import { supportRoutes } from './modules/support';
 import { syncRoutes } from './modules/sync';
 
 /** Each gets a Fastify context of its own, so its hooks and body parsers touch no other. */
 export const ROUTES: Record<string, Routes> = {
+  accountDeletion: accountDeletionRoutes,
   accounts: accountRoutes,
   auth: authRoutes,
+  billing: billingRoutes,
   guide: guideRoutes,
   health: healthRoutes,
   places: placeRoutes,
+  sharing: sharingRoutes,
+  support: supportRoutes,
   sync: syncRoutes,
 };

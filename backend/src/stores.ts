@@ -1,16 +1,22 @@
 import type { Database } from './common/postgres/database';
 import { createPostgresAccountStore } from './modules/accounts';
 import { createPostgresCodeStore, createPostgresSessionStore } from './modules/auth';
+import { createPostgresPurchaseStore } from './modules/billing';
 import { createPostgresQuotaStore } from './modules/quotas';
 import { createPostgresRecordStore, createPostgresScopeStore } from './modules/records';
+import { createPostgresInviteStore } from './modules/sharing';
+import { createPostgresSupportRequestStore } from './modules/support';
 
 const POSTGRES_STORES = {
   accounts: createPostgresAccountStore,
   codes: createPostgresCodeStore,
+  invites: createPostgresInviteStore,
+  purchases: createPostgresPurchaseStore,
   quotas: createPostgresQuotaStore,
   records: createPostgresRecordStore,
   scopes: createPostgresScopeStore,
   sessions: createPostgresSessionStore,
+  supportRequests: createPostgresSupportRequestStore,
 };
 
 export type Stores = {

@@ -4,6 +4,7 @@ import { WEB_APP_DIR } from '../../backend/src/common/paths';
 import { DEFAULT_REQUESTS_PER_MINUTE } from '../../backend/src/common/settings';
 import { openPostgresStorage } from '../../backend/src/postgresStorage';
 import type { ServerSettings, Services } from '../../backend/src/services';
+import { createLocalVerifier } from '../billing/localVerifier';
 import { openMemoryStorage } from './memory/storage';
 
 interface DevOptions {
@@ -30,5 +31,6 @@ export async function openDevServices(options: DevOptions): Promise<Services> {
     clock: () => new Date(),
     logger,
     mailer,
+    receiptVerifier: createLocalVerifier(),
   };
 }

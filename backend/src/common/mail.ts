@@ -12,6 +12,11 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+/** For a name or a subject that a user wrote, so that it cannot start lines of its own. */
+export function onOneLine(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ');
+}
+
 // Someone is waiting for a sign-in code's request, so a silent mail server must fail soon.
 const TIMEOUT_MS = 8_000;
 

@@ -11,7 +11,7 @@ export function runUntilStopped(start: () => Promise<() => Promise<void>>): void
   }, exitWith);
 }
 
-function exitWith(error: unknown): never {
+export function exitWith(error: unknown): never {
   console.error(error instanceof Error ? error.message : error);
   process.exit(1);
 }

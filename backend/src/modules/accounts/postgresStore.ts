@@ -4,6 +4,7 @@ import type { AccountStore } from './store';
 
 type Tables = {
   users: { id: string; email: string };
+  travellers: { scopeId: string; id: string; role: string };
   tasks: Tick & { scopeId: string };
   subtasks: Tick & { scopeId: string };
 };
@@ -18,6 +19,15 @@ export function createPostgresAccountStore(database: Database): AccountStore {
         .where('email', '=', email)
         .executeTakeFirst();
       return user?.id;
+    },
+    async tripIdsNaming(userId) {
+      const travellers = await db
+        .selectFrom('travellers')
+        .select('scopeId')
+        .where('id', '=', userId)
+        .where('role', '<>', 'companion')
+        .execute();
+      return travellers.map(({ scopeId }) => scopeId);
     },
     ticks: (kind, userId) =>
       db

@@ -3,6 +3,8 @@ import type { Tick } from '@dayfarer/core/progress';
 /** Questions about accounts that the record store's look-ups by id do not answer. */
 export interface AccountStore {
   idOf(email: string): Promise<string | undefined>;
+  /** The trips that a user is, or once was, a member of. */
+  tripIdsNaming(userId: string): Promise<string[]>;
   /** Of deleted records too. */
   ticks(kind: 'task' | 'subtask', userId: string): Promise<Tick[]>;
 }

@@ -7,7 +7,6 @@ import { readPage } from './page';
 
 export interface Pulled {
   answer: PullAnswer;
-  /** The user is Premium, or a member of a Premium owner's trip. */
   hasPriority: boolean;
 }
 
@@ -33,10 +32,15 @@ export async function pull(
     clock: records.reduce(laterStamp, services.clock().toISOString()),
   };
   if (reset) answer.reset = true;
-  return { answer, hasPriority: visible.heads.some((head) => head.ownerIsPremium) };
+  return { answer, hasPriority: hasPriority(visible) };
 }
 
-async function visibleScopes({ stores }: Services, userId: string): Promise<VisibleScopes> {
+/** The user is Premium, or a member of a Premium owner's trip. */
+export function hasPriority({ heads }: VisibleScopes): boolean {
+  return heads.some((head) => head.ownerIsPremium);
+}
+
+export async function visibleScopes({ stores }: Services, userId: string): Promise<VisibleScopes> {
   const visible = await stores.scopes.visibleTo(userId);
   if (!visible) throw signedOut();
   return visible;

@@ -9,6 +9,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import type { Api, Routes } from '../../common/http';
 import { authenticate } from '../auth';
+import { Backlog } from './backlog';
 import { decodeCursor } from './cursor';
 import { heldPull } from './heldPull';
 import { pull } from './pull';
@@ -16,6 +17,7 @@ import { push } from './push';
 
 export const syncRoutes: Routes = (api, services) => {
   const holdLimit = limitHolds(api, services.settings.holdMs);
+  const backlog = new Backlog(services);
   // Records were checked on their way in, so here the answers' schemas only describe.
   api.setSerializerCompiler(() => JSON.stringify);
 
@@ -28,7 +30,7 @@ export const syncRoutes: Routes = (api, services) => {
         response: { 200: pushAnswerSchema, 409: clockAheadSchema },
       },
     },
-    ({ caller, body }) => push(services, caller.id, body.changes)
+    ({ caller, body }) => backlog.run(caller.id, () => push(services, caller.id, body.changes))
   );
 
   api.post(
@@ -42,8 +44,12 @@ export const syncRoutes: Routes = (api, services) => {
     },
     async ({ caller, body, headers }, reply) => {
       const cursor = body.cursor === null ? null : decodeCursor(body.cursor);
-      if (!body.wait || !cursor) return (await pull(services, caller.id, cursor)).answer;
+      if (!body.wait || !cursor) {
+        const { answer } = await backlog.run(caller.id, () => pull(services, caller.id, cursor));
+        return answer;
+      }
 
+      await backlog.admit(caller.id);
       const answer = await heldPull(services, caller.id, cursor, holdLimit(reply));
       // The device may have signed out while it waited.
       if (answer.records.length > 0) await authenticate(services, headers.authorization);

@@ -1,2 +1,8 @@
 export { READ_ONLY_TRIP, requireTrip, TRIP_NOT_FOUND } from './access';
-export { addMember, alignTripsWithAccount, deleteTrip, memberTraveller } from './service';
+export {
+  addMember,
+  alignTripsWithAccount,
+  deleteTrip,
+  memberTraveller,
+  removeMember,
+} from './service';

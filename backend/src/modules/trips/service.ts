@@ -1,6 +1,10 @@
+import { dateAtOffset } from '@dayfarer/core/dates';
+import { tripsOwnedBy } from '@dayfarer/core/premium';
 import type { Account, Fields, Trip } from '@dayfarer/core/records';
+import { utcOffsetIn } from '../../common/time';
 import type { Transaction } from '../../services';
 import { listTrips, readAccount, writeRecord } from '../records';
+import { tripsOverLimit } from './lapse';
 
 /** How an account appears among a trip's people. */
 export function memberTraveller({ displayName }: Account): Partial<Fields<'traveller'>> {
@@ -26,6 +30,19 @@ export async function addMember(
   tx.announce(member.id);
 }
 
+/** What they paid and owe stays, under their name. The caller has locked `trip` and read it since. */
+export async function removeMember(
+  tx: Transaction,
+  trip: Trip,
+  userId: string,
+  now: Date
+): Promise<void> {
+  if (!trip.memberIds.includes(userId)) return;
+  const memberIds = trip.memberIds.filter((id) => id !== userId);
+  await writeRecord(tx, 'trip', { id: trip.id }, { memberIds }, now);
+  await writeRecord(tx, 'traveller', { id: userId, tripId: trip.id }, { role: 'former' }, now);
+}
+
 /** Final: every trip that goes, goes through here. The caller has locked it. */
 export async function deleteTrip(tx: Transaction, tripId: string): Promise<void> {
   await tx.scopes.close(tripId);
@@ -43,10 +60,16 @@ export async function alignTripsWithAccount(
 ): Promise<void> {
   const account = await readAccount(tx, userId);
   const traveller = memberTraveller(account);
-  for (const trip of await listTrips(tx, userId)) {
+  const trips = await listTrips(tx, userId);
+  for (const trip of trips) {
     await writeRecord(tx, 'traveller', { id: userId, tripId: trip.id }, traveller, now);
-    if (trip.ownerId === userId && trip.ownerIsPremium !== account.isPremium) {
-      await writeRecord(tx, 'trip', { id: trip.id }, { ownerIsPremium: account.isPremium }, now);
-    }
+  }
+
+  const owned = tripsOwnedBy(userId, trips);
+  const today = dateAtOffset(now.toISOString(), utcOffsetIn(account.tz, now));
+  const readOnlyIds = new Set(account.isPremium ? [] : tripsOverLimit(owned, today));
+  for (const { id } of owned) {
+    const fields = { ownerIsPremium: account.isPremium, readOnly: readOnlyIds.has(id) };
+    await writeRecord(tx, 'trip', { id }, fields, now);
   }
 }

@@ -1,0 +1,28 @@
+import { ADMIN_COMMANDS } from './adminCommands';
+import { createLogger } from './common/logger';
+import { exitWith } from './common/process';
+import { readSettings } from './common/settings';
+import { openProductionServices } from './productionServices';
+
+const commands = new Map(Object.entries(ADMIN_COMMANDS));
+
+function usage(): string {
+  const lines = [...commands].map(
+    ([name, { takes, summary }]) => `  ${[name, ...takes].join(' ').padEnd(24)}${summary}`
+  );
+  return ['Usage: npm run admin -- COMMAND', ...lines].join('\n');
+}
+
+async function runCommand([name = '', ...values]: string[]): Promise<void> {
+  const command = commands.get(name);
+  if (command?.takes.length !== values.length) throw new Error(usage());
+
+  const services = await openProductionServices(readSettings(process.env), createLogger('error'));
+  try {
+    console.log(await command.run(services, ...values));
+  } finally {
+    await services.close();
+  }
+}
+
+runCommand(process.argv.slice(2)).catch(exitWith);
