@@ -52,6 +52,7 @@ export async function buildItinerary(
     towns.filter(isLocated).filter(({ guide }) => !guide)
   );
   const pools = chooseCandidates(towns, {
+    days: route.value,
     items,
     parameters,
     proposals: proposed?.value ?? new Map(),

@@ -1,6 +1,6 @@
 import type { PackingParameters, PackingResult } from '@dayfarer/core/api';
 import { missingFrom, PACKING_CATEGORIES } from '@dayfarer/core/packing';
-import { listOf } from '../itinerary/words';
+import { listOf } from '../words';
 import type { TripSnapshot } from '../tripSnapshot';
 import { conditionsOf } from './conditions';
 import { withoutCovered } from './equivalents';

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { WET_MONTH_MM } from '../../climate';
 import { excerptOf } from '../excerpt';
-import { lowest } from '../itinerary/numbers';
+import { lowest } from '../lists';
 import type { Spell } from './tripWeather';
 
 type Because = { reason: string } | undefined;

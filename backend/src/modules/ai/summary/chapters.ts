@@ -2,8 +2,8 @@ import { addDays, dayCount, daysBetween, isWithin, type DateRange } from '@dayfa
 import { compareText } from '@dayfarer/core/text';
 import { phaseOf, staysOf } from '@dayfarer/core/trips';
 import { excerptOf } from '../excerpt';
-import { highestFirst } from '../itinerary/numbers';
-import { listOf } from '../itinerary/words';
+import { highestFirst } from '../lists';
+import { listOf } from '../words';
 import type { TripSnapshot } from '../tripSnapshot';
 import { highlightsOf } from './highlights';
 import { dayText, spanText, spelled, type Sentences } from './wording';

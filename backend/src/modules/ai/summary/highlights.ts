@@ -3,7 +3,7 @@ import type { ItineraryItem } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
 import { excerptOf } from '../excerpt';
 import { guideSightOf } from '../guideSight';
-import { highestFirst } from '../itinerary/numbers';
+import { highestFirst } from '../lists';
 
 const CHORE =
   /^(check[ -]?(in|out)|(un)?pack|laundry|buy|book|pick up|drop off|return|wake|rest|nap|free time|transfer|taxi|arrive|depart|leave|(travel|train|bus|drive|fly|flight) (to|home|back))\b|^(breakfast|lunch|dinner)$/i;

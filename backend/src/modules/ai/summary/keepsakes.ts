@@ -1,8 +1,8 @@
 import { isWithin, type CalendarDate } from '@dayfarer/core/dates';
 import type { Attachment } from '@dayfarer/core/records';
 import { phaseOf } from '@dayfarer/core/trips';
-import { highestFirst } from '../itinerary/numbers';
-import { listOf } from '../itinerary/words';
+import { highestFirst } from '../lists';
+import { listOf } from '../words';
 import type { TripSnapshot } from '../tripSnapshot';
 import { highlightsOf } from './highlights';
 import { dayText, spelled, type Sentences } from './wording';

@@ -2,7 +2,7 @@ import { dayCount, daysBetween } from '@dayfarer/core/dates';
 import { byOrder } from '@dayfarer/core/order';
 import { compareText } from '@dayfarer/core/text';
 import { dayNumberOf, phaseOf, staysOf } from '@dayfarer/core/trips';
-import { listOf } from '../itinerary/words';
+import { listOf } from '../words';
 import type { TripSnapshot } from '../tripSnapshot';
 import { spanTextWithYear, spelled, type Sentences } from './wording';
 

@@ -3,7 +3,7 @@ import { formatEstimate, remainingBudget, spendingOf, type Spending } from '@day
 import type { Expense, Trip } from '@dayfarer/core/records';
 import { phaseOf } from '@dayfarer/core/trips';
 import Big from 'big.js';
-import { listOf } from '../itinerary/words';
+import { listOf } from '../words';
 import type { TripSnapshot } from '../tripSnapshot';
 import { spelled, type Sentences } from './wording';
 

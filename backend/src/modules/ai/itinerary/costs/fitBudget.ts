@@ -1,5 +1,5 @@
 import type Big from 'big.js';
-import { highestFirst, sumOf } from '../numbers';
+import { highestFirst, sumOf } from '../../lists';
 import { isSight } from '../stops/candidates';
 import { fillGaps, unusedOf, withoutStops } from '../stops/fillGaps';
 import { growNearby } from '../stops/growDay';

@@ -1,6 +1,6 @@
 import { decimalsOf } from '@dayfarer/core/currencies';
 import Big from 'big.js';
-import { lowest } from '../numbers';
+import { lowest } from '../../lists';
 import type { DayPlan, Hop, Meal, Town, Transfer, Visit } from '../types';
 
 export type Comfort = 'generous' | 'standard' | 'thrifty' | 'shoestring';

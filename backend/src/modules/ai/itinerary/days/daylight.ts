@@ -1,13 +1,9 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone.js';
-import utc from 'dayjs/plugin/utc.js';
 import { getTimes } from 'suncalc';
+import { utcOffsetIn } from '../../../../common/time';
 import { clock, DAY_MIN } from '../numbers';
 import type { Daylight, Town } from '../types';
-
-dayjs.extend(utc);
-dayjs.extend(timezone);
 
 const SHORT_DAY_MIN = clock(7);
 const ANYWHERE: Daylight = {
@@ -26,13 +22,13 @@ const MIDNIGHT_SUN: Daylight = {
 };
 
 export function utcOffsetMin({ tz }: Town, date: CalendarDate): number {
-  return dayjs.tz(`${date} 12:00`, tz).utcOffset();
+  return utcOffsetIn(tz, new Date(`${date}T12:00Z`));
 }
 
 export function daylightOn(town: Town, date: CalendarDate): Daylight {
   if (!town.position) return ANYWHERE;
   const offset = utcOffsetMin(town, date);
-  const midnight = dayjs.utc(date).subtract(offset, 'minute');
+  const midnight = dayjs(`${date}T00:00Z`).subtract(offset, 'minute');
   const { lat, lng } = town.position;
   const sun = getTimes(midnight.add(12, 'hour').toDate(), lat, lng, 0, offset);
   if (sun.alwaysUp) return MIDNIGHT_SUN;

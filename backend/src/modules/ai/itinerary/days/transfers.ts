@@ -1,9 +1,10 @@
 import { distanceKm } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
-import { clock, DAY_MIN, lowest, overlaps, roundUp } from '../numbers';
+import { lowest } from '../../lists';
+import { clock, DAY_MIN, overlaps, roundUp } from '../numbers';
 import type { Journey, Span, Town, TownDay, Transfer } from '../types';
 import { isLocated } from '../where/towns';
-import { durationText, mentions } from '../words';
+import { durationText, mentions } from '../../words';
 import { utcOffsetMin } from './daylight';
 import { journeyBetween } from './journeys';
 import { isRide, ownSpansOn, type OwnSpan } from './ownItems';

@@ -1,7 +1,7 @@
 import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
 import type Big from 'big.js';
 import { visitCost, type Pricing } from '../costs/prices';
-import { highestFirst } from '../numbers';
+import { highestFirst } from '../../lists';
 import { unusedOf } from '../stops/fillGaps';
 import { hopBetween } from '../stops/hops';
 import { startWindowOf } from '../stops/openingHours';

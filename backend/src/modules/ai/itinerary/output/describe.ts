@@ -3,12 +3,13 @@ import { clockTimeAt } from '@dayfarer/core/dates';
 import { LIMITS } from '@dayfarer/core/limits';
 import { roundMoney } from '@dayfarer/core/money';
 import type Big from 'big.js';
+import { excerptOf } from '../../excerpt';
 import { transferCost, visitCost, type Comfort, type Pricing } from '../costs/prices';
 import { includedMealNote } from '../days/ownItems';
 import { MUST_SEE_APPEAL } from '../stops/appeal';
 import { KIND_RULES } from '../stops/kinds';
 import type { Candidate, DayPlan, Hop, MealVisit, Span, StopVisit, Transfer } from '../types';
-import { durationText } from '../words';
+import { durationText } from '../../words';
 import { whereToEat } from './whereToEat';
 
 const BOOK_AHEAD_USD = 15;
@@ -95,7 +96,7 @@ function entry(
 
 /** A typed destination can be as long as a title, and an item must still be storable. */
 function fitTitle(title: string): string {
-  return title.slice(0, LIMITS.titleLength).replace(/\p{Surrogate}$/u, '');
+  return excerptOf(title, LIMITS.titleLength - 1);
 }
 
 function labelOf({ origin, kind }: Candidate): string {

@@ -4,13 +4,13 @@ import type Big from 'big.js';
 import type { BudgetFit } from '../costs/fitBudget';
 import type { Funds } from '../costs/funds';
 import type { Pricing } from '../costs/prices';
-import { highestFirst } from '../numbers';
+import { highestFirst } from '../../lists';
 import { MUST_SEE_APPEAL } from '../stops/appeal';
 import { isSight } from '../stops/candidates';
 import { unusedOf } from '../stops/fillGaps';
 import { isOpenOn } from '../stops/openingHours';
 import type { Candidate, DayPlan, Town } from '../types';
-import { listOf } from '../words';
+import { listOf } from '../../words';
 
 /** Tells of each fallback in the choice of stops, and of famous sights that are missing. */
 export function stopNotices(

@@ -1,8 +1,8 @@
-import { distanceKm } from '@dayfarer/core/geo';
+import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
 import { positionOf } from '../days/ownItems';
 import type { Candidate, Town } from '../types';
-import { wordsOf } from '../words';
+import { wordsOf } from '../../words';
 
 /** Words that people leave out when they name a sight: "Louvre" is the Louvre Museum. */
 const OPTIONAL_WORDS = new Set(
@@ -11,6 +11,7 @@ const OPTIONAL_WORDS = new Set(
    old town city tour walk night food art house street`.split(/\s+/)
 );
 const SAME_SPOT_KM = 0.03;
+const SAME_GROUNDS_KM = 0.2;
 /** Further apart than this, two places only share a name. */
 export const NAMESAKE_KM = 30;
 
@@ -19,23 +20,41 @@ export function plannedAmong(
   items: readonly ItineraryItem[]
 ): (candidate: Candidate, town: Town) => boolean {
   const titles = new Set(items.map((item) => wordsOf(item.title).join(' ')));
-  const visits = items
-    .filter((item) => !item.ride)
-    .map((item) => ({
-      position: positionOf(item),
-      // A suggested item has the guide's own name and position, so its words need no guessing at.
-      words: new Set(item.source === 'ai' ? [] : wordsOf(`${item.title} ${item.placeName ?? ''}`)),
-    }));
+  const visits = items.filter((item) => !item.ride).map(readVisit);
 
   return ({ title, placeName, position }, town) => {
     if (titles.has(wordsOf(title).join(' '))) return true;
     if (placeName === null || position === null || visits.length === 0) return false;
     const names = shortNamesOf(placeName, town);
+    const isNamedIn = (words: Set<string>): boolean =>
+      names.some((name) => name.every((word) => words.has(word)));
     return visits.some((visit) => {
-      const km = visit.position && distanceKm(visit.position, position);
-      if (km !== null && (km < SAME_SPOT_KM || km > NAMESAKE_KM)) return km < SAME_SPOT_KM;
-      return names.some((name) => name.every((word) => visit.words.has(word)));
+      if (!visit.position) return isNamedIn(visit.words);
+      const km = distanceKm(visit.position, position);
+      if (km > NAMESAKE_KM) return false;
+      if (km < SAME_SPOT_KM || visit.placeName === placeName) return true;
+      return isNamedIn(km < SAME_GROUNDS_KM ? visit.words : visit.wordsBesidePlace);
     });
+  };
+}
+
+interface OwnVisit {
+  placeName: string | null;
+  position: Coordinates | null;
+  words: Set<string>;
+  /** Without the name of its own place: the "Jordan Folklore Museum" is not the "Jordan Museum". */
+  wordsBesidePlace: Set<string>;
+}
+
+function readVisit(item: ItineraryItem): OwnVisit {
+  const placeWords = wordsOf(item.placeName ?? '');
+  // A suggested "Lunch near the Pantheon" is no visit to it.
+  const titleWords = item.source === 'ai' ? [] : wordsOf(item.title);
+  return {
+    placeName: item.placeName,
+    position: positionOf(item),
+    words: new Set([...titleWords, ...placeWords]),
+    wordsBesidePlace: new Set(titleWords.filter((word) => !placeWords.includes(word))),
   };
 }
 

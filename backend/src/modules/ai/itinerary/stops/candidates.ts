@@ -5,11 +5,12 @@ import { foldText } from '@dayfarer/core/text';
 import * as guide from '../../../guide';
 import { townsNear } from '../../../places';
 import { mayLieOn } from '../days/journeys';
-import { highestFirst } from '../numbers';
-import type { Candidate, LocatedTown, ProposedSight, Town } from '../types';
+import { highestFirst } from '../../lists';
+import type { Candidate, LocatedTown, ProposedSight, Town, TownDay } from '../types';
 import { inTown, isLocated } from '../where/towns';
 import { NAMESAKE_KM, plannedAmong } from './alreadyPlanned';
 import { appealOfRank, appealTo, MUST_SEE_APPEAL } from './appeal';
+import { inColdWeather, isTooColdToBathe } from './coldWeather';
 import { IDEAS } from './ideas';
 
 /** Guide towns this far away may list a sight that is close by. */
@@ -22,6 +23,7 @@ const IDEA_APPEAL = 0.2;
 const NEARBY_TOWNS = { withinKm: 60, searched: 60, kept: 10, visitMin: 240 };
 
 interface Sources {
+  days: readonly TownDay[];
   items: readonly ItineraryItem[];
   proposals: ReadonlyMap<Town, ProposedSight[]>;
   parameters: ItineraryParameters;
@@ -34,6 +36,7 @@ export function chooseCandidates(towns: readonly Town[], sources: Sources): Map<
   const distinct = namesakeFilter();
   return new Map(
     towns.map((town) => {
+      const isCold = isTooColdToBathe(town, sources.days);
       const named = isLocated(town)
         ? namedCandidates(town, bases, sources.proposals.get(town) ?? [])
         : [];
@@ -42,6 +45,7 @@ export function chooseCandidates(towns: readonly Town[], sources: Sources): Map<
         ...ideasIn(town, towns),
       ]
         .filter((candidate) => !isPlanned(candidate, town))
+        .map((candidate) => (isCold ? inColdWeather(candidate) : candidate))
         .map((candidate) => ({ ...candidate, appeal: appealTo(sources.parameters, candidate) }))
         .filter(({ appeal }) => appeal > 0);
       return [town, highestFirst(candidates, ({ appeal }) => appeal)];

@@ -1,4 +1,4 @@
-import { highestFirst } from '../numbers';
+import { highestFirst } from '../../lists';
 import type { Candidate, DayPlan } from '../types';
 import { isSight } from './candidates';
 import { affinity, effortOf, growNearby, lacksSights, topUp } from './growDay';

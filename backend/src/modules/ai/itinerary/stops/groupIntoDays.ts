@@ -1,5 +1,5 @@
 import { LIGHT_DAY_SHARE, SIGHTS_ON_A_FULL_DAY } from '../days/frames';
-import { highestFirst, sumOf } from '../numbers';
+import { highestFirst, sumOf } from '../../lists';
 import type { Candidate, DayFrame, DayPlan } from '../types';
 import { MUST_SEE_APPEAL } from './appeal';
 import { isSight } from './candidates';

@@ -1,5 +1,5 @@
 import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
-import { lowest, sumOf } from '../numbers';
+import { lowest, sumOf } from '../../lists';
 import type { Candidate, DayFrame, DayPlan } from '../types';
 import { MUST_SEE_APPEAL } from './appeal';
 import { isSight } from './candidates';
@@ -14,7 +14,8 @@ const SAME_DIRECTION_SHARE = 0.7;
 const SAME_KIND_FACTOR = 0.8;
 const SETTLING_IN_MIN = 10;
 /** How far past its pace a day may go to reach its fewest sights. */
-const STRETCH = 1.4;
+const STRETCH = { usual: 1.8, afterBigOuting: 1.4 };
+const BIG_OUTING_MIN = 6 * 60;
 const SEED_STRETCH = { full: 2, light: 1.15 };
 const MOST_ROAD_MIN = 9.5 * 60;
 const MOST_FAILED_TRIES = 14;
@@ -36,6 +37,11 @@ export function isEveningOut({ timeOfDay, kind }: Candidate): boolean {
 
 export function travelMinOf({ visits, wayBack }: DayPlan): number {
   return sumOf(visits, ({ hop }) => hop.minutes) + wayBack.minutes;
+}
+
+/** A theme park, a long hike or a distant sight, at a minute a kilometre there and back. */
+export function hasBigOuting({ stops }: DayPlan): boolean {
+  return stops.some(({ durationMin, kmFromTown }) => durationMin + 2 * kmFromTown > BIG_OUTING_MIN);
 }
 
 export function lacksSights(day: DayPlan): boolean {
@@ -87,7 +93,7 @@ export function topUp(day: DayPlan, candidates: readonly Candidate[]): DayPlan {
   if (!lacksSights(atPace) || !day.frame.isFull) return atPace;
 
   const shortFirst: Growth = {
-    stretch: STRETCH,
+    stretch: hasBigOuting(day) ? STRETCH.afterBigOuting : STRETCH.usual,
     wantsMore: lacksSights,
     valueOf: (current, stop) => valueOf(current, stop) / effortOfStop(stop) ** 2,
   };

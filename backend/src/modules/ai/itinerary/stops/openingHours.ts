@@ -4,6 +4,8 @@ import { KIND_RULES } from './kinds';
 
 const LATEST_MORNING_START = clock(11);
 const MORNING_REACH_KM = 120;
+/** An outing this long begins and ends on the road, which needs no daylight. */
+const TOUR_WITH_ROAD_MIN = clock(9);
 /** Squares, parks and streets have no closing time, but a day's sightseeing has. */
 const OPEN_AIR_CLOSES = clock(19, 30);
 
@@ -37,7 +39,7 @@ function visitingHours(stop: Candidate, frame: DayFrame): Span | null {
   if (stop.timeOfDay === 'sunset' && sunset !== null && sunset <= lastSunset) {
     return { start: sunset - stop.durationMin - 10, end: sunset + 20 };
   }
-  return daytimeHours(stop, frame);
+  return stop.timeOfDay === 'sunset' && stop.origin === 'idea' ? null : daytimeHours(stop, frame);
 }
 
 function daytimeHours(stop: Candidate, { daylight }: DayFrame): Span {
@@ -45,7 +47,7 @@ function daytimeHours(stop: Candidate, { daylight }: DayFrame): Span {
   const start = clock(stop.timeOfDay === 'morning' ? Math.min(opens, 9) : opens);
   // A place that takes all day, such as a theme park, stays open for that long.
   const end = Math.max(clock(closes), start + stop.durationMin + 60);
-  if (stop.indoors) return { start, end };
+  if (stop.indoors || stop.durationMin >= TOUR_WITH_ROAD_MIN) return { start, end };
   const isOpenAir = stop.ticketUsd === 0 && stop.kind !== 'history' && stop.kind !== 'food';
   return {
     start: Math.max(start, daylight.start),

@@ -1,4 +1,5 @@
-import { highestFirst, lowest, seededFraction, sumOf } from '../numbers';
+import { highestFirst, lowest, sumOf } from '../../lists';
+import { seededFraction } from '../numbers';
 import type { Candidate, DayPlan } from '../types';
 import { unusedOf, withoutStops } from './fillGaps';
 import { isEveningOut, liesTogether, topUp, travelMinOf, withSeed, withStop } from './growDay';

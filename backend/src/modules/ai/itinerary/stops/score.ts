@@ -1,8 +1,8 @@
 import { distanceKm } from '@dayfarer/core/geo';
-import { sumOf } from '../numbers';
+import { sumOf } from '../../lists';
 import type { Candidate, DayPlan } from '../types';
 import { MUST_SEE_APPEAL } from './appeal';
-import { effortOf, effortOfStop, travelMinOf } from './growDay';
+import { effortOf, effortOfStop, hasBigOuting, travelMinOf } from './growDay';
 
 // For scale: a town's best-known sight is worth about 12, and its twentieth about 1.5.
 const ANY_SIGHT_WORTH = 0.1;
@@ -10,7 +10,8 @@ const BONUSES = { mustSee: 4, nextDoor: 3 };
 const PENALTIES = {
   travelMin: 0.02,
   betweenStopsMin: 0.03,
-  missingSight: 2.5,
+  missingSight: 12,
+  missingAfterBigOuting: 2.5,
   sameKind: 0.2,
   emptyDay: 3,
 };
@@ -20,12 +21,15 @@ const NEXT_DOOR_KM = 0.8;
 export function scoreOf(day: DayPlan): number {
   const { stops, visits, frame } = day;
   const laterStops = visits.filter(({ type }) => type === 'stop').slice(1);
+  const perMissingSight = hasBigOuting(day)
+    ? PENALTIES.missingAfterBigOuting
+    : PENALTIES.missingSight;
   const unusedShare = Math.max(0, 1 - effortOf(day) / frame.effortMin);
   return (
     sumOf(stops, (stop) => worthOf(stop) + nextDoorBonus(stop, stops)) -
     PENALTIES.travelMin * travelMinOf(day) -
     PENALTIES.betweenStopsMin * sumOf(laterStops, ({ hop }) => hop.minutes) -
-    PENALTIES.missingSight * Math.max(0, frame.minSights - stops.length) -
+    perMissingSight * Math.max(0, frame.minSights - stops.length) -
     PENALTIES.sameKind * (stops.length - new Set(stops.map(({ kind }) => kind)).size) -
     PENALTIES.emptyDay * unusedShare ** 2
   );

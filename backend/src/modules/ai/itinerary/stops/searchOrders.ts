@@ -47,11 +47,19 @@ export function searchOrders(frame: DayFrame, stops: Candidate[]): DayPlan | nul
   for (const stop of stops) {
     const window = startWindowOf(stop, frame);
     if (!window) return null;
-    tasks.push({ ...window, bit: 1 << tasks.length, stop, place: places.push(stop.position) - 1 });
+    tasks.push({
+      earliest: window.earliest,
+      latest: window.latest,
+      bit: 1 << tasks.length,
+      stop,
+      place: places.push(stop.position) - 1,
+    });
   }
   for (const meal of frame.meals) {
     tasks.push({ earliest: meal.earliest, latest: meal.latest, bit: 1 << tasks.length, meal });
   }
+
+  tasks.sort((a, b) => deadlineOf(a) - deadlineOf(b));
 
   const search: Search = { frame, tasks, places, hops: [], reached: new Map(), best: null };
   explore(search, {
@@ -67,9 +75,9 @@ export function searchOrders(frame: DayFrame, stops: Candidate[]): DayPlan | nul
 }
 
 function explore(search: Search, state: State): void {
-  if (search.best && state.cost >= search.best.cost) return;
   const open = search.tasks.filter((task) => state.todo & task.bit);
-  if (open.some((task) => task.latest < state.now) || !isNewWay(search, state)) return;
+  if (search.best && state.cost + fewestKmLeft(search, state, open) >= search.best.cost) return;
+  if (isTooLate(state, open) || !isNewWay(search, state)) return;
 
   for (const task of open) {
     const next = 'stop' in task ? afterStop(search, state, task) : afterMeal(search, state, task);
@@ -78,6 +86,36 @@ function explore(search: Search, state: State): void {
   const afterCommitment = afterNextCommitment(search, state);
   if (afterCommitment) explore(search, afterCommitment);
   else if (open.length === 0) finish(search, state);
+}
+
+/** No order can do better than to reach each stop from the nearest place still in play. */
+function fewestKmLeft(search: Search, state: State, open: Task[]): number {
+  if (!state.hasSetOut || state.commitmentsKept < search.frame.commitments.length) return 0;
+  let km = 0;
+  for (const task of open) {
+    if (!('stop' in task)) continue;
+    let nearest = hopOf(search, state.place, task.place).km;
+    for (const other of open) {
+      if (other !== task && 'stop' in other)
+        nearest = Math.min(nearest, hopOf(search, other.place, task.place).km);
+    }
+    km += nearest;
+  }
+  return km;
+}
+
+/** True when the tasks, which are most urgent first, would not fit even with no travel between them. */
+function isTooLate({ now }: State, open: Task[]): boolean {
+  let time = now;
+  for (const task of open) {
+    if (('stop' in task ? time : now) > task.latest) return true;
+    if ('stop' in task) time += task.stop.durationMin;
+  }
+  return false;
+}
+
+function deadlineOf(task: Task): number {
+  return task.latest + ('stop' in task ? task.stop : task.meal).durationMin;
 }
 
 /** False when the same tasks were already done, ending in the same place, sooner and for less. */
@@ -187,11 +225,12 @@ function afterNextCommitment(search: Search, state: State): State | null {
 
 function leavesTimeToGoOn(search: Search, state: State): boolean {
   const { commitments, hours } = search.frame;
-  const arrivalAt = (place: number): number =>
-    state.now + hopOf(search, state.place, place).minutes;
+  if (state.now + hopOf(search, state.place, TOWN).minutes > hours.end) return false;
   const commitment = commitments[state.commitmentsKept];
-  if (commitment && arrivalAt(nextCommitmentPlace(state)) > commitment.start) return false;
-  return arrivalAt(TOWN) <= hours.end;
+  return (
+    !commitment ||
+    state.now + hopOf(search, state.place, nextCommitmentPlace(state)).minutes <= commitment.start
+  );
 }
 
 function finish(search: Search, { place, cost, visits }: State): void {

@@ -7,7 +7,7 @@ import { guideTowns } from '../../../guide';
 import { locateDestination, placeNamedIn, type KnownPlace } from '../../../places';
 import type { TripSnapshot } from '../../tripSnapshot';
 import type { LocatedTown, Noted, Town, TownDay } from '../types';
-import { listOf, mentions } from '../words';
+import { listOf, mentions } from '../../words';
 import { tourOf } from './tour';
 import { townAt, townsOfArea, unknownTown } from './towns';
 

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import { distanceKm, hasCoordinates } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
-import { lowest, sumOf } from '../numbers';
+import { lowest, sumOf } from '../../lists';
 import type { LocatedTown } from '../types';
 
 const DAYS_OUTSIDE_GUIDE = 3;

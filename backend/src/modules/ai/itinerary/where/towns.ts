@@ -3,7 +3,7 @@ import { priceLevelOf } from '../../../countries';
 import * as guide from '../../../guide';
 import { mainTownsOf, nearestTown, type KnownPlace } from '../../../places';
 import type { LocatedTown, Town } from '../types';
-import { mentions } from '../words';
+import { mentions } from '../../words';
 
 /** How far from a guide town's centre a place still counts as part of it. */
 const GUIDE_REACH_KM = { city: 15, region: 45 };

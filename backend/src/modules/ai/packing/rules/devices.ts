@@ -1,6 +1,6 @@
 import { plugTypesOf } from '../../../countries';
 import type { KnownPlace } from '../../../places';
-import { listOf } from '../../itinerary/words';
+import { listOf } from '../../words';
 import type { Conditions } from '../conditions';
 import { electronics, type Suggestion, type Suggestions } from '../suggestion';
 

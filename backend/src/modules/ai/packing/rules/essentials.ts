@@ -1,4 +1,4 @@
-import { listOf } from '../../itinerary/words';
+import { listOf } from '../../words';
 import type { Conditions } from '../conditions';
 import { essential, health, toiletry, type Suggestion, type Suggestions } from '../suggestion';
 

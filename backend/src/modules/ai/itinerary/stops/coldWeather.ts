@@ -1,0 +1,23 @@
+import { usualWeather } from '../../../climate';
+import type { Candidate, Town, TownDay } from '../types';
+
+const BATHING_HIGH_C = 21;
+const BEACH_WALK_MIN = 60;
+const BEACH_WALK_APPEAL = 0.5;
+
+export function isTooColdToBathe(town: Town, days: readonly TownDay[]): boolean {
+  const arrival = days.find((day) => day.town === town);
+  if (!town.position || !arrival) return false;
+  const month = Number(arrival.date.slice(5, 7));
+  return usualWeather({ ...town.position, elevationM: 0 }, month).highC < BATHING_HIGH_C;
+}
+
+/** An afternoon on a beach becomes a walk along it, and a lesser draw. */
+export function inColdWeather(candidate: Candidate): Candidate {
+  if (candidate.kind !== 'beach' || candidate.durationMin <= BEACH_WALK_MIN) return candidate;
+  return {
+    ...candidate,
+    durationMin: BEACH_WALK_MIN,
+    appeal: candidate.appeal * BEACH_WALK_APPEAL,
+  };
+}

@@ -1,0 +1,22 @@
+export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + valueOf(item), 0);
+}
+
+/** A copy with the highest value first. Ties keep their order. */
+export function highestFirst<Item>(
+  items: readonly Item[],
+  valueOf: (item: Item) => number
+): Item[] {
+  return items
+    .map((item) => ({ item, value: valueOf(item) }))
+    .sort((a, b) => b.value - a.value)
+    .map(({ item }) => item);
+}
+
+export function lowest<Item>(
+  items: readonly Item[],
+  valueOf: (item: Item) => number
+): Item | undefined {
+  const values = items.map(valueOf);
+  return items[values.indexOf(Math.min(...values))];
+}
