@@ -17,6 +17,7 @@ const PREFERRED_PORTS = { app: 8081, server: 3000, inbox: 8025 };
 runUntilStopped(async () => {
   const { phone } = parseArgs({ options: { phone: { type: 'boolean', default: false } } }).values;
   const databaseUrl = process.env.DATABASE_URL;
+  const [baseUrl, model] = [process.env.AI_BASE_URL, process.env.AI_MODEL];
   const address = phone ? networkAddress() : LOOPBACK;
   const host = phone ? '0.0.0.0' : LOOPBACK;
   const appPort = await freePort(PREFERRED_PORTS.app, host);
@@ -28,6 +29,7 @@ runUntilStopped(async () => {
     databaseUrl,
     logger: createLogger('error'),
     mailer: createSmtpMailer(inbox.smtpUrl, 'Dayfarer <hello@dayfarer.test>'),
+    languageModel: baseUrl && model ? { baseUrl, model } : undefined,
     settings: {
       publicUrl: appUrl,
       corsOrigins: [address, LOOPBACK, 'localhost'].map((name) => `http://${name}:${appPort}`),

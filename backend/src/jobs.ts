@@ -1,4 +1,5 @@
 import type { JobAttempt, JobRunners, Worker } from './common/jobs';
+import { removeAiJob, runAiJob } from './modules/ai';
 import { reviewPurchase } from './modules/billing';
 import { mailInvite } from './modules/sharing';
 import { mailSupportRequest } from './modules/support';
@@ -10,7 +11,9 @@ type Job = (services: Services, payload: never, attempt: JobAttempt) => Promise<
 const JOBS = {
   mailInvite,
   mailSupportRequest,
+  removeAiJob,
   reviewPurchase,
+  runAiJob,
 };
 
 export type JobPayloads = { [Name in keyof typeof JOBS]: Parameters<(typeof JOBS)[Name]>[1] };

@@ -2,6 +2,7 @@ import type { Logger } from './common/logger';
 import { createSmtpMailer } from './common/mail';
 import { WEB_APP_DIR } from './common/paths';
 import type { Settings } from './common/settings';
+import { createAiTools } from './modules/ai';
 import { openPostgresStorage } from './postgresStorage';
 import type { Services } from './services';
 
@@ -15,5 +16,6 @@ export async function openProductionServices(
     clock: () => new Date(),
     logger,
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
+    ai: createAiTools(settings.languageModel),
   };
 }

@@ -1,6 +1,7 @@
 import type { Routes } from './common/http';
 import { accountDeletionRoutes } from './modules/accountDeletion';
 import { accountRoutes } from './modules/accounts';
+import { aiRoutes } from './modules/ai';
 import { authRoutes } from './modules/auth';
 import { billingRoutes } from './modules/billing';
 import { guideRoutes } from './modules/guide';
@@ -14,6 +15,7 @@ import { syncRoutes } from './modules/sync';
 export const ROUTES: Record<string, Routes> = {
   accountDeletion: accountDeletionRoutes,
   accounts: accountRoutes,
+  ai: aiRoutes,
   auth: authRoutes,
   billing: billingRoutes,
   guide: guideRoutes,

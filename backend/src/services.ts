@@ -5,6 +5,7 @@ import type { Mailer } from './common/mail';
 import type { Settings } from './common/settings';
 import type { Clock } from './common/time';
 import type { JobPayloads } from './jobs';
+import type { AiTools } from './modules/ai';
 import type { ReceiptVerifier } from './modules/billing';
 import type { Stores } from './stores';
 
@@ -45,6 +46,7 @@ export interface Services extends Storage {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  ai: AiTools;
   /** Without one, no receipt is accepted. */
   receiptVerifier?: ReceiptVerifier;
 }

@@ -1,5 +1,6 @@
 import type { Database } from './common/postgres/database';
 import { createPostgresAccountStore } from './modules/accounts';
+import { createPostgresAiJobStore } from './modules/ai';
 import { createPostgresCodeStore, createPostgresSessionStore } from './modules/auth';
 import { createPostgresPurchaseStore } from './modules/billing';
 import { createPostgresQuotaStore } from './modules/quotas';
@@ -9,6 +10,7 @@ import { createPostgresSupportRequestStore } from './modules/support';
 
 const POSTGRES_STORES = {
   accounts: createPostgresAccountStore,
+  aiJobs: createPostgresAiJobStore,
   codes: createPostgresCodeStore,
   invites: createPostgresInviteStore,
   purchases: createPostgresPurchaseStore,

@@ -1,7 +1,8 @@
 import type { Logger } from '../../backend/src/common/logger';
 import type { Mailer } from '../../backend/src/common/mail';
 import { WEB_APP_DIR } from '../../backend/src/common/paths';
-import { DEFAULT_REQUESTS_PER_MINUTE } from '../../backend/src/common/settings';
+import { DEFAULT_REQUESTS_PER_MINUTE, type Settings } from '../../backend/src/common/settings';
+import { createAiTools } from '../../backend/src/modules/ai';
 import { openPostgresStorage } from '../../backend/src/postgresStorage';
 import type { ServerSettings, Services } from '../../backend/src/services';
 import { createLocalVerifier } from '../billing/localVerifier';
@@ -12,6 +13,7 @@ interface DevOptions {
   databaseUrl?: string;
   logger: Logger;
   mailer: Mailer;
+  languageModel?: Settings['languageModel'];
   settings?: Partial<ServerSettings>;
 }
 
@@ -31,6 +33,7 @@ export async function openDevServices(options: DevOptions): Promise<Services> {
     clock: () => new Date(),
     logger,
     mailer,
+    ai: createAiTools(options.languageModel),
     receiptVerifier: createLocalVerifier(),
   };
 }

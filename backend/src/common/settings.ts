@@ -17,6 +17,8 @@ const trustProxySchema = z.union(
   'must be true, false, or a list of addresses and ranges'
 );
 
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
+
 function wholeNumber(min: number, max: number): z.ZodType<number> {
   return z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
 }
@@ -27,14 +29,17 @@ const settingsSchema = z
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
     MAIL_FROM: z.string().regex(SENDER, 'must be an email address, or Name <address>'),
     SUPPORT_EMAIL: z.string().regex(z.regexes.html5Email, 'must be an email address'),
-    PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }),
+    PUBLIC_URL: webAddress,
     PORT: wholeNumber(0, 65_535).default(3000),
     HOST: z
       .union([z.ipv6(), z.hostname()], 'must be a host name or an IP address')
       .default('127.0.0.1'),
     TRUST_PROXY: trustProxySchema.default(false),
     REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(DEFAULT_REQUESTS_PER_MINUTE),
+    AI_BASE_URL: webAddress.optional(),
+    AI_MODEL: z.string().optional(),
   })
+  .refine((env) => !env.AI_BASE_URL || env.AI_MODEL, { path: ['AI_MODEL'] })
   .transform((env) => ({
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
@@ -45,6 +50,10 @@ const settingsSchema = z
     host: env.HOST,
     trustProxy: env.TRUST_PROXY,
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
+    languageModel:
+      env.AI_BASE_URL && env.AI_MODEL
+        ? { baseUrl: env.AI_BASE_URL, model: env.AI_MODEL }
+        : undefined,
   }));
 
 export type Settings = z.output<typeof settingsSchema>;

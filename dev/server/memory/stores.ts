@@ -1,5 +1,6 @@
 import type { StoreFactories } from '../../../backend/src/stores';
 import { createMemoryAccountStore } from './accounts';
+import { createMemoryAiJobStore } from './aiJobs';
 import { createMemoryCodeStore, createMemorySessionStore } from './auth';
 import type { MemoryDatabase } from './database';
 import { createMemoryInviteStore } from './invites';
@@ -10,6 +11,7 @@ import { createMemorySupportRequestStore } from './supportRequests';
 
 export const MEMORY_STORES: StoreFactories<MemoryDatabase> = {
   accounts: createMemoryAccountStore,
+  aiJobs: createMemoryAiJobStore,
   codes: createMemoryCodeStore,
   invites: createMemoryInviteStore,
   purchases: createMemoryPurchaseStore,

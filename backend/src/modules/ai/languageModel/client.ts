@@ -19,7 +19,7 @@ export interface LanguageModel {
   ask<Value>(question: Question<Value>): Promise<ModelAnswer<Value>>;
 }
 
-interface ModelSettings {
+export interface ModelSettings {
   baseUrl: string;
   model: string;
   timeoutMs?: number;

@@ -1,3 +1,3 @@
-export { createLanguageModel, type LanguageModel } from './client';
+export { createLanguageModel, type ModelSettings } from './client';
 export { proposeSights } from './proposeSights';
 export { retellSummary } from './retellSummary';
