@@ -1,15 +1,17 @@
 import { sql } from 'kysely';
 import type { Logger } from './common/logger';
 import { PostgresChangeFeed } from './common/postgres/changeFeed';
-import { connectDatabase } from './common/postgres/database';
+import { databaseOn, inTransaction } from './common/postgres/database';
 import { createPostgresJobQueue, startPostgresWorker } from './common/postgres/jobQueue';
 import { migrate } from './common/postgres/migrate';
+import { createPool } from './common/postgres/pool';
 import type { Storage } from './services';
 import { createPostgresStores } from './stores';
 
 /** Connects, and brings the schema up to date. */
 export async function openPostgresStorage(url: string, logger: Logger): Promise<Storage> {
-  const db = connectDatabase(url, logger);
+  const pool = createPool(url, logger);
+  const db = databaseOn(pool);
   await migrate(url, db, logger);
   const changes = new PostgresChangeFeed(url, logger);
   await changes.listen();
@@ -19,7 +21,7 @@ export async function openPostgresStorage(url: string, logger: Logger): Promise<
     changes,
     async transaction(work) {
       const changedScopeIds = new Set<string>();
-      const result = await db.transaction().execute((tx) =>
+      const result = await inTransaction(pool, (tx) =>
         work({
           ...createPostgresStores(tx),
           jobs: createPostgresJobQueue(tx),
@@ -35,7 +37,7 @@ export async function openPostgresStorage(url: string, logger: Logger): Promise<
     },
     async close() {
       await changes.close();
-      await db.destroy();
+      await pool.end();
     },
   };
 }

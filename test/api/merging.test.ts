@@ -41,6 +41,24 @@ describeOnEachStore('merging', (server) => {
     );
   });
 
+  test('edits of different fields that arrive at once are all kept', async () => {
+    const fields = {
+      title: 'New',
+      notes: 'New',
+      dueDate: '2027-04-05',
+      dueTime: '09:00',
+      order: 7,
+    };
+    for (let round = 0; round < 5; round++) {
+      const task = newTask();
+      await user.save(task);
+      await Promise.all(
+        Object.entries(fields).map(([name, value]) => user.save(edit(task, { [name]: value })))
+      );
+      expect(await user.read(task)).toMatchObject(fields);
+    }
+  });
+
   test('an equal stamp keeps the stored value, and gives devices nothing to pull', async () => {
     const task = at(newTask({ title: 'First' }), 1);
     await user.save(task);

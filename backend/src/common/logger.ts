@@ -1,9 +1,13 @@
-import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
 export type { Logger };
 
-export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: describeError } }, destination);
+/** By default lines are gathered for a moment, as a write for each would slow every request. */
+export function createLogger(
+  level: LevelWithSilent,
+  output: DestinationStream = destination({ sync: false, minLength: 8192, periodicFlush: 100 })
+): Logger {
+  return pino({ level, serializers: { err: describeError } }, output);
 }
 
 /** Leaves the message out, since those of PostgreSQL and mail servers quote users' data. */

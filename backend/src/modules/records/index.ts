@@ -2,6 +2,6 @@ export { listRecords, listTrips, readAccount, readRecord, writeRecord } from './
 export { lockAccount, lockScopes } from './locks';
 export { createPostgresRecordStore } from './postgresRecordStore';
 export { createPostgresScopeStore } from './postgresScopeStore';
-export { altersValues, keyText, saveRecords, syncRecordOf, tripKey } from './saving';
+export { altersValues, byKind, keyText, saveRecords, syncRecordOf, tripKey } from './saving';
 export { restamp, stampOf } from './stamps';
 export type * from './store';

@@ -6,14 +6,20 @@ import type { Scope } from './store';
 // No two transactions can deadlock while each takes all of its scopes with one call from this file,
 // before it writes: a user's scope comes first, then trips in the order of their ids.
 
-/** Locks those of the trips that exist, and the user's own scope if one is named. */
+/**
+ * Locks those of the trips that exist, and the user's own scope if one is named. It asks for all at
+ * once, so records that are read after the call are read under the locks, awaited or not.
+ */
 export async function lockScopes(
   tx: Transaction,
   { userId, tripIds = [] }: { userId?: string; tripIds?: readonly string[] }
 ): Promise<Scope[]> {
-  const own = userId ? await tx.scopes.lock('user', [userId]) : [];
+  const [own, trips] = await Promise.all([
+    userId ? tx.scopes.lock('user', [userId]) : [],
+    tripIds.length > 0 ? tx.scopes.lock('trip', tripIds) : [],
+  ]);
   if (userId && own.every((scope) => scope.closed)) throw signedOut();
-  return tripIds.length > 0 ? [...own, ...(await tx.scopes.lock('trip', tripIds))] : own;
+  return [...own, ...trips];
 }
 
 /** Locks a user's scope and all of their trips. Joining a trip takes the user's lock too. */

@@ -1,5 +1,5 @@
 import type { FieldValues, Kind } from '@dayfarer/core/records';
-import { queryRows, type Database } from '../../common/postgres/database';
+import type { Database } from '../../common/postgres/database';
 import { RECORD_SQL } from './recordSql';
 import type { RecordStore, Room, StoredRecord } from './store';
 
@@ -11,7 +11,7 @@ const ANY_ROOM: Room = { count: Number.MAX_SAFE_INTEGER, bytes: Number.MAX_SAFE_
 export function createPostgresRecordStore(db: Database): RecordStore {
   return {
     async find(kind, keys) {
-      const rows = await queryRows<Row<'history'>>(db, RECORD_SQL[kind].find, [
+      const rows = await db.rows<Row<'history'>>(RECORD_SQL[kind].find, [
         keys.map((key) => key.scopeId),
         keys.map((key) => key.id),
       ]);
@@ -25,7 +25,7 @@ export function createPostgresRecordStore(db: Database): RecordStore {
     },
 
     async since(kind, ranges, room = ANY_ROOM) {
-      const rows = await queryRows<Row<'version' | 'jsonBytes'>>(db, RECORD_SQL[kind].since, [
+      const rows = await db.rows<Row<'version' | 'jsonBytes'>>(RECORD_SQL[kind].since, [
         ranges.map((range) => range.scopeId),
         ranges.map((range) => range.after),
         room.count,
@@ -42,7 +42,7 @@ export function createPostgresRecordStore(db: Database): RecordStore {
     },
 
     async save(kind, records) {
-      await queryRows(db, RECORD_SQL[kind].save, [
+      await db.rows(RECORD_SQL[kind].save, [
         JSON.stringify(records.map((record) => rowOf(kind, record))),
         [...new Set(records.map((record) => record.scopeId))],
       ]);

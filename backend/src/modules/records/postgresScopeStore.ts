@@ -1,4 +1,4 @@
-import { queryRows, type Database } from '../../common/postgres/database';
+import type { Database } from '../../common/postgres/database';
 import type { Scope, ScopeHead, ScopeStore } from './store';
 
 const CREATE = `
@@ -28,19 +28,19 @@ const CLOSE = `
 export function createPostgresScopeStore(db: Database): ScopeStore {
   return {
     async create(id, ownerId) {
-      const created = await queryRows(db, CREATE, [id, ownerId]);
+      const created = await db.rows(CREATE, [id, ownerId]);
       return created.length > 0;
     },
-    lock: (type, ids) => queryRows<Scope>(db, LOCK, [ids, type === 'user']),
+    lock: (type, ids) => db.rows<Scope>(LOCK, [ids, type === 'user']),
     async visibleTo(userId) {
-      const heads = await queryRows<ScopeHead & { epoch: string }>(db, VISIBLE_TO, [userId]);
+      const heads = await db.rows<ScopeHead & { epoch: string }>(VISIBLE_TO, [userId]);
       return heads[0]?.id === userId ? { epoch: heads[0].epoch, heads } : undefined;
     },
     async close(id) {
-      await queryRows(db, CLOSE, [id]);
+      await db.rows(CLOSE, [id]);
     },
     async renewEpoch() {
-      await queryRows(db, 'update sync_epoch set epoch = default', []);
+      await db.rows('update sync_epoch set epoch = default');
     },
   };
 }

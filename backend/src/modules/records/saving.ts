@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { SyncRecord } from '@dayfarer/core/api';
-import { isTripPart, KIND_NAMES, type FieldValues } from '@dayfarer/core/records';
+import { isTripPart, KIND_NAMES, type FieldValues, type Kind } from '@dayfarer/core/records';
 import type { Transaction } from '../../services';
 import type { MergeableRecord, RecordKey, Scope, StoredRecord } from './store';
 
@@ -40,8 +40,13 @@ export async function saveRecords(
     const jsonBytes = Buffer.byteLength(JSON.stringify(syncRecordOf(record))) + ','.length;
     return { kind, scopeId, id, fields, history, version: last + 1, jsonBytes };
   });
-  for (const kind of KIND_NAMES) {
-    const ofKind = stored.filter((record) => record.kind === kind);
-    if (ofKind.length > 0) await tx.records.save(kind, ofKind);
-  }
+  await Promise.all(byKind(stored).map(([kind, ofKind]) => tx.records.save(kind, ofKind)));
+}
+
+/** Each kind that occurs, after the kinds that it refers to. */
+export function byKind<Item extends RecordKey>(items: readonly Item[]): [Kind, Item[]][] {
+  return KIND_NAMES.flatMap((kind) => {
+    const ofKind = items.filter((item) => item.kind === kind);
+    return ofKind.length > 0 ? [[kind, ofKind]] : [];
+  });
 }

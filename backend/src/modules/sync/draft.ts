@@ -1,6 +1,12 @@
-import { KIND_NAMES } from '@dayfarer/core/records';
 import type { Transaction } from '../../services';
-import { keyText, saveRecords, type MergeableRecord, type RecordKey, type Scope } from '../records';
+import {
+  byKind,
+  keyText,
+  saveRecords,
+  type MergeableRecord,
+  type RecordKey,
+  type Scope,
+} from '../records';
 
 /** The records that one push works on: read together, edited in memory, and each written once. */
 export class Draft {
@@ -8,21 +14,22 @@ export class Draft {
   readonly deletedTripIds = new Set<string>();
   private readonly stored = new Map<string, MergeableRecord>();
   private readonly changed = new Map<string, MergeableRecord>();
+  private locked: Scope[] = [];
 
   constructor(
     readonly tx: Transaction,
-    readonly userId: string,
-    private readonly locked: Scope[]
+    readonly userId: string
   ) {}
 
-  async load(keys: readonly RecordKey[]): Promise<void> {
+  /** The locks have been asked for already, so the reads queue behind them in one round trip. */
+  async load(locking: Scope[] | Promise<Scope[]>, keys: readonly RecordKey[]): Promise<void> {
     const distinct = [...new Map(keys.map((key) => [keyText(key), key])).values()];
-    for (const kind of KIND_NAMES) {
-      const ofKind = distinct.filter((key) => key.kind === kind);
-      if (ofKind.length === 0) continue;
-      for (const record of await this.tx.records.find(kind, ofKind)) {
-        this.stored.set(keyText(record), record);
-      }
+    const reading = byKind(distinct).map(([kind, ofKind]) => this.tx.records.find(kind, ofKind));
+    const [locked, ...found] = await Promise.all([locking, ...reading]);
+    this.locked = locked;
+    // A trip that was made between the locks and the reads is not locked, and must not be seen.
+    for (const record of found.flat()) {
+      if (this.scope(record.scopeId)) this.stored.set(keyText(record), record);
     }
   }
 

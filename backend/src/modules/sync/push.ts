@@ -1,7 +1,7 @@
 import type { PushAnswer, Refusal } from '@dayfarer/core/api';
 import { definitionOf } from '@dayfarer/core/records';
 import type { Services, Transaction } from '../../services';
-import { lockAccount, lockScopes, tripKey } from '../records';
+import { lockAccount, lockScopes, tripKey, type RecordKey } from '../records';
 import { alignTripsWithAccount, deleteTrip } from '../trips';
 import { Draft } from './draft';
 import { deletesTrip, readChange, type Edit } from './edits';
@@ -54,22 +54,26 @@ async function applyEdits(
 /** Locks the scopes that the edits can change, and reads the records that they need. */
 async function openDraft(tx: Transaction, userId: string, edits: readonly Edit[]): Promise<Draft> {
   const tripIds = [...new Set(edits.filter(isInTrip).map((edit) => edit.scopeId))];
+  const keys = [
+    ...tripIds.map(tripKey),
+    ...edits,
+    ...edits.flatMap((edit) => targetsOf(edit, userId)),
+  ];
   // A new trip is counted against the free limit under its owner's lock.
   const needsOwnScope = edits.some((edit) => edit.kind === 'trip' || !isInTrip(edit));
-  const locked = edits.some(reachesOtherTrips)
+  const locking = edits.some(reachesOtherTrips)
     ? await lockAccount(tx, userId, tripIds)
-    : await lockScopes(tx, { userId: needsOwnScope ? userId : undefined, tripIds });
+    : lockScopes(tx, { userId: needsOwnScope ? userId : undefined, tripIds });
 
-  const draft = new Draft(tx, userId, locked);
-  const referred = edits.flatMap((edit) => {
-    const defaults = definitionOf(edit.kind).contextDefaults?.(edit.fields, { userId });
-    return referencesIn(edit, defaults ? { ...defaults, ...edit.fields } : edit.fields);
-  });
-  // A trip that appeared after the locks were taken must not be seen, as it is not locked.
-  const lockedIds = new Set(locked.map((scope) => scope.id));
-  const keys = [...tripIds.map(tripKey), ...edits, ...referred];
-  await draft.load(keys.filter((key) => lockedIds.has(key.scopeId)));
+  const draft = new Draft(tx, userId);
+  await draft.load(locking, keys);
   return draft;
+}
+
+/** The records that an edit points to, itself or through the defaults that it may get. */
+function targetsOf(edit: Edit, userId: string): RecordKey[] {
+  const defaults = definitionOf(edit.kind).contextDefaults?.(edit.fields, { userId });
+  return referencesIn(edit, defaults ? { ...defaults, ...edit.fields } : edit.fields);
 }
 
 function isInTrip({ kind }: Edit): boolean {
