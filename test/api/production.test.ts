@@ -1,7 +1,9 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
+import { writeReceipt } from '../../dev/billing/receipts';
 import { newTask } from '../support/changes';
 import { createTestDatabase, DATABASE_URL, runSql } from '../support/database';
 import { describeWithDatabase } from '../support/eachStore';
@@ -34,6 +36,23 @@ describeWithDatabase('the production build, copied elsewhere', () => {
   afterAll(async () => {
     await server?.close();
     rmSync(root, { recursive: true });
+  });
+
+  test('refuses every receipt, and leaves Premium to the operator', async () => {
+    const user = await server.signIn();
+    const isPremium = async () => (await user.request('GET', '/me')).body.isPremium;
+    const receipt = writeReceipt({ id: user.id, planId: 'yearly', endsAtMs: 7e12, revision: 1 });
+    const { body } = await user.request('POST', '/purchases', { planId: 'yearly', receipt });
+    expect([body.error.code, await isPremium()]).toEqual(['invalid_receipt', false]);
+
+    const program = path.join(path.dirname(entry), 'admin.js');
+    const admin = (...values: string[]) =>
+      promisify(execFile)(process.execPath, [program, ...values], { env: server.env });
+    await admin('grant-premium', user.email);
+    expect(await isPremium()).toBe(true);
+    await admin('end-premium', user.email);
+    expect(await isPremium()).toBe(false);
+    await expect(admin('grant-premium')).rejects.toThrow('Usage: npm run admin');
   });
 
   test('signs in over SMTP, stops cleanly, and keeps data and sessions', async () => {
