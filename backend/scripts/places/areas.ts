@@ -22,6 +22,8 @@ const circleSchema = namedSchema.extend({
   lng: longitudeSchema,
   radiusKm: z.int().min(0),
   elevationM: z.int(),
+  /** Given where the nearest town's region is not the area's; null for none. */
+  inRegion: z.string().nullish(),
 });
 
 /** `regions` with the islands, coasts and parks that travellers name, some of which are regions. */
@@ -29,16 +31,15 @@ export function withAreas(regions: Draft[], towns: Draft[]): Draft[] {
   const areas = readJson(
     dataPath('places', 'areas.json'),
     z.array(z.union([borderedSchema, circleSchema]))
-  ).map((area) => ('region' in area ? draftBordered(area, regions) : draftCircle(area, towns)));
+  ).map((area) =>
+    'region' in area ? draftBordered(area, regions) : draftCircle(area, regions, towns)
+  );
   return [...new Map([...regions, ...areas].map((draft) => [draft.id, draft])).values()];
 }
 
 function draftBordered(area: z.output<typeof borderedSchema>, regions: Draft[]): Draft {
   const { name, kind, countryCode } = area;
-  const region = regions.find(
-    (each) => each.countryCode === countryCode && keyOf(each.name) === keyOf(area.region)
-  );
-  if (!region) throw new Error(`areas.json: ${countryCode} has no region called ${area.region}.`);
+  const region = regionNamed(area.region, countryCode, regions);
   return {
     ...region,
     name,
@@ -50,7 +51,8 @@ function draftBordered(area: z.output<typeof borderedSchema>, regions: Draft[]):
 }
 
 function draftCircle(
-  { otherNames, ...area }: z.output<typeof circleSchema>,
+  { otherNames, inRegion, ...area }: z.output<typeof circleSchema>,
+  regions: Draft[],
   towns: Draft[]
 ): Draft {
   const byDistance = towns
@@ -59,10 +61,12 @@ function draftCircle(
     .sort((a, b) => a.km - b.km);
   const nearest = byDistance[0]?.town;
   if (!nearest) throw new Error(`areas.json: ${area.name} is in an unknown country.`);
+  const isLocal = inRegion !== null && area.radiusKm <= LOCAL_RADIUS_KM;
+  const localRegionId = isLocal ? nearest.regionId : null;
   return {
     ...area,
     id: `area-${wordsOf(area.name).join('-')}`,
-    regionId: area.radiusKm <= LOCAL_RADIUS_KM ? nearest.regionId : null,
+    regionId: inRegion ? regionNamed(inRegion, area.countryCode, regions).id : localRegionId,
     tz: nearest.tz,
     population: byDistance
       .filter(({ km }) => km <= area.radiusKm)
@@ -72,4 +76,12 @@ function draftCircle(
     otherNames: [],
     codes: [],
   };
+}
+
+function regionNamed(name: string, countryCode: string, regions: Draft[]): Draft {
+  const region = regions.find(
+    (each) => each.countryCode === countryCode && keyOf(each.name) === keyOf(name)
+  );
+  if (!region) throw new Error(`areas.json: ${countryCode} has no region called ${name}.`);
+  return region;
 }

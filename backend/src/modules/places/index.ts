@@ -1,5 +1,6 @@
 export type { KnownPlace } from './gazetteer';
-export { locateDestination, placeById, placeNamedIn } from './locate';
+export { locateDestination, placeById } from './locate';
+export { placeNamedIn } from './namedIn';
 export { mainTownsOf, nearestTown, townsNear } from './nearby';
 export { placeRoutes } from './routes';
 export { searchPlaces } from './search';

@@ -42,6 +42,9 @@ test.each([
   ['Victoria’s birthday', undefined],
   ["Grandma's cabin", undefined],
   ['Trip', undefined],
+  ['Visiting Anna', undefined],
+  ['Trip to Mars', undefined],
+  ['Hiking', undefined],
 ])('the place named in %j is %s', (text, name) => {
   expect(placeNamedIn(text)?.name).toBe(name);
 });

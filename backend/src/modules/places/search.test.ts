@@ -81,6 +81,7 @@ describe('place search', () => {
       currency: 'VND',
     });
     expect(searchPlaces('maui')[0]).toMatchObject({ region: 'Hawaii', tz: 'Pacific/Honolulu' });
+    expect(searchPlaces('mont st michel')[0]?.region).toBe('Normandy');
   });
 
   test('whatever is typed, each result can be saved as a destination', () => {

@@ -76,9 +76,9 @@ export class Table<Column extends string> {
 }
 
 function findRowStarts(bytes: Buffer): Uint32Array {
-  let rows = 0;
-  for (let at = 0; at < bytes.length; at++) if (bytes[at] === NEWLINE) rows++;
-  const starts = new Uint32Array(rows);
-  for (let at = 0, row = 1; row < rows; at++) if (bytes[at] === NEWLINE) starts[row++] = at + 1;
-  return starts;
+  const starts: number[] = [];
+  for (let start = 0; start < bytes.length; start = bytes.indexOf(NEWLINE, start) + 1) {
+    starts.push(start);
+  }
+  return new Uint32Array(starts);
 }
