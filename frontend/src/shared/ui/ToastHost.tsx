@@ -14,7 +14,7 @@ export function ToastHost({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
   const id = useId();
   useLayoutEffect(() => addToastHost(id), [id]);
   const toast = useToastStore((state) => (state.hostIds.at(-1) === id ? state.toast : null));
-  const clearance = useToastStore((state) => state.clearance);
+  const clearance = useToastStore((state) => state.clearance?.height ?? 0);
   const covered = {
     top: useSafeAreaInsets().top,
     bottom: Math.max(clearance, useTabBarGap() + TAB_BAR_HEIGHT),

@@ -17,10 +17,14 @@ interface ToastState {
   /** The app and each open sheet has a host. The last one is on top, and shows the toast. */
   hostIds: string[];
   /** How far up the screen the add button reaches. */
-  clearance: number;
+  clearance: { height: number } | null;
 }
 
-export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [], clearance: 0 }));
+export const useToastStore = create<ToastState>(() => ({
+  toast: null,
+  hostIds: [],
+  clearance: null,
+}));
 
 export function showToast(message: string, { undo, action }: ToastOptions = {}): void {
   useToastStore.setState({
@@ -40,7 +44,12 @@ export function addToastHost(id: string): () => void {
     useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((other) => other !== id) }));
 }
 
-export function keepToastsAbove(clearance: number): () => void {
+export function keepToastsAbove(height: number): () => void {
+  const clearance = { height };
   useToastStore.setState({ clearance });
-  return () => useToastStore.setState({ clearance: 0 });
+  // The next screen may have asked for room of its own by the time this one leaves.
+  return () => {
+    if (useToastStore.getState().clearance === clearance)
+      useToastStore.setState({ clearance: null });
+  };
 }
