@@ -6,6 +6,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 
+// The source, as Metro bundles it: worklets in the CommonJS build capture all of React Native.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+
 // Nothing is laid out under Jest, so lists are given a window that holds every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const area = (height) => () => ({ x: 0, y: 0, width: 390, height });
