@@ -13,12 +13,14 @@ function newestChange(entry: string): number {
   return Math.max(0, ...names.map((name) => newestChange(path.join(entry, name))));
 }
 
-function buildIfStale(workspace: string, outputName: string) {
+export function buildIfStale(workspace: string, outputName: string, ...otherSources: string[]) {
   const output = path.join(ROOT, workspace, 'dist', outputName);
-  const sources = [workspace, 'core', 'package-lock.json'].map((name) => path.join(ROOT, name));
+  const sources = [workspace, ...otherSources, 'core', 'package-lock.json'].map((name) =>
+    path.join(ROOT, name)
+  );
   if (newestChange(output) > Math.max(...sources.map(newestChange))) return;
 
-  process.stdout.write(`Building the ${workspace}\n`);
+  process.stdout.write(`Building ${workspace}\n`);
   const startedAt = new Date();
   execSync(`npm run build --workspace ${workspace}`, {
     cwd: ROOT,

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { navigationTheme } from '@/shared/theme/libraryThemes';
 import { useScheme } from '@/shared/theme/usePalette';
+import { AccountKeeper } from '../AccountKeeper';
 import { DayKeeper } from '../DayKeeper';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { LINKS } from './links';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactNode {
         </Stack.Group>
       </Stack.Navigator>
       <DayKeeper />
+      <AccountKeeper />
     </NavigationContainer>
   );
 }

@@ -1,8 +1,15 @@
 import type { ComponentType } from 'react';
+import { DeleteAccountPage } from '@/pages/delete-account/DeleteAccountPage';
+import { InvitePage } from '@/pages/invite/InvitePage';
+import { PaywallPage } from '@/pages/paywall/PaywallPage';
+import { PrivacyPage } from '@/pages/privacy/PrivacyPage';
 import { RoutinesPage } from '@/pages/routines/RoutinesPage';
 import { SearchPage } from '@/pages/search/SearchPage';
 import { SettingsPage } from '@/pages/settings/SettingsPage';
 import { SettleUpPage } from '@/pages/settle-up/SettleUpPage';
+import { SharePage } from '@/pages/share/SharePage';
+import { SubscriptionPage } from '@/pages/subscription/SubscriptionPage';
+import { SupportPage } from '@/pages/support/SupportPage';
 import { SyncPage } from '@/pages/sync/SyncPage';
 import { TaskPage } from '@/pages/task/TaskPage';
 import { TripPage } from '@/pages/trip/TripPage';
@@ -30,4 +37,11 @@ export const STACK_SCREENS: StackScreens = {
   Sync: { page: SyncPage, path: 'sync', title: 'Sync' },
   Trip: { page: TripPage, path: 'trips/:tripId/:tab?', title: 'Trip' },
   TripEditor: { page: TripEditorPage, path: 'trip-editor/:tripId?', title: 'Trip details' },
+  Share: { page: SharePage, path: 'trips/:tripId/share', title: 'Share' },
+  Invite: { page: InvitePage, path: 'invites/:inviteId', title: 'Invite' },
+  Paywall: { page: PaywallPage, path: 'premium', title: 'Premium' },
+  Subscription: { page: SubscriptionPage, path: 'subscription', title: 'Subscription' },
+  Support: { page: SupportPage, path: 'support', title: 'Support' },
+  Privacy: { page: PrivacyPage, path: 'privacy', title: 'Your data and privacy' },
+  DeleteAccount: { page: DeleteAccountPage, path: 'delete-account', title: 'Delete account' },
 };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { usePlanName } from '@/features/premium/model/useOffer';
 import { useSignOut } from '@/features/profile/model/useSignOut';
 import { ProfileHeader } from '@/features/profile/ui/ProfileHeader';
 import { ProgressCard } from '@/features/progress/ui/ProgressCard';
@@ -17,6 +18,7 @@ export function ProfilePage(): ReactNode {
   const activeRoutines = usePlans(
     (plans) => plans.routines().filter(({ paused }) => !paused).length
   );
+  const planName = usePlanName();
   const sync = useSyncStatus();
   const signOut = useSignOut(useUnsentCount());
 
@@ -33,6 +35,13 @@ export function ProfilePage(): ReactNode {
             onPress={() => navigation.navigate('Routines')}
           />
           <ListRow
+            icon="crown-outline"
+            title="Subscription"
+            value={planName}
+            chevron
+            onPress={() => navigation.navigate('Subscription')}
+          />
+          <ListRow
             icon={sync.icon}
             title="Sync"
             value={sync.label}
@@ -45,8 +54,28 @@ export function ProfilePage(): ReactNode {
             chevron
             onPress={() => navigation.navigate('Settings')}
           />
+          <ListRow
+            icon="lifebuoy"
+            title="Support"
+            chevron
+            onPress={() => navigation.navigate('Support')}
+          />
+          <ListRow
+            icon="shield-account-outline"
+            title="Your data and privacy"
+            chevron
+            onPress={() => navigation.navigate('Privacy')}
+          />
         </Card>
-        <Button variant="outlined" label="Sign out" onPress={signOut} />
+        <View className="flex-row flex-wrap gap-3">
+          <Button variant="outlined" label="Sign out" className="grow-[2]" onPress={signOut} />
+          <Button
+            variant="danger"
+            label="Delete account"
+            className="grow"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </View>
       </View>
     </Screen>
   );

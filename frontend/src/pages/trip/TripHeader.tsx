@@ -6,6 +6,7 @@ import type { OpenTrip } from '@/features/trips/model/useTrip';
 import { TripCover } from '@/features/trips/ui/TripCover';
 import { usePlans } from '@/shared/sync';
 import { useToday } from '@/shared/time/useToday';
+import { TripShareButton } from '../share/TripShareButton';
 import { TripMenu } from './TripMenu';
 
 export function TripHeader(open: OpenTrip): ReactNode {
@@ -17,6 +18,7 @@ export function TripHeader(open: OpenTrip): ReactNode {
   return (
     <TripCover trip={trip} today={today} destinationNames={[...new Set(names)]}>
       {isInFront && <StatusBar style="light" />}
+      <TripShareButton trip={trip} />
       <TripMenu {...open} />
     </TripCover>
   );

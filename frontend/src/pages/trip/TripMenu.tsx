@@ -5,11 +5,13 @@ import type { OpenTrip } from '@/features/trips/model/useTrip';
 import { useShowTrips } from '@/shared/navigation/useShowTrips';
 import { ActionMenu, type MenuAction } from '@/shared/ui/ActionMenu';
 import { IconButton } from '@/shared/ui/IconButton';
+import { useLeaving } from '../share/useLeaving';
 
 export function TripMenu({ trip, isOwner, canEdit }: OpenTrip): ReactNode {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const deleteTrip = useDeleteTrip(trip, useShowTrips());
+  const leave = useLeaving(trip);
   const openEditor = (): void => navigation.navigate('TripEditor', { tripId: trip.id });
 
   const actions: (MenuAction | false)[] = [
@@ -21,6 +23,12 @@ export function TripMenu({ trip, isOwner, canEdit }: OpenTrip): ReactNode {
       icon: 'checkbox-marked-circle-outline',
       onPress: () => navigation.navigate('TripTodos', { tripId: trip.id }),
     },
+    {
+      label: isOwner ? 'Members and invites' : 'Members',
+      icon: 'account-multiple-outline',
+      onPress: () => navigation.navigate('Share', { tripId: trip.id }),
+    },
+    !isOwner && { label: 'Leave trip', icon: 'exit-to-app', danger: true, onPress: leave },
     isOwner && {
       label: 'Delete trip',
       icon: 'trash-can-outline',

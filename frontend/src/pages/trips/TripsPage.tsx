@@ -1,8 +1,11 @@
+import { hasRoomForTrip } from '@dayfarer/core/premium';
 import { useNavigation } from '@react-navigation/native';
 import type { ListRenderItem } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ReceivedInvites } from '@/features/sharing/ui/ReceivedInvites';
 import { tripListRows, type TripListRow } from '@/features/trips/model/tripList';
+import { usePremiumGate } from '@/shared/premium/usePremiumGate';
 import { usePlans } from '@/shared/sync';
 import { useToday } from '@/shared/time/useToday';
 import { AddButton } from '@/shared/ui/AddButton';
@@ -25,7 +28,10 @@ export function TripsPage(): ReactNode {
   const today = useToday();
   const trips = usePlans((plans) => plans.trips());
   const rows = useMemo(() => tripListRows(trips, today), [trips, today]);
-  const addTrip = (): void => navigation.navigate('TripEditor');
+  const hasRoom = usePlans((plans) => hasRoomForTrip(plans.account, plans.trips()));
+  const gate = usePremiumGate('trips');
+  const openEditor = (): void => navigation.navigate('TripEditor');
+  const addTrip = hasRoom ? openEditor : (): void => gate.pass(openEditor);
 
   return (
     <TabScreen
@@ -38,6 +44,9 @@ export function TripsPage(): ReactNode {
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={renderRow}
+        ListHeaderComponent={
+          <ReceivedInvites onJoined={(tripId) => navigation.navigate('Trip', { tripId })} />
+        }
         ListEmptyComponent={<NoTrips onAdd={addTrip} />}
       />
     </TabScreen>

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import type { BillingService } from './billingService';
 import type { KeyValueStorage, Unsubscribe } from './keyValueStorage';
 import type { NotificationService } from './notificationService';
 import type { Tabs } from './tabs';
@@ -29,6 +30,8 @@ export interface AppServices {
   presence: Presence;
   notifications: NotificationService;
   haptics: Haptics;
+  /** Without one, the app says that purchases are unavailable. */
+  billing?: BillingService;
   newId(): string;
 }
 

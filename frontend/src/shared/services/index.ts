@@ -1,4 +1,5 @@
 export * from './appServices';
+export * from './billingService';
 export * from './inTurn';
 export * from './keyValueStorage';
 export * from './notificationService';

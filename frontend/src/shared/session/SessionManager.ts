@@ -78,12 +78,15 @@ export class SessionManager {
     this.active?.workspace.api
       .send({ method: 'DELETE', url: '/auth/sessions/current' })
       .catch(() => undefined);
-    return this.forget();
+    return this.inTurn(() => this.end({ keepUnsent: false }));
   }
 
-  /** Clears everything without a call, for an account that the server no longer has. */
-  forget(): Promise<void> {
-    return this.inTurn(() => this.end({ keepUnsent: false }));
+  /** In one turn, or a sync's 401 could end the session first and keep the unsent work. */
+  deleteAccount(): Promise<void> {
+    return this.inTurn(async () => {
+      await this.active?.workspace.api.send({ method: 'DELETE', url: '/me' });
+      await this.end({ keepUnsent: false });
+    });
   }
 
   private async followStored(): Promise<void> {

@@ -1,6 +1,7 @@
 export { backoffMs, sleep } from './exchange/delays';
 export * from './hooks';
 export type { NotSyncedGroup, RefusedChange } from './notSynced';
+export { useSyncOnOpen } from './useSyncOnOpen';
 export type { Plans } from './view/plans';
 export { openWorkspace, type Workspace } from './workspace';
 export { InvalidRecordError, type Writer } from './writer';

@@ -1,0 +1,28 @@
+import { useMutation } from '@tanstack/react-query';
+import { useSession } from '@/shared/session';
+import { useConfirm } from '@/shared/ui/useConfirm';
+
+interface AccountDeletion {
+  /** Asks, then deletes the account and clears the device. */
+  start: () => Promise<void>;
+  isPending: boolean;
+  error: Error | null;
+}
+
+export function useAccountDeletion(): AccountDeletion {
+  const session = useSession();
+  const confirm = useConfirm();
+  const { mutate, isPending, error } = useMutation({ mutationFn: () => session.deleteAccount() });
+
+  async function start(): Promise<void> {
+    const isSure = await confirm({
+      title: 'Delete your account?',
+      message: 'It goes from all your devices, and nobody can bring it back.',
+      confirmLabel: 'Delete for good',
+      cancelLabel: 'Keep my account',
+      danger: true,
+    });
+    if (isSure) mutate();
+  }
+  return { start, isPending, error };
+}

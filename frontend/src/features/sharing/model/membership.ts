@@ -1,0 +1,72 @@
+import type { Trip } from '@dayfarer/core/records';
+import { countOf } from '@dayfarer/core/text';
+import { hasCode, messageOf } from '@/shared/api';
+import { useWorkspace, type Workspace } from '@/shared/sync';
+import { useConfirm } from '@/shared/ui/useConfirm';
+import { useToast } from '@/shared/ui/useToast';
+import type { Member } from './useMembers';
+
+export function useRemoveMember(trip: Trip): (member: Member) => Promise<void> {
+  const workspace = useWorkspace();
+  const confirm = useConfirm();
+  const toast = useToast();
+
+  return async ({ id, name }) => {
+    const isSure = await confirm({
+      title: `Remove ${name}?`,
+      message: 'They lose this trip on all their devices. What they added stays.',
+      confirmLabel: 'Remove',
+      danger: true,
+    });
+    if (!isSure) return;
+    await endMembership(workspace, trip, id).then(
+      () => toast(`${name} was removed`),
+      (error) => toast(messageOf(error))
+    );
+  };
+}
+
+/** `unsentCount` is the work in this trip that a sync would not send. */
+export function useLeaveTrip(
+  trip: Trip,
+  unsentCount: number,
+  onLeft: () => void
+): () => Promise<void> {
+  const workspace = useWorkspace();
+  const confirm = useConfirm();
+  const toast = useToast();
+
+  return async () => {
+    const unsentWarning = `The others will not get ${countOf(unsentCount, 'change')} that only this device has. You can save a copy after leaving.`;
+    const isSure = await confirm({
+      title: `Leave “${trip.name}”?`,
+      message: `You need a new invite to come back. ${unsentCount > 0 ? unsentWarning : 'What you added stays for the others.'}`,
+      confirmLabel: 'Leave trip',
+      danger: true,
+    });
+    if (!isSure) return;
+    try {
+      // Waiting edits go first, while they are still allowed.
+      await workspace.syncNow();
+      await endMembership(workspace, trip, workspace.plans().account.id);
+      onLeft();
+      toast('You left the trip');
+    } catch (error) {
+      toast(messageOf(error));
+    }
+  };
+}
+
+async function endMembership(
+  { api, syncNow }: Workspace,
+  trip: Trip,
+  userId: string
+): Promise<void> {
+  await api
+    .send({ method: 'DELETE', url: `/trips/${trip.id}/members/${userId}` })
+    .catch((error: unknown) => {
+      const isAlreadyOut = hasCode(error, 'not_found');
+      if (!isAlreadyOut) throw error;
+    });
+  await syncNow();
+}
