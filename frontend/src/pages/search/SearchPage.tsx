@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import type { ResultTarget } from '@/features/search/model/results';
 import { useSearch } from '@/features/search/model/useSearch';
@@ -8,7 +9,10 @@ import { Screen } from '@/shared/ui/Screen';
 
 export function SearchPage({ navigation }: PageProps<'Search'>): ReactNode {
   const { query, setQuery, state, showMore } = useSearch();
-  const open = useCallback((target: ResultTarget) => navigation.navigate(target), [navigation]);
+  const open = useCallback(
+    ({ name, params }: ResultTarget) => navigation.dispatch(CommonActions.navigate(name, params)),
+    [navigation]
+  );
   return (
     <Screen header={<SearchBar query={query} onChange={setQuery} />} scroll={false}>
       <SearchResults state={state} onOpen={open} onShowMore={showMore} />

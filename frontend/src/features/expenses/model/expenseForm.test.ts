@@ -1,6 +1,7 @@
 import { newTrip } from '../../../../../test/support/changes';
 import { openOfflinePlans } from '../../../../../test/support/offlinePlans';
 import { editedExpense, expenseFormSchema, expenseValues, newExpenseValues } from './expenseForm';
+import { guessCategory } from './guessCategory';
 import { peopleOf } from './people';
 
 let device, tripId;
@@ -93,4 +94,14 @@ test('a removed companion stays among the people, by name, while an expense name
   spend({ split: { mode: 'equal', travellerIds: [ben] } });
   for (const id of [ben, cy]) device.write.remove('traveller', { tripId, id });
   expect(people().map(({ name }) => name)).toEqual(['Mia Ode', 'Ben']);
+});
+
+test.each([
+  ['Taxi to the hotel', 'transport'],
+  ['Train tickets', 'transport'],
+  ['Museum café', 'food'],
+  ['Hôtel du Nord', 'lodging'],
+  ['Postcards', 'other'],
+])('the note "%s" suggests %s', (note, category) => {
+  expect(guessCategory(note)).toBe(category);
 });

@@ -46,7 +46,7 @@ export function newExpenseValues(
     currency,
     rate: lastRateText(plans, trip, currency),
     homeCurrency: trip.homeCurrency,
-    category: today < trip.startDate ? 'transport' : 'food',
+    category: 'other',
     date: today,
     note: '',
     payerId: plans.account.id,

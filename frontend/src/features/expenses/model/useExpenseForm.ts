@@ -1,6 +1,6 @@
 import type { Expense, Trip } from '@dayfarer/core/records';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { formatAmount } from '@/shared/format/money';
 import { useWorkspace } from '@/shared/sync';
@@ -14,6 +14,7 @@ import {
   type ExpenseFields,
   type ExpenseValues,
 } from './expenseForm';
+import { guessCategory } from './guessCategory';
 import type { Person } from './people';
 import { useRecheck } from './useRecheck';
 import { usePeople } from './useTripCosts';
@@ -24,6 +25,8 @@ interface ExpenseForm {
   isDirty: boolean;
   save: () => void;
   remove: () => void;
+  /** Lets a new expense's category follow its note, until the user picks one. */
+  followNote: (note: string) => void;
 }
 
 export function useExpenseForm(
@@ -42,6 +45,7 @@ export function useExpenseForm(
   );
   const form = useForm({ defaultValues, resolver: zodResolver(expenseFormSchema) });
   const { isDirty, dirtyFields } = form.formState;
+  const guessed = useRef(defaultValues.category);
   useRecheck(form);
 
   const save = form.handleSubmit((fields) => {
@@ -61,5 +65,11 @@ export function useExpenseForm(
     onDone();
   }
 
-  return { form, people, isDirty, save: () => void save(), remove };
+  function followNote(note: string): void {
+    if (expense || form.getValues('category') !== guessed.current) return;
+    guessed.current = guessCategory(note);
+    form.setValue('category', guessed.current);
+  }
+
+  return { form, people, isDirty, save: () => void save(), remove, followNote };
 }

@@ -1,11 +1,16 @@
 import type { Spending } from '@dayfarer/core/money';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatAmount } from '@/shared/format/money';
 import { CATEGORY_LABELS } from '@/shared/money/expenseLabels';
 import { useScheme } from '@/shared/theme/usePalette';
+import { classes } from '@/shared/ui/classes';
 import { Text } from '@/shared/ui/Text';
 import { categoryColor } from './categoryLooks';
+
+/** What a legend's column takes beside its text, and what each letter takes. */
+const COLUMN_PX = 64;
+const LETTER_PX = 7;
 
 interface CategoryChartProps {
   spending: Spending;
@@ -16,12 +21,18 @@ interface CategoryChartProps {
 
 export function CategoryChart({ spending, budget, currency }: CategoryChartProps): ReactNode {
   const scheme = useScheme();
+  const { width, fontScale } = useWindowDimensions();
   const whole = Math.max(Number(spending.total), Number(budget)) || 1;
   const parts = spending.byCategory.map(({ category, total }) => ({
     label: CATEGORY_LABELS[category],
     total,
+    amount: formatAmount(total, currency),
     backgroundColor: categoryColor(category, scheme),
   }));
+  const fitsTwoColumns = parts.every(
+    ({ label, amount }) => COLUMN_PX + (label + amount).length * LETTER_PX * fontScale <= width / 2
+  );
+  if (parts.length === 0 && budget === null) return null;
 
   return (
     <>
@@ -36,13 +47,19 @@ export function CategoryChart({ spending, budget, currency }: CategoryChartProps
       </View>
       {parts.length > 0 && (
         <View className="-mx-2.5 flex-row flex-wrap gap-y-2">
-          {parts.map(({ label, total, backgroundColor }) => (
-            <View key={label} className="min-w-[50%] max-w-full flex-row items-center gap-2 px-2.5">
+          {parts.map(({ label, amount, backgroundColor }) => (
+            <View
+              key={label}
+              className={classes(
+                'flex-row items-center gap-2 px-2.5',
+                fitsTwoColumns ? 'w-1/2' : 'w-full'
+              )}
+            >
               <View className="h-2.5 w-2.5 rounded-[3px]" style={{ backgroundColor }} />
-              <Text variant="secondary" tone="text" className="shrink grow">
+              <Text variant="secondary" tone="text" numberOfLines={1} className="flex-1">
                 {label}
               </Text>
-              <Text variant="label">{formatAmount(total, currency)}</Text>
+              <Text variant="label">{amount}</Text>
             </View>
           ))}
         </View>

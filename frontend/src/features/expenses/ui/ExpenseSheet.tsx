@@ -34,7 +34,11 @@ interface ExpenseSheetProps {
 /** Needs only the trip, so any screen can open it. */
 export function ExpenseSheet({ trip, expense, onClose }: ExpenseSheetProps): ReactNode {
   const sheet = useSheet(onClose);
-  const { form, people, isDirty, save, remove } = useExpenseForm(trip, expense, sheet.close);
+  const { form, people, isDirty, save, remove, followNote } = useExpenseForm(
+    trip,
+    expense,
+    sheet.close
+  );
   const field = { control: form.control, disabled: trip.readOnly };
   const isShared = people.length > 1;
 
@@ -70,6 +74,7 @@ export function ExpenseSheet({ trip, expense, onClose }: ExpenseSheetProps): Rea
           name="note"
           label="Note"
           placeholder="What was it for?"
+          onChangeText={followNote}
           onSubmitEditing={trip.readOnly ? undefined : save}
         />
         <FormChipsField {...field} name="category" label="Category" options={CATEGORY_OPTIONS} />

@@ -83,12 +83,12 @@ const ExpenseRow = memo(function ExpenseRow(props: ExpenseRowProps): ReactNode {
   const { expense, first, last, payer, homeCurrency, onOpen } = props;
   const category = CATEGORY_LABELS[expense.category];
   const title = expenseTitle(expense);
-  const details = [title !== category && category, payer && `${payer} paid`];
+  const subtitle = payer ? `${category} · ${payer} paid` : category;
   return (
     <CardRow first={first} last={last}>
       <ListRow
         title={title}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={subtitle !== title && subtitle}
         leading={<IconTile icon={CATEGORY_ICONS[expense.category]} />}
         trailing={<PriceTag price={expense} homeCurrency={homeCurrency} />}
         onPress={() => onOpen(expense)}

@@ -1,3 +1,4 @@
+import { CURRENCIES } from '@dayfarer/core/currencies';
 import { useState, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -39,6 +40,7 @@ export function PriceFields({
           name="amount"
           label="Amount"
           currency={currency}
+          hint={CURRENCIES.get(currency)?.name}
           autoFocus={autoFocus}
           disabled={disabled}
           onSubmitEditing={disabled ? undefined : onSubmit}

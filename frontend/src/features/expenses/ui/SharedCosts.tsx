@@ -7,6 +7,7 @@ import { standingsOf } from '../model/standings';
 import { useTripCosts } from '../model/useTripCosts';
 import { CompanionSheet } from './CompanionSheet';
 import { ExpenseSheet } from './ExpenseSheet';
+import { LatecomerBanner } from './LatecomerBanner';
 import { NeedsRateBanner } from './NeedsRateBanner';
 import { PaymentSheet } from './PaymentSheet';
 import { RecordedPayments } from './RecordedPayments';
@@ -50,6 +51,7 @@ export function SharedCosts({ trip, canEdit }: { trip: Trip; canEdit: boolean })
         needingRate={settlements.filter((payment) => rateInto(payment, currency) === null)}
         onOpen={open?.payment}
       />
+      {canEdit && <LatecomerBanner costs={costs} />}
       <SuggestedPayments
         payments={settlingPayments(costs.balances, currency)}
         people={people}

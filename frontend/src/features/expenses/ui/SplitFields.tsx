@@ -4,11 +4,11 @@ import { useController, useFormContext, useFormState, useWatch } from 'react-hoo
 import { View } from 'react-native';
 import { formatAmount } from '@/shared/format/money';
 import { readTypedAmount } from '@/shared/money/typedMoney';
-import { Card } from '@/shared/ui/Card';
-import { Checkbox } from '@/shared/ui/Checkbox';
+import { Chip } from '@/shared/ui/Chip';
+import { ChipRow } from '@/shared/ui/ChipRow';
 import { ChipsField } from '@/shared/ui/ChipsField';
+import { Field } from '@/shared/ui/Field';
 import { FormTextField } from '@/shared/ui/form/FormTextField';
-import { ListRow } from '@/shared/ui/ListRow';
 import { Text } from '@/shared/ui/Text';
 import type { ExpenseValues } from '../model/expenseForm';
 import { nameOf, type Person } from '../model/people';
@@ -69,30 +69,29 @@ function EqualShares({ people, disabled }: SplitFieldsProps): ReactNode {
   const [amount, currency] = useWatch({ control, name: ['amount', 'currency'] });
   const total = readTypedAmount(amount, currency);
   const shares = total.ok ? splitEqually(total.value, currency, ids) : [];
+  const parts = people.flatMap(({ id }) => {
+    const share = shares.find(({ travellerId }) => travellerId === id);
+    return share ? `${nameOf(people, id)}\u00a0${formatAmount(share.amount, currency)}` : [];
+  });
+  const toggle = (id: string): void =>
+    onChange(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
 
   return (
-    <Card divided>
-      {people.map(({ id }) => {
-        const share = shares.find(({ travellerId }) => travellerId === id);
-        return (
-          <ListRow
+    <Field label="For" hint={parts.join(' · ')}>
+      <ChipRow>
+        {people.map(({ id }) => (
+          <Chip
             key={id}
-            title={nameOf(people, id)}
-            value={share && formatAmount(share.amount, currency)}
-            startControl={
-              <Checkbox
-                label={`For ${nameOf(people, id, 'you')}`}
-                checked={ids.includes(id)}
-                disabled={disabled}
-                onChange={(isIn) =>
-                  onChange(isIn ? [...ids, id] : ids.filter((each) => each !== id))
-                }
-              />
-            }
+            icon={ids.includes(id) ? 'check' : 'plus'}
+            label={nameOf(people, id)}
+            aria-label={`For ${nameOf(people, id, 'you')}`}
+            selected={ids.includes(id)}
+            disabled={disabled}
+            onPress={() => toggle(id)}
           />
-        );
-      })}
-    </Card>
+        ))}
+      </ChipRow>
+    </Field>
   );
 }
 

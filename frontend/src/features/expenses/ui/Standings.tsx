@@ -53,7 +53,7 @@ function StandingRow(props: Standing & Omit<StandingsProps, 'standings'>): React
   return (
     <ListRow
       title={person.isYou ? 'You' : person.name}
-      subtitle={`Paid\u00a0${formatAmount(paid, currency)} · share\u00a0${formatAmount(share, currency)}`}
+      subtitle={`Paid\u00a0${formatAmount(paid, currency)}, share\u00a0${formatAmount(share, currency)}`}
       leading={<Avatar name={person.name} />}
       trailing={
         <View className="items-end">

@@ -1,0 +1,25 @@
+import type { Expense } from '@dayfarer/core/records';
+import { foldText } from '@dayfarer/core/text';
+
+type Category = Expense['category'];
+
+// The first that matches wins, so "taxi to the hotel" is transport and "hotel bar" is food.
+const CLUES: [Category, string][] = [
+  [
+    'transport',
+    'flight train bus taxi cab metro subway tram ferry rail car fuel petrol parking toll',
+  ],
+  [
+    'food',
+    'breakfast brunch lunch dinner coffee cafe snack drink beer wine bar restaurant groceries',
+  ],
+  ['activity', 'museum tour ticket entry show concert temple castle gallery zoo lesson spa'],
+  ['lodging', 'hotel hostel motel guesthouse apartment campsite camping room'],
+];
+
+/** The category that a note suggests. */
+export function guessCategory(note: string): Category {
+  const words = new Set(foldText(note).split(/\W+/));
+  const isInNote = (clue: string): boolean => words.has(clue) || words.has(`${clue}s`);
+  return CLUES.find(([, clues]) => clues.split(' ').some(isInNote))?.[0] ?? 'other';
+}
