@@ -3,6 +3,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import type { Tone } from './tones';
 
+const UNBROKEN_LENGTH = 18;
+
 interface Fact {
   text: string;
   icon?: IconName;
@@ -20,11 +22,16 @@ export function factsLine(facts: readonly (Fact | false)[]): ReactNode {
       {icon && '\u00a0'}
       {tone ? (
         <Text variant="secondary" tone={tone}>
-          {text}
+          {keptWhole(text)}
         </Text>
       ) : (
-        text
+        keptWhole(text)
       )}
     </Fragment>
   ));
+}
+
+/** A line breaks between short facts, not inside "7:00 AM". */
+function keptWhole(text: string): string {
+  return text.length > UNBROKEN_LENGTH ? text : text.replaceAll(' ', '\u00a0');
 }

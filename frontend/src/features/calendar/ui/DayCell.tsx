@@ -48,11 +48,9 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactNode {
           {Number(date.slice(8))}
         </Text>
       </View>
-      <View className="flex-row gap-[3px] pt-0.5">
-        {Array.from({ length: Math.min(taskCount, MAX_DOTS) }, (_, index) => (
-          <View key={index} className="h-[5px] w-[5px] rounded-full bg-quiet" />
-        ))}
-      </View>
+      <Text tone="quiet" weight="bold" allowFontScaling={false} className="-my-[5px]">
+        {'•'.repeat(Math.min(taskCount, MAX_DOTS))}
+      </Text>
     </Touchable>
   );
 });

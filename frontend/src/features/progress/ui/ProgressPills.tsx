@@ -14,7 +14,7 @@ export function ProgressPills(): ReactNode {
       accessible
       role="group"
       aria-label={`Streak of ${streak}, ${points}`}
-      className="shrink flex-row flex-wrap gap-2"
+      className="shrink flex-row flex-wrap gap-2 py-1"
     >
       <Pill
         icon="fire"

@@ -4,11 +4,17 @@ import { usePalette } from '@/shared/theme/usePalette';
 import { classes } from '@/shared/ui/classes';
 import { Field } from '@/shared/ui/Field';
 
+const SIZES = {
+  heading: 'py-[7px] font-inter-bold text-heading',
+  section: 'py-2.5 font-inter-bold text-section',
+  body: 'py-3 font-inter-regular text-body',
+};
+
 interface InlineInputProps extends TextInputProps {
   label: string;
   error: string | undefined;
   done: boolean;
-  large?: boolean;
+  size?: keyof typeof SIZES;
 }
 
 /** A title that is edited where it stands. It wraps, but holds no line breaks. */
@@ -16,7 +22,7 @@ export function InlineInput({
   label,
   error,
   done,
-  large,
+  size = 'body',
   onChangeText,
   ...input
 }: InlineInputProps): ReactNode {
@@ -34,7 +40,7 @@ export function InlineInput({
         onChangeText={(text) => onChangeText?.(text.replace(/\r?\n/g, ' '))}
         className={classes(
           'border-b-[1.5px] border-transparent px-0.5 focus:border-brand web:[field-sizing:content]',
-          large ? 'py-[7px] font-inter-bold text-heading' : 'py-3 font-inter-regular text-body',
+          SIZES[size],
           done ? 'text-quiet line-through' : 'text-text'
         )}
       />

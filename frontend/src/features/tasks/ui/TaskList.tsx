@@ -1,33 +1,44 @@
 import type { Task } from '@dayfarer/core/records';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useCallback,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { CardRow } from '@/shared/ui/CardRow';
 import { ScreenList } from '@/shared/ui/ScreenList';
 import { TaskRow, type TaskRowContext } from './TaskRow';
 
 interface TaskSection {
   key: string;
-  heading: ReactElement;
+  heading: ReactNode;
   /** A section with none is left out. */
   tasks: readonly Task[];
 }
 
 /** What a page puts around a list of tasks. */
 export interface TaskListSlots {
-  header?: ReactElement;
-  footer?: ReactElement;
+  header?: ReactNode;
+  footer?: ReactNode;
   onOpen: (taskId: string) => void;
 }
 
 interface TaskListProps extends TaskRowContext, TaskListSlots {
   sections: readonly TaskSection[];
-  empty?: ReactElement;
+  empty?: ReactNode;
 }
 
-type Item =
-  | { type: 'heading'; key: string; heading: ReactElement }
-  | { type: 'task'; key: string; task: Task; first: boolean; last: boolean };
+const HEADING = 'heading/';
+const SlotsContext = createContext<Record<string, ReactNode>>({});
 
-/** The body of a screen that lists tasks. It draws only the rows in view, and redraws those that changed. */
+/**
+ * The body of a screen that lists tasks. The list itself holds only ids: each row reads its own
+ * task, and all else arrives by context. So it is laid out again only when rows come, go or move.
+ */
 export function TaskList({
   sections,
   header,
@@ -35,6 +46,19 @@ export function TaskList({
   empty,
   ...context
 }: TaskListProps): ReactNode {
+  const keys = useShallow(keysOf)(sections);
+  const headings = Object.fromEntries(sections.map(({ key, heading }) => [HEADING + key, heading]));
+  return (
+    <SlotsContext value={{ header, footer, empty, ...headings }}>
+      <Rows keys={keys} {...context} />
+    </SlotsContext>
+  );
+}
+
+const Rows = memo(function Rows({
+  keys,
+  ...context
+}: TaskRowContext & { keys: string[] }): ReactNode {
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
   const toggle = useCallback((id: string) => {
     setExpandedIds((ids) =>
@@ -42,41 +66,38 @@ export function TaskList({
     );
   }, []);
 
-  function renderItem({ item }: { item: Item }): ReactElement {
-    if (item.type === 'heading') return item.heading;
+  function renderItem({ item: key, index }: { item: string; index: number }): ReactElement {
+    if (!isTask(key)) return <Slot name={key} />;
     return (
-      <CardRow first={item.first} last={item.last}>
-        <TaskRow
-          {...context}
-          task={item.task}
-          expanded={expandedIds.includes(item.key)}
-          onToggle={toggle}
-        />
+      <CardRow first={!isTask(keys[index - 1])} last={!isTask(keys[index + 1])}>
+        <TaskRow {...context} taskId={key} expanded={expandedIds.includes(key)} onToggle={toggle} />
       </CardRow>
     );
   }
 
   return (
     <ScreenList
-      data={sections.flatMap(itemsOf)}
+      data={keys}
       renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListEmptyComponent={empty}
+      keyExtractor={(key) => key}
+      getItemType={(key) => (isTask(key) ? 'task' : 'heading')}
+      ListHeaderComponent={<Slot name="header" />}
+      ListFooterComponent={<Slot name="footer" />}
+      ListEmptyComponent={<Slot name="empty" />}
     />
   );
+});
+
+function Slot({ name }: { name: string }): ReactNode {
+  return use(SlotsContext)[name];
 }
 
-function itemsOf({ key, heading, tasks }: TaskSection): Item[] {
-  if (tasks.length === 0) return [];
-  const rows = tasks.map((task, index): Item => ({
-    type: 'task',
-    key: task.id,
-    task,
-    first: index === 0,
-    last: index === tasks.length - 1,
-  }));
-  return [{ type: 'heading', key, heading }, ...rows];
+function keysOf(sections: readonly TaskSection[]): string[] {
+  return sections
+    .filter(({ tasks }) => tasks.length > 0)
+    .flatMap(({ key, tasks }) => [HEADING + key, ...tasks.map(({ id }) => id)]);
+}
+
+function isTask(key: string | undefined): boolean {
+  return key !== undefined && !key.startsWith(HEADING);
 }

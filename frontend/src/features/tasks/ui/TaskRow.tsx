@@ -28,18 +28,18 @@ export interface TaskRowContext {
 }
 
 interface TaskRowProps extends TaskRowContext {
-  task: Task;
+  taskId: string;
   expanded: boolean;
   onToggle: (taskId: string) => void;
 }
 
 export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
-  const { task, expanded, onOpen, onToggle } = props;
+  const { taskId, expanded, onOpen, onToggle } = props;
   const { tick, remove } = useTaskActions();
-  const { subtasks, tripName } = usePlans((plans) => ({
-    subtasks: plans.subtasksOf(task.id),
-    tripName: tripOf(task, plans)?.name,
-  }));
+  const task = usePlans((plans) => plans.find('task', { id: taskId }));
+  const subtasks = usePlans((plans) => plans.subtasksOf(taskId));
+  const tripName = usePlans((plans) => task && tripOf(task, plans)?.name);
+  if (!task) return null;
   const hasSubtasks = subtasks.length > 0;
 
   return (
@@ -47,7 +47,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
       <SwipeToDelete id={task.id} onDelete={() => remove('task', task.id)}>
         <ListRow
           title={task.title}
-          subtitle={factsOf(props, subtasks, tripName)}
+          subtitle={factsOf(task, props, subtasks, tripName)}
           done={task.done}
           trailing={<EarnedXp tick={task} />}
           onPress={() => onOpen(task.id)}
@@ -78,7 +78,8 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
 });
 
 function factsOf(
-  { task, today, listDate, listTripId }: TaskRowProps,
+  task: Task,
+  { today, listDate, listTripId }: TaskRowContext,
   subtasks: readonly Subtask[],
   tripName: string | undefined
 ): ReactNode {

@@ -10,6 +10,7 @@ import { EarnedXp } from './EarnedXp';
 import { InlineInput } from './InlineInput';
 
 const { fields } = KINDS.task;
+const LONG_TITLE = 70;
 
 export function TaskTitle({ task }: { task: Task }): ReactNode {
   const { write } = useWorkspace();
@@ -22,7 +23,12 @@ export function TaskTitle({ task }: { task: Task }): ReactNode {
   return (
     <View className="-ml-2.5 flex-row items-start">
       <Checkbox label="Done" checked={task.done} onChange={(done) => tick('task', task.id, done)} />
-      <InlineInput {...draft} label="Title" done={task.done} large />
+      <InlineInput
+        {...draft}
+        label="Title"
+        done={task.done}
+        size={draft.value.length > LONG_TITLE ? 'section' : 'heading'}
+      />
       <View className="pt-[9px]">
         <EarnedXp tick={task} />
       </View>
