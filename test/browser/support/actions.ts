@@ -100,7 +100,8 @@ export async function touchDrag(target: Locator, { dx = 0, dy = 0, holdMs = 0, s
   await devtools.detach();
 }
 
-export const swipeLeft = (row: Locator) => touchDrag(row, { dx: -150 });
+/** The finger rests before it lifts, as Chromium gives no click to a tap that follows a fling. */
+export const swipeLeft = (row: Locator) => touchDrag(row, { dx: -150, holdMs: 150 });
 
 /** Fails on any serious or critical fault that axe finds on what is showing. */
 export async function expectAccessible(page: Page) {

@@ -1,4 +1,4 @@
-import { useCallback, useRef, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from './Icon';
@@ -23,6 +23,19 @@ function SwipeRow({ onDelete, children }: Omit<SwipeToDeleteProps, 'id'>): React
   const row = useRef<SwipeableMethods>(null);
   const swiping = useRef(false);
   const isSwiping = useCallback(() => swiping.current, []);
+  // New handlers would make the library build its gestures again on every redraw of the row.
+  const handlers = useMemo(
+    () => ({
+      onSwipeableOpenStartDrag: () => (swiping.current = true),
+      // The click that ends a mouse swipe arrives after this call.
+      onSwipeableWillClose: () => setTimeout(() => (swiping.current = false)),
+      onSwipeableWillOpen() {
+        row.current?.close();
+        onDelete();
+      },
+    }),
+    [onDelete]
+  );
 
   return (
     <Swipeable
@@ -30,13 +43,7 @@ function SwipeRow({ onDelete, children }: Omit<SwipeToDeleteProps, 'id'>): React
       rightThreshold={DELETE_AFTER_PX}
       overshootRight={false}
       renderRightActions={renderBin}
-      onSwipeableOpenStartDrag={() => (swiping.current = true)}
-      // The click that ends a mouse swipe arrives after this call.
-      onSwipeableWillClose={() => setTimeout(() => (swiping.current = false))}
-      onSwipeableWillOpen={() => {
-        row.current?.close();
-        onDelete();
-      }}
+      {...handlers}
     >
       <SwipeGuardContext value={isSwiping}>
         <View className="bg-panel">{children}</View>

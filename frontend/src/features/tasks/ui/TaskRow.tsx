@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import { byOrder } from '@dayfarer/core/order';
 import type { Subtask, Task } from '@dayfarer/core/records';
-import { memo, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatRelativeDate } from '@/shared/format/dates';
 import { formatTime } from '@/shared/format/times';
@@ -39,12 +39,13 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
   const task = usePlans((plans) => plans.find('task', { id: taskId }));
   const subtasks = usePlans((plans) => plans.subtasksOf(taskId));
   const tripName = usePlans((plans) => task && tripOf(task, plans)?.name);
+  const removeTask = useCallback(() => remove('task', taskId), [remove, taskId]);
   if (!task) return null;
   const hasSubtasks = subtasks.length > 0;
 
   return (
     <>
-      <SwipeToDelete id={task.id} onDelete={() => remove('task', task.id)}>
+      <SwipeToDelete id={task.id} onDelete={removeTask}>
         <ListRow
           title={task.title}
           subtitle={factsOf(task, props, subtasks, tripName)}
