@@ -2,12 +2,14 @@ import { createLogger } from './common/logger';
 import { runUntilStopped } from './common/process';
 import { readSettings } from './common/settings';
 import { startWorker } from './jobs';
+import { loadPlaces } from './modules/places';
 import { openProductionServices } from './productionServices';
 import { createServer } from './server';
 
 runUntilStopped(async () => {
   const settings = readSettings(process.env);
   const services = await openProductionServices(settings, createLogger('info'));
+  loadPlaces();
   const worker = await startWorker(services);
   const server = createServer(services);
   await server.listen({ host: settings.host, port: settings.port }).catch((cause: unknown) => {

@@ -1,9 +1,10 @@
 import { distanceKm } from '@dayfarer/core/geo';
 import { latitudeSchema, longitudeSchema, PLACE_KINDS } from '@dayfarer/core/records';
+import { wordsOf } from '@dayfarer/core/text';
 import { z } from 'zod';
 import { dataPath } from '../../src/common/paths';
 import { readJson } from '../../src/common/readJson';
-import { keyOf, wordsOf } from '../../src/modules/places/format';
+import { keyOf } from '../../src/modules/places/format';
 import type { Draft } from './draft';
 
 const FAME = { town: 76, island: 88, region: 86, country: 86 };

@@ -1,4 +1,5 @@
-import { keyOf, NAME_ROLES, wordsOf, type NameRole } from '../../src/modules/places/format';
+import { wordsOf } from '@dayfarer/core/text';
+import { keyOf, NAME_ROLES, type NameRole } from '../../src/modules/places/format';
 import type { Draft } from './draft';
 
 /** Words that people write either way. */

@@ -27,6 +27,12 @@ export function foldText(text: string): string {
     .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
+/** Folded words, with no punctuation: "Saint-Jean d’Arc" has "saint", "jean" and "darc". */
+export function wordsOf(text: string): string[] {
+  const plain = foldText(text).replace(/['‘ʻʼ`]/g, '');
+  return plain.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}
+
 /** Orders ids, dates and stamps alike on every device, whatever its locale. */
 export function compareText(a: string, b: string): number {
   if (a === b) return 0;

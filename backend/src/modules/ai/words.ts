@@ -1,4 +1,4 @@
-import { foldText } from '@dayfarer/core/text';
+import { wordsOf } from '@dayfarer/core/text';
 
 const listFormat = new Intl.ListFormat('en-GB');
 
@@ -6,14 +6,6 @@ const listFormat = new Intl.ListFormat('en-GB');
 export function listOf(names: readonly string[], most = 8): string {
   const rest = names.length - most;
   return listFormat.format(rest > 0 ? [...names.slice(0, most), `${rest} more`] : names);
-}
-
-export function wordsOf(text: string): string[] {
-  return (
-    foldText(text)
-      .replaceAll("'", '')
-      .match(/[\p{L}\p{N}]+/gu) ?? []
-  );
 }
 
 export function mentions(text: string, name: string | null): boolean {

@@ -1,4 +1,4 @@
-import { foldText } from '@dayfarer/core/text';
+import { wordsOf } from '@dayfarer/core/text';
 import { dataPath } from '../../common/paths';
 
 /** One place a row, the best known first. Other rows refer to a place by its row number. */
@@ -32,11 +32,6 @@ export const ZONES_FILE = dataPath('places', 'zones.json');
 export const NO_ROW = -1;
 /** Coordinates are stored as whole ten-thousandths of a degree, about 11 m. */
 export const UNITS_PER_DEGREE = 10_000;
-
-export function wordsOf(text: string): string[] {
-  const plain = foldText(text).replace(/['‘ʻʼ`]/g, '');
-  return plain.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-}
 
 /** A name without case, accents, spaces or punctuation, so "Da Nang" and "Đànẵng" are one. */
 export function keyOf(text: string): string {

@@ -3,5 +3,5 @@ export { locateDestination, placeById } from './locate';
 export { placeNamedIn } from './namedIn';
 export { mainTownsOf, nearestTown, townsNear } from './nearby';
 export { placeRoutes } from './routes';
-export { searchPlaces } from './search';
+export { loadPlaces, searchPlaces } from './search';
 export { countryOfZone } from './zones';

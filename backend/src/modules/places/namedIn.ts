@@ -1,4 +1,4 @@
-import { wordsOf } from './format';
+import { wordsOf } from '@dayfarer/core/text';
 import { gazetteer, type KnownPlace } from './gazetteer';
 import { nameIndex } from './nameIndex';
 import { readingsOf } from './readings';

@@ -1,4 +1,5 @@
-import { wordsOf, type NameRole } from './format';
+import { wordsOf } from '@dayfarer/core/text';
+import type { NameRole } from './format';
 import { gazetteer, type KnownPlace } from './gazetteer';
 import { nameIndex } from './nameIndex';
 import { readingsOf, type Reading } from './readings';
@@ -20,6 +21,12 @@ const COUNTRY_BONUS = 10;
 const TYPO_PENALTY = 56;
 /** With a match this good, corrections would only add noise below it. */
 const CONVINCING_SCORE = 76;
+
+/** Unpacks the tables now, so that the first search holds up no other request. */
+export function loadPlaces(): void {
+  gazetteer();
+  nameIndex();
+}
 
 /** The places that a traveller typing `text` may mean, the likeliest first. */
 export function searchPlaces(text: string, limit = 8): KnownPlace[] {

@@ -1,8 +1,8 @@
 import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
+import { wordsOf } from '@dayfarer/core/text';
 import { positionOf } from '../days/ownItems';
 import type { Candidate, Town } from '../types';
-import { wordsOf } from '../../words';
 
 /** Words that people leave out when they name a sight: "Louvre" is the Louvre Museum. */
 const OPTIONAL_WORDS = new Set(
