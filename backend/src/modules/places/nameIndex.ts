@@ -4,6 +4,7 @@ import { Table } from './table';
 
 const AFTER_EVERY_LETTER = '\uffff';
 const BEFORE_EVERY_LETTER = '\0';
+const ROWS_A_SIGNPOST = 16;
 const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
 /** Every spelling of every place, sorted so that those with one prefix lie together. */
@@ -11,6 +12,11 @@ class NameIndex {
   private readonly table = new Table(NAMES_FILE, NAME_COLUMNS);
   private readonly placeRow = this.table.integers('placeRow');
   private readonly role = this.table.integers('role');
+  /** Some keys as ready strings, since decoding one costs far more than comparing it. */
+  private readonly signposts = Array.from(
+    { length: Math.ceil(this.table.size / ROWS_A_SIGNPOST) },
+    (_, index) => this.keyAt(index * ROWS_A_SIGNPOST)
+  );
 
   forEachStartingWith(
     prefix: string,
@@ -55,19 +61,28 @@ class NameIndex {
   }
 
   private firstFrom(key: string): number {
-    let low = 0;
-    let high = this.table.size;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (this.keyAt(middle) < key) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+    const { signposts, table } = this;
+    const next = firstWhere(0, signposts.length, (index) => (signposts[index] ?? '') >= key);
+    const from = Math.max(0, (next - 1) * ROWS_A_SIGNPOST + 1);
+    const to = Math.min(table.size, next * ROWS_A_SIGNPOST);
+    return firstWhere(from, to, (row) => this.keyAt(row) >= key);
   }
 
   private keyAt(row: number): string {
     return this.table.text(row, 'key');
   }
+}
+
+/** The first index from which `holds` is true, or `to` if there is none. */
+function firstWhere(from: number, to: number, holds: (index: number) => boolean): number {
+  let low = from;
+  let high = to;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (holds(middle)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
 }
 
 /** "Phillipines" and "Morroco" double the wrong letter, which is one slip but two edits. */

@@ -76,9 +76,10 @@ export class Table<Column extends string> {
 }
 
 function findRowStarts(bytes: Buffer): Uint32Array {
-  const starts: number[] = [];
-  for (let start = 0; start < bytes.length; start = bytes.indexOf(NEWLINE, start) + 1) {
-    starts.push(start);
-  }
-  return new Uint32Array(starts);
+  const nextRow = (start: number): number => bytes.indexOf(NEWLINE, start) + 1 || bytes.length;
+  let rows = 0;
+  for (let start = 0; start < bytes.length; start = nextRow(start)) rows++;
+  const starts = new Uint32Array(rows);
+  for (let row = 1; row < rows; row++) starts[row] = nextRow(starts[row - 1] ?? 0);
+  return starts;
 }
