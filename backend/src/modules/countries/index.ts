@@ -1,2 +1,2 @@
 export { currencyOf, plugTypesOf, priceLevelOf } from './facts';
-export { dollarRatesDate, unitsPerDollar } from './dollarRates';
+export { unitsPerDollar } from './dollarRates';
