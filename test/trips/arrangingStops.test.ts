@@ -44,6 +44,13 @@ describeInMemory('arranging stops', (server) => {
     expect(titlesOn(MONDAY)).toEqual(['Castle', 'Lunch', 'Dinner']);
   });
 
+  test('a stop dragged under a later one keeps its time, and is marked', async () => {
+    const { phone, stop, rows } = await plannedTrip();
+    moveStop(phone, stop('Lunch'), { dayDate: MONDAY, beforeId: null });
+    const marked = rows().filter((row) => row.timing === 'early');
+    expect(marked).toMatchObject([{ item: { title: 'Lunch', time: '12:30' } }]);
+  });
+
   test('a night train that moves still arrives the morning after', async () => {
     const { phone, add, stop } = await plannedTrip();
     add('itineraryItem', {

@@ -1,4 +1,3 @@
-import { lodgingForNight } from '@dayfarer/core/trips';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Day } from '@/features/itinerary/model/rows';
@@ -7,6 +6,7 @@ import {
   type LodgingEntry,
   type TypedLodging,
 } from '@/features/lodging/model/lodgingForm';
+import { lodgingsShownOn } from '@/features/lodging/model/lodgingsShownOn';
 import { NightCard } from '@/features/lodging/ui/NightCard';
 import { usePlans } from '@/shared/sync';
 import { Chip } from '@/shared/ui/Chip';
@@ -23,18 +23,19 @@ interface DayFootProps extends Omit<TripTabProps, 'date'> {
 export function DayFoot({ trip, canEdit, day, onAddStop, onOpenLodging }: DayFootProps): ReactNode {
   const { date, title } = day;
   const lodgings = usePlans((plans) => plans.inTrip('lodging', trip.id));
-  const lodging = date ? lodgingForNight(lodgings, date) : undefined;
-  const lacksLodging = date !== null && date < trip.endDate && !lodging;
+  const shown = lodgingsShownOn(date, trip, lodgings);
+  const lacksLodging = date !== null && date < trip.endDate && shown.length === 0;
 
   return (
     <View testID="itinerary-day-foot">
-      {date && lodging && (
+      {shown.map((lodging) => (
         <NightCard
+          key={lodging.id}
           lodging={lodging}
           date={date}
           onPress={canEdit ? () => onOpenLodging(lodging) : undefined}
         />
-      )}
+      ))}
       <ChipRow className="pt-0.5">
         {canEdit && (
           <Chip

@@ -4,6 +4,8 @@ import { z } from 'zod';
 
 const destinationSchema = z.object(KINDS.destination.fields).omit({ deleted: true });
 
+const KIND_PREFIXES = { town: '', island: 'Island in ', region: 'Region of ' };
+
 export type DestinationValues = z.output<typeof destinationSchema>;
 /** A saved destination, or one that waits in the trip editor. */
 export type DestinationEntry = DestinationValues & Pick<Destination, 'id'>;
@@ -26,5 +28,6 @@ export function typedDestination(name: string): z.ZodSafeParseResult<Destination
 /** "Kansai, Japan", without repeating the place's own name. */
 export function whereabouts({ name, region, country, kind }: Place): string {
   if (kind === 'country') return 'Country';
-  return [region === name ? null : region, country].filter(Boolean).join(', ');
+  const where = [region === name ? null : region, country].filter(Boolean).join(', ');
+  return KIND_PREFIXES[kind] + where;
 }

@@ -12,9 +12,12 @@ export interface Day {
   destination: Destination | undefined;
 }
 
+/** `untimed` when no stop of the day has a time, and `early` for a time before the one above. */
+export type Timing = 'untimed' | 'timed' | 'early';
+
 export type ItineraryRow = { key: string; day: Day } & (
   | { type: 'heading'; stopCount: number }
-  | { type: 'stop'; item: ItineraryItem; kmToNext: number | null }
+  | { type: 'stop'; item: ItineraryItem; timing: Timing; kmToNext: number | null }
   | { type: 'foot' }
 );
 
@@ -55,6 +58,7 @@ export function itineraryRows(
 ): ItineraryRow[] {
   return days.flatMap((day): ItineraryRow[] => {
     const stops = stopsIn(items, day.date, trip);
+    const timingOf = timingsOf(stops);
     return [
       { type: 'heading', key: `heading-${day.date}`, day, stopCount: stops.length },
       ...stops.map((item, index) => ({
@@ -62,11 +66,25 @@ export function itineraryRows(
         key: item.id,
         day,
         item,
+        timing: timingOf(item),
         kmToNext: day.date ? kmBetween(item, stops[index + 1]) : null,
       })),
       { type: 'foot', key: `foot-${day.date}`, day },
     ];
   });
+}
+
+function timingsOf(stops: readonly ItineraryItem[]): (item: ItineraryItem) => Timing {
+  const timed = stops.filter((stop) => stop.time !== null);
+  if (timed.length === 0) return () => 'untimed';
+  const early = new Set(timed.filter((stop, index) => isEarlierThan(stop, timed[index - 1])));
+  return (item) => (early.has(item) ? 'early' : 'timed');
+}
+
+function isEarlierThan(stop: ItineraryItem, above: ItineraryItem | undefined): boolean {
+  // A ride can end where the clocks show an earlier hour.
+  if (!above || above.ride || !stop.dayDate || stop.dayDate !== above.dayDate) return false;
+  return (stop.time ?? '') < (above.time ?? '');
 }
 
 function kmBetween(from: ItineraryItem, to: ItineraryItem | undefined): number | null {

@@ -54,7 +54,12 @@ export function CarriedStop({ drag, travel }: CarriedStopProps): ReactNode {
   );
   return (
     <Animated.View aria-hidden testID="itinerary-drag-card" style={[styles.carried, position]}>
-      <StopCard item={row.item} showsDate={row.day.date === null} handle={handle} />
+      <StopCard
+        item={row.item}
+        timing={row.timing}
+        showsDate={row.day.date === null}
+        handle={handle}
+      />
     </Animated.View>
   );
 }

@@ -44,12 +44,13 @@ export function ItineraryList(props: ItineraryListProps): ReactNode {
           <DayHeading
             title={row.day.title}
             subtitle={subtitleOf(row.day)}
-            detail={row.stopCount > 0 ? countOf(row.stopCount, 'stop') : undefined}
+            detail={row.stopCount > 0 ? countOf(row.stopCount, 'stop') : 'No stops'}
           />
         )}
         {row.type === 'stop' && (
           <StopRow
             item={row.item}
+            timing={row.timing}
             kmToNext={row.kmToNext}
             isUnscheduled={row.day.date === null}
             grip={grip}

@@ -2,10 +2,12 @@ import { sightSuggestionsSchema, type SightSuggestion } from '@dayfarer/core/api
 import { hasCoordinates, type Coordinates } from '@dayfarer/core/geo';
 import { LIMITS } from '@dayfarer/core/limits';
 import type { Destination } from '@dayfarer/core/records';
+import { foldText } from '@dayfarer/core/text';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 import { useLookup } from '@/shared/lookup/useLookup';
+import { DirectionsButton } from '@/shared/maps/DirectionsButton';
 import { usePlans } from '@/shared/sync';
 import { Chip } from '@/shared/ui/Chip';
 import { FormTextField } from '@/shared/ui/form/FormTextField';
@@ -22,10 +24,17 @@ interface PlaceFieldProps {
 /** Suggests sights from what is typed here or, while this is empty, in the title. */
 export function PlaceField({ form, near }: PlaceFieldProps): ReactNode {
   const { control, setValue, getValues } = form;
-  const [title, placeName, lat] = useWatch({ control, name: ['title', 'placeName', 'lat'] });
+  const [title, placeName, lat, lng] = useWatch({
+    control,
+    name: ['title', 'placeName', 'lat', 'lng'],
+  });
+  const address = [placeName, near?.name].filter(Boolean).join(', ');
 
   function pick(sight: SightSuggestion): void {
-    if (!placeName || title.trim() === '') setValue('title', sight.name, AS_EDIT);
+    // Completes a title that was only the search, and never replaces the user's own words.
+    if (foldText(sight.name).includes(foldText(title.trim()))) {
+      setValue('title', sight.name, AS_EDIT);
+    }
     setValue('placeName', sight.name, AS_EDIT);
     setValue('lat', sight.lat, AS_EDIT);
     setValue('lng', sight.lng, AS_EDIT);
@@ -46,6 +55,7 @@ export function PlaceField({ form, near }: PlaceFieldProps): ReactNode {
         icon="map-marker-outline"
         placeholder="A sight or an address"
         onChangeText={forgetCoordinates}
+        trailing={!!placeName && <DirectionsButton to={{ text: address, lat, lng }} />}
       />
       {near && hasCoordinates(near) && lat === null && (
         <Sights near={near} typed={placeName || title} onPick={pick} />

@@ -12,12 +12,16 @@ import { CopyChip } from '@/shared/ui/CopyChip';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
+import type { Timing } from '../model/rows';
 import { RIDE_ICONS } from './rideIcons';
 
 const TIME_COLUMN_PX = deviceLocale.uses24HourClock ? 52 : 72;
+/** With larger text the time wraps, and leaves the title its room. */
+const WIDEST_SCALE = 1.7;
 
 interface StopCardProps {
   item: ItineraryItem;
+  timing: Timing;
   /** Under Unscheduled, where no heading gives it. */
   showsDate?: boolean;
   onPress?: () => void;
@@ -25,8 +29,9 @@ interface StopCardProps {
   handle?: ReactNode;
 }
 
-export function StopCard({ item, showsDate, onPress, handle }: StopCardProps): ReactNode {
-  const timeWidth = TIME_COLUMN_PX * Math.min(useWindowDimensions().fontScale, 1.7);
+export function StopCard({ item, timing, showsDate, onPress, handle }: StopCardProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const timeWidth = timing === 'untimed' ? 0 : TIME_COLUMN_PX * Math.min(fontScale, WIDEST_SCALE);
   const layout = classes(
     'min-h-[54px] flex-1 flex-row items-center py-2.5 pl-3.5',
     !handle && 'pr-3.5'
@@ -34,11 +39,14 @@ export function StopCard({ item, showsDate, onPress, handle }: StopCardProps): R
   const content = (
     <>
       <View style={{ width: timeWidth }}>
-        <Text variant={item.time ? 'label' : 'secondary'} aria-hidden={!item.time}>
-          {item.time ? formatTime(item.time) : '—'}
-        </Text>
+        {item.time && (
+          <Text variant="label" tone={timing === 'early' ? 'warn' : 'text'}>
+            {formatTime(item.time)}
+          </Text>
+        )}
+        {!item.time && timing === 'timed' && <View className="h-px w-3 bg-edge" />}
       </View>
-      <StopText item={item} showsDate={showsDate} lines={handle ? 2 : undefined} />
+      <StopText item={item} timing={timing} showsDate={showsDate} lines={handle ? 2 : undefined} />
     </>
   );
 
@@ -63,9 +71,11 @@ export function StopCard({ item, showsDate, onPress, handle }: StopCardProps): R
   );
 }
 
-type StopTextProps = Pick<StopCardProps, 'item' | 'showsDate'> & { lines: number | undefined };
+type StopTextProps = Pick<StopCardProps, 'item' | 'timing' | 'showsDate'> & {
+  lines: number | undefined;
+};
 
-function StopText({ item, showsDate, lines }: StopTextProps): ReactNode {
+function StopText({ item, timing, showsDate, lines }: StopTextProps): ReactNode {
   const date = showsDate && item.dayDate && formatDate(item.dayDate);
   const facts = [date, ...factsOf(item)].filter(Boolean).join(' · ');
   const dayMark = arrivalDayMark(item);
@@ -97,6 +107,11 @@ function StopText({ item, showsDate, lines }: StopTextProps): ReactNode {
           {item.note}
         </Text>
       )}
+      {timing === 'early' && (
+        <Text variant="secondary" tone="warn">
+          Earlier than the stop above
+        </Text>
+      )}
     </View>
   );
 }
@@ -108,7 +123,8 @@ function factsOf(item: ItineraryItem): (string | false | null)[] {
     item.source === 'ai' && 'Suggested',
     routeOf(item) ?? (placeName !== null && !title.includes(placeName) && placeName),
     !!durationMin && formatDuration(durationMin),
-    isPriced && `about ${formatEstimate(estimatedCost, estimatedCurrency)}`,
+    isPriced &&
+      `about ${formatEstimate(estimatedCost, estimatedCurrency, deviceLocale.languageTag)}`,
   ];
 }
 

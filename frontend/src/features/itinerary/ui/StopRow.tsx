@@ -2,6 +2,7 @@ import type { ItineraryItem } from '@dayfarer/core/records';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Leg } from '@/shared/ui/Leg';
+import type { Timing } from '../model/rows';
 import type { Grip } from '../model/useStopDrag';
 import { StopCard } from './StopCard';
 import { StopHandle } from './StopHandle';
@@ -13,6 +14,7 @@ export interface StopControls {
 
 interface StopRowProps {
   item: ItineraryItem;
+  timing: Timing;
   kmToNext: number | null;
   isUnscheduled: boolean;
   grip: Grip;
@@ -21,11 +23,12 @@ interface StopRowProps {
 }
 
 export const StopRow = memo(function StopRow(props: StopRowProps): ReactNode {
-  const { item, kmToNext, isUnscheduled, grip, controls } = props;
+  const { item, timing, kmToNext, isUnscheduled, grip, controls } = props;
   return (
     <View testID="itinerary-day-stop" className={kmToNext === null ? 'pb-2' : undefined}>
       <StopCard
         item={item}
+        timing={timing}
         showsDate={isUnscheduled}
         onPress={controls ? () => controls.onEdit(item) : undefined}
         handle={

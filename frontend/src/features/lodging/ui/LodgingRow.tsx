@@ -9,10 +9,13 @@ interface LodgingRowProps {
   lodging: LodgingEntry;
   /** "Apr 15 – 19" or "Night 2 of 4". */
   when: string;
+  showsCode?: boolean;
+  endControl?: ReactNode;
   onPress: (() => void) | undefined;
 }
 
-export function LodgingRow({ lodging, when, onPress }: LodgingRowProps): ReactNode {
+export function LodgingRow(props: LodgingRowProps): ReactNode {
+  const { lodging, when, showsCode = true, endControl, onPress } = props;
   return (
     <View testID="lodging-trip-row">
       <ListRow
@@ -20,8 +23,9 @@ export function LodgingRow({ lodging, when, onPress }: LodgingRowProps): ReactNo
         title={lodging.name}
         subtitle={[when, lodging.address].filter(Boolean).join(' · ')}
         onPress={onPress}
+        endControl={endControl}
       />
-      {lodging.confirmationCode !== '' && (
+      {showsCode && lodging.confirmationCode !== '' && (
         <View className="-mt-2 ml-12 flex-row px-3.5 pb-1.5">
           <CopyChip code={lodging.confirmationCode} />
         </View>

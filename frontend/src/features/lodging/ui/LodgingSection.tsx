@@ -2,7 +2,6 @@ import type { CalendarDate, DateRange } from '@dayfarer/core/dates';
 import { compareText, countOf } from '@dayfarer/core/text';
 import { nightsWithoutLodging } from '@dayfarer/core/trips';
 import { useState, type ReactNode } from 'react';
-import { formatDateRange } from '@/shared/format/dates';
 import { Card } from '@/shared/ui/Card';
 import { ListRow } from '@/shared/ui/ListRow';
 import { SectionHeading } from '@/shared/ui/SectionHeading';
@@ -14,6 +13,7 @@ import {
 } from '../model/lodgingForm';
 import { LodgingRow } from './LodgingRow';
 import { LodgingSheet } from './LodgingSheet';
+import { stayLabel } from './stayLabels';
 
 interface LodgingSectionProps {
   /** Null until a new trip has its dates. */
@@ -46,7 +46,7 @@ export function LodgingSection({
           <LodgingRow
             key={lodging.id}
             lodging={lodging}
-            when={formatDateRange({ startDate: lodging.checkIn, endDate: lodging.checkOut }, today)}
+            when={stayLabel(lodging, today)}
             onPress={actions ? () => setOpened(lodging) : undefined}
           />
         ))}

@@ -1,24 +1,27 @@
-import { daysBetween, type CalendarDate } from '@dayfarer/core/dates';
+import type { CalendarDate } from '@dayfarer/core/dates';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { DirectionsButton } from '@/shared/maps/DirectionsButton';
 import type { LodgingEntry } from '../model/lodgingForm';
 import { LodgingRow } from './LodgingRow';
+import { nightLabel, stayLabel } from './stayLabels';
 
 interface NightCardProps {
   lodging: LodgingEntry;
-  date: CalendarDate;
+  /** The date on which the night begins, or null under Unscheduled. */
+  date: CalendarDate | null;
   onPress: (() => void) | undefined;
 }
 
-/** Where the night that begins on `date` is spent. */
 export function NightCard({ lodging, date, onPress }: NightCardProps): ReactNode {
-  const night = daysBetween(lodging.checkIn, date) + 1;
-  const nights = daysBetween(lodging.checkIn, lodging.checkOut);
+  const { address, checkIn } = lodging;
   return (
     <View className="mb-2 overflow-hidden rounded-card border border-dashed border-edge/50">
       <LodgingRow
         lodging={lodging}
-        when={nights === 1 ? 'One night' : `Night ${night} of ${nights}`}
+        when={date ? nightLabel(lodging, date) : stayLabel(lodging)}
+        showsCode={date === null || date === checkIn}
+        endControl={address !== '' && <DirectionsButton to={{ text: address }} />}
         onPress={onPress}
       />
     </View>
