@@ -50,6 +50,8 @@ const ROUTE_RIGHTS: Record<string, [string[], ((scene: Scene) => Call | Promise<
     () => ({ body: { planId: 'yearly', receipt: 'made up' } }),
   ],
   'POST /support-requests': [SIGNED_IN, () => ({ body: { subject: 'Hi', message: 'Help' } })],
+  'POST /ai-jobs': [MEMBERS, ({ trip }) => ({ body: { kind: 'journal', tripId: trip.id } })],
+  'GET /ai-jobs/:id': [MEMBERS, ownersAiJob],
 };
 
 const date = '2027-04-06';
@@ -93,6 +95,11 @@ async function anotherMember({ signedOut: server, trip }: Scene) {
   const member = await server.signIn();
   await server.addMember(trip, member);
   return { params: { userId: member.id } };
+}
+
+async function ownersAiJob({ owner, trip }: Scene) {
+  const { body } = await owner.request('POST', '/ai-jobs', { kind: 'journal', tripId: trip.id });
+  return { params: { id: body.id } };
 }
 
 async function subtaskFields({ owner }: Scene) {

@@ -31,6 +31,7 @@ test.each([
   ['TRUST_PROXY', 'perhaps'],
   ['TRUST_PROXY', '1'],
   ['REQUESTS_PER_MINUTE', '0'],
+  ['AI_BASE_URL', 'localhost:11434'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => read({ [name]: value })).toThrow(`${name} must be`);
 });
@@ -41,4 +42,9 @@ test.each([
   ['loopback, 10.0.0.0/8', ['loopback', '10.0.0.0/8']],
 ])('TRUST_PROXY=%s is read', (value, trustProxy) => {
   expect(read({ TRUST_PROXY: value })).toMatchObject({ trustProxy });
+});
+
+test('a language model needs both its address and its name', () => {
+  expect(read({ AI_MODEL: 'small' }).languageModel).toBeUndefined();
+  expect(() => read({ AI_BASE_URL: 'http://localhost:11434/v1' })).toThrow('AI_MODEL is required.');
 });

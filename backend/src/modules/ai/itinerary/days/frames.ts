@@ -140,7 +140,7 @@ function mealsIn(town: Town, daylight: Daylight, { withChildren }: ItineraryPara
       name: 'Dinner',
       earliest: clock(18) + delay,
       ideal: withChildren ? clock(18) : clock(19) + delay,
-      latest: withChildren ? clock(19, 45) : clock(20, 45) + delay,
+      latest: clock(20, 45) + delay,
       durationMin: 75,
     },
   ];

@@ -6,7 +6,7 @@ const STILL_THERE_MIN = 55;
 const OUTSKIRTS_KM = 10;
 /** A tour or a cruise is no place to be near. */
 const NOT_A_PLACE =
-  /\b(from|to|tour|cruise|ride|show|trip|safari|ferry|walk|hike|trek|class|dance)\b/i;
+  /\b(from|to|by|at|tour|cruise|ride|show|trip|safari|ferry|walk|hike|trek|class|dance)\b/i;
 
 /** "near Nishiki Market", "in Trastevere", "in Kyoto". */
 export function whereToEat(meal: MealVisit, { visits, frame }: DayPlan): string {

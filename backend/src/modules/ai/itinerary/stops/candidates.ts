@@ -11,7 +11,7 @@ import { inTown, isLocated } from '../where/towns';
 import { NAMESAKE_KM, plannedAmong } from './alreadyPlanned';
 import { appealOfRank, appealTo, MUST_SEE_APPEAL } from './appeal';
 import { inColdWeather, isTooColdToBathe } from './coldWeather';
-import { IDEAS } from './ideas';
+import { ideasFor } from './ideas';
 
 /** Guide towns this far away may list a sight that is close by. */
 const GUIDE_SEARCH_KM = 220;
@@ -152,7 +152,7 @@ function nearbyTowns(town: LocatedTown, sights: NamedCandidate[]): NamedCandidat
 /** Two towns of one name take turns at the list, so that no title appears twice. */
 function ideasIn(town: Town, towns: readonly Town[]): Candidate[] {
   const namesakes = towns.filter((other) => inTown(other) === inTown(town));
-  const ideas = IDEAS.filter((_, index) => namesakes[index % namesakes.length] === town);
+  const ideas = ideasFor(town).filter((_, index) => namesakes[index % namesakes.length] === town);
   return ideas.map(({ title, priceUsd, ...traits }, index) => ({
     origin: 'idea',
     title: `${title} ${inTown(town)}`.trim(),

@@ -1,7 +1,8 @@
 import { highestFirst } from '../../lists';
+import { clock, overlaps } from '../numbers';
 import type { Candidate, DayPlan } from '../types';
 import { isSight } from './candidates';
-import { affinity, effortOf, growNearby, lacksSights, topUp } from './growDay';
+import { affinity, effortOf, growNearby, lacksSights, topUp, travelMinOf } from './growDay';
 import { isOutOfTown } from './hops';
 import { solveDay } from './solver';
 
@@ -10,6 +11,8 @@ const THIN_DAY_SHARE = { withSights: 0.5, withoutEnough: 0.6 };
 const MOST_IDEAS_A_DAY = { full: 4, light: 2 };
 const SMALL_EXTRA_MIN = 90;
 const EXTRAS_TRIED = 30;
+const AFTERNOON = { start: clock(14), end: clock(17) };
+const LATE_FIRST_STOP = clock(10, 45);
 
 export function unusedOf(candidates: readonly Candidate[], days: readonly DayPlan[]): Candidate[] {
   const used = new Set(days.flatMap(({ stops }) => stops));
@@ -41,7 +44,7 @@ export function fillGaps(
   for (const [turn, index] of indexes.entries()) {
     const day = days[index];
     const thinDays = days.filter((each, at) => indexes.includes(at, turn) && isThin(each)).length;
-    if (day) days[index] = withFallbacks(day, unusedOf(candidates, days), thinDays);
+    if (day) days[index] = withLieIn(withFallbacks(day, unusedOf(candidates, days), thinDays));
   }
   return days;
 }
@@ -111,4 +114,13 @@ function withSmallExtra(day: DayPlan, unused: Candidate[]): DayPlan {
     if (solved) return solved;
   }
   return day;
+}
+
+/** A full day that would be over by lunch starts later instead, unless that lengthens its route. */
+function withLieIn(day: DayPlan): DayPlan {
+  const { frame, visits, stops } = day;
+  const usesAfternoon = visits.some((visit) => visit.type === 'stop' && overlaps(visit, AFTERNOON));
+  if (!frame.isFull || usesAfternoon) return day;
+  const later = solveDay({ ...frame, firstStopAt: LATE_FIRST_STOP }, stops);
+  return later && travelMinOf(later) <= travelMinOf(day) ? later : day;
 }

@@ -122,7 +122,7 @@ export function affinity(day: DayPlan, { appeal, kind, position, kmFromTown }: C
   return (appeal * SAME_KIND_FACTOR ** sameKind) / (1 + km / halvingKm);
 }
 
-function placesOf({ stops, frame }: DayPlan): Coordinates[] {
+export function placesOf({ stops, frame }: DayPlan): Coordinates[] {
   return [...frame.anchors, ...stops.map(({ position }) => position)].filter(
     (place) => place !== null
   );
@@ -137,12 +137,11 @@ interface Growth {
 
 function grow(start: DayPlan, candidates: readonly Candidate[], growth: Growth): DayPlan {
   let day = start;
+  let open = candidates;
   const failed = new Set<Candidate>();
   while (growth.wantsMore(day) && failed.size < MOST_FAILED_TRIES) {
     const current = day;
-    const open = candidates.filter(
-      (stop) => !failed.has(stop) && mayJoin(current, stop, growth.stretch)
-    );
+    open = open.filter((stop) => !failed.has(stop) && mayJoin(current, stop, growth.stretch));
     const best = lowest(open, (stop) => -growth.valueOf(current, stop));
     if (!best || growth.valueOf(day, best) === 0) break;
     day = withStop(day, best, growth.stretch) ?? day;

@@ -1,7 +1,9 @@
 import type { SightKind } from '../../../guide';
-import type { SightTraits } from '../types';
+import type { SightTraits, Town } from '../types';
 
-export interface Idea extends SightTraits {
+const MONDAY = 1;
+
+interface Idea extends SightTraits {
   /** Reads well both alone and followed by "in Braga". */
   title: string;
   /** At United States prices. */
@@ -17,7 +19,8 @@ type Row = [
   time?: SightTraits['timeOfDay'],
 ];
 
-const ROWS: Row[] = [
+/** What the guide does better, where it covers the town. */
+const FIRST_LOOK: Row[] = [
   ['Get your bearings on foot', 'district', 90, 0, 'out'],
   ['Browse a food market', 'food', 60, 0, 'in', 'morning'],
   ['Learn the local story at a museum', 'museum', 90, 10, 'in'],
@@ -26,6 +29,9 @@ const ROWS: Row[] = [
   ['Unwind at a park or garden', 'nature', 75, 0, 'out'],
   ['Look for local crafts', 'shopping', 60, 0, 'in'],
   ['Step inside a historic place of worship', 'sacred', 45, 0, 'in'],
+];
+
+const PASTIMES: Row[] = [
   ['Try a local sweet at a café', 'food', 45, 7, 'in'],
   ['Follow a marked walking trail', 'hike', 150, 0, 'out'],
   ['See work by local artists', 'art', 75, 8, 'in'],
@@ -83,8 +89,9 @@ const ROWS: Row[] = [
 ];
 
 /** Things to do in nearly any town, the most useful first: one for each day of the longest trip. */
-export const IDEAS: readonly Idea[] = ROWS.map(
-  ([title, kind, durationMin, priceUsd, setting, timeOfDay = null]) => ({
+export function ideasFor({ guide }: Town): Idea[] {
+  const rows = guide ? PASTIMES : [...FIRST_LOOK, ...PASTIMES];
+  return rows.map(([title, kind, durationMin, priceUsd, setting, timeOfDay = null]) => ({
     title,
     kind,
     durationMin,
@@ -92,6 +99,6 @@ export const IDEAS: readonly Idea[] = ROWS.map(
     indoors: setting === 'in',
     timeOfDay,
     months: null,
-    closedWeekdays: kind === 'museum' ? [1] : [],
-  })
-);
+    closedWeekdays: kind === 'museum' ? [MONDAY] : [],
+  }));
+}

@@ -2,7 +2,7 @@ import { clock, DAY_MIN } from '../numbers';
 import type { Candidate, DayFrame, Span, StartWindow } from '../types';
 import { KIND_RULES } from './kinds';
 
-const LATEST_MORNING_START = clock(11);
+const LATEST_MORNING_START = clock(10, 15);
 const MORNING_REACH_KM = 120;
 /** An outing this long begins and ends on the road, which needs no daylight. */
 const TOUR_WITH_ROAD_MIN = clock(9);

@@ -1,16 +1,21 @@
-import { highestFirst, lowest, sumOf } from '../../lists';
+import { highestFirst, sumOf } from '../../lists';
 import { seededFraction } from '../numbers';
 import type { Candidate, DayPlan } from '../types';
+import { MUST_SEE_APPEAL } from './appeal';
 import { unusedOf, withoutStops } from './fillGaps';
-import { isEveningOut, liesTogether, topUp, travelMinOf, withSeed, withStop } from './growDay';
-import { isOutOfTown } from './hops';
+import { isEveningOut, liesTogether, topUp, placesOf, withSeed, withStop } from './growDay';
+import { hopBetween, isOutOfTown } from './hops';
 import { scoreOf } from './score';
 
-const ROUNDS = { fewest: 24, perDay: 9, most: 70 };
+const ROUNDS = { base: 14, perDay: 4, most: 40 };
 const LEFTOVERS_TRIED = 8;
-/** A sight starts a day of its own when joining another would add more travel than about this. */
-const OWN_DAY_MIN = 14;
+/** A sight starts a day of its own when every other is further away than about this. */
+const OWN_DAY_MIN = 18;
 const STRETCH = 1.06;
+const HEAD_START = 1.8;
+
+/** From 0 to 1, and the same for one key throughout a round. */
+type Chance = (key: string | number) => number;
 
 /** What a town's days choose from, best first. */
 export interface Choice {
@@ -31,9 +36,9 @@ export async function regroup(
 ): Promise<DayPlan[]> {
   let days = start;
   const open = [...days.keys()].filter((index) => days[index]?.stops.length);
-  const rounds = Math.min(ROUNDS.most, Math.max(ROUNDS.fewest, open.length * ROUNDS.perDay));
+  const rounds = Math.min(ROUNDS.most, ROUNDS.base + open.length * ROUNDS.perDay);
   for (let round = 0; round < rounds && open.length > 0; round++) {
-    const chance = (key: string | number): number => seededFraction(`${round} ${key}`);
+    const chance: Chance = (key) => seededFraction(`${round} ${key}`);
     const indexes = highestFirst(open, chance).slice(0, round % 3 === 0 ? 3 : 2);
     const before = indexes.flatMap((index) => days[index] ?? []);
     const after = refill(before, days, choice, chance);
@@ -45,34 +50,24 @@ export async function regroup(
   return days;
 }
 
-function refill(
-  emptied: DayPlan[],
-  all: DayPlan[],
-  choice: Choice,
-  chance: (key: string) => number
-): DayPlan[] {
+function refill(emptied: DayPlan[], all: DayPlan[], choice: Choice, chance: Chance): DayPlan[] {
   const leftovers = unusedOf(choice.shortlist, all).slice(0, LEFTOVERS_TRIED);
   const waiting = [...emptied.flatMap(({ stops }) => stops), ...leftovers];
   const days = emptied.map((day) => withoutStops(day, day.stops));
 
-  for (const sight of highestFirst(
-    waiting,
-    ({ appeal, title }) => appeal * (0.5 + chance(title))
-  )) {
-    const options = days.flatMap((day, index) => {
-      const grown = day.stops.length < choice.stopsOn(day) ? joined(day, sight) : null;
-      if (!grown) return [];
-      const ownDayMin = OWN_DAY_MIN * (0.5 + chance(day.frame.date)) + sight.kmFromTown * 2;
-      return [
-        {
-          index,
-          grown,
-          addedMin: day.stops.length === 0 ? ownDayMin : travelMinOf(grown) - travelMinOf(day),
-        },
-      ];
-    });
-    const best = lowest(options, ({ addedMin }) => addedMin);
-    if (best) days[best.index] = best.grown;
+  // A famous sight that was left out needs a head start, or the days fill up without it again.
+  const missed = leftovers.filter(({ appeal }) => appeal >= MUST_SEE_APPEAL);
+  const urgencyOf = (sight: Candidate): number =>
+    sight.appeal * (0.5 + chance(sight.title)) * (missed.includes(sight) ? HEAD_START : 1);
+
+  for (const sight of highestFirst(waiting, urgencyOf)) {
+    const nearestFirst = highestFirst(days, (day) => -minutesFrom(day, sight, chance));
+    for (const day of nearestFirst.filter((each) => each.stops.length < choice.stopsOn(each))) {
+      const grown = joined(day, sight);
+      if (!grown) continue;
+      days[days.indexOf(day)] = grown;
+      break;
+    }
   }
 
   const kept = all.filter((day) => !emptied.includes(day));
@@ -80,6 +75,12 @@ function refill(
     days[index] = topUp(day, unusedOf(choice.sights, [...kept, ...days]));
   }
   return days;
+}
+
+function minutesFrom(day: DayPlan, sight: Candidate, chance: Chance): number {
+  const hops = placesOf(day).map((place) => hopBetween(place, sight.position, day.frame.town));
+  if (hops.length === 0) return OWN_DAY_MIN * (0.5 + chance(day.frame.date));
+  return Math.min(...hops.map(({ minutes }) => minutes));
 }
 
 function joined(day: DayPlan, sight: Candidate): DayPlan | null {

@@ -4,9 +4,9 @@ import type { Candidate, DayPlan } from '../types';
 import { MUST_SEE_APPEAL } from './appeal';
 import { effortOf, effortOfStop, hasBigOuting, travelMinOf } from './growDay';
 
-// For scale: a town's best-known sight is worth about 12, and its twentieth about 1.5.
+// For scale: a town's best-known sight is worth about 22, and its twentieth about 1.5.
 const ANY_SIGHT_WORTH = 0.1;
-const BONUSES = { mustSee: 4, nextDoor: 3 };
+const BONUSES = { mustSee: 12, nextDoor: 3 };
 const PENALTIES = {
   travelMin: 0.02,
   betweenStopsMin: 0.03,
@@ -38,7 +38,7 @@ export function scoreOf(day: DayPlan): number {
 /** A longer visit is worth more, or three fountains would push out a great museum. */
 function worthOf(stop: Candidate): number {
   const worth = (stop.appeal ** 2 + ANY_SIGHT_WORTH) * Math.sqrt(effortOfStop(stop));
-  return worth + (stop.appeal >= MUST_SEE_APPEAL ? BONUSES.mustSee : 0);
+  return worth + (stop.appeal >= MUST_SEE_APPEAL ? BONUSES.mustSee * stop.appeal : 0);
 }
 
 /** Keeps the Colosseum and the Forum on one day. */

@@ -7,6 +7,7 @@ import { startWindowOf } from './openingHours';
 // An order costs its kilometres between stops. These small weights settle near ties.
 const KM_PER_AWKWARD_MIN = 0.003;
 const LODGING_LEG_WEIGHT = 0.02;
+const NEGLIGIBLE_KM = 0.05;
 
 const VISIT_WITH_LUNCH_MIN = 210;
 const DINNER_BACK_IN_TOWN_KM = 7;
@@ -15,7 +16,9 @@ const FREE_TIME_FROM = clock(15);
 const TOWN = 0;
 
 /** Each task has one bit in `State.todo`. */
-type Task = StartWindow & { bit: number } & ({ stop: Candidate; place: number } | { meal: Meal });
+type Task = StopTask | MealTask;
+type StopTask = StartWindow & { bit: number; stop: Candidate; place: number };
+type MealTask = StartWindow & { bit: number; meal: Meal };
 
 interface State {
   todo: number;
@@ -29,7 +32,9 @@ interface State {
 
 interface Search {
   frame: DayFrame;
+  /** The most urgent first. */
   tasks: Task[];
+  meals: MealTask[];
   /** The town, then where each commitment starts and ends, then the stops. */
   places: (Coordinates | null)[];
   hops: (Hop | undefined)[];
@@ -61,7 +66,8 @@ export function searchOrders(frame: DayFrame, stops: Candidate[]): DayPlan | nul
 
   tasks.sort((a, b) => deadlineOf(a) - deadlineOf(b));
 
-  const search: Search = { frame, tasks, places, hops: [], reached: new Map(), best: null };
+  const meals = tasks.filter((task) => 'meal' in task);
+  const search: Search = { frame, tasks, meals, places, hops: [], reached: new Map(), best: null };
   explore(search, {
     todo: (1 << tasks.length) - 1,
     place: TOWN,
@@ -76,7 +82,11 @@ export function searchOrders(frame: DayFrame, stops: Candidate[]): DayPlan | nul
 
 function explore(search: Search, state: State): void {
   const open = search.tasks.filter((task) => state.todo & task.bit);
-  if (search.best && state.cost + fewestKmLeft(search, state, open) >= search.best.cost) return;
+  if (
+    search.best &&
+    state.cost + fewestKmLeft(search, state, open) + NEGLIGIBLE_KM >= search.best.cost
+  )
+    return;
   if (isTooLate(state, open) || !isNewWay(search, state)) return;
 
   for (const task of open) {
@@ -126,24 +136,22 @@ function isNewWay({ reached, places }: Search, state: State): boolean {
     ({ now, cost }) =>
       now <= state.now && cost + (state.now - now) * KM_PER_AWKWARD_MIN <= state.cost
   );
-  if (!isBeaten) reached.set(key, [...rivals, state]);
-  return !isBeaten;
+  if (isBeaten) return false;
+  rivals.push(state);
+  reached.set(key, rivals);
+  return true;
 }
 
-function afterStop(
-  search: Search,
-  state: State,
-  task: Task & { stop: Candidate; place: number }
-): State | null {
+function afterStop(search: Search, state: State, task: StopTask): State | null {
   const { stop, place } = task;
   const hop = hopOf(search, state.place, place);
   const start = tidyTime(search, Math.max(state.now + hop.minutes, task.earliest));
   if (start > task.latest) return null;
 
   const end = start + stop.durationMin;
-  const included = search.tasks
-    .filter((other) => 'meal' in other)
-    .find(({ meal, bit }) => state.todo & bit && servesMeal(stop, meal, start));
+  const included = search.meals.find(
+    ({ meal, bit }) => state.todo & bit && servesMeal(stop, meal, start)
+  );
   if (isDinnerOut(stop) && !included) return null;
   const readyAt = Math.max(state.now + hop.minutes, search.frame.firstStopAt);
   const idleMin = start < FREE_TIME_FROM ? start - readyAt : 0;
@@ -172,11 +180,7 @@ function servesMeal(stop: Candidate, meal: Meal, start: number): boolean {
   return runsThrough && stop.durationMin >= VISIT_WITH_LUNCH_MIN;
 }
 
-function afterMeal(
-  search: Search,
-  state: State,
-  { meal, bit }: Task & { meal: Meal }
-): State | null {
+function afterMeal(search: Search, state: State, { meal, bit }: MealTask): State | null {
   const wayBack = hopOf(search, state.place, TOWN);
   const goesBack = meal.name === 'Dinner' && wayBack.km > DINNER_BACK_IN_TOWN_KM;
   const hop = goesBack ? wayBack : NO_HOP;

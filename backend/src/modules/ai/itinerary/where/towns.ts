@@ -39,7 +39,7 @@ export function townAt(name: string, { lat, lng }: Coordinates, known?: KnownPla
   const position = { lat, lng };
   const place = known ?? nearestTown(position);
   const guideTown = guideTownAt(position);
-  const countryCode = place?.countryCode ?? guideTown?.countryCode ?? null;
+  const countryCode = guideTown?.countryCode ?? place?.countryCode ?? null;
   // The guide's centre is where visitors stay, which the official one often is not.
   const centre =
     guideTown && distanceKm(position, guideTown) < SAME_CENTRE_KM ? guideTown : position;
@@ -71,7 +71,9 @@ export function townsOfArea(area: KnownPlace): LocatedTown[] {
 function guideTownsOf(area: KnownPlace, mainTowns: KnownPlace[]): guide.GuideTown[] {
   const inCountry = guide.townsOfCountry(area.countryCode);
   if (area.kind === 'country') return inCountry;
-  const atMainTowns = new Set(mainTowns.map(guideTownAt));
+  const atMainTowns = new Set(
+    mainTowns.flatMap((town) => guide.townsNear(town, GUIDE_REACH_KM.city))
+  );
   return inCountry.filter(
     (town) =>
       atMainTowns.has(town) ||
