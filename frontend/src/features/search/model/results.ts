@@ -4,7 +4,8 @@ import { formatAmount } from '@/shared/format/money';
 import type { StackRoutes } from '@/shared/navigation/routes';
 import type { Plans } from '@/shared/sync';
 import { highlight, mentions, type Span } from './highlight';
-import { searchPlans, type Found, type Search } from './search';
+import { searchIndex, type Found, type Search } from './search';
+import type { SearchIndex } from './SearchIndex';
 import { SOURCES, type Searchable, type SearchKind } from './sources';
 
 export type ResultTarget =
@@ -81,18 +82,18 @@ const PLACINGS: { [K in SearchKind]: Place<Searchable[K]> } = {
   }),
 };
 
-export function resultsFor(plans: Plans, search: Search): ResultGroup[] {
-  return searchPlans(plans, search).map((found) => ({
+export function resultsFor(index: SearchIndex, search: Search): ResultGroup[] {
+  return searchIndex(index, search).map((found) => ({
     kind: found.kind,
     count: found.count,
-    results: describe(found, plans, search),
+    results: describe(found, index, search),
   }));
 }
 
 function describe<K extends SearchKind>(
   { kind, items }: Found<K>,
-  plans: Plans,
-  { words, today }: Search
+  { plans, today }: SearchIndex,
+  { words }: Search
 ): Result[] {
   return items.map((item) => {
     const { target, title: heading, within, date, detail } = PLACINGS[kind](item, plans, today);

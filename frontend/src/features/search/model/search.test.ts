@@ -4,6 +4,7 @@ import { openOfflinePlans } from '../../../../../test/support/offlinePlans';
 import { highlight } from './highlight';
 import { wordsOf } from './matching';
 import { resultsFor } from './results';
+import { SearchIndex } from './SearchIndex';
 
 const today = '2027-04-01';
 let device;
@@ -11,7 +12,10 @@ beforeEach(async () => (device = await openOfflinePlans()));
 
 const marked = (spans) => spans.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('');
 const groupsFor = (query, limit = 10) =>
-  resultsFor(device.plans(), { words: wordsOf(query), today, limitFor: () => limit });
+  resultsFor(new SearchIndex(device.plans(), today), {
+    words: wordsOf(query),
+    limitFor: () => limit,
+  });
 const search = (query) => groupsFor(query).flatMap(({ results }) => results);
 const titlesFor = (query) => search(query).map(({ title }) => marked(title));
 const addTask = (title, more = {}) => device.write.create('task', { title, ...more });

@@ -1,9 +1,9 @@
 import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { usePlans } from '@/shared/sync';
 import { useToday } from '@/shared/time/useToday';
-import { foldAhead } from './foldAhead';
 import { wordsOf } from './matching';
 import { resultsFor, type ResultGroup } from './results';
+import { SearchIndex } from './SearchIndex';
 import type { SearchKind } from './sources';
 
 export type SearchState =
@@ -32,16 +32,17 @@ export function useSearch(): SearchControl {
   const today = useToday();
   const [request, setRequest] = useState<Request>({ query: '', limits: {} });
   const { query, limits } = useDeferredValue(request);
-  useEffect(() => foldAhead(plans), [plans]);
+  const index = useMemo(() => new SearchIndex(plans, today), [plans, today]);
+  useEffect(() => index.buildAhead(), [index]);
 
   const state = useMemo((): SearchState => {
     const words = wordsOf(query);
     if (words.length === 0) return { status: 'idle' };
     const limitFor = (kind: SearchKind): number => limits[kind] ?? FIRST_RESULTS;
-    const groups = resultsFor(plans, { words, today, limitFor });
+    const groups = resultsFor(index, { words, limitFor });
     if (groups.length > 0) return { status: 'found', query, groups };
     return { status: plans.hasPulled && plans.hasHistory ? 'nothing' : 'loading' };
-  }, [plans, query, limits, today]);
+  }, [plans, index, query, limits]);
 
   const showMore = useCallback((kind: SearchKind) => {
     setRequest((last) => {
