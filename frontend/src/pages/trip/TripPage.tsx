@@ -7,6 +7,7 @@ import type { PageProps } from '@/shared/navigation/routes';
 import { useShowTrips } from '@/shared/navigation/useShowTrips';
 import { Screen } from '@/shared/ui/Screen';
 import { Segments } from '@/shared/ui/Segments';
+import { TabContent } from './TabContent';
 import { TRIP_TABS } from './tabs';
 import { TripHeader } from './TripHeader';
 import { TripNotices } from './TripNotices';
@@ -35,12 +36,7 @@ export function TripPage({ route, navigation }: PageProps<'Trip'>): ReactNode {
         onChange={(value) => navigation.setParams({ tab: value, date: undefined })}
         className="mx-4 mb-2 mt-3"
       />
-      <tab.Content
-        key={`${tripId} ${date}`}
-        trip={state.trip}
-        canEdit={state.canEdit}
-        date={date}
-      />
+      <TabContent Content={tab.Content} trip={state.trip} canEdit={state.canEdit} date={date} />
     </Screen>
   );
 }

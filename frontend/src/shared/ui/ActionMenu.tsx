@@ -23,9 +23,9 @@ export function ActionMenu({ title, actions, onClose }: ActionMenuProps): ReactN
   const sheet = useSheet(onClose);
   return (
     <Sheet control={sheet} title={title} flush>
-      {actions.map(({ label, icon, detail, danger, disabled, onPress }) => (
+      {actions.map(({ label, icon, detail, danger, disabled, onPress }, index) => (
         <ListRow
-          key={label}
+          key={index}
           title={label}
           subtitle={detail}
           icon={icon}

@@ -4,6 +4,8 @@ import { useScrollPadding } from './layout';
 
 // FlashList would otherwise scroll a new first row out of view.
 const SHOW_NEW_ROWS = { disabled: true };
+// As on phones. In a browser FlashList draws twice as far ahead, which slows each opening.
+const DRAW_AHEAD_PX = 250;
 
 /** A long list as the body of a screen with `scroll={false}`. */
 export function ScreenList<Item>(
@@ -14,6 +16,7 @@ export function ScreenList<Item>(
     <FlashList
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
+      drawDistance={DRAW_AHEAD_PX}
       contentContainerStyle={padding}
       {...props}
     />
