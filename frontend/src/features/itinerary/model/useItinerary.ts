@@ -47,5 +47,5 @@ export function useItinerary(trip: Trip): Itinerary {
     [workspace, toast, trip, days]
   );
 
-  return { days, rows, actions };
+  return useMemo(() => ({ days, rows, actions }), [days, rows, actions]);
 }

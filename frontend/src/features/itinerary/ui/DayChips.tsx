@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
-import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { formatDate } from '@/shared/format/dates';
@@ -9,6 +9,8 @@ import type { Day } from '../model/rows';
 
 /** Leaves the chip before the chosen one in view. */
 const LEAD_IN_PX = 120;
+/** What a phone shows at once. The rest follow after the first frame. */
+const FIRST_CHIPS = 6;
 
 interface DayChipsProps {
   days: readonly Day[];
@@ -19,6 +21,7 @@ interface DayChipsProps {
 
 export function DayChips({ days, today, chosen, onChoose }: DayChipsProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
+  const shownDays = useDeferredValue(days, days.slice(0, FIRST_CHIPS));
   const animated = !useReducedMotion();
   const reveal = useCallback(
     (left: number) => scroller.current?.scrollTo({ x: Math.max(0, left - LEAD_IN_PX), animated }),
@@ -33,7 +36,7 @@ export function DayChips({ days, today, chosen, onChoose }: DayChipsProps): Reac
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-4"
       >
-        {days.map(({ date, title }) => (
+        {shownDays.map(({ date, title }) => (
           <DayChip
             key={`${title} ${date}`}
             date={date}

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import { countOf } from '@dayfarer/core/text';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DayHeading } from '@/shared/ui/DayHeading';
 import { ScreenList } from '@/shared/ui/ScreenList';
@@ -26,10 +26,12 @@ interface ItineraryListProps {
   renderFoot: (day: Day) => ReactNode;
 }
 
+const DRAW_AHEAD_PX = 200;
+
 const keyOf = (row: ItineraryRow): string => row.key;
 const typeOf = (row: ItineraryRow): string => row.type;
 
-export function ItineraryList(props: ItineraryListProps): ReactNode {
+export const ItineraryList = memo(function ItineraryList(props: ItineraryListProps): ReactNode {
   const { itinerary, today, firstDate, controls, header, renderFoot } = props;
   const { days, rows, actions } = itinerary;
   const listRef = useRef<FlashListRef<ItineraryRow>>(null);
@@ -72,6 +74,7 @@ export function ItineraryList(props: ItineraryListProps): ReactNode {
             ref={listRef}
             testID="itinerary-trip-list"
             data={drag?.rows ?? rows}
+            drawDistance={DRAW_AHEAD_PX}
             keyExtractor={keyOf}
             getItemType={typeOf}
             renderItem={renderRow}
@@ -84,4 +87,4 @@ export function ItineraryList(props: ItineraryListProps): ReactNode {
       </View>
     </>
   );
-}
+});
