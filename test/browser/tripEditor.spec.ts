@@ -16,6 +16,9 @@ import {
 } from './support';
 import { expectItinerary } from './support/itinerary';
 
+// Tall enough for a whole itinerary, since rows out of view are not drawn.
+test.use({ viewport: { width: 390, height: 1200 } });
+
 async function openEditor(page: Page) {
   await button(page, 'Trip menu').tap();
   await button(page, 'Edit trip').tap();
@@ -184,4 +187,29 @@ test('a trip that the server refuses is marked, and can still be deleted', async
   await button(question(page), 'Delete trip').tap();
   await expect(button(page, /Kyoto/)).toHaveCount(2);
   await expect(text(page, 'One too many')).toBeHidden();
+});
+
+test('a read-only trip can be read and deleted, but not edited', async ({
+  page,
+  newUser,
+  server,
+}) => {
+  const user = await newUser({ premium: true });
+  const trip = newTrip({ name: 'Long ago', startDate: '2020-05-01', endDate: '2020-05-02' });
+  const stop = createIn(trip, 'itineraryItem', { title: 'Castle', dayDate: '2020-05-01' });
+  await user.save(newTrip(), newTrip(), trip, stop);
+  await server.makePremium(user, false);
+  await openApp(page, user, 'trips');
+  await button(page, /Read-only.*Long ago/).tap();
+
+  const itinerary = page.getByTestId('itinerary-trip-list');
+  await expect(text(itinerary, 'Castle')).toBeVisible();
+  await expect(button(itinerary, /Castle|^Add/)).toHaveCount(0);
+  await button(page, 'Trip menu').tap();
+  await button(page, 'Details and lodging').tap();
+  await expect(heading(page, 'Trip details')).toBeVisible();
+  await expect(button(page, 'Add lodging')).toBeHidden();
+  await button(page, 'Delete trip').tap();
+  await button(question(page), 'Delete trip').tap();
+  await expect.poll(() => user.read(trip)).toBeUndefined();
 });
