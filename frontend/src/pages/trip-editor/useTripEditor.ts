@@ -2,6 +2,7 @@ import type { Trip } from '@dayfarer/core/records';
 import { countOf } from '@dayfarer/core/text';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import type { DestinationValues } from '@/features/destinations/model/destinations';
 import type { LodgingValues } from '@/features/lodging/model/lodgingForm';
 import {
@@ -11,7 +12,7 @@ import {
   movePlan,
   planShift,
 } from '@/features/trips/model/movePlan';
-import type { CheckedTrip } from '@/features/trips/model/tripForm';
+import type { CheckedTrip, TripValues } from '@/features/trips/model/tripForm';
 import { updateTrip } from '@/features/trips/model/updateTrip';
 import { useTripForm } from '@/features/trips/model/useTripForm';
 import { useServices } from '@/shared/services';
@@ -104,6 +105,11 @@ export function useTripEditor(trip: Trip | undefined): TripEditorState {
     });
   }
 
-  const submit = (): void => void form.handleSubmit(save)();
+  // A wrong text field takes the focus and so comes into view. A date cannot.
+  function pointToDates({ name, startDate, endDate }: FieldErrors<TripValues>): void {
+    if (!name && (startDate || endDate)) toast('Check the trip’s dates, at the top.');
+  }
+
+  const submit = (): void => void form.handleSubmit(save, pointToDates)();
   return { form, opened, destinations, lodgings, moveQuestion, submit, allowLeaving };
 }

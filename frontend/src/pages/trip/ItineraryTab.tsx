@@ -1,4 +1,5 @@
 import { isWithin } from '@dayfarer/core/dates';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { sectionOf, type Day } from '@/features/itinerary/model/rows';
 import { useItinerary } from '@/features/itinerary/model/useItinerary';
@@ -8,12 +9,14 @@ import { StopSheets, type OpenStopSheet } from '@/features/itinerary/ui/StopShee
 import type { LodgingEntry, TypedLodging } from '@/features/lodging/model/lodgingForm';
 import { useLodgingActions } from '@/features/lodging/model/useLodgingActions';
 import { LodgingSheet } from '@/features/lodging/ui/LodgingSheet';
+import { TripTodosRow } from '@/features/tasks/ui/TripTodosRow';
 import { useToday } from '@/shared/time/useToday';
 import { DayFoot } from './DayFoot';
 import { TabFrame } from './TabFrame';
 import type { TripTabProps } from './tripTabProps';
 
 export function ItineraryTab({ trip, canEdit, date }: TripTabProps): ReactNode {
+  const navigation = useNavigation();
   const today = useToday();
   const itinerary = useItinerary(trip);
   const lodgingActions = useLodgingActions(trip.id);
@@ -27,6 +30,16 @@ export function ItineraryTab({ trip, canEdit, date }: TripTabProps): ReactNode {
       onMenu: (item) => setStopSheet({ type: 'menu', item }),
     }),
     []
+  );
+
+  const todos = useMemo(
+    () => (
+      <TripTodosRow
+        trip={trip}
+        onPress={() => navigation.navigate('TripTodos', { tripId: trip.id })}
+      />
+    ),
+    [navigation, trip]
   );
 
   const renderFoot = useCallback(
@@ -49,6 +62,7 @@ export function ItineraryTab({ trip, canEdit, date }: TripTabProps): ReactNode {
         today={today}
         firstDate={sectionOf(date ?? usualDate, trip)}
         controls={canEdit ? controls : null}
+        header={todos}
         renderFoot={renderFoot}
       />
       {stopSheet && <StopSheets open={stopSheet} itinerary={itinerary} onChange={setStopSheet} />}

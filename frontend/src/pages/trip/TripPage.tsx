@@ -1,6 +1,5 @@
 import { dateSchema } from '@dayfarer/core/records';
 import type { ReactNode } from 'react';
-import { TripTodosRow } from '@/features/tasks/ui/TripTodosRow';
 import { useTrip } from '@/features/trips/model/useTrip';
 import { TripUnavailable } from '@/features/trips/ui/TripUnavailable';
 import type { PageProps } from '@/shared/navigation/routes';
@@ -25,10 +24,6 @@ export function TripPage({ route, navigation }: PageProps<'Trip'>): ReactNode {
   return (
     <Screen underStatusBar scroll={false} header={<TripHeader {...state} />}>
       <TripNotices {...state} />
-      <TripTodosRow
-        trip={state.trip}
-        onPress={() => navigation.navigate('TripTodos', { tripId })}
-      />
       <Segments
         label="Parts of the trip"
         options={TRIP_TABS}

@@ -10,19 +10,22 @@ const PHOTO_SHADE = ['rgba(0, 0, 0, 0.3)', 'rgba(0, 0, 0, 0.7)'] as const;
 interface CoverProps extends ViewProps {
   colorIndex: number;
   photoUri?: string | null;
+  /** For white text that would cross the sun, where it cannot be read. */
+  sunless?: boolean;
 }
 
 /** A trip's picture, behind its children: a photo, or else drawn hills and sun. */
 export function Cover({
   colorIndex,
   photoUri,
+  sunless,
   className,
   children,
   ...props
 }: CoverProps): ReactNode {
   return (
     <View {...props} className={classes('overflow-hidden', className)}>
-      <Landscape colorIndex={colorIndex} scene="hills" />
+      <Landscape colorIndex={colorIndex} scene="hills" sunless={sunless} />
       {!!photoUri && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Image source={{ uri: photoUri }} resizeMode="cover" style={StyleSheet.absoluteFill} />

@@ -23,10 +23,12 @@ const SUN_POSITIONS = ['76%', '64%', '82%'];
 interface LandscapeProps {
   colorIndex: number;
   scene: keyof typeof SCENES;
+  sunless?: boolean;
 }
 
 /** Fills its parent with sky, sun and hills in one of the trip colours. */
-export const Landscape = memo(function Landscape({ colorIndex, scene }: LandscapeProps): ReactNode {
+export const Landscape = memo(function Landscape(props: LandscapeProps): ReactNode {
+  const { colorIndex, scene, sunless } = props;
   const { base, glow, farHill, nearHill } = tripColor(colorIndex);
   const { sunRadius, far, near } = SCENES[scene];
   const sunX = SUN_POSITIONS[colorIndex % SUN_POSITIONS.length];
@@ -40,7 +42,7 @@ export const Landscape = memo(function Landscape({ colorIndex, scene }: Landscap
         style={StyleSheet.absoluteFill}
       />
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Circle cx={sunX} cy="55%" r={sunRadius} fill={SUN_COLOR} />
+        {!sunless && <Circle cx={sunX} cy="55%" r={sunRadius} fill={SUN_COLOR} />}
       </Svg>
       <Svg
         width="100%"

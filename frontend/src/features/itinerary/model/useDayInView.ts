@@ -23,6 +23,8 @@ export function useDayInView(
       const list = listRef.current;
       const index = list?.props.data?.findIndex((row) => row.day.date === target) ?? -1;
       jumpsUnderWay.current += 1;
+      // The chip answers first: drawing another day can take a slow phone several frames.
+      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
       await list?.scrollToIndex({ index, animated: false });
       jumpsUnderWay.current -= 1;
     },

@@ -21,31 +21,34 @@ interface DayChipsProps {
 
 export function DayChips({ days, today, chosen, onChoose }: DayChipsProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
+  const row = useRef<View>(null);
   const shownDays = useDeferredValue(days, days.slice(0, FIRST_CHIPS));
   const animated = !useReducedMotion();
   const reveal = useCallback(
-    (left: number) => scroller.current?.scrollTo({ x: Math.max(0, left - LEAD_IN_PX), animated }),
+    (chip: View) => {
+      if (!row.current) return;
+      chip.measureLayout(row.current, (left) =>
+        scroller.current?.scrollTo({ x: Math.max(0, left - LEAD_IN_PX), animated })
+      );
+    },
     [animated]
   );
 
   return (
     <View role="radiogroup" aria-label="Jump to a day">
-      <ScrollView
-        ref={scroller}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2 px-4"
-      >
-        {shownDays.map(({ date, title }) => (
-          <DayChip
-            key={`${title} ${date}`}
-            date={date}
-            label={date ? chipLabel(date, today) : title}
-            isChosen={date === chosen}
-            onChoose={onChoose}
-            onReveal={reveal}
-          />
-        ))}
+      <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
+        <View ref={row} collapsable={false} className="flex-row gap-2 px-4">
+          {shownDays.map(({ date, title }) => (
+            <DayChip
+              key={`${title} ${date}`}
+              date={date}
+              label={date ? chipLabel(date, today) : title}
+              isChosen={date === chosen}
+              onChoose={onChoose}
+              onReveal={reveal}
+            />
+          ))}
+        </View>
       </ScrollView>
     </View>
   );
@@ -60,24 +63,19 @@ interface DayChipProps extends Pick<DayChipsProps, 'onChoose'> {
   date: Day['date'];
   label: string;
   isChosen: boolean;
-  onReveal: (left: number) => void;
+  onReveal: (chip: View) => void;
 }
 
 const DayChip = memo(function DayChip(props: DayChipProps): ReactNode {
   const { date, label, isChosen, onChoose, onReveal } = props;
-  const left = useRef(0);
+  const chip = useRef<View>(null);
 
   useEffect(() => {
-    if (isChosen) onReveal(left.current);
+    if (isChosen && chip.current) onReveal(chip.current);
   }, [isChosen, onReveal]);
 
   return (
-    <View
-      onLayout={({ nativeEvent }) => {
-        left.current = nativeEvent.layout.x;
-        if (isChosen) onReveal(left.current);
-      }}
-    >
+    <View ref={chip} collapsable={false}>
       <Chip role="radio" label={label} selected={isChosen} onPress={() => onChoose(date)} />
     </View>
   );

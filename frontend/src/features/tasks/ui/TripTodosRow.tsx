@@ -24,7 +24,10 @@ export function TripTodosRow({ trip, onPress }: { trip: Trip; onPress: () => voi
     clashing > 0 && { text: `${countOf(clashing, 'task')} while away`, tone: 'warn' },
   ]);
   return (
-    <Touchable onPress={onPress} className="-mb-3 min-h-11 flex-row items-center gap-2 px-4">
+    <Touchable
+      onPress={onPress}
+      className="mt-2 min-h-11 flex-row items-center gap-2 rounded-control bg-well px-3"
+    >
       <Icon name="checkbox-marked-circle-outline" size={18} tone="quiet" />
       <Text variant="label">To-dos</Text>
       <Text variant="secondary" className="flex-1 text-right">

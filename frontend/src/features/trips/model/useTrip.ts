@@ -12,12 +12,13 @@ export interface OpenTrip {
 
 type TripState = { status: 'loading' | 'missing' } | ({ status: 'ready' } & OpenTrip);
 
-/** A trip is ready once its contents are too, and those of a past one are read after the start. */
+/** Ready once its contents are: after a first pull ends, or a past trip's records are read. */
 export function useTrip(tripId: string): TripState {
   const today = useToday();
   return usePlans((plans): TripState => {
     const trip = plans.find('trip', { id: tripId });
     if (!trip) return { status: plans.hasPulled ? 'missing' : 'loading' };
+    if (!plans.hasPulled && plans.isOnServer('trip', trip)) return { status: 'loading' };
     if (!plans.hasHistory && phaseOf(trip, today) === 'past') return { status: 'loading' };
     const isOwner = trip.ownerId === plans.account.id;
     return { status: 'ready', trip, isOwner, canEdit: !trip.readOnly };

@@ -12,6 +12,7 @@ import { Text } from '@/shared/ui/Text';
 
 /** On a shorter screen the cover gives its room to the plan. */
 const ROOMY_FROM_PX = 720;
+const CLEAR_OF_SUN_LENGTH = 18;
 
 interface TripCoverProps {
   trip: Trip;
@@ -34,7 +35,12 @@ export function TripCover(props: TripCoverProps): ReactNode {
   ];
 
   return (
-    <Cover colorIndex={trip.colorIndex} photoUri={photoUri} style={{ paddingTop: top }}>
+    <Cover
+      colorIndex={trip.colorIndex}
+      photoUri={photoUri}
+      sunless={!isRoomy || trip.name.length > CLEAR_OF_SUN_LENGTH}
+      style={{ paddingTop: top }}
+    >
       <View className={classes('justify-between', isRoomy ? 'min-h-[168px] py-3' : 'pb-2.5 pt-1')}>
         <View className="flex-row items-center justify-between pl-1 pr-2">
           <BackButton tone="white" />
