@@ -8,6 +8,8 @@ import type { Purchase } from './store';
 
 // With the queue's growing pauses, a subscriber keeps Premium for some hours while the store is down.
 const REVIEW_ATTEMPTS = 10;
+// Stores keep trying a declined card, so a subscription can come back weeks after its end.
+const LATE_RENEWAL_MS = 60 * DAY_MS;
 
 const NOT_GENUINE = 'This purchase could not be confirmed. If you were charged, write to Support.';
 const TAKEN = 'This purchase belongs to another Dayfarer account. Sign in to that one to use it.';
@@ -27,7 +29,7 @@ export async function recordReceipt(
     const known = await tx.purchases.find(purchase.id);
     if (!(await tx.purchases.save(purchase))) throw new ApiError('conflict', TAKEN);
     await followPurchases(tx, userId, now);
-    const hasReview = known && isRunning(known, now);
+    const hasReview = known && mayStillChange(known, now);
     if (!hasReview) await planReview(tx, purchase, now);
   });
 }
@@ -50,19 +52,26 @@ export async function reviewPurchase(
     await lockScopes(tx, { userId: known.userId });
     const stored = (await tx.purchases.find(purchaseId)) ?? known;
     const wasReportedMeanwhile = stored.endsAt !== known.endsAt;
-    const purchase = wasReportedMeanwhile
-      ? stored
-      : (verified ?? { ...known, endsAt: now.toISOString() });
+    const purchase = wasReportedMeanwhile ? stored : (verified ?? ended(known, now));
     await tx.purchases.save(purchase);
     await followPurchases(tx, known.userId, now);
     await planReview(tx, purchase, now);
   });
 }
 
-/** A running purchase is reviewed daily, and at its end. */
+function mayStillChange({ endsAt }: Purchase, now: Date): boolean {
+  return now.getTime() < Date.parse(endsAt) + LATE_RENEWAL_MS;
+}
+
+function ended(purchase: Purchase, now: Date): Purchase {
+  return isRunning(purchase, now) ? { ...purchase, endsAt: now.toISOString() } : purchase;
+}
+
+/** A purchase is reviewed daily, and at its end. */
 async function planReview(tx: Transaction, purchase: Purchase, now: Date): Promise<void> {
-  if (!isRunning(purchase, now)) return;
-  const runAt = new Date(Math.min(Date.parse(purchase.endsAt), now.getTime() + DAY_MS));
+  if (!mayStillChange(purchase, now)) return;
+  const end = isRunning(purchase, now) ? Date.parse(purchase.endsAt) : Infinity;
+  const runAt = new Date(Math.min(end, now.getTime() + DAY_MS));
   const options = { runAt, maxAttempts: REVIEW_ATTEMPTS };
   await tx.jobs.add('reviewPurchase', { purchaseId: purchase.id }, options);
 }
