@@ -136,4 +136,6 @@ test('an invite that needed Premium is sent after the purchase', async ({ page, 
   await button(page, 'Purchase').tap();
   await expect(button(page, 'Revoke the invite to jo@example.com')).toBeVisible();
   await expect(field(page, 'Invite by email')).toBeEmpty();
+  await button(page, 'Back').tap();
+  await expect(heading(page, 'Today')).toBeVisible();
 });

@@ -69,6 +69,7 @@ test('acceptance 10: an invited account accepts, edits, and has no Delete trip',
   await expect(heading(page, 'Pending invites')).toBeHidden();
 
   await button(page, 'Back').tap();
+  await button(question(page), 'Discard').tap();
   await addStop(friend, 'Tea ceremony');
   await expect(text(page, 'Tea ceremony')).toBeVisible();
   await button(friend, 'Trip menu').tap();

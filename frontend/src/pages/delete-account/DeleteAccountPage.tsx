@@ -2,14 +2,15 @@ import { tripsOwnedBy } from '@dayfarer/core/premium';
 import type { ReactNode } from 'react';
 import { useAccountDeletion } from '@/features/privacy/model/useAccountDeletion';
 import { DeletionFacts } from '@/features/privacy/ui/DeletionFacts';
-import { usePlans, useSyncOnOpen } from '@/shared/sync';
+import { useIsOnline, usePlans, useSyncOnOpen } from '@/shared/sync';
 import { Button } from '@/shared/ui/Button';
 import { ErrorBanner } from '@/shared/ui/ErrorBanner';
 import { StackScreen } from '@/shared/ui/StackScreen';
 
 export function DeleteAccountPage(): ReactNode {
   const account = usePlans((plans) => plans.account);
-  const knowsTrips = usePlans((plans) => plans.hasPulled);
+  const isOnline = useIsOnline();
+  const isLoadingTrips = usePlans((plans) => isOnline && !plans.hasPulled);
   const sharedTrips = usePlans((plans) =>
     tripsOwnedBy(account.id, plans.trips()).filter(({ memberIds }) => memberIds.length > 1)
   );
@@ -22,7 +23,7 @@ export function DeleteAccountPage(): ReactNode {
       <Button
         variant="dangerFilled"
         label="Delete my account"
-        loading={deletion.isPending || !knowsTrips}
+        loading={deletion.isPending || isLoadingTrips}
         onPress={deletion.start}
       />
     </>

@@ -10,9 +10,8 @@ export function priceLine({ price, currency, period }: Plan): string {
 }
 
 export function termsOf(plan: Plan): string {
-  return plan.trialDays > 0
-    ? `Free trial for ${countOf(plan.trialDays, 'day')}, then ${priceLine(plan)}. It renews until you cancel.`
-    : `${priceLine(plan)}. It renews until you cancel.`;
+  const trial = plan.trialDays > 0 ? `Free trial for ${countOf(plan.trialDays, 'day')}, then ` : '';
+  return `${trial}${priceLine(plan)}.\nIt renews until you cancel.`;
 }
 
 /** Against twelve months of the monthly plan, rounded down so that it never overstates. */

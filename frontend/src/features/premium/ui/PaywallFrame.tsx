@@ -10,19 +10,23 @@ import { Text } from '@/shared/ui/Text';
 import { PerkList } from './PerkList';
 import { PERKS } from './perks';
 
-const COVER_SHARE_OF_SCREEN = 0.22;
+const COVER_HEIGHT = { min: 124, max: 240 };
+/** The cover takes the height that the plans and the footer leave. */
+const HEIGHT_UNDER_COVER = 600;
 
 type PaywallFrameProps = Pick<ScreenProps, 'footer' | 'children'> & { perk?: Perk };
 
 /** The picture and what Premium gives, above whatever can be offered. */
 export function PaywallFrame({ perk, footer, children }: PaywallFrameProps): ReactNode {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const spareHeight = height - top - bottom - HEIGHT_UNDER_COVER;
+  const coverHeight = Math.min(Math.max(spareHeight, COVER_HEIGHT.min), COVER_HEIGHT.max);
   const header = (
     <Cover
       colorIndex={0}
       className="justify-between pb-3"
-      style={{ paddingTop: top, minHeight: top + height * COVER_SHARE_OF_SCREEN }}
+      style={{ paddingTop: top, minHeight: top + coverHeight }}
     >
       <StatusBar style="light" />
       <View className="flex-row items-center pl-2 pr-4 pt-3.5">

@@ -23,7 +23,7 @@ export const PERKS: readonly PerkText[] = [
     id: 'ai',
     icon: 'creation',
     title: 'AI tools',
-    detail: 'Itineraries, packing lists and summaries.',
+    detail: 'Itineraries, packing lists and journals.',
     headline: 'Start from a good plan',
   },
   {

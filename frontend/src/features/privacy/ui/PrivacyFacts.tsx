@@ -5,7 +5,7 @@ import { PointCard } from './PointCard';
 
 const PROMISES: readonly PointProps[] = [
   {
-    icon: 'advertisements-off',
+    icon: 'cancel',
     title: 'No ads',
     detail: 'On any plan. Premium pays for Dayfarer.',
   },

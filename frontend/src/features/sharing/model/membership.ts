@@ -47,7 +47,7 @@ export function useLeaveTrip(
     if (!isSure) return;
     try {
       // Waiting edits go first, while they are still allowed.
-      await workspace.syncNow();
+      if (workspace.local.getState().waitingCount > 0) await workspace.syncNow();
       await endMembership(workspace, trip, workspace.plans().account.id);
       onLeft();
       toast('You left the trip');
@@ -68,5 +68,6 @@ async function endMembership(
       const isAlreadyOut = hasCode(error, 'not_found');
       if (!isAlreadyOut) throw error;
     });
-  await syncNow();
+  // It is done whether or not this sync gets through.
+  syncNow().catch(() => undefined);
 }

@@ -10,6 +10,7 @@ import { useIsOnline } from '@/shared/sync';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import { FormTextField } from '@/shared/ui/form/FormTextField';
+import { useLeaveGuard } from '@/shared/ui/useLeaveGuard';
 import { useToast } from '@/shared/ui/useToast';
 import { useInviting } from '../model/sentInvites';
 import { OfflineNotice } from './OfflineNotice';
@@ -25,11 +26,12 @@ export function InviteForm({ trip }: { trip: Trip }): ReactNode {
     reValidateMode: 'onSubmit',
   });
   const failure = formState.errors.root?.message;
+  useLeaveGuard(formState.isDirty);
 
   async function send(email: string): Promise<void> {
     try {
       await inviting.mutateAsync(email);
-      setValue('email', '');
+      setValue('email', '', { shouldDirty: true });
       toast('Invite sent');
     } catch (error) {
       if (gate.recover(error, () => send(email))) return;

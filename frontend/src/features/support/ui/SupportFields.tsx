@@ -23,9 +23,9 @@ export function SupportFields({ control, account }: SupportFieldsProps): ReactNo
       </View>
       {account.isPremium && (
         <Banner
-          tint="brand"
+          tint="good"
           icon="lightning-bolt-outline"
-          message="With Premium, your message is marked as priority."
+          message="With Premium, your message has priority."
         />
       )}
       <FormTextField control={control} name="subject" label="Subject" />
