@@ -2,6 +2,7 @@ import { idFromRandomBytes } from '@dayfarer/core/records';
 import { getRandomValues } from 'expo-crypto';
 import type { AppServices } from '../src/shared/services';
 import { readApiUrl } from './apiUrl';
+import { files } from './files';
 import { haptics } from './haptics';
 import { createNotifications } from './notifications';
 import { presence } from './presence';
@@ -13,6 +14,7 @@ export function createDeviceServices(apiUrl: string = readApiUrl()): AppServices
   return {
     apiUrl,
     storage,
+    files,
     tabs,
     token,
     presence,

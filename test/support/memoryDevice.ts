@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createLine } from '@/shared/services';
+import { createMemoryFiles } from './memoryFiles';
 import { createMemoryNotifications } from './memoryNotifications';
 
 const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
@@ -77,6 +78,7 @@ export function createMemoryDevice(apiUrl) {
   return {
     apiUrl,
     storage: createMemoryStorage(),
+    files: createMemoryFiles(),
     tabs: createBrowserTabs()(),
     presence: createMemoryPresence(),
     notifications: createMemoryNotifications(),

@@ -18,6 +18,8 @@ export const LIMITS = {
   reminderOffsetMin: 28 * 24 * 60,
   daysBeforeTrip: 366,
   attachmentBytes: 20 * 1024 * 1024,
+  /** All of one trip's files: about 15,000 photos. */
+  tripFileBytes: 10 * 1024 * 1024 * 1024,
   photoEdgePx: 2048,
   bodyBytes: 2 * 1024 * 1024,
   pushChanges: 500,

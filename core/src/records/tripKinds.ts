@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dayCount, type DateRange } from '../dates';
+import { FILE_TOO_LARGE, WRONG_FILE_TYPE } from '../files';
 import { LIMITS } from '../limits';
 import { defineKind, type FieldErrors } from './defineKind';
 import { checkDecimals } from './moneyKinds';
@@ -206,8 +207,8 @@ export const attachment = defineKind({
     mime: z
       .string()
       .max(100)
-      .regex(/^(image\/[\w.+-]+|application\/pdf)$/, 'Only photos and PDFs can be attached.'),
-    sizeBytes: z.int().min(0).max(LIMITS.attachmentBytes, 'This file is larger than 20 MB.'),
+      .regex(/^(image\/[\w.+-]+|application\/pdf)$/, WRONG_FILE_TYPE),
+    sizeBytes: z.int().min(0).max(LIMITS.attachmentBytes, FILE_TOO_LARGE),
     order: orderSchema,
   },
   /** Null until the bytes have arrived. */

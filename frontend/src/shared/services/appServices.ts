@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import type { BillingService } from './billingService';
+import type { FileServices } from './fileServices';
 import type { KeyValueStorage, Unsubscribe } from './keyValueStorage';
 import type { NotificationService } from './notificationService';
 import type { Tabs } from './tabs';
@@ -25,6 +26,7 @@ export interface Haptics {
 export interface AppServices {
   apiUrl: string;
   storage: KeyValueStorage;
+  files: FileServices;
   tabs: Tabs;
   token: TokenStore;
   presence: Presence;

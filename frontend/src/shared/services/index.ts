@@ -1,5 +1,6 @@
 export * from './appServices';
 export * from './billingService';
+export * from './fileServices';
 export * from './inTurn';
 export * from './keyValueStorage';
 export * from './notificationService';

@@ -1,0 +1,37 @@
+import { HEAD_BYTES } from '@dayfarer/core/files';
+import { File, FileMode } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { TemporaryFiles } from '../../src/shared/services';
+import { JPEG_QUALITY, shrunkToFit } from './jpeg';
+import { deleteIfThere, scratchFolder } from './scratch';
+
+export const temporary: TemporaryFiles = {
+  async inspect(uri) {
+    const file = new File(uri);
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      return { sizeBytes: file.size, head: handle.readBytes(Math.min(HEAD_BYTES, file.size)) };
+    } finally {
+      handle.close();
+    }
+  },
+
+  // The manipulator turns a picture upright as it loads it, and saves only its pixels.
+  async toJpeg(uri, longestEdgePx) {
+    const context = ImageManipulator.manipulate(uri);
+    // A decoded photo takes some 50 MB, too much to leave to the garbage collector.
+    const held: { release(): void }[] = [context];
+    try {
+      const upright = await context.renderAsync();
+      held.push(upright);
+      const shrunk = await context.resize(shrunkToFit(upright, longestEdgePx)).renderAsync();
+      held.push(shrunk);
+      return (await shrunk.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    } finally {
+      for (const each of held) each.release();
+    }
+  },
+
+  release: (uri) => deleteIfThere(new File(uri)),
+  releaseAll: () => deleteIfThere(scratchFolder()),
+};
