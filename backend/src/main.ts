@@ -2,6 +2,7 @@ import { createLogger } from './common/logger';
 import { runUntilStopped } from './common/process';
 import { readSettings } from './common/settings';
 import { startWorker } from './jobs';
+import { guideTowns } from './modules/guide';
 import { loadPlaces } from './modules/places';
 import { openProductionServices } from './productionServices';
 import { createServer } from './server';
@@ -9,7 +10,9 @@ import { createServer } from './server';
 runUntilStopped(async () => {
   const settings = readSettings(process.env);
   const services = await openProductionServices(settings, createLogger('info'));
+  // Read now, so that no request waits for them.
   loadPlaces();
+  guideTowns();
   const worker = await startWorker(services);
   const server = createServer(services);
   await server.listen({ host: settings.host, port: settings.port }).catch((cause: unknown) => {

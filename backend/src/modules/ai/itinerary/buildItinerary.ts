@@ -51,13 +51,12 @@ export async function buildItinerary(
   const proposed = await hooks.proposeSights?.(
     towns.filter(isLocated).filter(({ guide }) => !guide)
   );
-  const pools = chooseCandidates(towns, {
-    days: route.value,
-    items,
-    parameters,
-    proposals: proposed?.value ?? new Map(),
-  });
-  await pause(PROGRESS.daysBegun);
+  const sources = { days: route.value, items, parameters, proposals: proposed?.value ?? new Map() };
+  const pools = new Map<Town, Candidate[]>();
+  for (const [town, candidates] of chooseCandidates(towns, sources)) {
+    pools.set(town, candidates);
+    await pause(PROGRESS.daysBegun);
+  }
   const fullPlan = await planDays(frameDays(route.value, items, parameters), pools, pause);
 
   const usualPricing = pricingFor(snapshot, parameters);

@@ -29,28 +29,25 @@ interface Sources {
   parameters: ItineraryParameters;
 }
 
-/** The closed set that each town's stops come from, best first. No two towns share a candidate. */
-export function chooseCandidates(towns: readonly Town[], sources: Sources): Map<Town, Candidate[]> {
+/** Yields each town with the closed set that its stops come from, best first. None is shared. */
+export function* chooseCandidates(
+  towns: readonly Town[],
+  sources: Sources
+): Generator<[Town, Candidate[]]> {
   const bases = towns.filter(isLocated);
   const isPlanned = plannedAmong(sources.items);
   const distinct = namesakeFilter();
-  return new Map(
-    towns.map((town) => {
-      const isCold = isTooColdToBathe(town, sources.days);
-      const named = isLocated(town)
-        ? namedCandidates(town, bases, sources.proposals.get(town) ?? [])
-        : [];
-      const candidates = [
-        ...named.flatMap((candidate) => distinct(candidate, town)),
-        ...ideasIn(town, towns),
-      ]
-        .filter((candidate) => !isPlanned(candidate, town))
-        .map((candidate) => (isCold ? inColdWeather(candidate) : candidate))
-        .map((candidate) => ({ ...candidate, appeal: appealTo(sources.parameters, candidate) }))
-        .filter(({ appeal }) => appeal > 0);
-      return [town, highestFirst(candidates, ({ appeal }) => appeal)];
-    })
-  );
+  for (const town of towns) {
+    const isCold = isTooColdToBathe(town, sources.days);
+    const proposals = sources.proposals.get(town) ?? [];
+    const named = isLocated(town) ? namedCandidates(town, bases, proposals) : [];
+    const candidates = [...named.flatMap((place) => distinct(place, town)), ...ideasIn(town, towns)]
+      .filter((candidate) => !isPlanned(candidate, town))
+      .map((candidate) => (isCold ? inColdWeather(candidate) : candidate))
+      .map((candidate) => ({ ...candidate, appeal: appealTo(sources.parameters, candidate) }))
+      .filter(({ appeal }) => appeal > 0);
+    yield [town, highestFirst(candidates, ({ appeal }) => appeal)];
+  }
 }
 
 export function isSight({ origin }: Candidate): boolean {

@@ -7,7 +7,9 @@ import { isEveningOut, liesTogether, topUp, placesOf, withSeed, withStop } from 
 import { hopBetween, isOutOfTown } from './hops';
 import { scoreOf } from './score';
 
-const ROUNDS = { base: 14, perDay: 4, most: 40 };
+const MOST_ROUNDS = 36;
+/** How many rounds in a row may bring nothing before the search gives up. */
+const PATIENCE = { base: 6, perDay: 2 };
 const LEFTOVERS_TRIED = 8;
 /** A sight starts a day of its own when every other is further away than about this. */
 const OWN_DAY_MIN = 18;
@@ -36,14 +38,16 @@ export async function regroup(
 ): Promise<DayPlan[]> {
   let days = start;
   const open = [...days.keys()].filter((index) => days[index]?.stops.length);
-  const rounds = Math.min(ROUNDS.most, ROUNDS.base + open.length * ROUNDS.perDay);
-  for (let round = 0; round < rounds && open.length > 0; round++) {
+  const patience = open.length > 0 ? PATIENCE.base + open.length * PATIENCE.perDay : 0;
+  let lastGain = 0;
+  for (let round = 0; round < Math.min(MOST_ROUNDS, lastGain + patience); round++) {
     const chance: Chance = (key) => seededFraction(`${round} ${key}`);
     const indexes = highestFirst(open, chance).slice(0, round % 3 === 0 ? 3 : 2);
     const before = indexes.flatMap((index) => days[index] ?? []);
     const after = refill(before, days, choice, chance);
     if (sumOf(after, scoreOf) > sumOf(before, scoreOf)) {
       days = days.map((day) => after[before.indexOf(day)] ?? day);
+      lastGain = round;
     }
     await pause();
   }

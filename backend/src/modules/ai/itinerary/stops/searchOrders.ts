@@ -90,6 +90,7 @@ function explore(search: Search, state: State): void {
   if (isTooLate(state, open) || !isNewWay(search, state)) return;
 
   for (const task of open) {
+    if (isTooEarly(task, open)) continue;
     const next = 'stop' in task ? afterStop(search, state, task) : afterMeal(search, state, task);
     if (next && leavesTimeToGoOn(search, next)) explore(search, next);
   }
@@ -122,6 +123,11 @@ function isTooLate({ now }: State, open: Task[]): boolean {
     if ('stop' in task) time += task.stop.durationMin;
   }
   return false;
+}
+
+/** True when waiting for a task would use up another's last chance. */
+function isTooEarly(task: Task, open: Task[]): boolean {
+  return open.some((other) => other.latest < task.earliest && 'stop' in other);
 }
 
 function deadlineOf(task: Task): number {

@@ -9,9 +9,8 @@ import type { TripSnapshot } from '../../tripSnapshot';
 import type { LocatedTown, Noted, Town, TownDay } from '../types';
 import { listOf, mentions } from '../../words';
 import { tourOf } from './tour';
-import { townAt, townsOfArea, unknownTown } from './towns';
+import { SAME_TOWN_KM, townAt, townsOfArea, unknownTown } from './towns';
 
-const SAME_TOWN_KM = 3;
 const LATE_RIDE = '14:30';
 
 /** Settles which town each date of the trip is spent in. */

@@ -1,12 +1,13 @@
 import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
 import { priceLevelOf } from '../../../countries';
 import * as guide from '../../../guide';
-import { mainTownsOf, nearestTown, type KnownPlace } from '../../../places';
+import { mainTownsOf, nearestTown, townsNear, type KnownPlace } from '../../../places';
 import type { LocatedTown, Town } from '../types';
 import { mentions } from '../../words';
 
 /** How far from a guide town's centre a place still counts as part of it. */
 const GUIDE_REACH_KM = { city: 15, region: 45 };
+export const SAME_TOWN_KM = 3;
 const SAME_CENTRE_KM = 8;
 const MOST_TOWNS_IN_AREA = 10;
 /** Any closer, and a day trip is easier than changing hotels. */
@@ -37,7 +38,7 @@ export function unknownTown(name: string | null): Town {
 
 export function townAt(name: string, { lat, lng }: Coordinates, known?: KnownPlace): LocatedTown {
   const position = { lat, lng };
-  const place = known ?? nearestTown(position);
+  const place = known ?? townsNear(position, SAME_TOWN_KM, 1)[0] ?? nearestTown(position);
   const guideTown = guideTownAt(position);
   const countryCode = guideTown?.countryCode ?? place?.countryCode ?? null;
   // The guide's centre is where visitors stay, which the official one often is not.
