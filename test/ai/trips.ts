@@ -14,7 +14,6 @@ import {
   type Lodging,
   type Trip,
 } from '@dayfarer/core/records';
-import { z } from 'zod';
 import { buildItinerary } from '../../backend/src/modules/ai/itinerary';
 import type { TripSnapshot } from '../../backend/src/modules/ai/tripSnapshot';
 import { searchPlaces } from '../../backend/src/modules/places';
@@ -23,8 +22,10 @@ const OWNER = '00000000-0000-4000-8000-000000000001';
 let lastId = 0;
 
 /** Goes through the record's own schema, so that a test holds only what the server would store. */
-function record<K extends Kind>(kind: K, fields: object): Entity<K> {
-  const values = z.object(KINDS[kind].fields).parse(fields);
+function record<K extends Kind>(kind: K, fields: Record<string, unknown>): Entity<K> {
+  const values = Object.fromEntries(
+    Object.entries(KINDS[kind].fields).map(([name, schema]) => [name, schema.parse(fields[name])])
+  );
   return { id: String(++lastId).padStart(8, '0'), ...values } as unknown as Entity<K>;
 }
 

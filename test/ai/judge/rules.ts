@@ -1,6 +1,8 @@
 import { daysOf, GUIDE, km, minutesOf, type Case, type Day } from './basics';
 
 const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+/** 60 km/h, on roads that are a quarter longer than the straight line. */
+const ROAD_MIN_PER_KM = 1.25;
 const SIGHTS = GUIDE.flatMap((town) => town.sights);
 type GuideSight = (typeof SIGHTS)[number];
 
@@ -36,7 +38,9 @@ export function isOneBigOuting({ items, guide }: Day) {
   return (
     sights.length < 3 &&
     sights.some(
-      (sight) => sight.label !== 'Nearby town' && sight.durationMin + 2 * km(guide!, sight) > 360
+      (sight) =>
+        sight.label !== 'Nearby town' &&
+        sight.durationMin + 2 * ROAD_MIN_PER_KM * km(guide!, sight) > 360
     )
   );
 }
