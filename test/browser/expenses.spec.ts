@@ -26,7 +26,7 @@ async function pickCurrency(page, query, name) {
   await expect(sheet(page, 'Currency')).toBeHidden();
 }
 
-async function save(page, label = 'Save') {
+async function closeSheetWith(page, label) {
   await button(page, label).tap();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
@@ -41,7 +41,7 @@ test('acceptance 7: expense totals', async ({ page, user }) => {
   await field(page, 'Amount').fill('200');
   await radio(page, 'Lodging').tap();
   await expect(button(page, /^Paid by/)).toBeHidden();
-  await save(page);
+  await closeSheetWith(page, 'Save');
 
   await button(page, 'Add expense').tap();
   await field(page, 'Amount').fill('100');
@@ -51,7 +51,7 @@ test('acceptance 7: expense totals', async ({ page, user }) => {
   await expect(radio(page, 'Food')).toBeChecked();
   await expect(text(page, '£100.00 is €150.00')).toBeVisible();
   await expectAccessible(page);
-  await save(page);
+  await closeSheetWith(page, 'Save');
 
   await expect(total(page)).toHaveText('€350.00');
   await expect(remaining(page)).toHaveText('€650.00');
@@ -60,12 +60,12 @@ test('acceptance 7: expense totals', async ({ page, user }) => {
 
   await button(page, /^Dinner/).tap();
   await field(page, 'Amount').fill('1.204,50');
-  await save(page);
+  await closeSheetWith(page, 'Save');
   await expect(remaining(page)).toHaveText('-€1,006.75');
   await expect(remaining(page)).toHaveCSS('color', 'rgb(179, 38, 30)');
 
   await button(page, /^Dinner/).tap();
-  await save(page, 'Delete');
+  await closeSheetWith(page, 'Delete');
   await expect(total(page)).toHaveText('€200.00');
   await button(page, 'Undo').tap();
   await expect(total(page)).toHaveText('€2,006.75');
@@ -125,7 +125,7 @@ test('an expense typed offline while the home currency changed needs a rate', as
   await button(page, 'Add expense').tap();
   await goOffline(page);
   await field(page, 'Amount').fill('23,70');
-  await save(page);
+  await closeSheetWith(page, 'Save');
   await user.save(edit(trip, { currency: 'USD', homeCurrency: 'USD' }));
   await goOnline(page);
 
@@ -136,7 +136,7 @@ test('an expense typed offline while the home currency changed needs a rate', as
   await button(page, 'Add rate').tap();
   await button(page, 'Enter EUR per USD instead').tap();
   await field(page, 'Exchange rate').fill('0.79');
-  await save(page);
+  await closeSheetWith(page, 'Save');
   await expect(total(page)).toHaveText('$30.00');
 });
 
@@ -156,13 +156,13 @@ test('two members and a companion share costs and settle up', async ({
   await button(page, 'Balances').tap();
   await button(page, 'Add a companion').tap();
   await field(page, 'Name').fill('Ben');
-  await save(page, 'Add companion');
+  await closeSheetWith(page, 'Add companion');
   await button(page, 'Back').tap();
 
   await button(page, 'Add expense').tap();
   await field(page, 'Amount').fill('90');
   await expect(text(page, 'You €30.00 · Ben €30.00 · Jo €30.00')).toBeVisible();
-  await save(page);
+  await closeSheetWith(page, 'Save');
 
   await button(page, 'Add expense').tap();
   await field(page, 'Amount').fill('20');
@@ -176,7 +176,7 @@ test('two members and a companion share costs and settle up', async ({
   );
   await field(page, 'Share for Jo').fill('7.5');
   await expect(page.getByRole('alert')).toBeHidden();
-  await save(page);
+  await closeSheetWith(page, 'Save');
   await expect(text(page, 'You are owed €47.50')).toBeVisible();
 
   const friendsPhone = await newDevice();
@@ -184,19 +184,50 @@ test('two members and a companion share costs and settle up', async ({
   await expect(text(friendsPhone, 'You owe €37.50')).toBeVisible();
   await expectAccessible(friendsPhone);
   await button(friendsPhone, /^Record: You pay/).tap();
-  await save(friendsPhone, 'Record payment');
+  await closeSheetWith(friendsPhone, 'Record payment');
   await expect(text(friendsPhone, 'You are settled up')).toBeVisible();
 
   await button(page, 'Settle up').tap();
   await expect(text(page, 'You are owed €10.00')).toBeVisible();
   await button(page, 'Record: Ben pays you').tap();
-  await save(page, 'Record payment');
+  await closeSheetWith(page, 'Record payment');
   await expect(text(page, 'All settled up')).toBeVisible();
   await expect(text(friendsPhone, 'All settled up')).toBeVisible();
 
   await button(page, /^Jo paid you/).tap();
-  await save(page, 'Delete');
+  await closeSheetWith(page, 'Delete');
   await button(page, 'Back').tap();
   await expect(text(page, 'You are owed €37.50')).toBeVisible();
   await expect(total(page)).toHaveText('€110.00');
+});
+
+test('a read-only trip shows its costs and its list, also those of a deleted account', async ({
+  page,
+  server,
+  newUser,
+}) => {
+  const [owner, friend] = [await newUser({ premium: true }), await newUser()];
+  const trip = newTrip({ startDate: '2020-04-05', endDate: '2020-04-08' });
+  const split = { mode: 'equal', travellerIds: [owner.id, friend.id] };
+  await owner.save(newTrip(), newTrip(), trip, createIn(trip, 'packingItem', { name: 'Hat' }));
+  await server.addMember(trip, friend);
+  await friend.save(
+    createIn(trip, 'expense', { amount: '30', currency: 'EUR', date: '2020-04-05', split })
+  );
+  await friend.request('DELETE', '/me');
+  await server.makePremium(owner, false);
+  await openApp(page, owner, `trips/${trip.id}/packing`);
+
+  await expect(page.getByRole('checkbox', { name: 'Hat' })).toBeDisabled();
+  await expect(button(page, /^Add item/)).toBeHidden();
+
+  await tab(page, 'Expenses').tap();
+  await button(page, /Former member paid/).tap();
+  await expect(field(page, 'Amount')).not.toBeEditable();
+  await expect(button(page, /^(Save|Delete|Add expense)$/)).toHaveCount(0);
+  await closeSheetWith(page, 'Close');
+
+  await button(page, 'Settle up').tap();
+  await expect(text(page, 'You pay Former member')).toBeVisible();
+  await expect(button(page, /^(Record|Add a companion)/)).toHaveCount(0);
 });

@@ -11,8 +11,14 @@ export interface Balance {
   amount: string;
 }
 
-/** As many as a stored amount or rate can have, so that their products are exact. */
-const EXACT_DECIMALS = 20;
+// As many as any currency and any stored rate have, so that their products are exact.
+const AMOUNT_DECIMALS = 3;
+const RATE_DECIMALS = 20;
+
+type Debt = [travellerId: string, units: bigint];
+
+// Records are never changed in place, so after an edit only that expense is shared out again.
+const knownDebts = new WeakMap<SharedCost, Debt[]>();
 
 /**
  * The balance of everyone who paid or was paid for, in order of id. They always sum to zero.
@@ -24,24 +30,36 @@ export function balancesOf(
   homeCurrency: string
 ): Balance[] {
   const exact = new Map<string, bigint>();
-  function lend(lenderId: string, borrowerId: string, amount: string, rate: bigint): void {
-    const value = toUnits(amount, EXACT_DECIMALS) * rate;
-    exact.set(lenderId, (exact.get(lenderId) ?? 0n) + value);
-    exact.set(borrowerId, (exact.get(borrowerId) ?? 0n) - value);
-  }
-  const rateOf = (price: Price): bigint =>
-    toUnits(rateInto(price, homeCurrency) ?? '0', EXACT_DECIMALS);
+  const rates = new Map<string, bigint>();
 
-  for (const expense of expenses) {
-    const rate = rateOf(expense);
-    for (const share of sharesOf(expense)) {
-      lend(expense.payerId, share.travellerId, share.amount, rate);
+  function lend(lenderId: string, debts: readonly Debt[], price: Price): void {
+    const rate = rateInto(price, homeCurrency) ?? '0';
+    const rateUnits = rates.get(rate) ?? toUnits(rate, RATE_DECIMALS);
+    rates.set(rate, rateUnits);
+    for (const [borrowerId, units] of debts) {
+      const value = units * rateUnits;
+      exact.set(lenderId, (exact.get(lenderId) ?? 0n) + value);
+      exact.set(borrowerId, (exact.get(borrowerId) ?? 0n) - value);
     }
   }
+
+  for (const expense of expenses) lend(expense.payerId, debtsFor(expense), expense);
   for (const payment of settlements) {
-    lend(payment.fromId, payment.toId, payment.amount, rateOf(payment));
+    lend(payment.fromId, [[payment.toId, toUnits(payment.amount, AMOUNT_DECIMALS)]], payment);
   }
   return roundKeepingZeroSum(exact, decimalsOf(homeCurrency));
+}
+
+function debtsFor(expense: SharedCost): Debt[] {
+  let debts = knownDebts.get(expense);
+  if (!debts) {
+    debts = sharesOf(expense).map((share) => [
+      share.travellerId,
+      toUnits(share.amount, AMOUNT_DECIMALS),
+    ]);
+    knownDebts.set(expense, debts);
+  }
+  return debts;
 }
 
 /**
@@ -49,7 +67,7 @@ export function balancesOf(
  * whole number of coins changes nobody's loss, so paying what is shown leaves exactly zero.
  */
 function roundKeepingZeroSum(exact: ReadonlyMap<string, bigint>, decimals: number): Balance[] {
-  const coin = toUnits('1', 2 * EXACT_DECIMALS - decimals);
+  const coin = toUnits('1', AMOUNT_DECIMALS + RATE_DECIMALS - decimals);
   const floored = [...exact]
     .sort(([a], [b]) => compareText(a, b))
     .map(([travellerId, value]) => {

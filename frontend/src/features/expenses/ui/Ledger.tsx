@@ -4,7 +4,7 @@ import type { Expense } from '@dayfarer/core/records';
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { formatDate } from '@/shared/format/dates';
 import { formatAmount } from '@/shared/format/money';
-import { CATEGORY_LABELS, expenseTitle } from '@/shared/money/expenseLabels';
+import { expenseTitle } from '@/shared/money/expenseLabels';
 import { CardRow } from '@/shared/ui/CardRow';
 import { IconTile } from '@/shared/ui/IconTile';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -12,6 +12,7 @@ import { ScreenList } from '@/shared/ui/ScreenList';
 import { SectionHeading } from '@/shared/ui/SectionHeading';
 import { ledgerRows, type LedgerRow } from '../model/ledger';
 import { nameOf, type Person } from '../model/people';
+import { expenseSubtitle } from '../model/wording';
 import { CATEGORY_ICONS } from './categoryLooks';
 import { PriceTag } from './PriceTag';
 
@@ -81,14 +82,12 @@ interface ExpenseRowProps extends Pick<LedgerProps, 'homeCurrency' | 'onOpen'> {
 
 const ExpenseRow = memo(function ExpenseRow(props: ExpenseRowProps): ReactNode {
   const { expense, first, last, payer, homeCurrency, onOpen } = props;
-  const category = CATEGORY_LABELS[expense.category];
-  const title = expenseTitle(expense);
-  const subtitle = payer ? `${category} · ${payer} paid` : category;
+
   return (
     <CardRow first={first} last={last}>
       <ListRow
-        title={title}
-        subtitle={subtitle !== title && subtitle}
+        title={expenseTitle(expense)}
+        subtitle={expenseSubtitle(expense, payer)}
         leading={<IconTile icon={CATEGORY_ICONS[expense.category]} />}
         trailing={<PriceTag price={expense} homeCurrency={homeCurrency} />}
         onPress={() => onOpen(expense)}

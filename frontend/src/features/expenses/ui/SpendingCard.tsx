@@ -16,7 +16,8 @@ interface SpendingCardProps {
   trip: Trip;
   costs: TripCosts;
   onSettleUp: () => void;
-  onAddCompanion: () => void;
+  /** Left out on a read-only trip. */
+  onAddCompanion?: () => void;
 }
 
 export function SpendingCard({
@@ -39,7 +40,7 @@ export function SpendingCard({
             </Text>
           </View>
           {remaining !== null && (
-            <View className="max-w-full items-end">
+            <View className="ml-auto max-w-full items-end">
               <Text variant="secondary">Remaining</Text>
               <Text
                 variant="section"
@@ -56,7 +57,7 @@ export function SpendingCard({
       {yourBalance !== null && (
         <BalanceLine balance={yourBalance} currency={currency} onSettleUp={onSettleUp} />
       )}
-      {yourBalance === null && !trip.readOnly && (
+      {yourBalance === null && onAddCompanion && (
         <ListRow
           icon="account-plus-outline"
           title="Split with a companion"

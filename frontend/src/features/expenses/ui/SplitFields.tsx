@@ -6,16 +6,16 @@ import { formatAmount } from '@/shared/format/money';
 import { readTypedAmount } from '@/shared/money/typedMoney';
 import { Chip } from '@/shared/ui/Chip';
 import { ChipRow } from '@/shared/ui/ChipRow';
-import { ChipsField } from '@/shared/ui/ChipsField';
 import { Field } from '@/shared/ui/Field';
 import { FormTextField } from '@/shared/ui/form/FormTextField';
+import { Segments } from '@/shared/ui/Segments';
 import { Text } from '@/shared/ui/Text';
 import type { ExpenseValues } from '../model/expenseForm';
 import { nameOf, type Person } from '../model/people';
 import { describeGap } from '../model/splitForm';
 
 const MODES = [
-  { value: 'equal', label: 'Equally' },
+  { value: 'equal', label: 'Split equally' },
   { value: 'amounts', label: 'By amounts' },
 ] as const;
 
@@ -29,13 +29,15 @@ export function SplitFields(props: SplitFieldsProps): ReactNode {
   const { field } = useController<ExpenseValues, 'splitMode'>({ name: 'splitMode' });
   return (
     <>
-      <ChipsField
-        label="Split"
-        options={MODES}
-        value={field.value}
-        onChange={field.onChange}
-        disabled={props.disabled}
-      />
+      {!props.disabled && (
+        <Segments
+          role="radio"
+          label="Split"
+          options={MODES}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      )}
       {field.value === 'equal' ? <EqualShares {...props} /> : <TypedShares {...props} />}
     </>
   );
@@ -77,7 +79,7 @@ function EqualShares({ people, disabled }: SplitFieldsProps): ReactNode {
     onChange(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
 
   return (
-    <Field label="For" hint={parts.join(' · ')}>
+    <Field label="Split equally" hideLabel={!disabled} hint={parts.join(' · ')}>
       <ChipRow>
         {people.map(({ id }) => (
           <Chip

@@ -1,6 +1,5 @@
 import { signOf, withoutSign } from '@dayfarer/core/money';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { formatAmount } from '@/shared/format/money';
 import { Avatar } from '@/shared/ui/Avatar';
 import { Card } from '@/shared/ui/Card';
@@ -10,11 +9,7 @@ import { Text } from '@/shared/ui/Text';
 import type { Person } from '../model/people';
 import type { Standing } from '../model/standings';
 
-const BY_SIGN = {
-  1: { label: 'to get back', tone: 'good' },
-  0: { label: 'settled', tone: 'quiet' },
-  [-1]: { label: 'to pay', tone: 'warn' },
-} as const;
+const TONES = { 1: 'good', 0: 'quiet', [-1]: 'warn' } as const;
 
 interface StandingsProps {
   standings: readonly Standing[];
@@ -48,23 +43,24 @@ export function Standings({ standings, ...shared }: StandingsProps): ReactNode {
 
 function StandingRow(props: Standing & Omit<StandingsProps, 'standings'>): ReactNode {
   const { person, paid, share, balance, currency, onOpenCompanion } = props;
-  const { label, tone } = BY_SIGN[signOf(balance)];
+  const sign = signOf(balance);
+  const open = formatAmount(withoutSign(balance), currency);
+  const status = { 1: `${open} to get back`, 0: 'Settled', [-1]: `${open} to pay` }[sign];
   const canOpen = onOpenCompanion && person.role === 'companion';
   return (
     <ListRow
       title={person.isYou ? 'You' : person.name}
-      subtitle={`Paid\u00a0${formatAmount(paid, currency)}, share\u00a0${formatAmount(share, currency)}`}
-      leading={<Avatar name={person.name} />}
-      trailing={
-        <View className="items-end">
-          <Text weight="semibold" tone={tone}>
-            {formatAmount(withoutSign(balance), currency)}
+      subtitle={
+        <>
+          <Text variant="label" tone={TONES[sign]}>
+            {status}
           </Text>
-          <Text variant="secondary">{label}</Text>
-        </View>
+          {`\nPaid\u00a0${formatAmount(paid, currency)}, share\u00a0${formatAmount(share, currency)}`}
+        </>
       }
+      leading={<Avatar name={person.name} />}
+      chevron={canOpen}
       onPress={canOpen ? () => onOpenCompanion(person) : undefined}
-      testID="expenses-settle-balance"
     />
   );
 }

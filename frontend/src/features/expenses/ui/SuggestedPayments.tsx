@@ -38,7 +38,7 @@ export function SuggestedPayments({
             <ListRow
               key={fromId + toId}
               title={title}
-              trailing={<Text weight="semibold">{formatAmount(amount, currency)}</Text>}
+              subtitle={<Text weight="semibold">{formatAmount(amount, currency)}</Text>}
               endControl={
                 onRecord && (
                   <View className="px-2">

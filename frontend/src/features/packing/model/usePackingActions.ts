@@ -12,7 +12,7 @@ export interface PackingActions {
   add(fields: ItemFields): void;
   update(item: PackingItem, fields: Partial<ItemFields>): void;
   tick(item: PackingItem, packed: boolean): void;
-  remove(item: PackingItem): void;
+  remove(id: string): void;
   /** For packing again, on the way home. */
   untickAll(): void;
   copyFrom(otherTripId: string): void;
@@ -36,9 +36,9 @@ export function usePackingActions(tripId: string): PackingActions {
         write.update('packingItem', item, { packed });
         if (packed) haptics.light();
       },
-      remove(item) {
-        write.remove('packingItem', item);
-        toast('Item deleted', { undo: () => write.restore('packingItem', item) });
+      remove(id) {
+        write.remove('packingItem', { tripId, id });
+        toast('Item deleted', { undo: () => write.restore('packingItem', { tripId, id }) });
       },
       untickAll() {
         const ids = list().flatMap(({ id, packed }) => (packed ? id : []));

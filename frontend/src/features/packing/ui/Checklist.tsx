@@ -1,5 +1,5 @@
 import type { PackingItem } from '@dayfarer/core/records';
-import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { CardRow } from '@/shared/ui/CardRow';
 import { Checkbox } from '@/shared/ui/Checkbox';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -73,9 +73,11 @@ interface ItemRowProps extends Pick<ChecklistProps, 'readOnly' | 'actions' | 'on
 
 const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactNode {
   const { item, first, last, readOnly, actions, onOpen } = props;
+  const { id } = item;
+  const remove = useCallback(() => actions.remove(id), [actions, id]);
   return (
     <CardRow first={first} last={last}>
-      <SwipeToDelete id={item.id} disabled={readOnly} onDelete={() => actions.remove(item)}>
+      <SwipeToDelete id={id} disabled={readOnly} onDelete={remove}>
         <ListRow
           title={item.name}
           subtitle={item.reason}

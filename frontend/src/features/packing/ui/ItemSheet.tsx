@@ -60,13 +60,13 @@ export function ItemSheet({ list, item, category, actions, onClose }: ItemSheetP
     setFocus('name');
   });
 
-  function remove(edited: PackingItem): void {
-    actions.remove(edited);
+  function remove(id: string): void {
+    actions.remove(id);
     sheet.close();
   }
 
   const footer = item ? (
-    <SaveOrDelete onSave={save} onDelete={() => remove(item)} />
+    <SaveOrDelete onSave={save} onDelete={() => remove(item.id)} />
   ) : (
     <View className="flex-row flex-wrap gap-3">
       <Button variant="outlined" label="Add another" onPress={addAnother} className="grow" />

@@ -1,0 +1,63 @@
+import type { CalendarDate } from '@dayfarer/core/dates';
+import type { Expense, Trip } from '@dayfarer/core/records';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { useTripCosts } from '../model/useTripCosts';
+import { Ledger } from './Ledger';
+import { NeedsRateBanner } from './NeedsRateBanner';
+import { SpendingCard } from './SpendingCard';
+
+const INVITATION = 'Add what you spend, in any currency.';
+
+interface ExpenseOverviewProps {
+  trip: Trip;
+  canEdit: boolean;
+  firstDate?: CalendarDate;
+  onOpen: (expense: Expense) => void;
+  onSettleUp: () => void;
+  onAddCompanion: () => void;
+}
+
+/** What a trip has cost, above the expenses that make it up. */
+export const ExpenseOverview = memo(function ExpenseOverview(
+  props: ExpenseOverviewProps
+): ReactNode {
+  const { trip, canEdit, firstDate, onOpen, onSettleUp, onAddCompanion } = props;
+  const costs = useTripCosts(trip);
+
+  const header = (
+    <View className="pt-1">
+      <SpendingCard
+        trip={trip}
+        costs={costs}
+        onSettleUp={onSettleUp}
+        onAddCompanion={canEdit ? onAddCompanion : undefined}
+      />
+      <NeedsRateBanner
+        lead="The total leaves out"
+        noun="expense"
+        needingRate={costs.spending.needingRate}
+        onOpen={canEdit ? onOpen : undefined}
+      />
+    </View>
+  );
+
+  return (
+    <Ledger
+      expenses={costs.expenses}
+      people={costs.people}
+      homeCurrency={trip.homeCurrency}
+      firstDate={firstDate}
+      header={header}
+      empty={
+        <EmptyState
+          icon="wallet-outline"
+          title="No expenses yet"
+          message={canEdit ? INVITATION : undefined}
+        />
+      }
+      onOpen={onOpen}
+    />
+  );
+});
