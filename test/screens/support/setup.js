@@ -6,8 +6,18 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 
-// The source, as Metro bundles it: worklets in the CommonJS build capture all of React Native.
+// Their sources, as Metro bundles them: the worklets in their CommonJS builds do not run.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable')
+);
+
+// Its Android half needs native modules as it loads.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open() {} },
+}));
 
 // Nothing is laid out under Jest, so lists are given a window that holds every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
