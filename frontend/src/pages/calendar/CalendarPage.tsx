@@ -1,10 +1,12 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useMonthTitle } from '@/features/calendar/model/useMonthTitle';
+import { useSelectedDate } from '@/features/calendar/model/useSelectedDate';
 import { DayItinerary } from '@/features/calendar/ui/DayItinerary';
 import { MonthControls } from '@/features/calendar/ui/MonthControls';
 import { MonthGrid } from '@/features/calendar/ui/MonthGrid';
+import { MonthSwipe } from '@/features/calendar/ui/MonthSwipe';
 import { RoutinesToCome } from '@/features/routines/ui/RoutinesToCome';
 import { DayTasks } from '@/features/tasks/ui/DayTasks';
 import { NewTaskSheet } from '@/features/tasks/ui/NewTaskSheet';
@@ -18,13 +20,7 @@ export function CalendarPage(): ReactNode {
   const openTask = useOpenTask();
   const today = useToday();
   const [adding, setAdding] = useState(false);
-  // Null follows today over midnight.
-  const [picked, setPicked] = useState<CalendarDate | null>(null);
-  const select = useCallback(
-    (date: CalendarDate) => setPicked(date === today ? null : date),
-    [today]
-  );
-  const selected = picked ?? today;
+  const { selected, select, turn } = useSelectedDate(today);
   // The grid answers a tap first, and the day's rows follow.
   const listed = useDeferredValue(selected);
   const add = (): void => setAdding(true);
@@ -34,7 +30,7 @@ export function CalendarPage(): ReactNode {
   return (
     <TabScreen
       title={useMonthTitle(selected)}
-      actions={<MonthControls selected={selected} today={today} onSelect={select} />}
+      actions={<MonthControls onToday={() => select(today)} onTurn={turn} />}
       scroll={false}
       floating={<AddButton label="New task" onPress={add} />}
       testID="calendar-month-screen"
@@ -45,7 +41,9 @@ export function CalendarPage(): ReactNode {
         onOpen={openTask}
         onAdd={add}
         header={
-          <MonthGrid selected={selected} today={today} onSelect={select} onOpenTrip={openTrip} />
+          <MonthSwipe onTurn={turn}>
+            <MonthGrid selected={selected} today={today} onSelect={select} onOpenTrip={openTrip} />
+          </MonthSwipe>
         }
         footer={
           <>

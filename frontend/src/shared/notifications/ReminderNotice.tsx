@@ -10,5 +10,9 @@ export function ReminderNotice(): ReactNode {
   const { status } = useNotificationPermission();
   if (status !== 'granted') return <PermissionBanner />;
   if (ringsWhileClosed) return null;
-  return <Text variant="secondary">In a browser, reminders ring only while Dayfarer is open.</Text>;
+  return (
+    <Text variant="secondary">
+      In a browser, reminders ring only while Dayfarer is open on a computer.
+    </Text>
+  );
 }
