@@ -160,6 +160,10 @@ test('tasks are added in a row from plain words, moved, swiped away and brought 
   await button(page, 'Thursday, April 15, 1 task').tap();
   await expect(rows(page)).toHaveText([/^Call the bank9:00\sAM$/]);
   await expectAccessible(page);
+  await swipeLeft(page.getByTestId('calendar-month-grid'));
+  await expect(heading(page, 'Saturday, May 1')).toBeVisible();
+  await button(page, 'Previous month').tap();
+  await expect(heading(page, 'Wednesday, April 14')).toBeVisible();
 });
 
 test('a task saves as it is edited, and a sync leaves the field being typed in alone', async ({
