@@ -1,5 +1,6 @@
 export * from './ai';
 export * from './auth';
+export * from './calendars';
 export * from './errors';
 export * from './places';
 export * from './purchases';

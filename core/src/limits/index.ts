@@ -21,6 +21,10 @@ export const LIMITS = {
   /** All of one trip's files: about 15,000 photos. */
   tripFileBytes: 10 * 1024 * 1024 * 1024,
   photoEdgePx: 2048,
+  calendarBytes: 10 * 1024 * 1024,
+  /** In one import. */
+  calendarEvents: 2000,
+  accountExportsPerHour: 20,
   bodyBytes: 2 * 1024 * 1024,
   pushChanges: 500,
   /** A device stores a pull's answer as one value, and Android cannot read one over 2 MB. */

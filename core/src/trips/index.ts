@@ -1,3 +1,4 @@
+export * from './destinationNames';
 export * from './nights';
 export * from './phases';
 export * from './stays';
