@@ -9,8 +9,9 @@ const ESM_ONLY_PACKAGES = [
 
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/frontend/src/$1',
-  // Jest misreads this package's export patterns, so Node resolves it.
+  // Jest misreads these packages' exports, so Node resolves them.
   '^chrono-node/en$': require.resolve('chrono-node/en'),
+  '^file-type$': require.resolve('file-type'),
 };
 
 function phoneProject(platform) {

@@ -1,6 +1,7 @@
 import type { JobAttempt, JobRunners, Worker } from './common/jobs';
 import { removeAiJob, runAiJob } from './modules/ai';
 import { reviewPurchase } from './modules/billing';
+import { removeUnusedFile } from './modules/files';
 import { mailInvite } from './modules/sharing';
 import { mailSupportRequest } from './modules/support';
 import type { Services } from './services';
@@ -12,6 +13,7 @@ const JOBS = {
   mailInvite,
   mailSupportRequest,
   removeAiJob,
+  removeUnusedFile,
   reviewPurchase,
   runAiJob,
 };

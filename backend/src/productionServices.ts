@@ -3,6 +3,7 @@ import { createSmtpMailer } from './common/mail';
 import { WEB_APP_DIR } from './common/paths';
 import type { Settings } from './common/settings';
 import { createAiTools } from './modules/ai';
+import { openFileStore } from './modules/files';
 import { openPostgresStorage } from './postgresStorage';
 import type { Services } from './services';
 
@@ -11,6 +12,7 @@ export async function openProductionServices(
   logger: Logger
 ): Promise<Services> {
   return {
+    files: await openFileStore(settings.files),
     ...(await openPostgresStorage(settings.databaseUrl, logger)),
     settings: { ...settings, webAppDir: WEB_APP_DIR },
     clock: () => new Date(),

@@ -2,6 +2,7 @@ import type { Routes } from './common/http';
 import { accountDeletionRoutes } from './modules/accountDeletion';
 import { accountRoutes } from './modules/accounts';
 import { aiRoutes } from './modules/ai';
+import { attachmentRoutes } from './modules/attachments';
 import { authRoutes } from './modules/auth';
 import { billingRoutes } from './modules/billing';
 import { guideRoutes } from './modules/guide';
@@ -16,6 +17,7 @@ export const ROUTES: Record<string, Routes> = {
   accountDeletion: accountDeletionRoutes,
   accounts: accountRoutes,
   ai: aiRoutes,
+  attachments: attachmentRoutes,
   auth: authRoutes,
   billing: billingRoutes,
   guide: guideRoutes,

@@ -7,6 +7,7 @@ import type { Clock } from './common/time';
 import type { JobPayloads } from './jobs';
 import type { AiTools } from './modules/ai';
 import type { ReceiptVerifier } from './modules/billing';
+import type { FileStore } from './modules/files';
 import type { Stores } from './stores';
 
 export type { Stores };
@@ -46,6 +47,7 @@ export interface Services extends Storage {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  files: FileStore;
   ai: AiTools;
   /** Without one, no receipt is accepted. */
   receiptVerifier?: ReceiptVerifier;

@@ -1,6 +1,7 @@
 import type { Database } from './common/postgres/database';
 import { createPostgresAccountStore } from './modules/accounts';
 import { createPostgresAiJobStore } from './modules/ai';
+import { createPostgresAttachmentStore } from './modules/attachments';
 import { createPostgresCodeStore, createPostgresSessionStore } from './modules/auth';
 import { createPostgresPurchaseStore } from './modules/billing';
 import { createPostgresQuotaStore } from './modules/quotas';
@@ -11,6 +12,7 @@ import { createPostgresSupportRequestStore } from './modules/support';
 const POSTGRES_STORES = {
   accounts: createPostgresAccountStore,
   aiJobs: createPostgresAiJobStore,
+  attachments: createPostgresAttachmentStore,
   codes: createPostgresCodeStore,
   invites: createPostgresInviteStore,
   purchases: createPostgresPurchaseStore,

@@ -1,16 +1,21 @@
+import path from 'node:path';
 import type { Logger } from '../../backend/src/common/logger';
 import type { Mailer } from '../../backend/src/common/mail';
 import { WEB_APP_DIR } from '../../backend/src/common/paths';
 import { DEFAULT_REQUESTS_PER_MINUTE, type Settings } from '../../backend/src/common/settings';
 import { createAiTools } from '../../backend/src/modules/ai';
+import { openFileStore } from '../../backend/src/modules/files';
 import { openPostgresStorage } from '../../backend/src/postgresStorage';
 import type { ServerSettings, Services } from '../../backend/src/services';
 import { createLocalVerifier } from '../billing/localVerifier';
 import { openMemoryStorage } from './memory/storage';
 
+const LASTING_FILES_DIR = path.join(__dirname, '../.data/files');
+
 interface DevOptions {
   /** Without it, everything is kept in memory. */
   databaseUrl?: string;
+  filesDir?: string;
   logger: Logger;
   mailer: Mailer;
   languageModel?: Settings['languageModel'];
@@ -33,6 +38,7 @@ export async function openDevServices(options: DevOptions): Promise<Services> {
     clock: () => new Date(),
     logger,
     mailer,
+    files: await openFileStore({ folder: options.filesDir ?? LASTING_FILES_DIR }),
     ai: createAiTools(options.languageModel),
     receiptVerifier: createLocalVerifier(),
   };

@@ -3,6 +3,7 @@ import { createServer } from '../../backend/src/server';
 import { newEmail } from '../support/apiClient';
 import { create, createIn, edit, newTask } from '../support/changes';
 import { describeOnEachStore } from '../support/eachStore';
+import { attachFile, pdfBytes } from '../support/files';
 import { setScene, type Scene } from '../support/rightsScene';
 
 // Each row is tried on one scene, by these people in this order.
@@ -39,6 +40,11 @@ const ROUTE_RIGHTS: Record<string, [string[], ((scene: Scene) => Call | Promise<
   'POST /sync/pull': [SIGNED_IN, () => ({ body: { cursor: null } })],
   'GET /places': [SIGNED_IN, () => ({ query: 'q=lisbon' })],
   'GET /sights': [SIGNED_IN, () => ({ query: 'lat=35&lng=135.7' })],
+  'PUT /trips/:tripId/attachments/:id/content': [
+    MEMBERS,
+    async (scene) => ({ ...(await ownersFile(scene)), body: pdfBytes() }),
+  ],
+  'GET /trips/:tripId/attachments/:id/content': [MEMBERS, ownersFile],
   'POST /trips/:tripId/invites': [OWNER, () => ({ body: { email: newEmail() } })],
   'GET /trips/:tripId/invites': [OWNER],
   'GET /invites': [SIGNED_IN],
@@ -95,6 +101,11 @@ async function anotherMember({ signedOut: server, trip }: Scene) {
   const member = await server.signIn();
   await server.addMember(trip, member);
   return { params: { userId: member.id } };
+}
+
+async function ownersFile({ owner, trip }: Scene) {
+  const { id } = await attachFile(owner, trip);
+  return { params: { id } };
 }
 
 async function ownersAiJob({ owner, trip }: Scene) {

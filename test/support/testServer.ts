@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { createLogger } from '../../backend/src/common/logger';
 import type { Mail } from '../../backend/src/common/mail';
 import { startWorker } from '../../backend/src/jobs';
@@ -25,8 +28,10 @@ export async function startTestServer(options: TestServerOptions = {}) {
   let clockOffsetMs = 0;
   const now = () => new Date(Date.now() + clockOffsetMs);
 
+  const filesDir = await mkdtemp(path.join(tmpdir(), 'dayfarer-files-'));
   const devServices = await openDevServices({
     databaseUrl,
+    filesDir,
     logger: createLogger('info', { write: (line) => logs.push(line) }),
     mailer: { send: async (mail) => void mails.push(mail) },
     settings: { requestsPerMinute: 1_000_000, ...settings },
@@ -43,6 +48,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     app,
     services,
     databaseUrl,
+    filesDir,
     logs,
     advanceClock(ms: number) {
       clockOffsetMs += ms;
@@ -50,6 +56,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     async close() {
       await Promise.all([app.close(), worker.stop()]);
       await services.close();
+      await rm(filesDir, { recursive: true, force: true });
     },
   };
 }

@@ -48,3 +48,16 @@ test('a language model needs both its address and its name', () => {
   expect(read({ AI_MODEL: 'small' }).languageModel).toBeUndefined();
   expect(() => read({ AI_BASE_URL: 'http://localhost:11434/v1' })).toThrow('AI_MODEL is required.');
 });
+
+test('files go to a folder or to an S3 store with explicit keys, never to both', () => {
+  const s3 = { S3_ENDPOINT: 'http://localhost:8333/', S3_BUCKET: 'trips', S3_ACCESS_KEY_ID: 'id' };
+  const withKeys = { ...s3, S3_SECRET_ACCESS_KEY: 'secret' };
+  expect(read().files).toEqual({ folder: '/srv/files' });
+  expect(read({ ...withKeys, FILES_DIR: '' }).files).toMatchObject({
+    endpoint: 'http://localhost:8333',
+    bucket: 'trips',
+  });
+  expect(() => read({ FILES_DIR: '' })).toThrow('FILES_DIR is required.');
+  expect(() => read({ ...s3, FILES_DIR: '' })).toThrow('S3_SECRET_ACCESS_KEY is required.');
+  expect(() => read(withKeys)).toThrow('FILES_DIR must be left out');
+});

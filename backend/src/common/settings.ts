@@ -23,6 +23,34 @@ function wholeNumber(min: number, max: number): z.ZodType<number> {
   return z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
 }
 
+export type S3Settings = Record<
+  'endpoint' | 'bucket' | 'region' | 'accessKeyId' | 'secretAccessKey',
+  string
+>;
+
+const folderSchema = z
+  .object({ FILES_DIR: z.string() })
+  .transform((env) => ({ files: { folder: env.FILES_DIR } }));
+
+const s3Schema = z
+  .object({
+    FILES_DIR: z.never('must be left out when S3_ENDPOINT is set').optional(),
+    S3_ENDPOINT: webAddress,
+    S3_BUCKET: z.string().regex(/^[a-z\d][a-z\d.-]{2,62}$/, "must be a bucket's name"),
+    S3_ACCESS_KEY_ID: z.string(),
+    S3_SECRET_ACCESS_KEY: z.string(),
+    S3_REGION: z.string().default('us-east-1'),
+  })
+  .transform((env): { files: S3Settings } => ({
+    files: {
+      endpoint: env.S3_ENDPOINT.replace(/\/$/, ''),
+      bucket: env.S3_BUCKET,
+      region: env.S3_REGION,
+      accessKeyId: env.S3_ACCESS_KEY_ID,
+      secretAccessKey: env.S3_SECRET_ACCESS_KEY,
+    },
+  }));
+
 const settingsSchema = z
   .object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
@@ -56,12 +84,13 @@ const settingsSchema = z
         : undefined,
   }));
 
-export type Settings = z.output<typeof settingsSchema>;
+export type Settings = z.output<typeof settingsSchema> &
+  z.output<typeof folderSchema | typeof s3Schema>;
 
 /** Throws an error that names every missing or wrong setting. An empty one counts as unset. */
 export function readSettings(env: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
-  const result = settingsSchema.safeParse(given);
+  const result = settingsSchema.and(given.S3_ENDPOINT ? s3Schema : folderSchema).safeParse(given);
   if (result.success) return result.data;
 
   const faults = result.error.issues.map(({ path, message }) => {

@@ -1,6 +1,7 @@
 import type { StoreFactories } from '../../../backend/src/stores';
 import { createMemoryAccountStore } from './accounts';
 import { createMemoryAiJobStore } from './aiJobs';
+import { createMemoryAttachmentStore } from './attachments';
 import { createMemoryCodeStore, createMemorySessionStore } from './auth';
 import type { MemoryDatabase } from './database';
 import { createMemoryInviteStore } from './invites';
@@ -12,6 +13,7 @@ import { createMemorySupportRequestStore } from './supportRequests';
 export const MEMORY_STORES: StoreFactories<MemoryDatabase> = {
   accounts: createMemoryAccountStore,
   aiJobs: createMemoryAiJobStore,
+  attachments: createMemoryAttachmentStore,
   codes: createMemoryCodeStore,
   invites: createMemoryInviteStore,
   purchases: createMemoryPurchaseStore,

@@ -43,6 +43,10 @@ export class Draft {
     this.changed.set(keyText(record), record);
   }
 
+  changedOf(kind: RecordKey['kind']): MergeableRecord[] {
+    return [...this.changed.values()].filter((record) => record.kind === kind);
+  }
+
   scope(id: string): Scope | undefined {
     return this.locked.find((scope) => scope.id === id);
   }

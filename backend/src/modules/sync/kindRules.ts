@@ -26,10 +26,17 @@ const TOO_MANY_VERSIONS: Problem = {
   message: 'This entry has too many other versions. Merge or dismiss them first.',
 };
 
+/** Once a file has arrived, its bytes alone say what type and size it has. */
+function withoutClaimsAboutBytes(edit: Edit, stored: FieldValues | undefined): Edit {
+  const { mime, sizeBytes, ...fields } = edit.fields;
+  return stored?.remotePath ? { ...edit, fields } : edit;
+}
+
 export const SERVER_RULES: Partial<Record<Kind, ServerRules>> = {
   traveller: {
     forbid: ({ role }) => (role === 'companion' ? null : NOT_A_COMPANION),
   },
+  attachment: { prepare: withoutClaimsAboutBytes },
   journalEntry: {
     prepare: withTextId,
     merge: mergeJournalEntry,

@@ -1,6 +1,7 @@
 import type { PushAnswer, Refusal } from '@dayfarer/core/api';
-import { definitionOf } from '@dayfarer/core/records';
+import { definitionOf, type Attachment, type Fields } from '@dayfarer/core/records';
 import type { Services, Transaction } from '../../services';
+import { releaseFiles } from '../files';
 import { lockAccount, lockScopes, tripKey, type RecordKey } from '../records';
 import { alignTripsWithAccount, deleteTrip } from '../trips';
 import { Draft } from './draft';
@@ -46,6 +47,7 @@ async function applyEdits(
   }
 
   await draft.save();
+  await releaseFiles(tx, deletedAttachments(draft));
   for (const tripId of draft.deletedTripIds) await deleteTrip(tx, tripId);
   if (edits.some(reachesOtherTrips)) await alignTripsWithAccount(tx, userId, now);
   return refused.map(({ refusal }) => refusal);
@@ -74,6 +76,17 @@ async function openDraft(tx: Transaction, userId: string, edits: readonly Edit[]
 function targetsOf(edit: Edit, userId: string): RecordKey[] {
   const defaults = definitionOf(edit.kind).contextDefaults?.(edit.fields, { userId });
   return referencesIn(edit, defaults ? { ...defaults, ...edit.fields } : edit.fields);
+}
+
+function deletedAttachments(draft: Draft): Attachment[] {
+  return draft
+    .changedOf('attachment')
+    .map(({ id, scopeId, fields }) => ({
+      id,
+      tripId: scopeId,
+      ...(fields as Fields<'attachment'>),
+    }))
+    .filter(({ deleted }) => deleted);
 }
 
 function isInTrip({ kind }: Edit): boolean {

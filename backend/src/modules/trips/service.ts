@@ -3,7 +3,8 @@ import { tripsOwnedBy } from '@dayfarer/core/premium';
 import type { Account, Fields, Trip } from '@dayfarer/core/records';
 import { utcOffsetIn } from '../../common/time';
 import type { Transaction } from '../../services';
-import { listTrips, readAccount, writeRecord } from '../records';
+import { releaseFiles } from '../files';
+import { listRecords, listTrips, readAccount, writeRecord } from '../records';
 import { tripsOverLimit } from './lapse';
 
 /** How an account appears among a trip's people. */
@@ -45,6 +46,7 @@ export async function removeMember(
 
 /** Final: every trip that goes, goes through here. The caller has locked it. */
 export async function deleteTrip(tx: Transaction, tripId: string): Promise<void> {
+  await releaseFiles(tx, await listRecords(tx, 'attachment', tripId));
   await tx.scopes.close(tripId);
   tx.announce(tripId);
 }

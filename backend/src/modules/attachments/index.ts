@@ -1,0 +1,3 @@
+export { createPostgresAttachmentStore } from './postgresStore';
+export { attachmentRoutes } from './routes';
+export type { AttachmentStore } from './store';
