@@ -13,8 +13,12 @@ import { TabScreen } from '@/shared/ui/TabScreen';
 import { SearchButton } from '../search/SearchButton';
 import { useOpenTask } from '../task/useOpenTask';
 
+// A longer date would push the streak and XP onto a line of their own.
+const DATE_ROOM = 18;
+
 export function TodayPage(): ReactNode {
   const today = useToday();
+  const longDate = formatDate(today, 'long');
   const openTask = useOpenTask();
   const hasReminders = useHasReminders();
   const [adding, setAdding] = useState(false);
@@ -25,7 +29,7 @@ export function TodayPage(): ReactNode {
   return (
     <TabScreen
       title="Today"
-      overline={formatDate(today, 'long')}
+      overline={longDate.length > DATE_ROOM ? formatDate(today) : longDate}
       actions={
         <>
           <ProgressPills />
