@@ -4,6 +4,8 @@ import { newEmail } from '../support/apiClient';
 import { create, createIn, edit, newTask, newTrip } from '../support/changes';
 import { dumpDatabase } from '../support/database';
 import { describeOnEachStore, describeOnPostgres } from '../support/eachStore';
+import { eventually } from '../support/eventually';
+import { attachFile, contentPath, filesIn } from '../support/files';
 
 async function ownerOf(server, trip) {
   const owner = await server.signIn();
@@ -54,6 +56,21 @@ describeOnEachStore('deleting an account', (server) => {
     expect((await owner.read(joined))!.memberIds).toEqual([owner.id]);
   });
 
+  test("removes its own trips' files, and leaves those that it gave to other trips", async () => {
+    const [own, joined] = [newTrip(), newTrip()];
+    const [user, friend] = [await ownerOf(server, own), await ownerOf(server, joined)];
+    await server.addMember(own, friend);
+    await server.addMember(joined, user);
+    const given = await attachFile(user, joined);
+    const kept = await filesIn(server.filesDir);
+    for (const member of [user, friend]) await attachFile(member, own);
+    expect(await filesIn(server.filesDir)).toHaveLength(3);
+
+    await user.request('DELETE', '/me');
+    await eventually(async () => expect(await filesIn(server.filesDir)).toEqual(kept));
+    expect((await friend.request('GET', contentPath(given))).status).toBe(200);
+  });
+
   test('succeeds for two people at once who are on each other’s trips, while they write', async () => {
     const trips = [newTrip(), newTrip()];
     const users = [await ownerOf(server, trips[0]), await ownerOf(server, trips[1])];
@@ -102,6 +119,7 @@ describeOnPostgres('a deleted account', (server) => {
     ];
     expect(answers.filter(({ status }) => status >= 300)).toEqual([]);
 
+    const job = await user.request('POST', '/ai-jobs', { kind: 'packing', tripId: joined.id });
     const traces = [user.email, secret, guest, receipt];
     const stored = async () => {
       const dump = await dumpDatabase(server.databaseUrl!);
@@ -110,5 +128,6 @@ describeOnPostgres('a deleted account', (server) => {
     expect(await stored()).toEqual(traces);
     await user.request('DELETE', '/me');
     expect(await stored()).toEqual([]);
+    expect((await other.request('GET', `/ai-jobs/${job.body.id}`)).status).toBe(404);
   });
 });

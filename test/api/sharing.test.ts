@@ -3,6 +3,7 @@ import { newEmail } from '../support/apiClient';
 import { createIn, newTask, newTrip } from '../support/changes';
 import { describeOnEachStore } from '../support/eachStore';
 import { eventually } from '../support/eventually';
+import { attachFile, contentPath, pdfBytes } from '../support/files';
 
 const outcome = ({ status, body }) => body?.error?.code ?? status;
 
@@ -63,14 +64,17 @@ describeOnEachStore('sharing', (server) => {
       createIn(trip, 'packingItem', { name: 'Hat' }),
       newTask({ forTripId: trip.id })
     );
+    const file = contentPath(await attachFile(owner, trip));
     const friend = await server.signIn();
     await friend.pullAll();
     const { body: sent } = await invite(friend.email);
     await accept(friend, sent);
     const kinds = (await friend.pullAll()).records.map(({ kind }) => kind).sort();
-    expect(kinds).toEqual(['packingItem', 'traveller', 'traveller', 'trip']);
+    expect(kinds).toEqual(['attachment', 'packingItem', 'traveller', 'traveller', 'trip']);
+    expect((await friend.request('GET', file)).bytes).toEqual(pdfBytes());
 
     expect(outcome(await remove(owner, trip, friend))).toBe(204);
+    expect(outcome(await friend.request('GET', file))).toBe('not_found');
     expect(await friend.pull()).toMatchObject({ records: [], removedTripIds: [trip.id] });
     expect(outcome(await accept(friend, sent))).toBe('not_found');
     const traveller = { kind: 'traveller', id: friend.id, tripId: trip.id } as const;
