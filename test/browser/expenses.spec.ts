@@ -222,7 +222,7 @@ test('a read-only trip shows its costs and its list, also those of a deleted acc
   await expect(button(page, /^Add item/)).toBeHidden();
 
   await tab(page, 'Expenses').tap();
-  await button(page, /Former member paid/).tap();
+  await button(page, /Paid by Former member/).tap();
   await expect(field(page, 'Amount')).not.toBeEditable();
   await expect(button(page, /^(Save|Delete|Add expense)$/)).toHaveCount(0);
   await closeSheetWith(page, 'Close');
