@@ -21,6 +21,16 @@ export function roundMoney(amount: Big | string, currency: string): string {
   return new Big(amount).round(decimals, Big.roundHalfUp).toFixed(decimals);
 }
 
+export function sumOf(amounts: readonly string[], currency: string): string {
+  const sum = amounts.reduce((all, amount) => all.plus(amount), new Big(0));
+  return roundMoney(sum, currency);
+}
+
+/** Rounded down, so that spending it on each of the days stays within `amount`. */
+export function amountPerDay(amount: string, days: number, currency: string): string {
+  return new Big(amount).div(days).toFixed(decimalsOf(currency), Big.roundDown);
+}
+
 /** What is left of `amount` after `parts`: negative when they come to more. */
 export function amountLeft(amount: string, parts: readonly string[], currency: string): string {
   const left = parts.reduce((rest, part) => rest.minus(part), new Big(amount));

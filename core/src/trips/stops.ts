@@ -1,9 +1,14 @@
 import { daysBetween, type CalendarDate, type ClockTime } from '../dates';
+import { distanceKm, hasCoordinates } from '../geo';
 import { byOrder, placeAt, type Ordered } from '../order';
 import type { ItineraryItem } from '../records';
 import { countOf } from '../text';
 
 type Timed = Pick<ItineraryItem, 'id' | 'order' | 'time'>;
+type Placed = Pick<ItineraryItem, 'lat' | 'lng'> & { ride?: string | null };
+
+/** Nearer than this, two stops are at the same place. */
+const SAME_PLACE_KM = 0.02;
 
 /** One day's items, in the order of the itinerary. */
 export function stopsOn<Stop extends Ordered & Pick<ItineraryItem, 'dayDate'>>(
@@ -24,6 +29,13 @@ export function placeByTime(
 ): Ordered[] {
   const later = others.findIndex((other) => time !== null && (other.time ?? '') > time);
   return placeAt(others, id, later === -1 ? others.length : later);
+}
+
+/** Null where it is unknown, as after a ride, or nothing. */
+export function kmBetweenStops(from: Placed | undefined, to: Placed | undefined): number | null {
+  if (!from || !to || from.ride || !hasCoordinates(from) || !hasCoordinates(to)) return null;
+  const km = distanceKm(from, to);
+  return km < SAME_PLACE_KM ? null : km;
 }
 
 /** A ride, or anything with a confirmation code. Somebody else holds it to its date. */

@@ -9,6 +9,8 @@ import { SettingsPage } from '@/pages/settings/SettingsPage';
 import { SettleUpPage } from '@/pages/settle-up/SettleUpPage';
 import { SharePage } from '@/pages/share/SharePage';
 import { SubscriptionPage } from '@/pages/subscription/SubscriptionPage';
+import { SuggestedPackingPage } from '@/pages/suggestions/SuggestedPackingPage';
+import { SuggestedPlanPage } from '@/pages/suggestions/SuggestedPlanPage';
 import { SupportPage } from '@/pages/support/SupportPage';
 import { SyncPage } from '@/pages/sync/SyncPage';
 import { TaskPage } from '@/pages/task/TaskPage';
@@ -37,6 +39,16 @@ export const STACK_SCREENS: StackScreens = {
   Sync: { page: SyncPage, path: 'sync', title: 'Sync' },
   Trip: { page: TripPage, path: 'trips/:tripId/:tab?', title: 'Trip' },
   TripEditor: { page: TripEditorPage, path: 'trip-editor/:tripId?', title: 'Trip details' },
+  SuggestedPlan: {
+    page: SuggestedPlanPage,
+    path: 'trips/:tripId/suggested-plan',
+    title: 'Suggested plan',
+  },
+  SuggestedPacking: {
+    page: SuggestedPackingPage,
+    path: 'trips/:tripId/suggested-packing',
+    title: 'Suggested packing',
+  },
   Share: { page: SharePage, path: 'trips/:tripId/share', title: 'Share' },
   Invite: { page: InvitePage, path: 'invites/:inviteId', title: 'Invite' },
   Paywall: { page: PaywallPage, path: 'premium', title: 'Premium' },

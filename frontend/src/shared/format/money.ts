@@ -1,4 +1,4 @@
-import { formatMoney } from '@dayfarer/core/money';
+import { formatEstimate, formatMoney } from '@dayfarer/core/money';
 import { deviceLocale } from './deviceLocale';
 
 const RATE_DIGITS = 8;
@@ -7,6 +7,11 @@ let rateFormatter: Intl.NumberFormat | undefined;
 /** "€1,180.00". */
 export function formatAmount(amount: string, currency: string): string {
   return formatMoney(amount, currency, deviceLocale.languageTag);
+}
+
+/** "€590", for an estimate. */
+export function formatRoughAmount(amount: string, currency: string): string {
+  return formatEstimate(amount, currency, deviceLocale.languageTag);
 }
 
 /** "1 JPY = 0.0061 EUR". Thousands are not grouped, so that 1085 cannot be taken for 1.085. */

@@ -21,6 +21,15 @@ export type StackRoutes = {
   Trip: { tripId: string; tab?: TripTab; date?: string };
   TripEditor: { tripId?: string } | undefined;
   TripTodos: { tripId: string };
+  SuggestedPlan: {
+    tripId: string;
+    pace?: string;
+    interests?: string;
+    party?: string;
+    children?: string;
+  };
+  SuggestedPacking: { tripId: string; style?: string };
+  SuggestedSummary: { tripId: string };
   SettleUp: { tripId: string };
   Share: { tripId: string };
   Invite: { inviteId: string };

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { ProgressBar } from './ProgressBar';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
@@ -11,11 +12,13 @@ interface WorkStepsProps {
   steps: readonly string[];
   /** The index of the step under way. */
   current: number;
+  /** How much of that step is done, from 0 to 1, where the work can tell. */
+  share?: number;
   onCancel: () => void;
 }
 
 /** Long work, shown as the steps that it really goes through. */
-export function WorkSteps({ title, steps, current, onCancel }: WorkStepsProps): ReactNode {
+export function WorkSteps({ title, steps, current, share, onCancel }: WorkStepsProps): ReactNode {
   return (
     <Card className="gap-4 p-4">
       <Text role="heading" aria-level={2} variant="section">
@@ -39,6 +42,7 @@ export function WorkSteps({ title, steps, current, onCancel }: WorkStepsProps): 
           </View>
         ))}
       </View>
+      {share !== undefined && <ProgressBar label={title} share={share} />}
       <Button variant="outlined" label="Cancel" onPress={onCancel} />
     </Card>
   );

@@ -1,9 +1,8 @@
 import { datesIn, isWithin, type CalendarDate, type DateRange } from '@dayfarer/core/dates';
-import { distanceKm, hasCoordinates } from '@dayfarer/core/geo';
 import { byOrder } from '@dayfarer/core/order';
 import type { Destination, ItineraryItem } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
-import { destinationOn, staysOf, stopsOn } from '@dayfarer/core/trips';
+import { destinationOn, kmBetweenStops, staysOf, stopsOn } from '@dayfarer/core/trips';
 
 /** A section of the itinerary. The last one has no date: it is Unscheduled. */
 export interface Day {
@@ -20,9 +19,6 @@ export type ItineraryRow = { key: string; day: Day } & (
   | { type: 'stop'; item: ItineraryItem; timing: Timing; kmToNext: number | null }
   | { type: 'foot' }
 );
-
-/** Nearer than this, two stops are at the same place. */
-const SAME_PLACE_KM = 0.02;
 
 export function daysOf(trip: DateRange, destinations: readonly Destination[]): Day[] {
   const stays = staysOf(trip, destinations);
@@ -67,7 +63,7 @@ export function itineraryRows(
         day,
         item,
         timing: timingOf(item),
-        kmToNext: day.date ? kmBetween(item, stops[index + 1]) : null,
+        kmToNext: day.date ? kmBetweenStops(item, stops[index + 1]) : null,
       })),
       { type: 'foot', key: `foot-${day.date}`, day },
     ];
@@ -85,10 +81,4 @@ function isEarlierThan(stop: ItineraryItem, above: ItineraryItem | undefined): b
   // A ride can end where the clocks show an earlier hour.
   if (!above || above.ride || !stop.dayDate || stop.dayDate !== above.dayDate) return false;
   return (stop.time ?? '') < (above.time ?? '');
-}
-
-function kmBetween(from: ItineraryItem, to: ItineraryItem | undefined): number | null {
-  if (!to || from.ride || !hasCoordinates(from) || !hasCoordinates(to)) return null;
-  const km = distanceKm(from, to);
-  return km < SAME_PLACE_KM ? null : km;
 }

@@ -1,11 +1,12 @@
-import { formatEstimate } from '@dayfarer/core/money';
 import type { ItineraryItem } from '@dayfarer/core/records';
 import { arrivalDayMark } from '@dayfarer/core/trips';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { formatDate } from '@/shared/format/dates';
-import { deviceLocale } from '@/shared/format/deviceLocale';
+import { formatRoughAmount } from '@/shared/format/money';
 import { formatDuration, formatTime } from '@/shared/format/times';
+import { RIDE_ICONS, routeOf } from '@/shared/stops/rides';
+import { useTimeColumnWidth } from '@/shared/stops/useTimeColumnWidth';
 import { Card } from '@/shared/ui/Card';
 import { classes } from '@/shared/ui/classes';
 import { CopyChip } from '@/shared/ui/CopyChip';
@@ -13,11 +14,6 @@ import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import type { Timing } from '../model/rows';
-import { RIDE_ICONS } from './rideIcons';
-
-const TIME_COLUMN_PX = deviceLocale.uses24HourClock ? 52 : 72;
-/** With larger text the time wraps, and leaves the title its room. */
-const WIDEST_SCALE = 1.7;
 
 interface StopCardProps {
   item: ItineraryItem;
@@ -30,8 +26,8 @@ interface StopCardProps {
 }
 
 export function StopCard({ item, timing, showsDate, onPress, handle }: StopCardProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const timeWidth = timing === 'untimed' ? 0 : TIME_COLUMN_PX * Math.min(fontScale, WIDEST_SCALE);
+  const columnWidth = useTimeColumnWidth();
+  const timeWidth = timing === 'untimed' ? 0 : columnWidth;
   const layout = classes(
     'min-h-[54px] flex-1 flex-row items-center py-2.5 pl-3.5',
     !handle && 'pr-3.5'
@@ -123,13 +119,6 @@ function factsOf(item: ItineraryItem): (string | false | null)[] {
     item.source === 'ai' && 'Suggested',
     routeOf(item) ?? (placeName !== null && !title.includes(placeName) && placeName),
     !!durationMin && formatDuration(durationMin),
-    isPriced &&
-      `about ${formatEstimate(estimatedCost, estimatedCurrency, deviceLocale.languageTag)}`,
+    isPriced && `about ${formatRoughAmount(estimatedCost, estimatedCurrency)}`,
   ];
-}
-
-function routeOf({ fromName, toName }: ItineraryItem): string | null {
-  if (fromName && toName) return `${fromName} → ${toName}`;
-  if (fromName) return `From ${fromName}`;
-  return toName && `To ${toName}`;
 }

@@ -2,7 +2,7 @@ import type { ClimateNote } from '@dayfarer/core/records';
 import { formatDate } from '@/shared/format/dates';
 import type { IconName } from '@/shared/ui/Icon';
 
-type Climate = Pick<ClimateNote, 'placeName' | 'month' | 'lowC' | 'highC' | 'monthlyRainMm'>;
+export type Climate = Pick<ClimateNote, 'placeName' | 'month' | 'lowC' | 'highC' | 'monthlyRainMm'>;
 
 const FAHRENHEIT_REGIONS = ['US', 'PR', 'BS', 'BZ', 'KY', 'PW'];
 const SOME_RAIN_FROM_MM = 40;

@@ -1,12 +1,11 @@
-import { byOrder } from '@dayfarer/core/order';
-import type { ClimateNote } from '@dayfarer/core/records';
+import { byOrder, type Ordered } from '@dayfarer/core/order';
 import { memo, type ReactNode } from 'react';
 import { deviceLocale } from '@/shared/format/deviceLocale';
 import { Banner } from '@/shared/ui/Banner';
-import { describeClimate } from '../model/climate';
+import { describeClimate, type Climate } from '../model/climate';
 
 interface ClimateNotesProps {
-  notes: readonly ClimateNote[];
+  notes: readonly (Ordered & Climate)[];
 }
 
 export const ClimateNotes = memo(function ClimateNotes({ notes }: ClimateNotesProps): ReactNode {

@@ -1,0 +1,44 @@
+import type { SuggestedItem, SuggestedStop } from '@dayfarer/core/api';
+
+interface Choice {
+  swaps: number;
+  isRemoved: boolean;
+}
+
+/** What the user changed in a preview, by the position of each item in the result. */
+export type Choices = Readonly<Record<number, Choice>>;
+
+export type Choose = (change: (choices: Choices) => Choices) => void;
+
+export interface Suggestion {
+  position: number;
+  /** The item, or the alternative that it was swapped for. */
+  stop: SuggestedStop;
+  canSwap: boolean;
+  isRemoved: boolean;
+}
+
+const UNCHANGED: Choice = { swaps: 0, isRemoved: false };
+
+export function withSwap(choices: Choices, position: number): Choices {
+  const choice = choices[position] ?? UNCHANGED;
+  return { ...choices, [position]: { ...choice, swaps: choice.swaps + 1 } };
+}
+
+export function withRemoved(choices: Choices, positions: number[], isRemoved: boolean): Choices {
+  const changed = positions.map((position) => [
+    position,
+    { ...(choices[position] ?? UNCHANGED), isRemoved },
+  ]);
+  return { ...choices, ...Object.fromEntries(changed) };
+}
+
+/** Swapping goes round an item's alternatives, and back to the item. */
+export function applyChoices(items: readonly SuggestedItem[], choices: Choices): Suggestion[] {
+  return items.map((item, position) => {
+    const { swaps, isRemoved } = choices[position] ?? UNCHANGED;
+    const options = [item, ...item.alternatives];
+    const stop = options[swaps % options.length] ?? item;
+    return { position, stop, canSwap: options.length > 1, isRemoved };
+  });
+}

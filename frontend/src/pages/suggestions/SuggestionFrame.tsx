@@ -1,0 +1,46 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { Fragment, type ReactNode } from 'react';
+import { useTrip } from '@/features/trips/model/useTrip';
+import { TripUnavailable } from '@/features/trips/ui/TripUnavailable';
+import type { PreviewProps } from '@/shared/ai/previewProps';
+import type { TripTab } from '@/shared/navigation/routes';
+import { useShowTrips } from '@/shared/navigation/useShowTrips';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { StackScreen } from '@/shared/ui/StackScreen';
+
+interface SuggestionFrameProps {
+  tripId: string;
+  /** Where the suggestions go. */
+  tab: TripTab;
+  children: (props: PreviewProps) => ReactNode;
+}
+
+/** Opens an AI tool's preview, for a trip that is there and can be edited. */
+export function SuggestionFrame({ tripId, tab, children }: SuggestionFrameProps): ReactNode {
+  const navigation = useNavigation();
+  const state = useTrip(tripId);
+  const showTrips = useShowTrips();
+  const onLeave = (): void => navigation.dispatch(StackActions.popTo('Trip', { tripId, tab }));
+
+  if (state.status !== 'ready') {
+    return <TripUnavailable status={state.status} onShowTrips={showTrips} />;
+  }
+  const { trip, canEdit } = state;
+  if (!canEdit) {
+    return (
+      <StackScreen title={trip.name}>
+        <EmptyState
+          icon="lock-outline"
+          tint="neutral"
+          title="This trip is read-only"
+          message="Nothing can be added to it until its owner has Premium again."
+          action={{ label: 'Open the trip', onPress: onLeave }}
+        />
+      </StackScreen>
+    );
+  }
+  // A result is made for the trip's dates, so it starts afresh if someone moves them meanwhile.
+  return (
+    <Fragment key={`${trip.startDate} ${trip.endDate}`}>{children({ trip, onLeave })}</Fragment>
+  );
+}
