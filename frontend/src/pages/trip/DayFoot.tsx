@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { DocumentChips } from '@/features/attachments/ui/DocumentChips';
+import { PhotoStrip } from '@/features/attachments/ui/PhotoStrip';
+import type { FileControls } from '@/features/attachments/ui/useFileSheets';
 import type { Day } from '@/features/itinerary/model/rows';
 import {
   newLodgingValues,
@@ -15,12 +18,14 @@ import type { TripTabProps } from './tripTabProps';
 
 interface DayFootProps extends Omit<TripTabProps, 'date'> {
   day: Day;
+  files: FileControls;
   onAddStop: () => void;
   onOpenLodging: (lodging: LodgingEntry | TypedLodging) => void;
 }
 
 /** What follows a day's stops. The list recycles it, so it keeps no state. */
-export function DayFoot({ trip, canEdit, day, onAddStop, onOpenLodging }: DayFootProps): ReactNode {
+export function DayFoot(props: DayFootProps): ReactNode {
+  const { trip, canEdit, day, files, onAddStop, onOpenLodging } = props;
   const { date, title } = day;
   const lodgings = usePlans((plans) => plans.inTrip('lodging', trip.id));
   const shown = lodgingsShownOn(date, trip, lodgings);
@@ -45,6 +50,14 @@ export function DayFoot({ trip, canEdit, day, onAddStop, onOpenLodging }: DayFoo
             onPress={onAddStop}
           />
         )}
+        {canEdit && date && (
+          <Chip
+            label="Attach"
+            aria-label={`Attach to ${title}`}
+            icon="paperclip"
+            onPress={() => files.attachTo(date)}
+          />
+        )}
         {canEdit && lacksLodging && (
           <Chip
             label="Lodging"
@@ -53,7 +66,9 @@ export function DayFoot({ trip, canEdit, day, onAddStop, onOpenLodging }: DayFoo
             onPress={() => onOpenLodging(newLodgingValues(trip, lodgings, date))}
           />
         )}
+        <DocumentChips trip={trip} date={date} onOpen={files.open} />
       </ChipRow>
+      <PhotoStrip trip={trip} date={date} onOpen={files.open} className="pt-2.5" />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { isWithin } from '@dayfarer/core/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useFileSheets } from '@/features/attachments/ui/useFileSheets';
 import { sectionOf, type Day } from '@/features/itinerary/model/rows';
 import { useItinerary } from '@/features/itinerary/model/useItinerary';
 import { ItineraryList } from '@/features/itinerary/ui/ItineraryList';
@@ -22,6 +23,7 @@ export function ItineraryTab({ trip, canEdit, date }: TripTabProps): ReactNode {
   const lodgingActions = useLodgingActions(trip.id);
   const [stopSheet, setStopSheet] = useState<OpenStopSheet | null>(null);
   const [lodging, setLodging] = useState<LodgingEntry | TypedLodging | null>(null);
+  const { controls: files, sheets: fileSheets } = useFileSheets(trip);
   const usualDate = isWithin(today, trip) ? today : trip.startDate;
 
   const controls = useMemo<StopControls>(
@@ -48,11 +50,12 @@ export function ItineraryTab({ trip, canEdit, date }: TripTabProps): ReactNode {
         trip={trip}
         canEdit={canEdit}
         day={day}
+        files={files}
         onAddStop={() => setStopSheet({ type: 'new', date: day.date })}
         onOpenLodging={setLodging}
       />
     ),
-    [trip, canEdit]
+    [trip, canEdit, files]
   );
 
   return (
@@ -69,6 +72,7 @@ export function ItineraryTab({ trip, canEdit, date }: TripTabProps): ReactNode {
       {lodging && (
         <LodgingSheet opened={lodging} actions={lodgingActions} onClose={() => setLodging(null)} />
       )}
+      {fileSheets}
     </TabFrame>
   );
 }

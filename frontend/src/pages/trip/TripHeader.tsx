@@ -2,6 +2,7 @@ import { byOrder } from '@dayfarer/core/order';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { useCoverPhoto } from '@/features/attachments/model/dayFiles';
 import type { OpenTrip } from '@/features/trips/model/useTrip';
 import { TripCover } from '@/features/trips/ui/TripCover';
 import { usePlans } from '@/shared/sync';
@@ -12,11 +13,12 @@ import { TripMenu } from './TripMenu';
 export function TripHeader(open: OpenTrip): ReactNode {
   const { trip } = open;
   const today = useToday();
+  const photoUri = useCoverPhoto(trip.id);
   const isInFront = useIsFocused();
   const destinations = usePlans((plans) => plans.inTrip('destination', trip.id));
   const names = [...destinations].sort(byOrder).map(({ name }) => name);
   return (
-    <TripCover trip={trip} today={today} destinationNames={[...new Set(names)]}>
+    <TripCover trip={trip} today={today} photoUri={photoUri} destinationNames={[...new Set(names)]}>
       {isInFront && <StatusBar style="light" />}
       <TripShareButton trip={trip} />
       <TripMenu {...open} />

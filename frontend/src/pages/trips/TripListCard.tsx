@@ -2,6 +2,7 @@ import { spendingOf } from '@dayfarer/core/money';
 import type { Trip } from '@dayfarer/core/records';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, type ReactNode } from 'react';
+import { useCoverPhoto } from '@/features/attachments/model/dayFiles';
 import { useIsTripRefused, useTrip } from '@/features/trips/model/useTrip';
 import { TripCard } from '@/features/trips/ui/TripCard';
 import { usePlans } from '@/shared/sync';
@@ -11,6 +12,7 @@ export const TripListCard = memo(function TripListCard({ trip }: { trip: Trip })
   const { id, homeCurrency } = trip;
   const navigation = useNavigation();
   const today = useToday();
+  const photoUri = useCoverPhoto(id);
   const isRefused = useIsTripRefused(id);
   const { status } = useTrip(id);
   const expenses = usePlans((plans) => plans.inTrip('expense', id));
@@ -19,6 +21,7 @@ export const TripListCard = memo(function TripListCard({ trip }: { trip: Trip })
     <TripCard
       trip={trip}
       today={today}
+      photoUri={photoUri}
       spending={status === 'ready' ? spending : null}
       isRefused={isRefused}
       onPress={() => navigation.navigate('Trip', { tripId: id })}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import type { PdfPreviewProps } from './pdfPreviewProps';
+
+export function PdfPreview({ fallback }: PdfPreviewProps): ReactNode {
+  return fallback;
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import type { PdfPreviewProps } from './pdfPreviewProps';
+
+export function PdfPreview({ uri, label, height, fallback }: PdfPreviewProps): ReactNode {
+  if (!navigator.pdfViewerEnabled) return fallback;
+  const style = { width: '100%', height, border: 0 };
+  return <iframe title={label} src={`${uri}#toolbar=0&view=FitH`} style={style} />;
+}
