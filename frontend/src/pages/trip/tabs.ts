@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { TripTab } from '@/shared/navigation/routes';
 import { ExpensesTab } from './ExpensesTab';
 import { ItineraryTab } from './ItineraryTab';
+import { JournalTab } from './JournalTab';
 import { PackingTab } from './PackingTab';
 import type { TripTabProps } from './tripTabProps';
 
@@ -16,4 +17,5 @@ export const TRIP_TABS: [TabEntry, ...TabEntry[]] = [
   { value: 'itinerary', label: 'Itinerary', Content: ItineraryTab },
   { value: 'packing', label: 'Packing', Content: PackingTab },
   { value: 'expenses', label: 'Expenses', Content: ExpensesTab },
+  { value: 'journal', label: 'Journal', Content: JournalTab },
 ];

@@ -10,6 +10,7 @@ interface DraftOptions {
   onSave: (text: string) => void;
   /** Text that it refuses is not saved, and stays in the field with the reason. */
   schema?: ZodType<string>;
+  saveWithinMs?: number;
 }
 
 interface DraftField {
@@ -24,9 +25,9 @@ interface DraftField {
  * Props for a text field that saves as it is typed. While it has the focus it shows the user's own
  * text, whatever a sync brings. Key the component by its record, so that a draft never changes hands.
  */
-export function useDraft({ value, onSave, schema }: DraftOptions): DraftField {
+export function useDraft({ value, onSave, schema, saveWithinMs }: DraftOptions): DraftField {
   const [draft, setDraft] = useState<string | null>(null);
-  const { saveSoon, flush } = useDelayedSave(onSave);
+  const { saveSoon, flush } = useDelayedSave(onSave, saveWithinMs);
   const error = draft === null ? undefined : schema?.safeParse(draft).error?.issues[0]?.message;
 
   return {
@@ -50,7 +51,7 @@ interface DelayedSave {
   flush: () => void;
 }
 
-function useDelayedSave(onSave: (text: string) => void): DelayedSave {
+function useDelayedSave(onSave: (text: string) => void, withinMs = SAVE_WITHIN_MS): DelayedSave {
   const waiting = useRef<{ text?: string; timer?: ReturnType<typeof setTimeout> }>({});
   const latestSave = useRef(onSave);
   useLayoutEffect(() => {
@@ -73,7 +74,7 @@ function useDelayedSave(onSave: (text: string) => void): DelayedSave {
   }, [flush]);
 
   function saveSoon(text: string | undefined): void {
-    waiting.current = { text, timer: waiting.current.timer ?? setTimeout(flush, SAVE_WITHIN_MS) };
+    waiting.current = { text, timer: waiting.current.timer ?? setTimeout(flush, withinMs) };
   }
 
   return { saveSoon, flush };

@@ -1,0 +1,61 @@
+import { LIMITS } from '@dayfarer/core/limits';
+import type { JournalEntry } from '@dayfarer/core/records';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Workspace } from '@/shared/sync';
+import { mergeTexts, type Version } from './versions';
+
+/** An entry, which may not exist yet. */
+export type EntryPlace = Pick<JournalEntry, 'id' | 'tripId' | 'dayDate'>;
+type Seen = Pick<JournalEntry, 'text' | 'textId'>;
+
+/**
+ * One person's writing in an entry. It holds on to the text that they have before them, so a save
+ * replaces that one, and never a text that a sync has brought in the meantime.
+ */
+export class EntryDraft {
+  readonly seen: StoreApi<Seen>;
+
+  constructor(
+    private readonly workspace: Pick<Workspace, 'plans' | 'write'>,
+    private readonly place: EntryPlace,
+    private readonly newId: () => string,
+    shown: Seen | undefined
+  ) {
+    this.seen = createStore<Seen>(() => ({
+      text: shown?.text ?? '',
+      textId: shown?.textId ?? null,
+    }));
+  }
+
+  save(text: string): void {
+    if (text !== this.seen.getState().text) this.write(text);
+  }
+
+  /** False, and nothing changes, if the two would not fit in one entry. */
+  merge(version: Version): boolean {
+    const text = mergeTexts(this.seen.getState().text, version.text);
+    if (text.length > LIMITS.journalLength) return false;
+    this.write(text, version);
+    return true;
+  }
+
+  dismiss(version: Version): void {
+    this.write(this.seen.getState().text, version);
+  }
+
+  private write(text: string, settled?: Version): void {
+    const { write, plans } = this.workspace;
+    const entry = plans().findEvenIfDeleted('journalEntry', this.place);
+    // What was settled offline stays in `otherTexts` until the next sync, so each save repeats it.
+    const settledBefore = (entry?.otherTexts ?? []).filter(({ textId }) =>
+      entry?.replacesTextIds.includes(textId)
+    );
+    const replaced = [this.seen.getState(), settled, ...settledBefore];
+    const replacesTextIds = replaced.flatMap((each) => each?.textId ?? []);
+    const written = { text, textId: this.newId() };
+    const fields = { ...written, replacesTextIds, deleted: false };
+    if (entry) write.update('journalEntry', entry, fields);
+    else write.create('journalEntry', { ...this.place, ...fields });
+    this.seen.setState(written);
+  }
+}

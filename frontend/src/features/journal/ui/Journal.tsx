@@ -1,0 +1,31 @@
+import type { CalendarDate } from '@dayfarer/core/dates';
+import type { Trip } from '@dayfarer/core/records';
+import { useMemo, useState, type ReactNode } from 'react';
+import { usePlans } from '@/shared/sync';
+import { ScreenList } from '@/shared/ui/ScreenList';
+import { dayPages, indexOfDate, journalPages } from '../model/pages';
+import { PageCard, type PageCardProps } from './PageCard';
+
+interface JournalProps extends Omit<PageCardProps, 'page'> {
+  trip: Trip;
+  /** The day to open at. */
+  firstDate?: CalendarDate;
+}
+
+export function Journal({ trip, firstDate, ...card }: JournalProps): ReactNode {
+  const entries = usePlans((plans) => plans.inTrip('journalEntry', trip.id));
+  const destinations = usePlans((plans) => plans.inTrip('destination', trip.id));
+  const days = useMemo(() => dayPages(trip, destinations), [trip, destinations]);
+  const pages = useMemo(() => journalPages(trip, days, entries), [trip, days, entries]);
+  const [firstIndex] = useState(() => indexOfDate(pages, firstDate));
+
+  return (
+    <ScreenList
+      testID="journal-trip-list"
+      data={pages}
+      initialScrollIndex={firstIndex > 0 ? firstIndex : undefined}
+      keyExtractor={({ place }) => place.id}
+      renderItem={({ item }) => <PageCard page={item} {...card} />}
+    />
+  );
+}
