@@ -21,6 +21,8 @@ export interface KindRules<Values> {
   ownerOnly?: true;
   /** Fields that only make sense together: a device that writes one writes them all. */
   together?: readonly (readonly (keyof Values & string)[])[];
+  /** Lists that the server adds up across changes, so no change's share may be left unsent. */
+  cumulative?: readonly (keyof Values & string)[];
   /** Fields that hold the id of another record in the same scope, with that record's kind. */
   references?: Partial<Record<keyof Values & string, string>>;
   /** Defaults that depend on who creates the record, and where. */

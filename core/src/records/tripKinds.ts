@@ -232,4 +232,5 @@ export const journalEntry = defineKind({
     otherTexts: z.array(z.object({ textId: idSchema, text: z.string() })).default([]),
   },
   together: [['text', 'textId', 'replacesTextIds']],
+  cumulative: ['replacesTextIds'],
 });

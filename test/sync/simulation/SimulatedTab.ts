@@ -36,7 +36,7 @@ export class SimulatedTab {
     storage.beforeWrite = (key, value) => {
       run.writesLeft -= 1;
       if (run.writesLeft < 0) throw new Error('The app has crashed.');
-      world.ledger.noteStored(key, value);
+      world.ledger.noteStored(device, key, value);
     };
 
     const direct = transportTo(world.server, device.user);

@@ -6,12 +6,25 @@ const contentOf = (change) => `${keyOf(change)} ${JSON.stringify(change.fields)}
 /** Watches storage and the wire from outside, to say afterwards what must have become of each edit. */
 export function createLedger() {
   const stored = new Map();
+  const seen = new Set();
   const accepted = [];
 
   return {
-    noteStored(key, value) {
+    noteStored(device, key, value) {
       if (!key.includes('/outbox/') || value === undefined) return;
-      for (const { change } of JSON.parse(value)) stored.set(contentOf(change), change);
+      for (const { id, change } of JSON.parse(value)) {
+        if (seen.has(id)) continue;
+        seen.add(id);
+        // A device's edit that rewrites the same fields answers for its earlier one.
+        const rewritten = [...stored].filter(
+          ([, earlier]) =>
+            earlier.device === device &&
+            keyOf(earlier) === keyOf(change) &&
+            Object.keys(earlier.fields).every((name) => name in change.fields)
+        );
+        for (const [content] of rewritten) stored.delete(content);
+        stored.set(contentOf(change), { ...change, device });
+      }
     },
 
     notePush(changes, { refused }) {

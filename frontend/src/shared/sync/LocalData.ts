@@ -119,7 +119,7 @@ export class LocalData {
   }
 
   enqueue(changes: readonly Change[]): void {
-    this.outbox.add(changes.map((change) => ({ change })));
+    this.outbox.addEdit(changes);
     void this.saveQueue();
   }
 

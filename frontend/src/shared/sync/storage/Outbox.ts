@@ -1,9 +1,10 @@
-import { changeSchema } from '@dayfarer/core/api';
+import { changeSchema, type Change } from '@dayfarer/core/api';
 import { compareText } from '@dayfarer/core/text';
 import { z } from 'zod';
 import { createLine, parseStored, type KeyValueStorage } from '@/shared/services';
 import { inBatches } from '../inBatches';
 import { keyOf } from '../heldRecord';
+import { supersede } from '../supersede';
 
 /** Marks unsent work whose trip is gone. It is kept to be saved, and shown nowhere else. */
 export const TRIP_LOST_CODE = 'trip_lost';
@@ -51,6 +52,17 @@ export class Outbox {
     return this.byRecord.get(key) ?? [];
   }
 
+  /** An edit that rewrites the one just before it takes its place. */
+  addEdit(changes: readonly Change[]): void {
+    const [first, ...rest] = changes;
+    const [last, ...others] = [...this.edits.values()].at(-1) ?? [];
+    // Cutting a change out of a larger edit could be stored before its successor is.
+    const isReplaceable = last && !last.refusal && others.length === 0;
+    const both = first && isReplaceable ? supersede(last.change, first) : null;
+    if (both) this.revise((entry) => (entry === last ? null : entry));
+    this.add((both ? [both, ...rest] : changes).map((change) => ({ change })));
+  }
+
   add(entries: readonly Omit<Entry, 'id'>[]): void {
     for (const batch of inBatches(entries)) {
       this.lastNumber += 1;
@@ -90,7 +102,9 @@ export class Outbox {
         .filter((name) => this.edits.has(name))
         .map((name): [string, string] => [name, JSON.stringify(this.edits.get(name))]);
       try {
-        await Promise.all([this.storage.removeMany(gone), this.storage.setMany(written)]);
+        // An edit is stored before the one that it supersedes is removed.
+        await this.storage.setMany(written);
+        await this.storage.removeMany(gone);
         return true;
       } catch (error) {
         for (const name of names) this.unsaved.add(name);
