@@ -1,0 +1,2 @@
+export { calendarRoutes } from './routes';
+export { readTripCalendar } from './writing/tripCalendar';

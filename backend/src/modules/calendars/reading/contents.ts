@@ -1,0 +1,62 @@
+import { LIMITS } from '@dayfarer/core/limits';
+import { latitudeSchema, longitudeSchema } from '@dayfarer/core/records';
+import { z } from 'zod';
+import { EXTRAS_PROPERTY, unpackExtras, type Extras } from '../ownEvents';
+import { bookingIn, type Booking } from './bookings';
+import { textOf, valueOf, type Component } from './components';
+
+/** What an event says, apart from when it is, cut to what a trip can store. */
+export interface Contents {
+  title: string;
+  placeName: string | null;
+  address: string;
+  note: string;
+  lat: number | null;
+  lng: number | null;
+  booking: Booking;
+  /** Set on an event that Dayfarer exported. */
+  extras: Extras | undefined;
+  isShortened: boolean;
+}
+
+const pointSchema = z.tuple([latitudeSchema, longitudeSchema]).optional();
+
+export function contentsOf(source: Component): Contents {
+  const extras = unpackExtras(textOf(source, EXTRAS_PROPERTY));
+  const summary = oneLine(textOf(source, 'summary')) || 'Untitled event';
+  const location = oneLine(textOf(source, 'location').replace(/\n+/g, ', '));
+  const description = textOf(source, 'description')
+    .replace(extras?.preface ?? '', '')
+    .replaceAll('\0', '')
+    .trim();
+
+  const title = shortened(summary, LIMITS.titleLength);
+  const place = shortened(location, LIMITS.titleLength);
+  const address = shortened(location, LIMITS.addressLength);
+  const note = shortened(description, LIMITS.noteLength);
+  const [lat = null, lng = null] = pointSchema.safeParse(valueOf(source, 'geo')).data ?? [];
+  const { ride, fromName, toName, confirmationCode } =
+    extras ?? bookingIn({ title, location: place, note });
+  const keptLocation = extras?.kind === 'lodging' ? address : place;
+  return {
+    title,
+    placeName: place === '' || place === fromName ? null : place,
+    address,
+    note,
+    lat,
+    lng,
+    booking: { ride, fromName, toName, confirmationCode },
+    extras,
+    isShortened: title !== summary || keptLocation !== location || note !== description,
+  };
+}
+
+function oneLine(text: string): string {
+  return text.replace(/\p{Cc}+/gu, ' ').trim();
+}
+
+function shortened(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  // The cut must not leave half of a character that takes two units.
+  return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}

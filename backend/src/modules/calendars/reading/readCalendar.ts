@@ -1,0 +1,65 @@
+import type { CalendarImport, ImportedItem, ImportedLodging } from '@dayfarer/core/api';
+import type { DateRange } from '@dayfarer/core/dates';
+import { compareText } from '@dayfarer/core/text';
+import { remembering } from '../zones';
+import { childrenOf, parseCalendars } from './components';
+import { contentsOf, type Contents } from './contents';
+import { Effort } from './effort';
+import { readEvents } from './events';
+import { noticesOf } from './notices';
+import { itemFor, lodgingFor } from './records';
+import { selectOccurrences } from './selection';
+import { zoneLookupFor } from './zoneNames';
+
+interface ReadingOptions {
+  tz: string;
+  otherZones?: readonly string[];
+  trip?: DateRange;
+}
+
+/** What an iCalendar file would add to a trip. Throws `invalid` for a file that is none. */
+export async function readCalendar(
+  bytes: Buffer,
+  { tz, otherZones = [], trip }: ReadingOptions
+): Promise<CalendarImport> {
+  const effort = new Effort();
+  const { calendars, isWhole } = await parseCalendars(bytes, effort);
+  const zoneNamed = zoneLookupFor(childrenOf(calendars, 'vtimezone'), effort);
+  const { families, unreadable } = await readEvents(calendars, zoneNamed, effort);
+  const { shown, ...leftOut } = await selectOccurrences(families, trip, effort);
+
+  const items: ImportedItem[] = [];
+  const lodgings: ImportedLodging[] = [];
+  const read = new Set<Contents>();
+  const contentsOnce = remembering(contentsOf);
+  for (const occurrence of shown) {
+    await effort.giveWay();
+    const contents = contentsOnce(occurrence.event.source);
+    const kind = contents.extras?.kind;
+    if (kind === 'trip') continue;
+    read.add(contents);
+    if (kind === 'lodging') lodgings.push(lodgingFor(occurrence, contents));
+    else
+      items.push(joiningLate(itemFor(occurrence, contents, { tz, otherZones, zoneNamed }), trip));
+  }
+
+  const omissions = {
+    ...leftOut,
+    isWhole,
+    unreadable: unreadable + leftOut.unreadable,
+    shortened: [...read].filter(({ isShortened }) => isShortened).length,
+    garbled: [...read].some(({ title, address, note }) => (title + address + note).includes('�')),
+  };
+  return { items: items.sort(byStart), lodgings, notices: noticesOf(omissions, shown.length) };
+}
+
+/** An event of several days that is already on when the trip begins goes on its first day. */
+function joiningLate(item: ImportedItem, trip: DateRange | undefined): ImportedItem {
+  if (!trip || item.time || item.ride || !item.arrivalDate) return item;
+  const isOn = item.dayDate < trip.startDate && item.arrivalDate >= trip.startDate;
+  return isOn ? { ...item, dayDate: trip.startDate } : item;
+}
+
+function byStart(a: ImportedItem, b: ImportedItem): number {
+  return compareText(a.dayDate, b.dayDate) || compareText(a.time ?? '', b.time ?? '');
+}

@@ -1,0 +1,44 @@
+import type { CalendarDate, DateRange } from '@dayfarer/core/dates';
+import { distanceKm } from '@dayfarer/core/geo';
+import type { Destination, ItineraryItem } from '@dayfarer/core/records';
+import { destinationNamedIn, destinationOn, staysOf } from '@dayfarer/core/trips';
+import { locateDestination } from '../../places';
+import { wellKnownTownIn } from '../towns';
+import { remembering } from '../zones';
+
+export type ItemZones = Pick<ItineraryItem, 'tz' | 'arrivalTz'>;
+
+/** A town further off than this only shares its name with a station, as Victoria does. */
+const OVERLAND_KM = 2000;
+
+/** Tells the zones of an item's two times. One is null where nothing says where the time is. */
+export function zoneFinderFor(
+  trip: DateRange,
+  destinations: readonly Destination[]
+): (item: ItineraryItem) => ItemZones {
+  const stays = staysOf(trip, destinations);
+  const locate = remembering(locateDestination);
+  const townIn = remembering(wellKnownTownIn);
+
+  function zoneOfEnd(
+    ride: ItineraryItem['ride'],
+    name: string | null,
+    date: CalendarDate | null
+  ): string | null {
+    const stay = date ? destinationOn(stays, date) : undefined;
+    if (!ride) return stay?.tz ?? null;
+    const named = destinationNamedIn(destinations, name)?.tz;
+    if (named) return named;
+
+    const town = townIn(name);
+    // A flight can begin or end anywhere, so the day's destination says nothing about it.
+    if (ride === 'flight') return town?.tz ?? null;
+    const here = stay && locate(stay);
+    return town && here && distanceKm(town, here) < OVERLAND_KM ? town.tz : (stay?.tz ?? null);
+  }
+
+  return ({ ride, tz, arrivalTz, fromName, toName, dayDate, arrivalDate }) => ({
+    tz: tz ?? zoneOfEnd(ride, fromName, dayDate),
+    arrivalTz: arrivalTz ?? zoneOfEnd(ride, toName, arrivalDate ?? dayDate),
+  });
+}
