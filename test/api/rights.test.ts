@@ -1,6 +1,7 @@
 import { isTripPart, KIND_NAMES } from '@dayfarer/core/records';
 import { createServer } from '../../backend/src/server';
 import { newEmail } from '../support/apiClient';
+import { vcalendar } from '../support/calendarFiles';
 import { create, createIn, edit, newTask } from '../support/changes';
 import { describeOnEachStore } from '../support/eachStore';
 import { attachFile, pdfBytes } from '../support/files';
@@ -35,6 +36,7 @@ const ROUTE_RIGHTS: Record<string, [string[], ((scene: Scene) => Call | Promise<
   ],
   'DELETE /auth/sessions/current': [SIGNED_IN],
   'GET /me': [SIGNED_IN],
+  'GET /me/export': [SIGNED_IN],
   'DELETE /me': [SIGNED_IN],
   'POST /sync/push': [SIGNED_IN, () => ({ body: { changes: [] } })],
   'POST /sync/pull': [SIGNED_IN, () => ({ body: { cursor: null } })],
@@ -58,6 +60,8 @@ const ROUTE_RIGHTS: Record<string, [string[], ((scene: Scene) => Call | Promise<
   'POST /support-requests': [SIGNED_IN, () => ({ body: { subject: 'Hi', message: 'Help' } })],
   'POST /ai-jobs': [MEMBERS, ({ trip }) => ({ body: { kind: 'journal', tripId: trip.id } })],
   'GET /ai-jobs/:id': [MEMBERS, ownersAiJob],
+  'POST /calendar-imports': [SIGNED_IN, () => ({ body: vcalendar() })],
+  'GET /trips/:tripId/calendar': [MEMBERS],
 };
 
 const date = '2027-04-06';

@@ -15,10 +15,12 @@ import { ApiError, signedOut } from '../../common/errors';
 import type { Stores, Transaction } from '../../services';
 import { altersValues, saveRecords, syncRecordOf, tripKey } from './saving';
 import { restamp } from './stamps';
-import type { MergeableRecord, RecordKey } from './store';
+import type { MergeableRecord, RecordKey, Room, VersionedRecord } from './store';
 
 /** The kinds whose `Ref` tells their scope. */
 type LocatedKind = 'user' | 'trip' | TripPartKind;
+
+const PAGE: Room = { count: 1000, bytes: 1_000_000 };
 
 /** A deleted record is returned too. */
 export async function readRecord<K extends LocatedKind>(
@@ -45,6 +47,23 @@ export async function listRecords<K extends Kind>(
 ): Promise<Entity<K>[]> {
   const records = await stores.records.since(kind, [{ scopeId, after: 0 }]);
   return records.filter(({ fields }) => !fields.deleted).map(entityOf<K>);
+}
+
+/** All of a scope's records of one kind, deleted ones too, for more than should be held at once. */
+export async function* recordPages<K extends Kind>(
+  stores: Stores,
+  kind: K,
+  scopeId: string
+): AsyncGenerator<Entity<K>[]> {
+  // An edit between two pages gives a record a later version, under which it would come again.
+  const seen = new Set<string>();
+  let after: number | undefined = 0;
+  while (after !== undefined) {
+    const page: VersionedRecord[] = await stores.records.since(kind, [{ scopeId, after }], PAGE);
+    yield page.filter(({ id }) => !seen.has(id)).map(entityOf<K>);
+    for (const { id } of page) seen.add(id);
+    after = page.at(-1)?.version;
+  }
 }
 
 export async function tripIdsOf(stores: Stores, userId: string): Promise<string[]> {

@@ -1,4 +1,11 @@
-export { listRecords, listTrips, readAccount, readRecord, writeRecord } from './entities';
+export {
+  listRecords,
+  listTrips,
+  readAccount,
+  readRecord,
+  recordPages,
+  writeRecord,
+} from './entities';
 export { lockAccount, lockScopes } from './locks';
 export { createPostgresRecordStore } from './postgresRecordStore';
 export { createPostgresScopeStore } from './postgresScopeStore';
