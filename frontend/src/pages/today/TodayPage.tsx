@@ -12,6 +12,7 @@ import { AddButton } from '@/shared/ui/AddButton';
 import { TabScreen } from '@/shared/ui/TabScreen';
 import { SearchButton } from '../search/SearchButton';
 import { useOpenTask } from '../task/useOpenTask';
+import { TodayTrips } from './TodayTrips';
 
 // A longer date would push the streak and XP onto a line of their own.
 const DATE_ROOM = 18;
@@ -24,7 +25,12 @@ export function TodayPage(): ReactNode {
   const [adding, setAdding] = useState(false);
   const add = (): void => setAdding(true);
 
-  const aboveTasks = <View className="gap-3">{hasReminders && <PermissionBanner />}</View>;
+  const aboveTasks = (
+    <View className="gap-3">
+      {hasReminders && <PermissionBanner />}
+      <TodayTrips today={today} />
+    </View>
+  );
 
   return (
     <TabScreen

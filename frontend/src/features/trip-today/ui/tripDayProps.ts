@@ -1,0 +1,7 @@
+import type { CalendarDate } from '@dayfarer/core/dates';
+import type { Trip } from '@dayfarer/core/records';
+
+export interface TripDayProps {
+  trip: Trip;
+  today: CalendarDate;
+}

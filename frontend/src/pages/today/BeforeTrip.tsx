@@ -1,0 +1,23 @@
+import { countdownOf } from '@dayfarer/core/trips';
+import type { ReactNode } from 'react';
+import { progressOf } from '@/features/packing/model/checklist';
+import { nightsToBook } from '@/features/trip-today/model/nightsToBook';
+import { Preparations } from '@/features/trip-today/ui/Preparations';
+import { TripFrame } from '@/features/trip-today/ui/TripFrame';
+import { usePlans } from '@/shared/sync';
+import type { TripCardProps } from './tripCardProps';
+
+export function BeforeTrip({ trip, today, cover, links }: TripCardProps): ReactNode {
+  const packingList = usePlans((plans) => plans.inTrip('packingItem', trip.id));
+  const nights = usePlans((plans) => nightsToBook(plans, trip));
+  return (
+    <TripFrame {...cover} when={countdownOf(trip, today)}>
+      <Preparations
+        packing={progressOf(packingList)}
+        nightsToBook={nights.length}
+        onPack={() => links.openTab('packing')}
+        onBook={() => links.bookNight(nights[0])}
+      />
+    </TripFrame>
+  );
+}

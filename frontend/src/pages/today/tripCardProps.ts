@@ -1,0 +1,8 @@
+import type { TripDayProps } from '@/features/trip-today/ui/tripDayProps';
+import type { TripCoverProps } from '@/features/trip-today/ui/TripFrame';
+import type { TripLinks } from './useTripLinks';
+
+export interface TripCardProps extends TripDayProps {
+  cover: TripCoverProps;
+  links: TripLinks;
+}
