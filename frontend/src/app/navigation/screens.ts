@@ -11,6 +11,7 @@ import { SharePage } from '@/pages/share/SharePage';
 import { SubscriptionPage } from '@/pages/subscription/SubscriptionPage';
 import { SuggestedPackingPage } from '@/pages/suggestions/SuggestedPackingPage';
 import { SuggestedPlanPage } from '@/pages/suggestions/SuggestedPlanPage';
+import { SuggestedSummaryPage } from '@/pages/suggestions/SuggestedSummaryPage';
 import { SupportPage } from '@/pages/support/SupportPage';
 import { SyncPage } from '@/pages/sync/SyncPage';
 import { TaskPage } from '@/pages/task/TaskPage';
@@ -48,6 +49,11 @@ export const STACK_SCREENS: StackScreens = {
     page: SuggestedPackingPage,
     path: 'trips/:tripId/suggested-packing',
     title: 'Suggested packing',
+  },
+  SuggestedSummary: {
+    page: SuggestedSummaryPage,
+    path: 'trips/:tripId/suggested-summary',
+    title: 'Suggested summary',
   },
   Share: { page: SharePage, path: 'trips/:tripId/share', title: 'Share' },
   Invite: { page: InvitePage, path: 'invites/:inviteId', title: 'Invite' },

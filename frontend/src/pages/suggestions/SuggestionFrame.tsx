@@ -20,7 +20,8 @@ export function SuggestionFrame({ tripId, tab, children }: SuggestionFrameProps)
   const navigation = useNavigation();
   const state = useTrip(tripId);
   const showTrips = useShowTrips();
-  const onLeave = (): void => navigation.dispatch(StackActions.popTo('Trip', { tripId, tab }));
+  const onLeave = (): void =>
+    navigation.dispatch(StackActions.popTo('Trip', { tripId, tab }, { merge: true }));
 
   if (state.status !== 'ready') {
     return <TripUnavailable status={state.status} onShowTrips={showTrips} />;

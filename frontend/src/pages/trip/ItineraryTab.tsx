@@ -1,6 +1,7 @@
 import { isWithin } from '@dayfarer/core/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { BuildWithAi } from '@/features/ai-plan/ui/BuildWithAi';
 import { useFileSheets } from '@/features/attachments/ui/useFileSheets';
 import { sectionOf, type Day } from '@/features/itinerary/model/rows';
 import { useItinerary } from '@/features/itinerary/model/useItinerary';
@@ -59,7 +60,7 @@ export function ItineraryTab({ trip, canEdit, date }: TripTabProps): ReactNode {
   );
 
   return (
-    <TabFrame>
+    <TabFrame footer={canEdit && <BuildWithAi trip={trip} />}>
       <ItineraryList
         itinerary={itinerary}
         today={today}

@@ -1,4 +1,5 @@
 import { useCallback, useState, type ReactNode } from 'react';
+import { SummarizeWithAi } from '@/features/ai-summary/ui/SummarizeWithAi';
 import { PhotoStrip } from '@/features/attachments/ui/PhotoStrip';
 import { useFileSheets } from '@/features/attachments/ui/useFileSheets';
 import type { JournalPage } from '@/features/journal/model/pages';
@@ -41,7 +42,7 @@ export function JournalTab({ trip, canEdit, date }: TripTabProps): ReactNode {
   );
 
   return (
-    <TabFrame>
+    <TabFrame footer={canEdit && <SummarizeWithAi trip={trip} />}>
       <Journal
         trip={trip}
         canEdit={canEdit}

@@ -1,9 +1,10 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import type { Trip } from '@dayfarer/core/records';
-import { useMemo, useState, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { usePlans } from '@/shared/sync';
 import { ScreenList } from '@/shared/ui/ScreenList';
-import { dayPages, indexOfDate, journalPages } from '../model/pages';
+import { dayPages, indexOfDate, journalPages, type JournalPage } from '../model/pages';
 import { PageCard, type PageCardProps } from './PageCard';
 
 interface JournalProps extends Omit<PageCardProps, 'page'> {
@@ -19,8 +20,18 @@ export function Journal({ trip, firstDate, ...card }: JournalProps): ReactNode {
   const pages = useMemo(() => journalPages(trip, days, entries), [trip, days, entries]);
   const [firstIndex] = useState(() => indexOfDate(pages, firstDate));
 
+  const list = useRef<FlashListRef<JournalPage>>(null);
+  const generatedIds = entries.flatMap(({ generatedTextId }) => generatedTextId ?? []);
+  const seenIds = useRef(generatedIds);
+  useEffect(() => {
+    const hasNewSummary = generatedIds.some((id) => !seenIds.current.includes(id));
+    if (hasNewSummary) list.current?.scrollToTop({ animated: false });
+    seenIds.current = generatedIds;
+  });
+
   return (
     <ScreenList
+      ref={list}
       testID="journal-trip-list"
       data={pages}
       initialScrollIndex={firstIndex > 0 ? firstIndex : undefined}
