@@ -14,6 +14,8 @@ export default defineConfig({
   use: {
     ...PHONE,
     launchOptions: LAUNCH_OPTIONS,
+    // Storing the app would slow every test. Those that need it allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

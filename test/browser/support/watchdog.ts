@@ -6,7 +6,7 @@ const FAILED_CALL = /^Failed to load resource: (net::ERR_|the server responded w
 /** Collects what no test may cause: console errors and warnings, crashes, calls to other hosts. */
 export function createWatchdog(serverUrl: string) {
   const problems: string[] = [];
-  const allowed: RegExp[] = [];
+  const allowed: RegExp[] = [/Service Worker registration blocked by Playwright/];
 
   function noteMessage(message: ConsoleMessage) {
     if (!['error', 'warning'].includes(message.type())) return;
