@@ -63,6 +63,13 @@ describeInMemory('arranging stops', (server) => {
     expect(stop('Sleeper').arrivalDate).toBe('2027-06-11');
   });
 
+  test('an event of two days that is given another day still lasts two', async () => {
+    const { phone, add, stop } = await plannedTrip();
+    add('itineraryItem', { title: 'Festival', dayDate: MONDAY, arrivalDate: TUESDAY });
+    editStop(phone, stop('Festival'), { dayDate: '2027-06-09' });
+    expect(stop('Festival').arrivalDate).toBe('2027-06-10');
+  });
+
   test('a stop always lands in the gap where it was dropped', async () => {
     const { phone, rows, stop } = await plannedTrip();
     const title = fc.constantFrom('Castle', 'Lunch', 'Dinner', 'Tower', 'Fado');
@@ -82,13 +89,16 @@ describeInMemory('arranging stops', (server) => {
     );
   });
 
-  test('a step up or down crosses into the next day, and stops at the top', async () => {
-    const { rows, stop } = await plannedTrip();
+  test('a step up or down crosses into the next day, and is not offered where nothing would move', async () => {
+    const { rows, stop, add } = await plannedTrip();
+    add('itineraryItem', { title: 'An idea' });
+    add('itineraryItem', { title: 'Left behind', dayDate: '2027-06-20' });
     function step(title, direction) {
       const all = rows();
       const from = all.findIndex((row) => row.key === stop(title).id);
       return targetOf(all, from, adjacentSlot(all, from, direction));
     }
+    expect(step('Left behind', -1)).toBeNull();
     expect(step('Castle', -1)).toBeNull();
     expect(step('Castle', 1)).toEqual({ dayDate: MONDAY, beforeId: stop('Dinner').id });
     expect(step('Dinner', 1)).toEqual({ dayDate: TUESDAY, beforeId: stop('Tower').id });

@@ -42,11 +42,18 @@ export function targetOf(
   slot: number
 ): StopTarget | null {
   const [lifted, below] = [rows[from], rows[slot]];
-  if (lifted?.type !== 'stop' || !below || slot === from + 1) return null;
-  return {
-    dayDate: below.day === lifted.day ? lifted.item.dayDate : below.day.date,
-    beforeId: below.type === 'stop' ? below.item.id : null,
-  };
+  if (lifted?.type !== 'stop' || !below) return null;
+  // Within Unscheduled a stop keeps its date, so it moves only among those that share it.
+  const dayDate = below.day === lifted.day ? lifted.item.dayDate : below.day.date;
+  const nextStopFrom = (index: number): string | null =>
+    rows
+      .slice(index)
+      .find((row) => row.type === 'stop' && row !== lifted && row.item.dayDate === dayDate)?.key ??
+    null;
+
+  const beforeId = nextStopFrom(slot);
+  const stays = dayDate === lifted.item.dayDate && beforeId === nextStopFrom(from);
+  return stays ? null : { dayDate, beforeId };
 }
 
 /** How far a row steps aside to open the slot. */

@@ -33,10 +33,12 @@ export function addStop(editor: Editor, tripId: string, fields: NewFields<'itine
 /** A stop that gets another day or time moves to where that time says. */
 export function editStop(editor: Editor, opened: ItineraryItem, changes: StopChanges): void {
   const item = editor.plans().find('itineraryItem', opened) ?? opened;
-  const { dayDate, time } = { ...item, ...changes };
+  const { dayDate, time, ride } = { ...item, ...changes };
   const moves = dayDate !== item.dayDate || (time !== null && time !== item.time);
   const writes = moves ? placeByTime(neighboursOn(editor, item, dayDate), item.id, time) : [];
-  writeStop(editor, item, changes, writes);
+  // Only a ride's form shows the date on which it ends. An imported event's follows its start.
+  const end = ride ? {} : { arrivalDate: arrivalAfterMove(item, dayDate) };
+  writeStop(editor, item, { ...end, ...changes }, writes);
 }
 
 /** Returns the way back. */
