@@ -1,4 +1,5 @@
 import { ApiError } from '@/shared/api';
+import { removeAll } from '@/shared/services';
 import { InvalidRecordError } from '@/shared/sync';
 import { discardScope, retryScope } from '@/shared/sync/exchange/refusals';
 import { edit, newTask, newTrip } from '../support/changes';
@@ -74,6 +75,17 @@ describeInMemory('a change that cannot be synced', (server) => {
     expect(phone.notSynced()).toMatchObject([
       { tripName: 'Kyoto', isTripLost: true, changes: [{ title: 'Tea ceremony' }] },
     ]);
+  });
+
+  test('does not report its trip as lost before the first pull of a new session', async () => {
+    const { trip, phone } = await collaboratorsPhone();
+    phone.write.update('trip', trip, { name: 'Mine now' });
+    await phone.sync();
+    await removeAll(phone.local.options.cache);
+
+    const restarted = await phone.restart();
+
+    expect(restarted.notSynced()).toMatchObject([{ tripId: trip.id, isTripLost: false }]);
   });
 
   test('is singled out when a proxy turns its whole batch away, and Retry keeps its stamp', async () => {

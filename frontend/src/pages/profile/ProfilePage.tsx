@@ -5,7 +5,8 @@ import { usePlanName } from '@/features/premium/model/useOffer';
 import { useSignOut } from '@/features/profile/model/useSignOut';
 import { ProfileHeader } from '@/features/profile/ui/ProfileHeader';
 import { ProgressCard } from '@/features/progress/ui/ProgressCard';
-import { useSyncStatus, useUnsentCount } from '@/features/sync-status/model/useSyncStatus';
+import { useSyncStatus } from '@/features/sync-status/model/useSyncStatus';
+import { useUnsentCounts } from '@/features/sync-status/model/useUnsentCounts';
 import { usePlans } from '@/shared/sync';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
@@ -20,7 +21,7 @@ export function ProfilePage(): ReactNode {
   );
   const planName = usePlanName();
   const sync = useSyncStatus();
-  const signOut = useSignOut(useUnsentCount());
+  const signOut = useSignOut(useUnsentCounts());
 
   return (
     <Screen header={<ProfileHeader account={account} />} testID="profile-home-screen">

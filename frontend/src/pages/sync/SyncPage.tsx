@@ -1,8 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLostWork } from '@/features/sync-status/model/useLostWork';
 import { useRefusedWorkActions } from '@/features/sync-status/model/useRefusedWorkActions';
 import { useSyncStatus } from '@/features/sync-status/model/useSyncStatus';
+import { useUploadsInState } from '@/features/sync-status/model/useUploadsInState';
+import { FailedUploadsCard } from '@/features/sync-status/ui/FailedUploadsCard';
+import { LostWorkCard } from '@/features/sync-status/ui/LostWorkCard';
 import { NotSyncedCard } from '@/features/sync-status/ui/NotSyncedCard';
 import { SyncStatusCard } from '@/features/sync-status/ui/SyncStatusCard';
 import { messageOf } from '@/shared/api';
@@ -17,7 +21,10 @@ export function SyncPage(): ReactNode {
   const toast = useToast();
   const status = useSyncStatus();
   const { lastSyncedAt } = useConnection();
-  const groups = useNotSynced();
+  const groups = useNotSynced().filter((group) => !group.isTripLost);
+  const lostWork = useLostWork();
+  const failedUploads = useUploadsInState('failed');
+  const needsAttention = groups.length + lostWork.length + failedUploads.length > 0;
   const actions = useRefusedWorkActions();
   const sync = useMutation({
     mutationFn: () => workspace.syncNow(),
@@ -33,10 +40,14 @@ export function SyncPage(): ReactNode {
       }
     >
       <SyncStatusCard status={status} lastSyncedAt={lastSyncedAt} />
-      {groups.length > 0 && <SectionHeading title="Not synced" />}
+      {needsAttention && <SectionHeading title="Not synced" />}
       <View className="gap-3">
         {groups.map((group) => (
           <NotSyncedCard key={group.tripId ?? 'own'} group={group} actions={actions} />
+        ))}
+        {failedUploads.length > 0 && <FailedUploadsCard uploads={failedUploads} />}
+        {lostWork.map((work) => (
+          <LostWorkCard key={work.tripId} work={work} />
         ))}
       </View>
     </StackScreen>

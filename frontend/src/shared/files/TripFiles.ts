@@ -85,6 +85,16 @@ export class TripFiles {
     await this.removeUnneeded();
   }
 
+  /** Discards the refused changes of `tripId`, and its uploads that have no attachment record. */
+  discardRefusedChanges(tripId: string | undefined): void {
+    this.workspace.discard(tripId);
+    const plans = this.workspace.plans();
+    const orphanedUploads = [...this.local.state.uploads.values()].filter(
+      ({ record }) => record.tripId === tripId && !plans.everExisted('attachment', record)
+    );
+    if (orphanedUploads.length > 0) inBackground(this.discard(orphanedUploads));
+  }
+
   async handOver(file: FileFacts, how: keyof Pick<Handover, 'give' | 'open'>): Promise<void> {
     const { fileName, mime } = file;
     const uri = this.local.state.copies.get(localPathOf(file));

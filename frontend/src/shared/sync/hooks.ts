@@ -37,7 +37,8 @@ export function useIsOnline(): boolean {
 }
 
 export function useNotSynced(): NotSyncedGroup[] {
-  const workspace = useWorkspace();
   const refused = useLocalState((state) => state.refused);
-  return useMemo(() => groupRefused(refused, workspace.plans()), [refused, workspace]);
+  // `plans` changes on every edit, so it is selected only while there are refused changes.
+  const plans = useLocalState((state) => (state.refused.length > 0 ? state.plans : null));
+  return useMemo(() => (plans ? groupRefused(refused, plans) : []), [refused, plans]);
 }

@@ -23,13 +23,15 @@ export interface NotSyncedGroup {
 
 export function groupRefused(
   refused: readonly Entry[],
-  plans: Pick<Plans, 'find'>
+  plans: Pick<Plans, 'find' | 'hasPulled'>
 ): NotSyncedGroup[] {
   const groups = new Map<string | undefined, NotSyncedGroup>();
   for (const { id, change, refusal } of refused) {
     if (!refusal) continue;
     const tripId = tripScopeOf(change);
-    const isTripLost = tripId !== undefined && !plans.find('trip', { id: tripId });
+    // After a 401 the outbox exists without the trips, until the first pull completes.
+    const isTripLost =
+      plans.hasPulled && tripId !== undefined && !plans.find('trip', { id: tripId });
     const group = groups.get(tripId) ?? { tripId, tripName: null, isTripLost, changes: [] };
     const { kind, id: recordId, fields } = change;
     group.tripName ??= refusal.tripName;

@@ -1,10 +1,12 @@
 import type { Trip } from '@dayfarer/core/records';
-import { countOf } from '@dayfarer/core/text';
 import { hasCode, messageOf } from '@/shared/api';
 import { useWorkspace, type Workspace } from '@/shared/sync';
 import { useConfirm } from '@/shared/ui/useConfirm';
 import { useToast } from '@/shared/ui/useToast';
 import type { Member } from './useMembers';
+
+const UNSENT_WARNING =
+  'Some of your work has not reached the others. You can save a copy of it after leaving.';
 
 export function useRemoveMember(trip: Trip): (member: Member) => Promise<void> {
   const workspace = useWorkspace();
@@ -26,10 +28,10 @@ export function useRemoveMember(trip: Trip): (member: Member) => Promise<void> {
   };
 }
 
-/** `unsentCount` is the work in this trip that a sync would not send. */
+/** `hasUnsentWork` covers refused changes and pending uploads. Queued edits are pushed first. */
 export function useLeaveTrip(
   trip: Trip,
-  unsentCount: number,
+  hasUnsentWork: boolean,
   onLeft: () => void
 ): () => Promise<void> {
   const workspace = useWorkspace();
@@ -37,10 +39,9 @@ export function useLeaveTrip(
   const toast = useToast();
 
   return async () => {
-    const unsentWarning = `The others will not get ${countOf(unsentCount, 'change')} that only this device has. You can save a copy after leaving.`;
     const isSure = await confirm({
       title: `Leave “${trip.name}”?`,
-      message: `You need a new invite to come back. ${unsentCount > 0 ? unsentWarning : 'What you added stays for the others.'}`,
+      message: `You need a new invite to come back. ${hasUnsentWork ? UNSENT_WARNING : 'What you added stays for the others.'}`,
       confirmLabel: 'Leave trip',
       danger: true,
     });

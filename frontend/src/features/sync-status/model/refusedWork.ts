@@ -52,7 +52,7 @@ function recordAsText({ kind, title, fields }: RefusedChange): string {
   return [title ? `${KIND_LABELS[kind]}: ${title}` : KIND_LABELS[kind], ...lines].join('\n');
 }
 
-/** What the user wrote, as plain text to keep elsewhere. */
-export function workAsText(group: NotSyncedGroup): string {
-  return [groupTitle(group), ...byRecord(group.changes).map(recordAsText)].join('\n\n');
+/** Serializes the user-entered fields of `changes` as plain text, headed by `title`. */
+export function formatChangesAsText(title: string, changes: readonly RefusedChange[]): string {
+  return [title, ...byRecord(changes).map(recordAsText)].join('\n\n');
 }

@@ -1,18 +1,13 @@
-import { setStringAsync } from 'expo-clipboard';
+import { useTripFiles } from '@/shared/files';
 import { useWorkspace, type NotSyncedGroup } from '@/shared/sync';
 import { useConfirm } from '@/shared/ui/useConfirm';
-import { useToast } from '@/shared/ui/useToast';
-import { workAsText } from './refusedWork';
 
-export type RefusedWorkActions = Record<
-  'retry' | 'discard' | 'copy',
-  (group: NotSyncedGroup) => void
->;
+export type RefusedWorkActions = Record<'retry' | 'discard', (group: NotSyncedGroup) => void>;
 
 export function useRefusedWorkActions(): RefusedWorkActions {
   const workspace = useWorkspace();
   const confirm = useConfirm();
-  const toast = useToast();
+  const files = useTripFiles();
 
   return {
     retry: ({ tripId }) => workspace.retry(tripId),
@@ -23,13 +18,7 @@ export function useRefusedWorkActions(): RefusedWorkActions {
         confirmLabel: 'Discard changes',
         danger: true,
       });
-      if (confirmed) workspace.discard(tripId);
-    },
-    async copy(group) {
-      const copied = await setStringAsync(workAsText(group));
-      toast(
-        copied ? 'Copied. Paste it somewhere safe.' : 'The text could not be copied. Try again.'
-      );
+      if (confirmed) files.discardRefusedChanges(tripId);
     },
   };
 }

@@ -1,16 +1,19 @@
-import { useConnection, useLocalState } from '@/shared/sync';
+import { useConnection, useLocalState, useNotSynced } from '@/shared/sync';
 import { describeSync, type SyncStatus } from './syncStatus';
+import { useLostWork } from './useLostWork';
+import { useUploadsInState } from './useUploadsInState';
 
 export function useSyncStatus(): SyncStatus {
   const { link, lastSyncedAt } = useConnection();
-  const counts = useLocalState(({ waitingCount, refused }) => ({
-    waitingCount,
-    refusedCount: refused.length,
-  }));
-  return describeSync({ ...counts, link, hasSynced: lastSyncedAt !== null });
-}
-
-/** The changes that only this device holds. */
-export function useUnsentCount(): number {
-  return useLocalState(({ waitingCount, refused }) => waitingCount + refused.length);
+  const queuedCount = useLocalState((state) => state.waitingCount);
+  const pendingUploads = useUploadsInState('pending');
+  const failedUploads = useUploadsInState('failed');
+  const refusedChanges = useNotSynced().flatMap((group) => (group.isTripLost ? [] : group.changes));
+  const lostItems = useLostWork().flatMap(({ changes, files }) => [...changes, ...files]);
+  return describeSync({
+    link,
+    hasSynced: lastSyncedAt !== null,
+    waitingCount: queuedCount + pendingUploads.length,
+    refusedCount: refusedChanges.length + lostItems.length + failedUploads.length,
+  });
 }

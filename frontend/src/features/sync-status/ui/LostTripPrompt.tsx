@@ -1,43 +1,41 @@
-import { countOf } from '@dayfarer/core/text';
 import { useState, type ReactNode } from 'react';
-import { useNotSynced } from '@/shared/sync';
 import { Button } from '@/shared/ui/Button';
+import { Card } from '@/shared/ui/Card';
 import { Dialog } from '@/shared/ui/Dialog';
-import { groupTitle } from '../model/refusedWork';
-import { useRefusedWorkActions } from '../model/useRefusedWorkActions';
+import type { LostWork } from '../model/lostWork';
+import { useLostWork } from '../model/useLostWork';
+import { useLostWorkActions } from '../model/useLostWorkActions';
+import { LostWorkRows } from './LostWorkRows';
 
-/** Offers to save the unsent work of a trip that is gone. It asks at each start until discarded. */
+/** Offers to save the unsent work of an inaccessible trip, on every launch until it is discarded. */
 export function LostTripPrompt(): ReactNode {
-  const actions = useRefusedWorkActions();
-  const [putOff, setPutOff] = useState<(string | undefined)[]>([]);
-  const group = useNotSynced().find(
-    ({ isTripLost, tripId }) => isTripLost && !putOff.includes(tripId)
-  );
-  if (!group) return null;
+  const [dismissedTripIds, setDismissedTripIds] = useState<string[]>([]);
+  const work = useLostWork().find(({ tripId }) => !dismissedTripIds.includes(tripId));
+  if (!work) return null;
 
-  const close = (): void => setPutOff([...putOff, group.tripId]);
+  const dismissPrompt = (): void => setDismissedTripIds([...dismissedTripIds, work.tripId]);
+  return <LostTripDialog work={work} onClose={dismissPrompt} />;
+}
+
+function LostTripDialog({ work, onClose }: { work: LostWork; onClose: () => void }): ReactNode {
+  const { discardWork } = useLostWorkActions(work);
+
+  function handleDiscard(): Promise<void> {
+    onClose();
+    return discardWork();
+  }
+
   return (
     <Dialog
-      title={`Save your work on “${groupTitle(group)}”?`}
-      message={`You no longer have this trip, and ${countOf(group.changes.length, 'change')} of yours never reached it.`}
-      onClose={close}
+      title={`Save your work on “${work.tripName}”?`}
+      message="You no longer have this trip, and this work never reached it. It stays under Sync in Profile until you discard it."
+      onClose={onClose}
     >
-      <Button
-        label="Copy as text"
-        onPress={() => {
-          close();
-          actions.copy(group);
-        }}
-      />
-      <Button variant="outlined" label="Later" onPress={close} />
-      <Button
-        variant="danger"
-        label="Discard"
-        onPress={() => {
-          close();
-          actions.discard(group);
-        }}
-      />
+      <Card>
+        <LostWorkRows work={work} />
+      </Card>
+      <Button variant="outlined" label="Keep for now" className="mt-2" onPress={onClose} />
+      <Button variant="danger" label="Discard" onPress={handleDiscard} />
     </Dialog>
   );
 }

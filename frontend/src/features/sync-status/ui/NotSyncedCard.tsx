@@ -25,11 +25,7 @@ export function NotSyncedCard({ group, actions }: NotSyncedCardProps): ReactNode
         strong
         icon={group.tripId ? 'bag-suitcase-outline' : 'check-circle-outline'}
         title={groupTitle(group)}
-        subtitle={
-          group.isTripLost
-            ? 'You no longer have this trip. Copy your work to keep it.'
-            : countOf(group.changes.length, 'change')
-        }
+        subtitle={countOf(group.changes.length, 'change')}
       />
       {records.slice(0, shownCount).map(({ id, kind, title, reason }) => (
         <ListRow
@@ -54,21 +50,12 @@ export function NotSyncedCard({ group, actions }: NotSyncedCardProps): ReactNode
           className="grow"
           onPress={() => actions.discard(group)}
         />
-        {group.isTripLost ? (
-          <Button
-            variant="tonal"
-            label="Copy as text"
-            className="grow"
-            onPress={() => actions.copy(group)}
-          />
-        ) : (
-          <Button
-            variant="tonal"
-            label="Retry"
-            className="grow"
-            onPress={() => actions.retry(group)}
-          />
-        )}
+        <Button
+          variant="tonal"
+          label="Retry"
+          className="grow"
+          onPress={() => actions.retry(group)}
+        />
       </View>
     </Card>
   );

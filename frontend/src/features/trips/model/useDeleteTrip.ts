@@ -1,4 +1,5 @@
 import type { Trip } from '@dayfarer/core/records';
+import { useTripFiles } from '@/shared/files';
 import { useWorkspace } from '@/shared/sync';
 import { useConfirm } from '@/shared/ui/useConfirm';
 import { useToast } from '@/shared/ui/useToast';
@@ -7,6 +8,7 @@ import { useIsTripRefused } from './useTrip';
 /** Asks first, because a trip's deletion is final. */
 export function useDeleteTrip(trip: Trip, onDeleting: () => void): () => Promise<void> {
   const workspace = useWorkspace();
+  const files = useTripFiles();
   const confirm = useConfirm();
   const toast = useToast();
   const isRefused = useIsTripRefused(trip.id);
@@ -21,7 +23,7 @@ export function useDeleteTrip(trip: Trip, onDeleting: () => void): () => Promise
     });
     if (!isSure) return;
     onDeleting();
-    if (isRefused) workspace.discard(trip.id);
+    if (isRefused) files.discardRefusedChanges(trip.id);
     else workspace.write.remove('trip', trip);
     toast('Trip deleted');
   };
