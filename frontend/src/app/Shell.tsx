@@ -1,4 +1,3 @@
-import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { SignInPage } from '@/pages/sign-in/SignInPage';
 import { UnreadablePage } from '@/pages/trouble/UnreadablePage';
@@ -6,6 +5,7 @@ import { useSessionState } from '@/shared/session';
 import { ThemeProvider } from '@/shared/theme/ThemeProvider';
 import { useAppFonts } from '@/shared/theme/useAppFonts';
 import { ErrorBoundary } from './ErrorBoundary';
+import { hideSplash } from './hideSplash';
 import { SessionScope } from './SessionScope';
 import { SignedInApp } from './SignedInApp';
 import { useThemePreference } from './useThemePreference';

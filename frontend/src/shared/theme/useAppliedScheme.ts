@@ -1,7 +1,7 @@
-import { setBackgroundColorAsync } from 'expo-system-ui';
 import { colorScheme } from 'nativewind';
 import { useLayoutEffect } from 'react';
 import { Platform, useColorScheme } from 'react-native';
+import { setWindowColor } from './setWindowColor';
 import { PALETTES, type Scheme } from './tokens';
 
 /** Settles light or dark, and hands the choice to NativeWind and the system. */
@@ -12,7 +12,7 @@ export function useAppliedScheme(preference: Scheme | 'system'): Scheme {
   useLayoutEffect(() => {
     // A phone stops reporting the system's scheme once given one; a page needs its class spelled out.
     colorScheme.set(Platform.OS === 'web' ? scheme : preference);
-    void setBackgroundColorAsync(PALETTES[scheme].page);
+    setWindowColor(PALETTES[scheme].page);
   }, [preference, scheme]);
 
   return scheme;
