@@ -1,6 +1,7 @@
 import { ApiError } from '@/shared/api';
 import { createMemoryStorage } from '../../support/memoryDevice';
-import { openEngine, transportTo } from '../support/engine';
+import { openEngine } from '../support/engine';
+import { createServiceTransport } from './serverCalls';
 
 /** A real sync engine on a bad network and a wrong clock, in an app that can die at any write. */
 export class SimulatedTab {
@@ -17,35 +18,40 @@ export class SimulatedTab {
     return this.run.writesLeft < 0;
   }
 
+  get hasDeletedAccount() {
+    return this.run.user !== this.device.person.user;
+  }
+
   crashAfter(writes) {
     this.run.writesLeft = Math.min(this.run.writesLeft, writes);
   }
 
   async recover() {
-    if (this.hasCrashed) await this.start();
+    if (this.hasCrashed || this.hasDeletedAccount) await this.start();
     this.run.writesLeft = Infinity;
     await this.engine.local.refresh();
   }
 
   async start() {
     if (this.run) this.crashAfter(-1);
-    const run = { writesLeft: Infinity };
-    this.run = run;
     const { world, device } = this;
+    const { user } = device.person;
+    const run = { writesLeft: Infinity, user };
+    this.run = run;
     const storage = createMemoryStorage(device.values);
     storage.beforeWrite = (key, value) => {
       run.writesLeft -= 1;
       if (run.writesLeft < 0) throw new Error('The app has crashed.');
-      world.ledger.noteStored(device, key, value);
+      world.ledger.noteStored(device, user, key, value);
     };
 
-    const direct = transportTo(world.server, device.user);
+    const direct = createServiceTransport(world.services, user);
     const push = async (changes) => {
       const answer = await direct.push(changes);
-      world.ledger.notePush(changes, answer);
+      world.ledger.notePush(user, changes, answer);
       return answer;
     };
-    this.engine = await openEngine(world.server, device.user, {
+    this.engine = await openEngine(world, user, {
       storage,
       tabs: device.openTab(),
       transport: { push: this.unreliable(push, run), pull: this.unreliable(direct.pull, run) },
@@ -59,8 +65,9 @@ export class SimulatedTab {
     try {
       await this.engine.sync();
     } catch (error) {
+      if (error.code === 'unauthorized' && this.hasDeletedAccount) return this.crashAfter(-1);
       const isExpected = ['unreachable', 'clock_ahead'].includes(error.code);
-      if (!isExpected || !this.world.isStormy) throw error;
+      if (!isExpected || !this.world.injectsFaults) throw error;
     } finally {
       this.isSyncing = false;
     }
@@ -69,8 +76,8 @@ export class SimulatedTab {
   private unreliable(call, run) {
     const { world } = this;
     const crossNetwork = async () => {
-      if (world.isStormy && world.random.chance(0.25)) await world.step();
-      const isLost = world.isStormy && world.random.chance(0.1);
+      if (world.injectsFaults && world.random.chance(0.25)) await world.step();
+      const isLost = world.injectsFaults && world.random.chance(0.1);
       if (isLost || run.writesLeft < 0) throw new ApiError(null);
     };
     return async (request) => {

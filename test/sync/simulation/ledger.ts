@@ -8,9 +8,10 @@ export function createLedger() {
   const stored = new Map();
   const seen = new Set();
   const accepted = [];
+  const deletedUsers = new Set();
 
   return {
-    noteStored(device, key, value) {
+    noteStored(device, user, key, value) {
       if (!key.includes('/outbox/') || value === undefined) return;
       for (const { id, change } of JSON.parse(value)) {
         if (seen.has(id)) continue;
@@ -19,30 +20,39 @@ export function createLedger() {
         const rewritten = [...stored].filter(
           ([, earlier]) =>
             earlier.device === device &&
+            earlier.user === user &&
             keyOf(earlier) === keyOf(change) &&
             Object.keys(earlier.fields).every((name) => name in change.fields)
         );
         for (const [content] of rewritten) stored.delete(content);
-        stored.set(contentOf(change), { ...change, device });
+        stored.set(contentOf(change), { ...change, device, user });
       }
     },
 
-    notePush(changes, { refused }) {
-      accepted.push(...changes.filter((_, index) => !refused.some((each) => each.index === index)));
+    notePush(user, changes, { refused }) {
+      changes.forEach((change, index) => {
+        if (!refused.some((each) => each.index === index)) accepted.push({ ...change, user });
+      });
     },
 
-    /** Stored edits that reached neither the server nor "Not synced", in trips that nobody deleted. */
+    noteAccountDeletion: (user) => deletedUsers.add(user),
+
+    /**
+     * Stored edits that reached neither the server nor "Not synced". A device may drop only those
+     * of a deleted account, and those in a trip that their author deleted.
+     */
     lostEdits(refusedEntries) {
       const kept = new Set(
         [...accepted, ...refusedEntries.map(({ change }) => change)].map(contentOf)
       );
-      const deletedTrips = [...stored.values()]
-        .filter(({ kind, fields }) => kind === 'trip' && fields.deleted)
-        .map(({ id }) => id);
+      const tripDeletions = [...stored.values()].filter(
+        ({ kind, fields }) => kind === 'trip' && fields.deleted
+      );
+      const mayBeDropped = (change) =>
+        deletedUsers.has(change.user) ||
+        tripDeletions.some(({ id, user }) => id === tripScopeOf(change) && user === change.user);
       return [...stored]
-        .filter(
-          ([content, change]) => !kept.has(content) && !deletedTrips.includes(tripScopeOf(change))
-        )
+        .filter(([content, change]) => !kept.has(content) && !mayBeDropped(change))
         .map(([content]) => content);
     },
 
@@ -57,7 +67,9 @@ export function createLedger() {
         const fields = { ...records.get(keyOf(change))?.fields, ...change.fields };
         records.set(keyOf(change), { ...change, fields });
       }
-      return [...records.values()];
+      return [...records.values()].filter(
+        (record) => tripScopeOf(record) || !deletedUsers.has(record.user)
+      );
     },
 
     /** The texts of a journal entry that nobody replaced. */

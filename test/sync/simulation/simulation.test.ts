@@ -1,50 +1,74 @@
+import { LIMITS } from '@dayfarer/core/limits';
 import { momentOf, progressOf } from '@dayfarer/core/progress';
 import { isTripPart, KIND_NAMES, tripScopeOf } from '@dayfarer/core/records';
 import { discardScope } from '@/shared/sync/exchange/refusals';
 import { hold, keyOf } from '@/shared/sync/heldRecord';
-import { describeInMemory, describeOnPostgres } from '../../support/eachStore';
+import { describeUser } from '../../../backend/src/modules/accounts';
+import { openMemoryStorage } from '../../../dev/server/memory/storage';
+import { describeOnPostgres } from '../../support/eachStore';
+import { pullAllRecords } from './serverCalls';
 import { World } from './World';
 
-// SYNC_SEEDS=10000 makes the long run; SYNC_FIRST_SEED repeats or shares one out.
+// SYNC_SEEDS=10000 makes the long run; SYNC_FIRST_SEED repeats a seed or splits the run.
 const SEEDS = Number(process.env.SYNC_SEEDS ?? 50);
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
-const SEEDS_PER_SERVER = 100;
 const SEEDS_ON_POSTGRES = 5;
 const STEPS = 120;
+const START_MS = Date.parse('2027-04-05T08:00:00Z');
 
-const clock = { now: Date.parse('2027-04-05T08:00:00Z') };
-const options = { services: { clock: () => new Date(clock.now) } };
+const clock = { now: START_MS };
+const readClock = () => new Date(clock.now);
 const seeds = Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index);
-const NAME = 'devices with lost calls, wrong clocks and crashes';
+const SUITE_NAME = 'devices with lost calls, wrong clocks and crashes';
+const TEST_NAME = 'converge and lose no stored edit (seed %i)';
 
-for (let start = 0; start < SEEDS; start += SEEDS_PER_SERVER) {
-  describeInMemory(NAME, simulate(seeds.slice(start, start + SEEDS_PER_SERVER)), options);
+describe(`${SUITE_NAME}, in memory`, () => {
+  test.each(seeds)(TEST_NAME, (seed) =>
+    runSeed({ ...openMemoryStorage(), clock: readClock }, seed)
+  );
+});
+
+describeOnPostgres(
+  SUITE_NAME,
+  (server) =>
+    test.each(seeds.slice(0, SEEDS_ON_POSTGRES))(TEST_NAME, (seed) =>
+      runSeed(server.services, seed)
+    ),
+  { services: { clock: readClock } }
+);
+
+async function runSeed(services, seed) {
+  clock.now = START_MS;
+  const world = new World(services, clock, seed);
+  await world.begin();
+  for (let step = 0; step < STEPS; step += 1) await world.step();
+  await world.converge();
+
+  const states = world.tabs.map(({ engine }) => engine.state());
+  expect(states.map(({ waitingCount }) => waitingCount)).toEqual([0, 0, 0, 0]);
+  expect(world.ledger.lostEdits(states.flatMap(({ refused }) => refused))).toEqual([]);
+  const allRecords = [];
+  for (const person of world.people) {
+    const records = await pullAllRecords(services, person.user);
+    const account = await describeUser(services, person.user.id);
+    allRecords.push(...records);
+    expectValidTrips(records, account, world.people);
+    for (const tab of world.tabs.filter(({ device }) => device.person === person)) {
+      await expectToShow(tab, records, account.xp);
+    }
+  }
+  expectLatestEditsWon(world.ledger, allRecords);
 }
-describeOnPostgres(NAME, simulate(seeds.slice(0, SEEDS_ON_POSTGRES)), options);
 
-function simulate(someSeeds) {
-  return (server) =>
-    test.each(someSeeds)('converge and lose no stored edit (seed %i)', async (seed) => {
-      clock.now += 24 * 3600_000;
-      const world = new World(server, clock, seed);
-      await world.begin();
-      for (let step = 0; step < STEPS; step += 1) await world.step();
-      await world.calmDown();
+/** No trip names a deleted account, and a free account has at most its limit of editable trips. */
+function expectValidTrips(records, account, people) {
+  const trips = records.filter(({ kind }) => kind === 'trip').map(({ fields }) => fields);
+  const memberIds = trips.flatMap((trip) => trip.memberIds);
+  expect(people.map(({ user }) => user.id)).toEqual(expect.arrayContaining(memberIds));
 
-      const states = world.tabs.map(({ engine }) => engine.state());
-      expect(states.map(({ waitingCount }) => waitingCount)).toEqual([0, 0, 0, 0]);
-      expect(world.ledger.lostEdits(states.flatMap(({ refused }) => refused))).toEqual([]);
-      const everything = [];
-      for (const user of [world.owner, world.friend]) {
-        const { records } = await user.newDevice().pullAll();
-        const { xp } = (await user.request('GET', '/me')).body;
-        everything.push(...records);
-        for (const tab of world.tabs.filter(({ device }) => device.user === user)) {
-          await expectToShow(tab, records, xp);
-        }
-      }
-      expectLatestEditsWon(world.ledger, everything);
-    });
+  const owned = trips.filter(({ ownerId }) => ownerId === account.id);
+  const limit = account.isPremium ? Infinity : LIMITS.freeTrips;
+  expect(owned.filter(({ readOnly }) => !readOnly)).toHaveLength(Math.min(owned.length, limit));
 }
 
 async function expectToShow(tab, records, xp) {
