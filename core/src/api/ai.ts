@@ -99,24 +99,27 @@ const suggestedItemSchema = suggestedStopSchema.extend({
 });
 export type SuggestedItem = z.output<typeof suggestedItemSchema>;
 
+// A sum of valid amounts can have more digits than `decimalSchema` allows.
+const sumSchema = z.string().regex(/^\d+(\.\d+)?$/);
+
 export const itineraryResultSchema = z.object({
   /** By date and time. The trip's own items are planned around, and not repeated here. */
   items: z.array(suggestedItemSchema),
   days: z.array(z.object({ dayDate: dateSchema, placeName: z.string().nullable() })),
   /** The exact sum of the items' costs. */
-  estimatedTotal: decimalSchema,
+  estimatedTotal: sumSchema,
   currency: currencySchema,
   /** Null when the trip has none. */
   budget: z
     .object({
       /** What this plan may spend: the budget less expenses and the two amounts below, or 0. */
-      left: decimalSchema,
+      left: sumSchema,
       /** Set aside for nights not yet paid. */
-      forLodging: decimalSchema,
+      forLodging: sumSchema,
       /** Set aside for the estimates of items already in the itinerary. */
-      forExistingItems: decimalSchema,
+      forExistingItems: sumSchema,
       /** Above 0 when even the cheapest plan does not fit. */
-      shortfall: decimalSchema,
+      shortfall: sumSchema,
     })
     .nullable(),
   notices: z.array(z.string()),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, emailSchema, idSchema, KINDS, timeZoneSchema } from '../records';
+import { emailSchema, idSchema, KINDS, timeZoneSchema } from '../records';
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 
@@ -23,7 +23,8 @@ export const userSchema = z
     xp: z.int(),
     streakCurrent: z.int(),
     streakBest: z.int(),
-    lastStreakDate: dateSchema.nullable(),
+    // A tick's UTC offset can move its date one day outside the range of `dateSchema`.
+    lastStreakDate: z.iso.date().nullable(),
   })
   .omit({ deleted: true });
 export type User = z.output<typeof userSchema>;

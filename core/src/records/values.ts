@@ -32,10 +32,10 @@ export const timeSchema = z
 /** Any ISO 8601 instant, rewritten in UTC with milliseconds so that two compare as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'This is not an ISO 8601 instant.', abort: true })
-  .regex(SUPPORTED_YEAR, { error: 'Use an instant between 1900 and 2199.', abort: true })
   .overwrite((text) =>
     text.length === 24 && text.endsWith('Z') ? text : new Date(text).toISOString()
-  );
+  )
+  .regex(SUPPORTED_YEAR, 'Use an instant between 1900 and 2199.');
 
 /** An exact decimal of zero or more, as a string. */
 export const decimalSchema = z
