@@ -4,6 +4,7 @@ import { InvalidRecordError } from '@/shared/sync';
 import { discardScope, retryScope } from '@/shared/sync/exchange/refusals';
 import { edit, newTask, newTrip } from '../support/changes';
 import { describeInMemory } from '../support/eachStore';
+import { createBrowserTabs } from '../support/memoryDevice';
 import { openEngine, syncAll, transportTo } from './support/engine';
 
 describeInMemory('a change that cannot be synced', (server) => {
@@ -26,6 +27,19 @@ describeInMemory('a change that cannot be synced', (server) => {
     await syncAll(phone);
     return { user, first, phone, tripId };
   }
+
+  test('is not listed by a tab that repeats what another tab has synced', async () => {
+    const [user, openTab] = [await server.signIn(), createBrowserTabs()];
+    const firstTab = await openEngine(server, user, { tabs: openTab() });
+    const id = firstTab.write.create('trip', newTrip().fields);
+    const secondTab = await firstTab.restart({ tabs: openTab() });
+    secondTab.write.remove('trip', { id });
+    await secondTab.sync();
+
+    await firstTab.sync();
+
+    expect([firstTab.notSynced(), firstTab.plans().trips()]).toEqual([[], []]);
+  });
 
   test('is listed with its reason, blocks nothing, and leaves the record as the server has it', async () => {
     const { trip, phone } = await collaboratorsPhone();

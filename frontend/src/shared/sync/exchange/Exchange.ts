@@ -93,12 +93,19 @@ export class Exchange {
   }
 
   private async noteOutcome(batch: readonly Entry[], refusals: readonly Refusal[]): Promise<void> {
-    const reasons = new Map(refusals.map((refusal) => [batch[refusal.index]?.id, refusal]));
-    for (const { id } of batch) if (!reasons.has(id)) this.acknowledged.add(id);
-    if (reasons.size === 0) return;
+    const reasons = new Map(refusals.map((refusal) => [refusal.index, refusal]));
+    const refusalsById = new Map<string, Entry['refusal']>();
+    batch.forEach(({ id, change }, index) => {
+      const reason = reasons.get(index);
+      if (reason) refusalsById.set(id, refusalOf(this.local, change, reason));
+      else this.acknowledged.add(id);
+    });
+    if (refusalsById.size === 0) return;
+    // Another tab may have synced and removed these entries; a refusal would store them again.
+    await this.local.refresh();
     this.local.outbox.revise((entry) => {
-      const reason = reasons.get(entry.id);
-      return reason ? { ...entry, refusal: refusalOf(this.local, entry.change, reason) } : entry;
+      const refusal = refusalsById.get(entry.id);
+      return refusal ? { ...entry, refusal } : entry;
     });
     await this.local.saveQueue();
   }
