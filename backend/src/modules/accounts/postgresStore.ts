@@ -5,8 +5,6 @@ import type { AccountStore } from './store';
 type Tables = {
   users: { id: string; email: string };
   travellers: { scopeId: string; id: string; role: string };
-  tasks: Tick & { scopeId: string };
-  subtasks: Tick & { scopeId: string };
 };
 
 export function createPostgresAccountStore(database: Database): AccountStore {
@@ -29,12 +27,15 @@ export function createPostgresAccountStore(database: Database): AccountStore {
         .execute();
       return travellers.map(({ scopeId }) => scopeId);
     },
-    ticks: (kind, userId) =>
-      db
-        .selectFrom(`${kind}s`)
-        .select(['done', 'doneAt', 'doneUtcOffsetMin', 'xpGranted'])
-        .where('scopeId', '=', userId)
-        .where('done', '=', true)
-        .execute(),
+    ticks: (kind, userId) => database.rows<Tick>(buildDailyTicksQuery(`${kind}s`), [userId]),
   };
+}
+
+function buildDailyTicksQuery(table: string): string {
+  return `
+    select true as done, min(done_at) as "doneAt", done_utc_offset_min as "doneUtcOffsetMin",
+      sum(xp_granted) as "xpGranted"
+    from ${table} where scope_id = $1 and done
+    group by (done_at + make_interval(mins => coalesce(done_utc_offset_min, 0)))::date,
+      done_utc_offset_min`;
 }

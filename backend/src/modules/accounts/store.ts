@@ -5,6 +5,6 @@ export interface AccountStore {
   idOf(email: string): Promise<string | undefined>;
   /** The trips that a user is, or once was, a member of. */
   tripIdsNaming(userId: string): Promise<string[]>;
-  /** Of deleted records too. */
+  /** Includes deleted records. Ticks with the same date and UTC offset may be merged, with XP summed. */
   ticks(kind: 'task' | 'subtask', userId: string): Promise<Tick[]>;
 }
