@@ -26,6 +26,8 @@ create table synced_record (
 -- Every version is above 0. The condition keeps look-ups by id off this index, which the planner
 -- would otherwise pick for a table that it has no statistics on yet.
 create index on synced_record (scope_id, version) where version > 0;
+-- Lets the cleanup job find the deleted records that are not yet erased.
+create index on synced_record (updated_at) where deleted and history ->> 'erased' is null;
 
 create table users (
   like synced_record including all,

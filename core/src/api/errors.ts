@@ -15,6 +15,7 @@ export const ERROR_STATUS = {
   conflict: 409,
   already_member: 409,
   already_invited: 409,
+  erased: 410,
   too_large: 413,
   unsupported_type: 415,
   rate_limited: 429,

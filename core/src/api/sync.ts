@@ -14,7 +14,7 @@ export const syncRecordSchema = z.object({
   tripId: idSchema.optional(),
   fields: z.record(z.string(), z.unknown()),
 });
-/** In a pull, `fields` holds every field of the record, unless it is deleted and has been erased. */
+/** In a pull, `fields` holds every field of the record. */
 export type SyncRecord = z.output<typeof syncRecordSchema>;
 
 export const changeSchema = syncRecordSchema.extend({ updatedAt: instantSchema });

@@ -25,6 +25,11 @@ export function parseFields(kind: Kind, given: FieldValues): Checked<FieldValues
   return Object.keys(errors).length > 0 ? { ok: false, errors } : { ok: true, value };
 }
 
+/** Every field of a kind, with its default or undefined. */
+export function getDefaultFields(kind: Kind): Readonly<FieldValues> {
+  return DEFAULTS.get(kind) ?? {};
+}
+
 /** Fills in what a creating change left out, the server's own fields included. */
 export function newRecord(
   kind: Kind,
@@ -32,7 +37,7 @@ export function newRecord(
   context: CreationContext & { stamp: string }
 ): FieldValues {
   const { contextDefaults, serverFields } = definitionOf(kind);
-  const record = { ...DEFAULTS.get(kind), ...contextDefaults?.(given, context), ...given };
+  const record = { ...getDefaultFields(kind), ...contextDefaults?.(given, context), ...given };
   if ('ownerId' in serverFields) record.ownerId = context.userId;
   if ('memberIds' in serverFields) record.memberIds = [context.userId];
   if ('createdAt' in serverFields) record.createdAt = context.stamp;

@@ -38,6 +38,13 @@ export function createMemoryRecordStore(db: MemoryDatabase): RecordStore {
       return room ? records.slice(0, countFitting(records, room) + 1) : records;
     },
 
+    findErasable: async (kind, cutoff, limit) =>
+      recordTable(db, kind)
+        .where(
+          ({ fields, history }) => fields.deleted && !history.erased && fields.updatedAt < cutoff
+        )
+        .slice(0, limit),
+
     async save(kind, records) {
       for (const record of records) {
         const scope = scopes.get(record.scopeId);

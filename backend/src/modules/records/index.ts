@@ -6,6 +6,7 @@ export {
   recordPages,
   writeRecord,
 } from './entities';
+export { DELETED_RECORD_RETENTION_DAYS, eraseRecord, replacesAllPlaceholders } from './erasure';
 export { lockAccount, lockScopes } from './locks';
 export { createPostgresRecordStore } from './postgresRecordStore';
 export { createPostgresScopeStore } from './postgresScopeStore';

@@ -41,6 +41,11 @@ export function createPostgresRecordStore(db: Database): RecordStore {
       }));
     },
 
+    async findErasable(kind, cutoff, limit) {
+      const rows = await db.rows<Row<never>>(RECORD_SQL[kind].findErasable, [cutoff, limit]);
+      return rows.map(({ scopeId, id }) => ({ kind, scopeId, id }));
+    },
+
     async save(kind, records) {
       await db.rows(RECORD_SQL[kind].save, [
         JSON.stringify(records.map((record) => rowOf(kind, record))),

@@ -8,6 +8,8 @@ interface RecordSql {
   find: string;
   /** Takes scope ids, the version to read each from, and the count and the bytes that fit. */
   since: string;
+  /** Parameters: cutoff, limit. */
+  findErasable: string;
   /** Takes the rows as JSON, and their scopes' ids. */
   save: string;
 }
@@ -53,6 +55,11 @@ function sqlFor(kind: Kind): RecordSql {
     where bytes_so_far - json_bytes <= $4::bigint
     order by place, version`;
 
+  const findErasable = `
+    select scope_id as "scopeId", id from ${table}
+    where deleted and history ->> 'erased' is null and updated_at < $1
+    order by updated_at limit $2`;
+
   const save = `
     with written as (
       insert into ${table} select * from json_populate_recordset(null::${table}, $1)
@@ -68,7 +75,7 @@ function sqlFor(kind: Kind): RecordSql {
     )
     where id = any($2::uuid[])`;
 
-  return { columns, find, since, save };
+  return { columns, find, since, findErasable, save };
 }
 
 function snakeCase(name: string): string {

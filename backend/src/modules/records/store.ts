@@ -12,6 +12,8 @@ export interface RecordKey {
 export interface History {
   stamps: Stamps;
   replacedTextIds?: string[];
+  /** Set once the cleanup job has replaced the content with placeholders. */
+  erased?: true;
 }
 
 export interface MergeableRecord extends RecordKey {
@@ -48,6 +50,8 @@ export interface RecordStore {
    * that does not fit, so that the caller can tell that there are more.
    */
   since(kind: Kind, ranges: readonly VersionRange[], room?: Room): Promise<VersionedRecord[]>;
+  /** Deleted records that are not yet erased and whose `updatedAt` is before `cutoff`. */
+  findErasable(kind: Kind, cutoff: string, limit: number): Promise<RecordKey[]>;
   /** Writes whole records, each at most once, and raises their scopes' versions to theirs. */
   save(kind: Kind, records: readonly StoredRecord[]): Promise<void>;
 }

@@ -8,7 +8,14 @@ import {
   type Kind,
 } from '@dayfarer/core/records';
 import { invalidFields } from '../../common/errors';
-import { altersValues, type MergeableRecord, type RecordKey } from '../records';
+import {
+  altersValues,
+  DELETED_RECORD_RETENTION_DAYS,
+  eraseRecord,
+  replacesAllPlaceholders,
+  type MergeableRecord,
+  type RecordKey,
+} from '../records';
 import { READ_ONLY_TRIP } from '../trips';
 import type { Draft } from './draft';
 import type { Edit } from './edits';
@@ -18,6 +25,11 @@ import { createRecord, mergeFields } from './merge';
 export const OWNER_ONLY: Problem = {
   code: 'forbidden',
   message: "Only the trip's owner can change this.",
+};
+
+const ERASED: Problem = {
+  code: 'erased',
+  message: `This was deleted over ${DELETED_RECORD_RETENTION_DAYS} days ago, and its content is gone.`,
 };
 
 /** Applies an edit in the caller's own scope, or in `trip`, of which they are a member. */
@@ -36,7 +48,17 @@ export function editRecord(draft: Draft, given: Edit, trip?: Fields<'trip'>): Pr
 
   const errors = checkRecord(edit.kind, merged.fields) ?? checkReferences(draft, merged, stored);
   if (errors) return invalidFields(errors);
+  if (merged.history.erased) return editErasedRecord(draft, merged, edit);
   draft.put(merged);
+  return null;
+}
+
+/** The record stays erased unless `edit` both clears `deleted` and replaces every placeholder. */
+function editErasedRecord(draft: Draft, merged: MergeableRecord, edit: Edit): Problem | null {
+  const { erased, ...history } = merged.history;
+  if (merged.fields.deleted) draft.put(eraseRecord(merged));
+  else if (replacesAllPlaceholders(edit.kind, edit.fields)) draft.put({ ...merged, history });
+  else return ERASED;
   return null;
 }
 
