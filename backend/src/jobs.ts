@@ -1,6 +1,7 @@
 import type { JobAttempt, JobRunners, Worker } from './common/jobs';
 import { removeAiJob, runAiJob } from './modules/ai';
 import { reviewPurchase } from './modules/billing';
+import { runCleanup } from './modules/cleanup';
 import { removeUnusedFile } from './modules/files';
 import { mailInvite } from './modules/sharing';
 import { mailSupportRequest } from './modules/support';
@@ -16,7 +17,10 @@ const JOBS = {
   removeUnusedFile,
   reviewPurchase,
   runAiJob,
+  runCleanup,
 };
+
+const HOURLY_JOBS: (keyof typeof JOBS)[] = ['runCleanup'];
 
 export type JobPayloads = { [Name in keyof typeof JOBS]: Parameters<(typeof JOBS)[Name]>[1] };
 
@@ -30,5 +34,5 @@ export function startWorker(services: Services): Promise<Worker> {
         throw new Error('See the log.');
       });
   }
-  return services.runJobs(runners);
+  return services.runJobs(runners, HOURLY_JOBS);
 }

@@ -2,14 +2,20 @@ import { sql } from 'kysely';
 import type { Logger } from './common/logger';
 import { PostgresChangeFeed } from './common/postgres/changeFeed';
 import { databaseOn, inTransaction } from './common/postgres/database';
-import { createPostgresJobQueue, startPostgresWorker } from './common/postgres/jobQueue';
+import { countJobs, createPostgresJobQueue, type JobCount } from './common/postgres/jobQueue';
 import { migrate } from './common/postgres/migrate';
 import { createPool } from './common/postgres/pool';
+import { startPostgresWorker } from './common/postgres/worker';
 import type { Storage } from './services';
 import { createPostgresStores } from './stores';
 
+export interface PostgresStorage extends Storage {
+  countJobs(): Promise<JobCount[]>;
+  countPoolWaiters(): number;
+}
+
 /** Connects, and brings the schema up to date. */
-export async function openPostgresStorage(url: string, logger: Logger): Promise<Storage> {
+export async function openPostgresStorage(url: string, logger: Logger): Promise<PostgresStorage> {
   const pool = createPool(url, logger);
   const db = databaseOn(pool);
   await migrate(url, db, logger);
@@ -31,7 +37,10 @@ export async function openPostgresStorage(url: string, logger: Logger): Promise<
       changes.publish(changedScopeIds);
       return result;
     },
-    runJobs: (runners) => startPostgresWorker(url, runners, logger),
+    runJobs: (runners, hourlyJobs = []) =>
+      startPostgresWorker({ url, db, logger, runners, hourlyJobs }),
+    countJobs: () => countJobs(db),
+    countPoolWaiters: () => pool.waitingCount,
     async ping() {
       await sql`select 1`.execute(db);
     },

@@ -4,13 +4,13 @@ import { WEB_APP_DIR } from './common/paths';
 import type { Settings } from './common/settings';
 import { createAiTools } from './modules/ai';
 import { openFileStore } from './modules/files';
-import { openPostgresStorage } from './postgresStorage';
+import { openPostgresStorage, type PostgresStorage } from './postgresStorage';
 import type { Services } from './services';
 
 export async function openProductionServices(
   settings: Settings,
   logger: Logger
-): Promise<Services> {
+): Promise<Services & PostgresStorage> {
   return {
     files: await openFileStore(settings.files),
     ...(await openPostgresStorage(settings.databaseUrl, logger)),

@@ -24,7 +24,8 @@ export interface Storage {
   /** Commits when `work` returns, and rolls back when it throws. */
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   changes: ChangeFeed;
-  runJobs(runners: JobRunners): Promise<Worker>;
+  /** Each of `hourlyJobs` runs once an hour, however many workers there are. */
+  runJobs(runners: JobRunners, hourlyJobs?: readonly string[]): Promise<Worker>;
   /** Throws unless the database answers. */
   ping(): Promise<void>;
   close(): Promise<void>;

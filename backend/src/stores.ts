@@ -4,6 +4,7 @@ import { createPostgresAiJobStore } from './modules/ai';
 import { createPostgresAttachmentStore } from './modules/attachments';
 import { createPostgresCodeStore, createPostgresSessionStore } from './modules/auth';
 import { createPostgresPurchaseStore } from './modules/billing';
+import { createPostgresCleanupStore } from './modules/cleanup';
 import { createPostgresQuotaStore } from './modules/quotas';
 import { createPostgresRecordStore, createPostgresScopeStore } from './modules/records';
 import { createPostgresInviteStore } from './modules/sharing';
@@ -13,6 +14,7 @@ const POSTGRES_STORES = {
   accounts: createPostgresAccountStore,
   aiJobs: createPostgresAiJobStore,
   attachments: createPostgresAttachmentStore,
+  cleanup: createPostgresCleanupStore,
   codes: createPostgresCodeStore,
   invites: createPostgresInviteStore,
   purchases: createPostgresPurchaseStore,

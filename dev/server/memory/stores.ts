@@ -3,6 +3,7 @@ import { createMemoryAccountStore } from './accounts';
 import { createMemoryAiJobStore } from './aiJobs';
 import { createMemoryAttachmentStore } from './attachments';
 import { createMemoryCodeStore, createMemorySessionStore } from './auth';
+import { createMemoryCleanupStore } from './cleanup';
 import type { MemoryDatabase } from './database';
 import { createMemoryInviteStore } from './invites';
 import { createMemoryPurchaseStore } from './purchases';
@@ -14,6 +15,7 @@ export const MEMORY_STORES: StoreFactories<MemoryDatabase> = {
   accounts: createMemoryAccountStore,
   aiJobs: createMemoryAiJobStore,
   attachments: createMemoryAttachmentStore,
+  cleanup: createMemoryCleanupStore,
   codes: createMemoryCodeStore,
   invites: createMemoryInviteStore,
   purchases: createMemoryPurchaseStore,

@@ -1,10 +1,25 @@
-import { Logger as WorkerLogger, run, runMigrations, type TaskList } from 'graphile-worker';
+import { Logger as WorkerLogger, runMigrations } from 'graphile-worker';
 import { sql } from 'kysely';
-import { DEFAULT_JOB_ATTEMPTS, type JobQueue, type JobRunners, type Worker } from '../jobs';
+import { DEFAULT_JOB_ATTEMPTS, type JobQueue } from '../jobs';
 import type { Logger } from '../logger';
 import type { Database } from './database';
 
-const CONCURRENT_JOBS = 4;
+export interface JobCount {
+  name: string;
+  state: 'running' | 'failed' | 'retrying' | 'due' | 'scheduled';
+  count: number;
+}
+
+const COUNT_JOBS = `
+  select task_identifier as name, count(*),
+    case
+      when locked_at is not null then 'running'
+      when attempts >= max_attempts then 'failed'
+      when attempts > 0 then 'retrying'
+      when run_at <= now() then 'due'
+      else 'scheduled'
+    end as state
+  from graphile_worker.jobs group by name, state`;
 
 export function createPostgresJobQueue(db: Database): JobQueue {
   return {
@@ -20,33 +35,16 @@ export function createPostgresJobQueue(db: Database): JobQueue {
   };
 }
 
-export function migrateJobQueue(url: string, logger: Logger): Promise<void> {
-  return runMigrations({ connectionString: url, logger: workerLogger(logger) });
+export function countJobs(db: Database): Promise<JobCount[]> {
+  return db.rows(COUNT_JOBS);
 }
 
-export function startPostgresWorker(
-  url: string,
-  runners: JobRunners,
-  logger: Logger
-): Promise<Worker> {
-  const taskList: TaskList = {};
-  for (const [name, runJob] of Object.entries(runners)) {
-    taskList[name] = (payload, { job }) =>
-      runJob(payload, { isLast: job.attempts >= job.max_attempts });
-  }
-  return run({
-    connectionString: url,
-    taskList,
-    parsedCronItems: [],
-    concurrency: CONCURRENT_JOBS,
-    maxPoolSize: CONCURRENT_JOBS + 1,
-    noHandleSignals: true,
-    logger: workerLogger(logger),
-  });
+export function migrateJobQueue(url: string, logger: Logger): Promise<void> {
+  return runMigrations({ connectionString: url, logger: createWorkerLogger(logger) });
 }
 
 /** The worker's own messages quote jobs' errors, which can hold users' data. */
-function workerLogger(logger: Logger): WorkerLogger {
+export function createWorkerLogger(logger: Logger): WorkerLogger {
   return new WorkerLogger(({ label }) => (level, _message, meta) => {
     if (level === 'error') logger.error({ label, err: meta?.error }, 'the job queue had a fault');
   });
