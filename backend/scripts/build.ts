@@ -4,7 +4,7 @@ import { buildSync } from 'esbuild';
 // The bundle holds its libraries, so it runs without node_modules.
 buildSync({
   absWorkingDir: path.join(__dirname, '..'),
-  entryPoints: ['src/main.ts', 'src/admin.ts'],
+  entryPoints: ['src/main.ts', 'src/worker.ts', 'src/admin.ts'],
   outdir: process.argv[2] ?? 'dist',
   bundle: true,
   platform: 'node',

@@ -22,6 +22,14 @@ export const ADMIN_COMMANDS: Record<string, AdminCommand> = {
     summary: 'Ends the Premium that was granted to an account.',
     run: (services, email) => changePlan(services, email, endPremium),
   },
+  'renew-epoch': {
+    takes: [],
+    summary: 'Invalidates all sync cursors. Run it after a restore, before any server starts.',
+    async run({ stores }) {
+      await stores.scopes.renewEpoch();
+      return 'Renewed the sync epoch. Every device will do a full pull.';
+    },
+  },
 };
 
 function changePlan(

@@ -3,6 +3,7 @@ import { runUntilStopped } from './common/process';
 import { readSettings } from './common/settings';
 import { startWorker } from './jobs';
 import { guideTowns } from './modules/guide';
+import { startMetricsServer } from './modules/metrics';
 import { loadPlaces } from './modules/places';
 import { openProductionServices } from './productionServices';
 import { createServer } from './server';
@@ -13,14 +14,16 @@ runUntilStopped(async () => {
   // Read now, so that no request waits for them.
   loadPlaces();
   guideTowns();
-  const worker = await startWorker(services);
+  const worker = settings.runJobs ? await startWorker(services) : undefined;
   const server = createServer(services);
+  const metrics =
+    settings.metrics && (await startMetricsServer(settings.metrics, services, server));
   await server.listen({ host: settings.host, port: settings.port }).catch((cause: unknown) => {
     throw new Error(`HOST and PORT cannot be listened on. ${String(cause)}`, { cause });
   });
 
   return async () => {
-    await Promise.all([server.close(), worker.stop()]);
+    await Promise.all([server.close(), worker?.stop(), metrics?.close()]);
     await services.close();
     services.logger.info('stopped');
   };

@@ -1,8 +1,5 @@
-import { execFile, execFileSync } from 'node:child_process';
-import { cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { statSync } from 'node:fs';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { createLogger } from '../../backend/src/common/logger';
 import { deleteAccount } from '../../backend/src/modules/accountDeletion/service';
 import { openPostgresStorage } from '../../backend/src/postgresStorage';
@@ -13,33 +10,18 @@ import { describeWithDatabase } from '../support/eachStore';
 import { eventually } from '../support/eventually';
 import { attachFile, filesIn } from '../support/files';
 import { spawnServer, startProductionServer } from '../support/productionServer';
-
-const BACKEND = path.join(__dirname, '../../backend');
-const SCRIPT = 'index-0123456789abcdef0123456789abcdef.js';
-
-/** A release far from any node_modules, with two files in place of the web app. */
-function buildRelease(root: string) {
-  const build = [require.resolve('tsx/cli'), 'scripts/build.ts', path.join(root, 'backend/dist')];
-  execFileSync(process.execPath, build, { cwd: BACKEND });
-  for (const folder of ['data', 'migrations']) {
-    cpSync(path.join(BACKEND, folder), path.join(root, 'backend', folder), { recursive: true });
-  }
-  mkdirSync(path.join(root, 'frontend/dist'), { recursive: true });
-  writeFileSync(path.join(root, 'frontend/dist/index.html'), '<title>Dayfarer</title>');
-  writeFileSync(path.join(root, 'frontend/dist', SCRIPT), 'start();');
-  return path.join(root, 'backend/dist/main.js');
-}
+import { buildRelease, WEB_SCRIPT } from '../support/release';
 
 describeWithDatabase('the production build, copied elsewhere', () => {
-  let root, entry, server;
+  let release, entry, server;
   beforeAll(async () => {
-    root = mkdtempSync(path.join(tmpdir(), 'dayfarer-release-'));
-    entry = buildRelease(root);
+    release = buildRelease();
+    entry = release.serverEntry;
     server = await startProductionServer({ entry });
   });
   afterAll(async () => {
     await server?.close();
-    rmSync(root, { recursive: true });
+    release?.remove();
   });
 
   test("removes a deleted account's files, though it was stopped before it could", async () => {
@@ -64,14 +46,22 @@ describeWithDatabase('the production build, copied elsewhere', () => {
     const { body } = await user.request('POST', '/purchases', { planId: 'yearly', receipt });
     expect([body.error.code, await isPremium()]).toEqual(['invalid_receipt', false]);
 
-    const program = path.join(path.dirname(entry), 'admin.js');
-    const admin = (...values: string[]) =>
-      promisify(execFile)(process.execPath, [program, ...values], { env: server.env });
-    await admin('grant-premium', user.email);
+    await release.runAdmin(server.env, 'grant-premium', user.email);
     expect(await isPremium()).toBe(true);
-    await admin('end-premium', user.email);
+    await release.runAdmin(server.env, 'end-premium', user.email);
     expect(await isPremium()).toBe(false);
-    await expect(admin('grant-premium')).rejects.toThrow('Usage: npm run admin');
+    await expect(release.runAdmin(server.env, 'grant-premium')).rejects.toThrow(
+      'Usage: npm run admin'
+    );
+  });
+
+  test('renew-epoch makes the next pull a full one', async () => {
+    const user = await server.signIn();
+    await user.pullAll();
+
+    await release.runAdmin(server.env, 'renew-epoch');
+
+    expect(await user.pull()).toMatchObject({ reset: true, records: [{ kind: 'user' }] });
   });
 
   test('signs in over SMTP, stops cleanly, and keeps data and sessions', async () => {
@@ -93,8 +83,26 @@ describeWithDatabase('the production build, copied elsewhere', () => {
       expect(headers.get('cache-control')).toBe('no-cache');
       expect(headers.get('content-security-policy')).toMatch(/^default-src 'self';/);
     }
-    expect((await get(`/app/${SCRIPT}`)).headers.get('cache-control')).toMatch(/immutable/);
+    expect((await get(`/app/${WEB_SCRIPT}`)).headers.get('cache-control')).toMatch(/immutable/);
     expect((await get('/app/gone.js')).body.error.code).toBe('not_found');
+  });
+
+  test.each([
+    ['br', '.br'],
+    ['gzip', '.gz'],
+  ])('serves the precompressed %s variant of a web file', async (encoding, extension) => {
+    const { headers, bytes } = await server.request('GET', `/app/${WEB_SCRIPT}`, undefined, {
+      'accept-encoding': encoding,
+    });
+
+    const variant = statSync(path.join(release.webAppDirectory, WEB_SCRIPT + extension));
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'content-encoding': encoding,
+      'content-length': String(variant.size),
+      'content-type': expect.stringContaining('javascript'),
+      vary: expect.stringMatching(/accept-encoding/i),
+    });
+    expect(String(bytes)).toBe('start();');
   });
 
   test('stops at a missing or wrong setting, and names it', async () => {

@@ -14,7 +14,9 @@ import { createTestDatabase } from './database';
 
 const BUILT_SERVER = path.join(__dirname, '../../backend/dist/main.js');
 
-/** Runs a built server in a process of its own, and resolves once it listens. */
+const READY_LOG_LINE = /Server listening|worker started/;
+
+/** Runs a built server or worker in a child process, and resolves once it is ready. */
 export async function spawnServer(env: Record<string, string>, entry = BUILT_SERVER) {
   const child = spawn(process.execPath, [entry], { env: env as NodeJS.ProcessEnv });
   const logs: string[] = [];
@@ -23,7 +25,7 @@ export async function spawnServer(env: Record<string, string>, entry = BUILT_SER
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', (line) => {
         logs.push(line);
-        if (line.includes('Server listening')) resolve();
+        if (READY_LOG_LINE.test(line)) resolve();
       });
     }
     exited.then(() => reject(new Error(`The server stopped:\n${logs.join('\n')}`)), reject);

@@ -13,8 +13,14 @@ test('the defaults listen on loopback and trust no proxy', () => {
   expect(read()).toMatchObject({
     host: '127.0.0.1',
     trustProxy: false,
+    metrics: undefined,
     publicUrl: 'https://example.com',
   });
+});
+
+test('metrics stay on loopback when the API listens on every interface', () => {
+  const { metrics } = read({ HOST: '0.0.0.0', METRICS_PORT: '9464' });
+  expect(metrics).toEqual({ host: '127.0.0.1', port: 9464 });
 });
 
 test.each(Object.keys(required))('%s is required', (name) => {
@@ -28,6 +34,8 @@ test.each([
   ['PUBLIC_URL', 'example.com'],
   ['PORT', '70000'],
   ['HOST', 'not a host'],
+  ['METRICS_PORT', '0'],
+  ['RUN_JOBS', 'perhaps'],
   ['TRUST_PROXY', 'perhaps'],
   ['TRUST_PROXY', '1'],
   ['REQUESTS_PER_MINUTE', '0'],

@@ -17,6 +17,9 @@ const trustProxySchema = z.union(
   'must be true, false, or a list of addresses and ranges'
 );
 
+const hostSchema = z
+  .union([z.ipv6(), z.hostname()], 'must be a host name or an IP address')
+  .default('127.0.0.1');
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
 
 function wholeNumber(min: number, max: number): z.ZodType<number> {
@@ -59,9 +62,10 @@ const settingsSchema = z
     SUPPORT_EMAIL: z.string().regex(z.regexes.html5Email, 'must be an email address'),
     PUBLIC_URL: webAddress,
     PORT: wholeNumber(0, 65_535).default(3000),
-    HOST: z
-      .union([z.ipv6(), z.hostname()], 'must be a host name or an IP address')
-      .default('127.0.0.1'),
+    HOST: hostSchema,
+    METRICS_PORT: wholeNumber(1, 65_535).optional(),
+    METRICS_HOST: hostSchema,
+    RUN_JOBS: z.stringbool('must be true or false').default(true),
     TRUST_PROXY: trustProxySchema.default(false),
     REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(DEFAULT_REQUESTS_PER_MINUTE),
     AI_BASE_URL: webAddress.optional(),
@@ -76,6 +80,8 @@ const settingsSchema = z
     publicUrl: env.PUBLIC_URL.replace(/\/$/, ''),
     port: env.PORT,
     host: env.HOST,
+    metrics: env.METRICS_PORT ? { host: env.METRICS_HOST, port: env.METRICS_PORT } : undefined,
+    runJobs: env.RUN_JOBS,
     trustProxy: env.TRUST_PROXY,
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
     languageModel:

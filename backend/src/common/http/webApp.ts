@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { sendNotFound } from './errorAnswers';
 
 const BASE = '/app';
-const CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
 const FILE_URL = /^[^?]*\.\w+(\?|$)/;
 
 export function serveWebApp(server: FastifyInstance, root: string): void {
@@ -14,6 +14,7 @@ export function serveWebApp(server: FastifyInstance, root: string): void {
     async (app) => {
       await app.register(fastifyStatic, {
         root,
+        preCompressed: true,
         cacheControl: false,
         setHeaders(reply, file) {
           const lasting = CONTENT_HASH.test(file);
