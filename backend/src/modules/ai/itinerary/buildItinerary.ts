@@ -9,6 +9,7 @@ import { findAlternatives } from './output/alternatives';
 import { assembleBudget, assembleDays } from './output/assemble';
 import { faultsIn } from './output/checkPlan';
 import { budgetNotices, pricingNotices, stopNotices } from './output/notices';
+import { getSeasonNotices } from './output/seasonNotices';
 import { chooseCandidates } from './stops/candidates';
 import { groupIntoDays } from './stops/groupIntoDays';
 import type {
@@ -74,6 +75,7 @@ export async function buildItinerary(
       ...route.notices,
       ...(proposed?.notices ?? []),
       ...stopNotices(days, pools),
+      ...getSeasonNotices(days),
       ...(fit ? budgetNotices(fullPlan, fit, funds, pricing) : []),
       ...pricingNotices(pricing, snapshot.trip.currency),
     ],

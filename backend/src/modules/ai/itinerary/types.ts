@@ -42,6 +42,8 @@ export interface Candidate extends SightTraits {
   ticketUsd: number;
   /** How much this party would want it; about 1 for a town's best-known sight. */
   appeal: number;
+  /** The lowest `DayFrame.dayInTown` on which it can be scheduled. */
+  minDayInTown?: number;
 }
 
 export interface Span {

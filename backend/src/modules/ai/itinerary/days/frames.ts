@@ -17,6 +17,8 @@ const PACES: Record<Pace, Pick<DayFrame, 'firstStopAt' | 'effortMin' | 'maxStops
 export const SIGHTS_ON_A_FULL_DAY = 3;
 export const LIGHT_DAY_SHARE = 0.6;
 const SHORT_TRIP_SHARE = 0.8;
+/** A trip this long has later evenings for shows and nightlife. */
+const MIN_TRIP_DAYS_FOR_EARLY_FIRST_NIGHT = 4;
 const CHILDREN_SHARE = 0.85;
 /** A day trip may set out this long before the usual first stop. */
 const EARLY_START_MIN = 180;
@@ -40,6 +42,7 @@ export function frameDays(
     const ownItems = items.filter((item) => item.dayDate === date);
     const isLast = index === days.length - 1;
     const isFull = !isLast && isSpentInTown(day);
+    const endsEarly = index === 0 && days.length >= MIN_TRIP_DAYS_FOR_EARLY_FIRST_NIGHT;
 
     const daylight = daylightOn(town, date);
     return {
@@ -55,7 +58,7 @@ export function frameDays(
         end: isLast ? homeTime(day, isShortTrip) : inTown.end,
       },
       firstStopAt,
-      bedtime: parameters.withChildren ? clock(21) : clock(23),
+      bedtime: parameters.withChildren || endsEarly ? clock(21) : clock(23),
       transfer,
       commitments: commitmentsOf(day),
       anchors: ownItems.flatMap((item) => inReach(positionOf(item), town) ?? []),

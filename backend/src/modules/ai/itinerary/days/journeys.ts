@@ -1,6 +1,7 @@
 import { distanceKm } from '@dayfarer/core/geo';
 import { townsNear } from '../../../guide';
 import { roundUp } from '../numbers';
+import { adjustForSlowRoads } from '../stops/hops';
 import type { Journey, LocatedTown } from '../types';
 
 interface Mode {
@@ -35,7 +36,8 @@ export function journeyBetween(from: LocatedTown, to: LocatedTown): Journey {
 
 function journeyBy(mode: Journey['mode'], km: number, priceLevel: number): Journey {
   const { overheadMin, kmPerHour, baseUsd, usdPerKm } = MODES[mode];
-  const durationMin = roundUp(overheadMin + (60 * km) / kmPerHour, 15);
+  const adjustedKm = mode === 'Bus or car' ? adjustForSlowRoads(km, priceLevel) : km;
+  const durationMin = roundUp(overheadMin + (60 * adjustedKm) / kmPerHour, 15);
   return { mode, km, durationMin, fareUsd: (baseUsd + km * usdPerKm) * priceLevel };
 }
 

@@ -6,7 +6,6 @@ import type Big from 'big.js';
 import { excerptOf } from '../../excerpt';
 import { transferCost, visitCost, type Comfort, type Pricing } from '../costs/prices';
 import { includedMealNote } from '../days/ownItems';
-import { MUST_SEE_APPEAL } from '../stops/appeal';
 import { KIND_RULES } from '../stops/kinds';
 import type { Candidate, DayPlan, Hop, MealVisit, Span, StopVisit, Transfer } from '../types';
 import { durationText } from '../../words';
@@ -133,6 +132,6 @@ function wayNote({ hop, stop, start }: StopVisit, { visits, frame }: DayPlan): s
 
 function priceNote({ stop, includedMeal }: StopVisit, cost: Big): string {
   if (includedMeal) return includedMealNote(includedMeal.name);
-  if (stop.ticketUsd >= BOOK_AHEAD_USD && stop.appeal >= MUST_SEE_APPEAL) return 'Book ahead.';
+  if (stop.ticketUsd >= BOOK_AHEAD_USD) return 'Check whether you need to book ahead.';
   return stop.ticketUsd === 0 && cost.gt(0) ? 'The estimate is for fares.' : '';
 }

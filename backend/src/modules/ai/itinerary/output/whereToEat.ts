@@ -25,6 +25,8 @@ export function whereToEat(meal: MealVisit, { visits, frame }: DayPlan): string 
 
 function nextTo({ placeName, kind }: Candidate): string {
   const name = (placeName ?? '').replace(/ \(.*\)/, '');
-  const isArea = kind === 'district' && !/street|road|avenue|lane/i.test(name);
+  const isArea =
+    kind === 'district' &&
+    !/street|road|avenue|lane|boulevard|promenade|rambla|square|piazza|plaza/i.test(name);
   return `${isArea ? 'in' : 'near'} ${name}`;
 }

@@ -20,7 +20,7 @@ const DOORSTEP_KM = 8;
 /** A neighbouring town's sights wait until the better part of the town's own have been seen. */
 const NEIGHBOUR_APPEAL = 0.45;
 const IDEA_APPEAL = 0.2;
-const NEARBY_TOWNS = { withinKm: 60, searched: 60, kept: 10, visitMin: 240 };
+const NEARBY_TOWNS = { withinKm: 60, searched: 60, kept: 10, visitMin: 240, minPopulation: 5000 };
 
 interface Sources {
   days: readonly TownDay[];
@@ -116,12 +116,15 @@ function fromSight(
 function nearbyTowns(town: LocatedTown, sights: NamedCandidate[]): NamedCandidate[] {
   const suburbsKm = Math.min(35, 8 + Math.sqrt(town.population) / 80);
   const covered = sights.map(({ position }) => position);
+  // From a village, a smaller village still makes a day trip.
+  const minPopulation = Math.min(NEARBY_TOWNS.minPopulation, town.population / 10);
   const outings: NamedCandidate[] = [];
-  for (const { name, lat, lng, countryCode } of townsNear(
+  for (const { name, lat, lng, countryCode, population } of townsNear(
     town.position,
     NEARBY_TOWNS.withinKm,
     NEARBY_TOWNS.searched
   )) {
+    if (population < minPopulation) continue;
     const position = { lat, lng };
     const kmFromTown = distanceKm(town.position, position);
     const isCovered = covered.some((other) => distanceKm(other, position) < DOORSTEP_KM);

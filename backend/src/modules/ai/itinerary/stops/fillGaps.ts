@@ -12,7 +12,8 @@ const MOST_IDEAS_A_DAY = { full: 4, light: 2 };
 const SMALL_EXTRA_MIN = 90;
 const EXTRAS_TRIED = 30;
 const AFTERNOON = { start: clock(14), end: clock(17) };
-const LATE_FIRST_STOP = clock(10, 45);
+/** In order of preference. The second still allows a stop that must start in the morning. */
+const LATE_START_TIMES = [clock(10, 45), clock(10, 15)];
 
 export function unusedOf(candidates: readonly Candidate[], days: readonly DayPlan[]): Candidate[] {
   const used = new Set(days.flatMap(({ stops }) => stops));
@@ -121,6 +122,9 @@ function withLieIn(day: DayPlan): DayPlan {
   const { frame, visits, stops } = day;
   const usesAfternoon = visits.some((visit) => visit.type === 'stop' && overlaps(visit, AFTERNOON));
   if (!frame.isFull || usesAfternoon) return day;
-  const later = solveDay({ ...frame, firstStopAt: LATE_FIRST_STOP }, stops);
-  return later && travelMinOf(later) <= travelMinOf(day) ? later : day;
+  for (const firstStopAt of LATE_START_TIMES) {
+    const delayedDay = solveDay({ ...frame, firstStopAt }, stops);
+    if (delayedDay && travelMinOf(delayedDay) <= travelMinOf(day)) return delayedDay;
+  }
+  return day;
 }

@@ -157,10 +157,17 @@ function mayJoin(day: DayPlan, stop: Candidate, stretch: number): boolean {
     stops.length < frame.maxStops &&
     !stops.includes(stop) &&
     effortOf(day) + effortOfStop(stop) <= frame.effortMin * stretch &&
-    stops.filter(({ kind }) => kind === stop.kind).length < KIND_RULES[stop.kind].mostInADay &&
+    stops.filter(({ kind }) => kind === stop.kind).length < getDailyKindLimit(stop, frame) &&
     suitsDay(stop, frame) &&
     startWindowOf(stop, frame) !== null
   );
+}
+
+/** Two viewpoints in one city show the same skyline. */
+function getDailyKindLimit(stop: Candidate, { town }: DayFrame): number {
+  const isCityViewpoint =
+    stop.kind === 'views' && town.guide?.spread === 'city' && !isOutOfTown(stop);
+  return isCityViewpoint ? 1 : KIND_RULES[stop.kind].mostInADay;
 }
 
 /** Keeps day trips off days of travel, and from crowding out the town that was asked for. */

@@ -14,6 +14,12 @@ export function isOutOfTown({ kmFromTown }: Pick<Candidate, 'kmFromTown'>): bool
   return kmFromTown > TOWN_LIMIT_KM;
 }
 
+/** The distance that takes as long on ordinary roads as `km` does at this `priceLevel`. */
+export function adjustForSlowRoads(km: number, priceLevel: number): number {
+  const slowKm = priceLevel < SLOW_ROADS.belowPriceLevel ? Math.min(km, SLOW_ROADS.firstKm) : 0;
+  return km + slowKm * SLOW_ROADS.extra;
+}
+
 /** A null end is somewhere near the town's centre. Times allow for streets not being straight. */
 export function hopBetween(from: Coordinates | null, to: Coordinates | null, town: Town): Hop {
   if (!town.position || (!from && !to)) return UNKNOWN_HOP;
@@ -23,9 +29,7 @@ export function hopBetween(from: Coordinates | null, to: Coordinates | null, tow
     km,
     minutes: roundUp(Math.max(minutes, from && to ? 5 : 10), 5),
   });
-  const slowKm =
-    town.priceLevel < SLOW_ROADS.belowPriceLevel ? Math.min(km, SLOW_ROADS.firstKm) : 0;
-  const roadKm = km + slowKm * SLOW_ROADS.extra;
+  const roadKm = adjustForSlowRoads(km, town.priceLevel);
 
   if (km <= LONGEST_WALK_KM) return hop('walk', km * 17);
   if (town.guide?.spread === 'region')

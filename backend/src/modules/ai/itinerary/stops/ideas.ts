@@ -8,6 +8,7 @@ interface Idea extends SightTraits {
   title: string;
   /** At United States prices. */
   priceUsd: number;
+  minDayInTown: number;
 }
 
 type Row = [
@@ -17,6 +18,7 @@ type Row = [
   usd: number,
   setting: 'in' | 'out',
   time?: SightTraits['timeOfDay'],
+  minDayInTown?: number,
 ];
 
 /** What the guide does better, where it covers the town. */
@@ -40,11 +42,11 @@ const PASTIMES: Row[] = [
   ['Hear some live music', 'show', 90, 18, 'in', 'evening'],
   ['Wander a neighbourhood away from the centre', 'district', 120, 0, 'out'],
   ['Take a cooking class', 'food', 180, 60, 'in'],
-  ['Go for a swim', 'spa', 90, 8, 'in'],
+  ['Swim at a public pool', 'spa', 90, 8, 'in', null, 3],
   ['Walk up to a high point for the view', 'views', 90, 0, 'out'],
   ['Hunt through second-hand shops', 'shopping', 90, 0, 'in'],
   ['Take a morning photo walk', 'district', 90, 0, 'out', 'morning'],
-  ['Do the laundry and rest', 'spa', 120, 6, 'in'],
+  ['Do the laundry and rest', 'spa', 120, 6, 'in', null, 5],
   ['Taste regional produce at its maker', 'food', 90, 20, 'in'],
   ['Visit a place that your host recommends', 'landmark', 120, 0, 'out'],
   ['Browse a bookshop', 'shopping', 60, 0, 'in'],
@@ -82,23 +84,26 @@ const PASTIMES: Row[] = [
   ['Take an evening stroll', 'district', 60, 0, 'out', 'evening'],
   ['Look at the newest architecture', 'landmark', 90, 0, 'out'],
   ['Shop for a local recipe and cook it', 'food', 150, 12, 'in'],
-  ['Sort your photos and catch up on the journal', 'art', 90, 0, 'in'],
+  ['Sort your photos and catch up on the journal', 'art', 90, 0, 'in', null, 3],
   ['Look at the night sky', 'views', 60, 0, 'out', 'dark'],
   ['Pick out gifts to take home', 'shopping', 90, 0, 'in'],
-  ['Go back to your favourite spot', 'landmark', 90, 0, 'out'],
+  ['Go back to your favourite spot', 'landmark', 90, 0, 'out', null, 3],
 ];
 
 /** Things to do in nearly any town, the most useful first: one for each day of the longest trip. */
 export function ideasFor({ guide }: Town): Idea[] {
   const rows = guide ? PASTIMES : [...FIRST_LOOK, ...PASTIMES];
-  return rows.map(([title, kind, durationMin, priceUsd, setting, timeOfDay = null]) => ({
-    title,
-    kind,
-    durationMin,
-    priceUsd,
-    indoors: setting === 'in',
-    timeOfDay,
-    months: null,
-    closedWeekdays: kind === 'museum' ? [MONDAY] : [],
-  }));
+  return rows.map(
+    ([title, kind, durationMin, priceUsd, setting, timeOfDay = null, minDayInTown = 0]) => ({
+      title,
+      kind,
+      durationMin,
+      priceUsd,
+      indoors: setting === 'in',
+      timeOfDay,
+      minDayInTown,
+      months: null,
+      closedWeekdays: kind === 'museum' ? [MONDAY] : [],
+    })
+  );
 }

@@ -15,6 +15,7 @@ export function isOpenOn({ months, closedWeekdays }: Candidate, frame: DayFrame)
 
 /** When a visit may start on that day, or null if it cannot be made. */
 export function startWindowOf(stop: Candidate, frame: DayFrame): StartWindow | null {
+  if (frame.dayInTown < (stop.minDayInTown ?? 0)) return null;
   const hours = isOpenOn(stop, frame) ? visitingHours(stop, frame) : null;
   if (!hours) return null;
   const earliest = Math.max(hours.start, frame.hours.start, frame.firstStopAt);

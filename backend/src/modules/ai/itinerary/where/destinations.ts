@@ -7,7 +7,8 @@ import { guideTowns } from '../../../guide';
 import { locateDestination, placeNamedIn, type KnownPlace } from '../../../places';
 import type { TripSnapshot } from '../../tripSnapshot';
 import type { LocatedTown, Noted, Town, TownDay } from '../types';
-import { listOf, mentions } from '../../words';
+import { durationText, listOf, mentions } from '../../words';
+import { journeyBetween } from '../days/journeys';
 import { tourOf } from './tour';
 import { SAME_TOWN_KM, townAt, townsOfArea, unknownTown } from './towns';
 
@@ -94,7 +95,16 @@ function tourNotices(name: string, tour: LocatedTown[]): string[] {
     ];
   }
   const towns = listOf([...new Set(tour.map((town) => town.name))]);
-  return mentions(name, towns) ? [] : [`For ${name}, this plan stays in ${towns}.`];
+  if (mentions(name, towns)) return [];
+  return [`For ${name}, this plan stays in ${towns}. ${describeReturnJourney(tour)}`.trim()];
+}
+
+/** A tour is one-way, but a return flight usually departs from its first town. */
+function describeReturnJourney(tour: LocatedTown[]): string {
+  const [firstTown, lastTown] = [tour[0], tour.at(-1)];
+  if (!firstTown || !lastTown || firstTown === lastTown) return '';
+  const duration = durationText(journeyBetween(lastTown, firstTown).durationMin);
+  return `If you go home from ${firstTown.name}, allow about ${duration} to get back there.`;
 }
 
 function resolveTripName({ trip, itineraryItems }: TripSnapshot): Noted<TownDay[]> | null {

@@ -1,0 +1,51 @@
+import { minutesOf } from './judge/basics';
+import { planOf, tripOf } from './trips';
+
+const includeAlternatives = (items) => items.flatMap((item) => [item, ...item.alternatives]);
+
+test.each([
+  ['Iceland', '2027-12-10', 'If you go home from Reykjavík, allow about 3 h 30'],
+  ['Iceland', '2027-12-10', 'can be icy or closed'],
+  ['Phuket', '2027-09-04', 'It is the rainy season in Phuket'],
+])('a plan for %s from %s has the notice "%s"', async (destination, startDate, expected) => {
+  const { notices } = await planOf(tripOf({ days: 6, startDate, to: [destination] }));
+  expect(notices).toContainEqual(expect.stringContaining(expected));
+});
+
+test('a plan in the dry season has no weather notice', async () => {
+  const { notices } = await planOf(tripOf({ days: 6, startDate: '2027-02-04', to: ['Phuket'] }));
+  expect(notices.join(' ')).not.toMatch(/rainy|icy/);
+});
+
+test.each(['New York', 'Tokyo'])('no day in %s has two viewpoints', async (city) => {
+  const { items } = await planOf(tripOf({ days: 5, startDate: '2027-02-04', to: [city] }));
+  const dates = items.filter(({ label }) => label === 'Viewpoint').map(({ dayDate }) => dayDate);
+  expect(dates.length).toBeGreaterThan(1);
+  expect(dates).toEqual([...new Set(dates)]);
+});
+
+test('the sights of the arrival day end by 21:00', async () => {
+  const trip = tripOf({ days: 5, startDate: '2027-02-04', to: ['New York'] });
+  const { items } = await planOf(trip, { interests: ['art', 'food'] });
+  const lastSight = items.findLast(
+    ({ kind, dayDate }) => kind === 'sight' && dayDate === '2027-02-04'
+  );
+  expect(minutesOf(lastSight!).to).toBeLessThanOrEqual(21 * 60);
+});
+
+test('laundry is not suggested on a four-day trip', async () => {
+  const { items } = await planOf(tripOf({ days: 4, to: ['Bielefeld'] }));
+  expect(includeAlternatives(items).filter(({ title }) => /laundry/.test(title))).toEqual([]);
+});
+
+test('a village is not suggested as a day trip from a city', async () => {
+  const { items } = await planOf(tripOf({ days: 6, startDate: '2027-12-10', to: ['Iceland'] }));
+  expect(includeAlternatives(items).map(({ placeName }) => placeName)).not.toContain('Vogar');
+});
+
+test('a road transfer allows for slow roads', async () => {
+  const { items } = await planOf(tripOf({ days: 10, to: ['Thailand'] }));
+  expect(
+    items.find(({ title }) => title === 'Travel to Phuket')!.durationMin
+  ).toBeGreaterThanOrEqual(120);
+});
