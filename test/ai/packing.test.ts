@@ -2,7 +2,7 @@ import { TRIP_STYLES, type TripStyle } from '@dayfarer/core/api';
 import { parseFields } from '@dayfarer/core/records';
 import fc from 'fast-check';
 import { generatePackingList } from '../../backend/src/modules/ai/packing';
-import { tripOf, type TripSketch } from './trips';
+import { planOf, tripOf, type TripSketch } from './trips';
 
 function pack(
   sketch: TripSketch,
@@ -33,6 +33,16 @@ describe('weather', () => {
     ]);
     expect(item(/rain jacket/)?.reason).toBe('Rain is common in Mumbai in June');
   });
+
+  test.each(['Iceland', 'Peru'])(
+    'the climate of %s is that of the towns in its plan',
+    async (country) => {
+      const trip = { days: 10, to: [country] };
+      const { days } = await planOf(tripOf(trip));
+      const expectedTowns = [...new Set(days.map(({ placeName }) => placeName))];
+      expect(pack(trip).climate.map(({ placeName }) => placeName)).toEqual(expectedTowns);
+    }
+  );
 
   test('a typed destination or the trip’s name is looked up', () => {
     expect(pack({ days: 3, to: [{ name: 'lisbon' }] }).climate[0]?.highC).toBe(20);

@@ -1,8 +1,10 @@
-import { datesIn, dayCount, type DateRange } from '@dayfarer/core/dates';
+import { datesIn, type DateRange } from '@dayfarer/core/dates';
 import { distanceKm, hasCoordinates, type Coordinates } from '@dayfarer/core/geo';
 import { staysOf } from '@dayfarer/core/trips';
 import { usualWeather, type Weather } from '../../climate';
-import { locateDestination, mainTownsOf, placeNamedIn, type KnownPlace } from '../../places';
+import { locateDestination, nearestTown, placeNamedIn, type KnownPlace } from '../../places';
+import { tourOf, townsOfArea } from '../itinerary';
+import { highestFirst } from '../lists';
 import type { TripSnapshot } from '../tripSnapshot';
 
 /** The dates spent at one destination. `place` is undefined for one that could not be found. */
@@ -19,10 +21,11 @@ export interface Spell extends Weather {
   elevationM: number;
 }
 
+type WeatherLocation = Pick<KnownPlace, 'name' | 'lat' | 'lng' | 'elevationM'>;
+
 /** Further from any known town than this, a point is at sea or in the wilds. */
 const SAME_GROUND_KM = 100;
-const DAYS_A_TOWN = 4;
-const MAX_TOWNS_A_COUNTRY = 3;
+const MAX_TOWNS_PER_AREA = 4;
 /** A month that a stay only brushes has much the same weather as the one beside it. */
 const DAYS_TO_COUNT_A_MONTH = 7;
 
@@ -63,13 +66,24 @@ function movedTo({ lat, lng }: Coordinates, place: KnownPlace): KnownPlace {
 }
 
 /** A country or region has no one climate, so it takes that of the towns where visitors go. */
-function spotsOf(visit: Visit): KnownPlace[] {
+function spotsOf(visit: Visit): WeatherLocation[] {
   const { name, place } = visit;
   if (!place) return [];
   if (place.kind === 'town' || place.radiusKm > 0) return [{ ...place, name }];
-  const mostTowns = place.kind === 'country' ? MAX_TOWNS_A_COUNTRY : 1;
-  const towns = mainTownsOf(place, Math.min(mostTowns, Math.ceil(dayCount(visit) / DAYS_A_TOWN)));
-  return towns.length > 1 ? towns : [{ ...(towns[0] ?? place), name }];
+  return getTourLocations(place, visit);
+}
+
+/** The towns in which the itinerary builder would spend the most days, in tour order. */
+function getTourLocations(area: KnownPlace, range: DateRange): WeatherLocation[] {
+  const townByDay = tourOf(townsOfArea(area), datesIn(range), []);
+  const towns = [...new Set(townByDay)];
+  const mainTowns = highestFirst(
+    towns,
+    (town) => townByDay.filter((other) => other === town).length
+  ).slice(0, MAX_TOWNS_PER_AREA);
+  return towns
+    .filter((town) => mainTowns.includes(town))
+    .map(({ name, position }) => ({ ...movedTo(position, nearestTown(position) ?? area), name }));
 }
 
 function monthsOf(range: DateRange): number[] {

@@ -1,7 +1,7 @@
 import type { Conditions } from '../conditions';
 import { clothing, gear, health, toiletry, type Suggestions } from '../suggestion';
 
-export function againstCold({ outlook, spells, days }: Conditions): Suggestions {
+export function againstCold({ outlook, spells, days, style }: Conditions): Suggestions {
   const { mildNights, coolNights, chilly, cold, freezing, wet } = outlook;
   if (spells.length === 0) return [clothing('Sweater'), clothing('Light jacket')];
   return [
@@ -14,6 +14,7 @@ export function againstCold({ outlook, spells, days }: Conditions): Suggestions 
     cold && clothing('Scarf'),
     freezing && clothing('Thermal base layers', { qty: days > 3 ? 2 : 1, ...freezing }),
     freezing && clothing('Winter boots', { reason: 'With a good grip, for snow and ice' }),
+    freezing && style !== 'snow' && clothing('Wool socks', { qty: days > 3 ? 2 : 1 }),
     cold && toiletry('Lip balm'),
   ];
 }
@@ -25,6 +26,7 @@ export function againstRain({ outlook, style }: Conditions): Suggestions {
   if (style === 'snow') return [];
   return [
     jacket && clothing(cold ? 'Rain jacket' : 'Light rain jacket', jacket),
+    style === 'outdoors' && cold && jacket && clothing('Waterproof trousers'),
     !needsFreeHands && !freezing && showery && gear('Compact umbrella', wet ? {} : showery),
     monsoon && gear('Waterproof phone pouch', monsoon),
   ];
