@@ -40,8 +40,8 @@ const textOf = (snapshot: TripSnapshot) => summarizeTrip(snapshot).text;
 test('a finished trip is told from its own records', () => {
   expect(textOf(japan).split('\n\n')).toEqual([
     '“Spring in Japan” was six days in Kyoto and Nara, from April 13 to 18, 2027, for Jules and Mo.',
-    'It began in Kyoto, from April 13 to 15. The base was Ryokan Gion for three nights. On the plan: “Tea with Yuki”.',
-    'It ended in Nara, from April 16 to 18. On the itinerary: Nara Park. From the journal on April 17: “A deer ate our map.”',
+    'It began in Kyoto, from April 13 to 15. The stay included three nights at Ryokan Gion. April 14 was set aside for “Tea with Yuki”.',
+    'It ended in Nara, from April 16 to 18. April 17 was set aside for Nara Park. From the journal on April 17: “A deer ate our map.”',
     'Spending came to €350, about €58 a day. Of the total, €200 went on lodging and €150 on food. The trip ended €650 under the €1,000 budget.',
     'No day was set for “Sumo”. The trip left three photos and one journal entry to remember it by. The most photographed day was April 17.',
   ]);
@@ -80,6 +80,11 @@ test('of a generated plan it names the best-known sights, and no meals', async (
   const text = textOf(accepting(rome, await planOf(rome)));
   expect(text).toContain('Colosseum');
   expect(text).not.toMatch(/Lunch|Dinner|Arrive/);
+});
+
+test('a trip to a country names the towns of its planned sights', async () => {
+  const trip = tripOf({ days: 12, to: ['Japan'] });
+  expect(textOf(accepting(trip, await planOf(trip)))).toContain('taking in Tokyo and Kyoto');
 });
 
 test('the longest trip still makes a few paragraphs, in whatever order its records come', () => {

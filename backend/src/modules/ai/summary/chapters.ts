@@ -5,7 +5,7 @@ import { excerptOf } from '../excerpt';
 import { highestFirst } from '../lists';
 import { listOf } from '../words';
 import type { TripSnapshot } from '../tripSnapshot';
-import { highlightsOf } from './highlights';
+import { describePlan } from './describePlan';
 import { dayText, spanText, spelled, type Sentences } from './wording';
 
 /** A stretch of the trip that gets a paragraph of its own. */
@@ -18,14 +18,8 @@ interface Chapter extends DateRange {
 const MAX_CHAPTERS = 4;
 /** A longer stay in one place is told in two halves. */
 const MAX_DAYS_A_CHAPTER = 7;
-const MOST = { highlights: 5, lodgings: 3, rides: 2, quotes: 2 };
+const MOST = { lodgings: 3, rides: 2, quotes: 2 };
 const QUOTE_LENGTH = 220;
-
-// They speak of the plan, since a planned stop is no proof of a visit.
-const PLAN_WORDS = [
-  { plan: 'plan', best: 'Among them' },
-  { plan: 'itinerary', best: 'Top of the list' },
-] as const;
 
 export function chapters(snapshot: TripSnapshot): Sentences[] {
   return chaptersOf(snapshot).map((chapter, index, all) => {
@@ -33,7 +27,7 @@ export function chapters(snapshot: TripSnapshot): Sentences[] {
     const body = [
       ridesSentence(snapshot, chapter, isOver),
       lodgingSentence(snapshot, chapter, isOver),
-      planSentence(snapshot, chapter, isOver, index),
+      ...describePlan(snapshot, chapter, isOver),
       ...quotes(snapshot, chapter),
     ];
     return body.some(Boolean) ? [lead(chapter, index, all.length, isOver), ...body] : [];
@@ -105,26 +99,10 @@ function lodgingSentence(
     .sort((a, b) => compareText(a.checkIn, b.checkIn) || compareText(a.id, b.id))
     .map(
       ({ name, checkIn, checkOut }) =>
-        `${name} for ${spelled(daysBetween(checkIn, checkOut), 'night')}`
+        `${spelled(daysBetween(checkIn, checkOut), 'night')} at ${name}`
     );
   if (bookings.length === 0) return null;
-  return `The base ${isOver ? 'was' : 'is'} ${listOf(bookings, MOST.lodgings)}.`;
-}
-
-function planSentence(
-  { itineraryItems }: TripSnapshot,
-  chapter: Chapter,
-  isOver: boolean,
-  index: number
-): string | null {
-  const items = itineraryItems.filter(({ dayDate }) => isWithin(dayDate, chapter));
-  const { names, others } = highlightsOf(items, MOST.highlights);
-  if (names.length === 0) return null;
-  const { plan, best } = index % 2 === 0 ? PLAN_WORDS[0] : PLAN_WORDS[1];
-  // Commas would not show where "Geysir and Strokkur" ends and the next name begins.
-  const list = names.some((name) => /,| and /.test(name)) ? names.join('; ') : listOf(names);
-  if (others === 0) return `On the ${plan}: ${list}.`;
-  return `The ${plan} ${isOver ? 'ran' : 'runs'} to ${spelled(names.length + others, 'stop')}. ${best}: ${list}.`;
+  return `The stay ${isOver ? 'included' : 'includes'} ${listOf(bookings, MOST.lodgings)}.`;
 }
 
 /** The days that were written about at most length, in the writer's own words. */

@@ -12,18 +12,25 @@ const NAME_LENGTH = 80;
 const OWN_ITEM_RANK = 2.5;
 const UNRANKED = 50;
 
-/** The names of the items most worth recalling, in the order that they were planned. */
+export interface Highlight {
+  name: string;
+  dayDate: ItineraryItem['dayDate'];
+}
+
+/** The items most worth recalling, in the order that they were planned. */
 export function highlightsOf(
   items: readonly ItineraryItem[],
   most: number
-): { names: string[]; others: number } {
+): { highlights: Highlight[]; others: number } {
   const inOrder = items
     .filter(isWorthRecalling)
     .sort((a, b) => compareText(a.dayDate ?? '', b.dayDate ?? '') || byOrder(a, b));
   const distinct = [...new Map(inOrder.map((item) => [nameOf(item), item])).values()];
   const best = new Set(highestFirst(distinct, (item) => -rankOf(item)).slice(0, most));
   return {
-    names: distinct.filter((item) => best.has(item)).map(nameOf),
+    highlights: distinct
+      .filter((item) => best.has(item))
+      .map((item) => ({ name: nameOf(item), dayDate: item.dayDate })),
     others: distinct.length - best.size,
   };
 }

@@ -19,7 +19,7 @@ export function keepsakes({
 }: TripSnapshot): Sentences {
   const isOver = phaseOf(trip, today) === 'past';
   const unscheduled = itineraryItems.filter(({ dayDate }) => !isWithin(dayDate, trip));
-  const ideas = highlightsOf(unscheduled, MAX_IDEAS).names;
+  const ideas = highlightsOf(unscheduled, MAX_IDEAS).highlights.map(({ name }) => name);
   const photos = attachments.filter(({ kind }) => kind === 'photo');
   const entries = journalEntries.filter(({ isAiSummary, text }) => !isAiSummary && text.trim());
   const kept = [
