@@ -15,5 +15,5 @@ export function budgetFit({ budget, currency }: ItineraryResult, cost: string): 
   const spare = amountLeft(left, [cost], currency);
   return signOf(spare) < 0
     ? { status: 'over', left, by: withoutSign(spare) }
-    : { status: 'within', left, share: Number(cost) / Number(left) };
+    : { status: 'within', left, share: signOf(left) > 0 ? Number(cost) / Number(left) : 0 };
 }
