@@ -14,7 +14,8 @@ export function byOrder(a: Ordered, b: Ordered): number {
 
 /** The order of the `nth` new record, counted from 0, to be put after all of `list`. */
 export function orderAfter(list: readonly Pick<Ordered, 'order'>[], nth = 0): number {
-  return list.reduce((last, { order }) => Math.max(last, order), 0) + STEP * (nth + 1);
+  const lastOrder = list.reduce((last, { order }) => Math.max(last, order), 0);
+  return Math.min(lastOrder + STEP * (nth + 1), Number.MAX_SAFE_INTEGER);
 }
 
 /**
@@ -22,13 +23,17 @@ export function orderAfter(list: readonly Pick<Ordered, 'order'>[], nth = 0): nu
  * That is one write, unless its neighbours have no room left between them.
  */
 export function placeAt(others: readonly Ordered[], id: string, index: number): Ordered[] {
-  const before = others[index - 1]?.order;
-  const after = others[index]?.order;
-  if (after === undefined) return [{ id, order: orderAfter(others) }];
-  if (before === undefined) return [{ id, order: after - STEP }];
-  if (after - before > 1) return [{ id, order: before + Math.floor((after - before) / 2) }];
+  const before = others[index - 1]?.order ?? -Infinity;
+  const after = others[index]?.order ?? Infinity;
+  const order = after === Infinity ? orderAfter(others) : getOrderBefore(after, before);
+  if (before < order && order < after) return [{ id, order }];
 
   const ids = others.map((other) => other.id);
   ids.splice(index, 0, id);
   return ids.map((each, position) => ({ id: each, order: orderAfter([], position) }));
+}
+
+function getOrderBefore(after: number, before: number): number {
+  if (before === -Infinity) return Math.max(after - STEP, Number.MIN_SAFE_INTEGER);
+  return before + Math.floor((after - before) / 2);
 }

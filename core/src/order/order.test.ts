@@ -20,3 +20,14 @@ test('a record lands where it was put, also among tied and crowded neighbours', 
     { seed: 1 }
   );
 });
+
+test.each([
+  [Number.MIN_SAFE_INTEGER, 0, ['x', 'a']],
+  [Number.MAX_SAFE_INTEGER, 1, ['a', 'x']],
+])('a move past the order %d renumbers the list', (order, index, ids) => {
+  expect(placeAt([{ id: 'a', order }], 'x', index)).toEqual(listOf(ids));
+});
+
+test('a record can be added after the highest valid order', () => {
+  expect(orderAfter([{ order: Number.MAX_SAFE_INTEGER }])).toBe(Number.MAX_SAFE_INTEGER);
+});
