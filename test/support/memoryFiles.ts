@@ -40,7 +40,7 @@ export function createMemoryFiles() {
     },
     transfers: {
       async upload(uri, target, { signal }) {
-        await call(target, { method: 'PUT', body: contents.get(uri), signal });
+        await call(target, { method: 'PUT', body: contents.get(uri), duplex: 'half', signal });
       },
       download: async (target, signal) =>
         hold(await (await call(target, { signal })).arrayBuffer()),
