@@ -1,4 +1,5 @@
 import { emailSchema } from '@dayfarer/core/records';
+import { recordSessionGap } from './modules/auth';
 import { endPremium, grantPremium } from './modules/billing';
 import { readAccount } from './modules/records';
 import type { Services, Transaction } from './services';
@@ -25,7 +26,8 @@ export const ADMIN_COMMANDS: Record<string, AdminCommand> = {
   'renew-epoch': {
     takes: [],
     summary: 'Invalidates all sync cursors. Run it after a restore, before any server starts.',
-    async run({ stores }) {
+    async run({ stores, clock }) {
+      await recordSessionGap(stores, clock());
       await stores.scopes.renewEpoch();
       return 'Renewed the sync epoch. Every device will do a full pull.';
     },

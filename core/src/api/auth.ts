@@ -31,3 +31,6 @@ export type User = z.output<typeof userSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.output<typeof sessionSchema>;
+
+/** The body of a 401 for a session that was lost when the server was restored from a backup. */
+export const sessionLostSchema = z.object({ restored: z.literal(true) });

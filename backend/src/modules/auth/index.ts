@@ -1,5 +1,5 @@
 export { requireSignIn } from './guard';
 export { createPostgresCodeStore, createPostgresSessionStore } from './postgresStore';
 export { authRoutes } from './routes';
-export { authenticate, startSession } from './sessions';
-export type { CodeStore, SessionStore, SignInCode, StoredSession } from './store';
+export { authenticate, recordSessionGap, startSession } from './sessions';
+export type { CodeStore, SessionGap, SessionStore, SignInCode, StoredSession } from './store';

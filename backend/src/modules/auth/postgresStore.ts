@@ -1,5 +1,5 @@
 import type { Database } from '../../common/postgres/database';
-import type { CodeStore, SessionStore, SignInCode, StoredSession } from './store';
+import type { CodeStore, SessionGap, SessionStore, SignInCode, StoredSession } from './store';
 
 export function createPostgresCodeStore(database: Database): CodeStore {
   const db = database.withTables<{ signInCodes: SignInCode }>();
@@ -25,7 +25,7 @@ export function createPostgresCodeStore(database: Database): CodeStore {
 }
 
 export function createPostgresSessionStore(database: Database): SessionStore {
-  const db = database.withTables<{ sessions: StoredSession }>();
+  const db = database.withTables<{ sessions: StoredSession; sessionGaps: SessionGap }>();
   return {
     async add(session) {
       await db.insertInto('sessions').values(session).execute();
@@ -45,6 +45,22 @@ export function createPostgresSessionStore(database: Database): SessionStore {
     },
     async remove(tokenHash) {
       await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+    },
+    async findLatestExpiry() {
+      const latest = db.selectFrom('sessions').select('expiresAt').orderBy('expiresAt', 'desc');
+      return (await latest.limit(1).executeTakeFirst())?.expiresAt;
+    },
+    async addGap(gap) {
+      await db.insertInto('sessionGaps').values(gap).execute();
+    },
+    async isInGap(instant) {
+      const gap = await db
+        .selectFrom('sessionGaps')
+        .select('startsAt')
+        .where('startsAt', '<', instant)
+        .where('endsAt', '>', instant)
+        .executeTakeFirst();
+      return gap !== undefined;
     },
   };
 }

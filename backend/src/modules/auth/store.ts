@@ -19,9 +19,18 @@ export interface StoredSession {
   expiresAt: string;
 }
 
+/** The time between a restored backup and its restore. */
+export interface SessionGap {
+  startsAt: string;
+  endsAt: string;
+}
+
 export interface SessionStore {
   add(session: StoredSession): Promise<void>;
   find(tokenHash: string): Promise<StoredSession | undefined>;
   extend(tokenHash: string, expiresAt: string): Promise<void>;
   remove(tokenHash: string): Promise<void>;
+  findLatestExpiry(): Promise<string | undefined>;
+  addGap(gap: SessionGap): Promise<void>;
+  isInGap(instant: string): Promise<boolean>;
 }

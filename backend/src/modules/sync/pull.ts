@@ -24,9 +24,10 @@ export async function pull(
   }
 
   const versions = versionsOf(visible);
+  const missingIds = (cursor?.scopes ?? []).map(([id]) => id).filter((id) => !versions.has(id));
   const answer: PullAnswer = {
     records: records.map(syncRecordOf),
-    removedTripIds: from.scopes.map(([id]) => id).filter((id) => !versions.has(id)),
+    removedTripIds: reset ? await selectDeletedTripIds(services, missingIds) : missingIds,
     cursor: encodeCursor({ epoch: visible.epoch, ...next }),
     more,
     clock: records.reduce(laterStamp, services.clock().toISOString()),
@@ -54,6 +55,12 @@ function fits({ epoch, scopes }: Cursor, visible: VisibleScopes, userId: string)
     scopes.some(([id]) => id === userId) &&
     scopes.every(([id, , goal]) => goal <= (versions.get(id) ?? Infinity))
   );
+}
+
+/** After a restore a missing trip may only be newer than the backup, so the device must keep it. */
+async function selectDeletedTripIds({ stores }: Services, tripIds: string[]): Promise<string[]> {
+  const scopes = await stores.scopes.lock('trip', tripIds);
+  return scopes.filter(({ closed }) => closed).map(({ id }) => id);
 }
 
 /** Whether the page holds something that was written to a trip after the user had lost it. */

@@ -15,7 +15,7 @@ export interface Api {
 
 interface ApiOptions {
   baseUrl: string;
-  session?: { token: string; onExpired(): void };
+  session?: { token: string; onExpired(error: ApiError): void };
 }
 
 export function createApi({ baseUrl, session }: ApiOptions): Api {
@@ -40,7 +40,7 @@ export function createApi({ baseUrl, session }: ApiOptions): Api {
             }
           : null
       );
-      if (error.code === 'unauthorized') session?.onExpired();
+      if (error.code === 'unauthorized') session?.onExpired(error);
       throw error;
     }
   }

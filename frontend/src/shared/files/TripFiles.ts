@@ -9,7 +9,13 @@ import { Downloader } from './Downloader';
 import { LocalFiles } from './LocalFiles';
 import { isComplete, isSettled, keptOffline } from './rules';
 import { Uploader } from './Uploader';
-import { localPathOf, UploadNotes, type FileFacts, type Upload } from './uploadNotes';
+import {
+  localPathOf,
+  parseUploadRecord,
+  UploadNotes,
+  type FileFacts,
+  type Upload,
+} from './uploadNotes';
 
 export type NewFile = Omit<Upload['record'], 'id' | 'order'>;
 
@@ -152,7 +158,7 @@ export class TripFiles {
   /** A server that was restored from a backup can lack a file that this device still has. */
   private resendLost(): void {
     const { copies, uploads } = this.local.state;
-    for (const attachment of this.attachments()) {
+    for (const attachment of [...this.attachments(), ...this.listRefusedAttachments()]) {
       const path = localPathOf(attachment);
       const isLost = !attachment.remotePath && copies.has(path) && !uploads.has(path);
       if (isLost) this.queue(this.newUpload(attachment));
@@ -174,6 +180,14 @@ export class TripFiles {
   private newUpload(record: Upload['record']): Upload {
     const tripName = this.workspace.plans().find('trip', { id: record.tripId })?.name ?? 'A trip';
     return { record, tripName, localPath: localPathOf(record), uploadState: 'pending' };
+  }
+
+  /** Includes those of a trip that a restore took away, whose files may exist nowhere else. */
+  private listRefusedAttachments(): (Upload['record'] & { remotePath?: never })[] {
+    return this.workspace.local
+      .getState()
+      .refused.filter(({ change }) => change.kind === 'attachment')
+      .flatMap(({ change }) => parseUploadRecord({ ...change, ...change.fields }) ?? []);
   }
 
   private attachments(): Attachment[] {

@@ -27,6 +27,11 @@ const uploadSchema = z.object({
 /** What the device notes about a file until a pull has confirmed that the server holds it. */
 export type Upload = z.output<typeof uploadSchema>;
 
+/** Undefined unless `value` has every field of an attachment. */
+export function parseUploadRecord(value: unknown): Upload['record'] | undefined {
+  return uploadSchema.shape.record.safeParse(value).data;
+}
+
 export type FileFacts = Pick<Attachment, 'id' | 'tripId' | 'fileName' | 'mime' | 'sizeBytes'>;
 
 /** Within the account's folder. It holds the size, so that replaced content is fetched anew. */

@@ -1,6 +1,6 @@
-import { userSchema, type Session } from '@dayfarer/core/api';
+import { sessionLostSchema, userSchema, type Session } from '@dayfarer/core/api';
 import { createStore } from 'zustand/vanilla';
-import { createApi, type Api } from '@/shared/api';
+import { createApi, type Api, type ApiError } from '@/shared/api';
 import {
   createLine,
   readJson,
@@ -11,6 +11,7 @@ import {
 } from '@/shared/services';
 import { openWorkspace, type Workspace } from '@/shared/sync';
 import { checkFormat, markFormat, storageOf, type AccountStorage } from './accountStorage';
+import { adoptRetainedAccount, retainAccount } from './retainedAccounts';
 
 const ACCOUNT_KEY = 'account';
 
@@ -20,9 +21,16 @@ export type SessionState =
   | { status: 'signedOut'; hasExpired: boolean }
   | { status: 'signedIn'; workspace: Workspace };
 
+/** What stays on the device when a session ends. */
+interface Retention {
+  keepUnsent: boolean;
+  /** The server was restored from a backup, so the cache may be the only copy of synced data. */
+  keepCache?: boolean;
+}
+
 /** Clears what a feature keeps outside the account's storage, such as files and reminders. */
 export type AccountCleanup = (
-  account: AccountStorage & { services: AppServices; userId: string; keepUnsent: boolean }
+  account: AccountStorage & Retention & { services: AppServices; userId: string }
 ) => Promise<void>;
 
 /** Opens the signed-in account's workspace, and clears the device when the session ends. */
@@ -66,6 +74,7 @@ export class SessionManager {
       // A token left by another account must never be found beside this one's name.
       await token.clear();
       await markFormat(storage);
+      await adoptRetainedAccount(this.services, session.user);
       await writeJson(storage, ACCOUNT_KEY, session.user);
       await token.write(session.token);
       await this.open(session);
@@ -105,9 +114,10 @@ export class SessionManager {
   private async open({ user, token }: Session): Promise<void> {
     if (this.active) await this.close({ status: 'opening' });
     const { apiUrl, storage, tabs, presence, newId } = this.services;
-    const onExpired = (): void =>
+    const onExpired = ({ body }: ApiError): void =>
       void this.inTurn(async () => {
-        if (this.active?.token === token) await this.end({ keepUnsent: true });
+        const keepCache = sessionLostSchema.safeParse(body).success;
+        if (this.active?.token === token) await this.end({ keepUnsent: true, keepCache });
       });
     const workspace = await openWorkspace({
       ...storageOf(storage, user.id),
@@ -130,18 +140,20 @@ export class SessionManager {
   }
 
   // The token goes last: if the app is killed halfway, the next start ends up here again.
-  private async end({ keepUnsent }: { keepUnsent: boolean }): Promise<void> {
+  private async end(retention: Retention): Promise<void> {
     if (!this.active) return;
     const { services } = this;
-    const userId = this.active.user.id;
+    const { keepUnsent, keepCache } = retention;
+    const { user } = this.active;
+    const userId = user.id;
     const stored = storageOf(services.storage, userId);
     await this.close({ status: 'opening' });
     try {
       await Promise.allSettled(
-        this.cleanups.map((cleanup) => cleanup({ ...stored, services, userId, keepUnsent }))
+        this.cleanups.map((cleanup) => cleanup({ ...stored, ...retention, services, userId }))
       );
       await services.tabs.exclusive(async () => {
-        await removeAll(stored.cache);
+        await (keepCache ? retainAccount(services, user) : removeAll(stored.cache));
         if (!keepUnsent) await removeAll(stored.unsent);
       });
       await services.storage.removeMany([ACCOUNT_KEY]);

@@ -10,11 +10,13 @@ export interface AccountStorage {
 }
 
 /** Each account has its own keys, so one never sees what another left behind. */
+export function getAccountRoot(storage: KeyValueStorage, userId: string): KeyValueStorage {
+  return within(storage, `accounts/${userId}/`);
+}
+
 export function storageOf(storage: KeyValueStorage, userId: string): AccountStorage {
-  return {
-    cache: within(storage, `accounts/${userId}/cache/`),
-    unsent: within(storage, `accounts/${userId}/unsent/`),
-  };
+  const root = getAccountRoot(storage, userId);
+  return { cache: within(root, 'cache/'), unsent: within(root, 'unsent/') };
 }
 
 /** False if a newer release wrote the data, which this one must then leave alone. */

@@ -3,7 +3,8 @@ import { ApiError, hasCode } from '@/shared/api';
 import { inBatches } from '../inBatches';
 import type { LocalData } from '../LocalData';
 import type { Entry } from '../storage/Outbox';
-import { refusalOf, reviewRefusedTrips, setAsideLostTrips, setAsideRollbacks } from './refusals';
+import { refusalOf, reviewRefusedTrips, setAsideLostTrips } from './refusals';
+import { queueRollbacks } from './rollbacks';
 import type { Transport } from './transport';
 
 /**
@@ -128,7 +129,7 @@ export class Exchange {
     const { local, acknowledged } = this;
     local.clock.received(answer.clock);
     setAsideLostTrips(local, answer.removedTripIds, acknowledged);
-    setAsideRollbacks(local, local.replica.apply(answer));
+    queueRollbacks(local, local.replica.apply(answer));
     // The queue goes first, as it may now hold the only copy of what the answer takes away.
     const isStored = (await local.saveQueue()) && (await local.saveReplica());
     if (answer.more || !isStored) return;

@@ -1,13 +1,10 @@
-import type { Change } from '@dayfarer/core/api';
 import { LIMITS } from '@dayfarer/core/limits';
-import { KIND_NAMES, tripScopeOf } from '@dayfarer/core/records';
-import { addressOf, fieldsOf, type Address, type HeldRecord } from '../heldRecord';
+import { tripScopeOf } from '@dayfarer/core/records';
+import type { Address } from '../heldRecord';
 import type { LocalData } from '../LocalData';
 import { TRIP_LOST_CODE, type Entry } from '../storage/Outbox';
-import type { Rollback } from '../storage/Replica';
-import { differing } from '../writer';
 
-interface Reason {
+export interface Reason {
   code: string;
   message: string;
 }
@@ -15,10 +12,6 @@ interface Reason {
 const TRIP_LOST: Reason = {
   code: TRIP_LOST_CODE,
   message: 'This trip was deleted, or is no longer shared with you.',
-};
-const ROLLED_BACK: Reason = {
-  code: 'rolled_back',
-  message: 'Dayfarer was restored from a backup that did not have this yet.',
 };
 
 /** Call it before the view changes, while the record and its trip still have their names. */
@@ -52,28 +45,6 @@ export function setAsideLostTrips(
     if (acknowledged.has(entry.id) || isDeletedHere(local, tripId)) return null;
     return { ...entry, refusal: refusalOf(local, entry.change, TRIP_LOST) };
   });
-}
-
-/** Lists what a restored server lacks, as changes that Retry sends to it again. */
-export function setAsideRollbacks(local: LocalData, rollbacks: readonly Rollback[]): void {
-  const changes = rollbacks
-    .flatMap((rollback) => changeToRedo(rollback) ?? [])
-    .sort((a, b) => KIND_NAMES.indexOf(a.kind) - KIND_NAMES.indexOf(b.kind));
-  local.outbox.add(
-    changes.map((change) => ({ change, refusal: refusalOf(local, change, ROLLED_BACK) }))
-  );
-}
-
-function changeToRedo({ before, now }: Rollback): Change | null {
-  const { updatedAt } = before.entity;
-  if (now ? now.entity.updatedAt > updatedAt : !isWorthRecreating(before)) return null;
-  const fields = differing(before.kind, now && fieldsOf(now), fieldsOf(before));
-  return Object.keys(fields).length > 0 ? { ...addressOf(before), fields, updatedAt } : null;
-}
-
-function isWorthRecreating({ kind, entity }: HeldRecord): boolean {
-  if (kind === 'traveller') return entity.role === 'companion';
-  return !entity.deleted || ('done' in entity && entity.done);
 }
 
 /** Queues a scope's refused changes again, in order and with their first stamps. */

@@ -26,6 +26,9 @@ const entrySchema = z.object({
 const editSchema = z.array(entrySchema);
 
 export type Entry = z.output<typeof entrySchema>;
+export type NewEntry = Omit<Entry, 'id'>;
+
+const formatNumber = (number: number): string => String(number).padStart(10, '0');
 
 /**
  * The changes that the server has not confirmed, in the order in which they were made.
@@ -63,10 +66,16 @@ export class Outbox {
     this.add((both ? [both, ...rest] : changes).map((change) => ({ change })));
   }
 
-  add(entries: readonly Omit<Entry, 'id'>[]): void {
+  /** Adds entries ahead of all edits, under names that sort first. */
+  prepend(entries: readonly NewEntry[]): void {
+    this.add(entries, `${formatNumber(0)}-`);
+    this.setEdits([...this.edits]);
+  }
+
+  private add(entries: readonly NewEntry[], namePrefix = ''): void {
     for (const batch of inBatches(entries)) {
       this.lastNumber += 1;
-      const name = `${String(this.lastNumber).padStart(10, '0')}-${this.newId().slice(-12)}`;
+      const name = `${namePrefix}${formatNumber(this.lastNumber)}-${this.newId().slice(-12)}`;
       const edit = batch.map((entry, index) => ({ id: `${name}.${index}`, ...entry }));
       this.edits.set(name, edit);
       this.unsaved.add(name);
@@ -131,11 +140,15 @@ export class Outbox {
       });
 
       for (const key of this.byRecord.keys()) this.onChange(key);
-      this.edits = new Map(edits.sort(([a], [b]) => compareText(a, b)));
-      this.reindex();
+      this.setEdits(edits);
       for (const key of this.byRecord.keys()) this.onChange(key);
       return isDamaged;
     });
+  }
+
+  private setEdits(edits: [string, Entry[]][]): void {
+    this.edits = new Map(edits.sort(([a], [b]) => compareText(a, b)));
+    this.reindex();
   }
 
   private reindex(): void {

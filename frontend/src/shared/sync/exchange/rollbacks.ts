@@ -1,0 +1,95 @@
+import type { Change } from '@dayfarer/core/api';
+import { definitionOf, GENERATED_STAMP, KIND_NAMES, tripScopeOf } from '@dayfarer/core/records';
+import { addressOf, fieldsOf, keyOf } from '../heldRecord';
+import type { LocalData } from '../LocalData';
+import { TRIP_LOST_CODE, type NewEntry } from '../storage/Outbox';
+import type { Rollback } from '../storage/Replica';
+import { differing } from '../writer';
+import { refusalOf, type Reason } from './refusals';
+
+const ROLLED_BACK: Reason = {
+  code: 'rolled_back',
+  message: 'Dayfarer was restored from a backup that did not have this yet.',
+};
+const MEMBER_ROLLED_BACK: Reason = {
+  code: ROLLED_BACK.code,
+  message: 'Dayfarer was restored from a backup from before they joined. Invite them again.',
+};
+const ACCESS_ROLLED_BACK: Reason = {
+  code: TRIP_LOST_CODE,
+  message: 'Dayfarer was restored from a backup without you on this trip. Ask for a new invite.',
+};
+
+/**
+ * Queues what a restored server lacks, ahead of the unsent edits that may depend on it.
+ * Call it before the view is published, while `local.index` still holds the old records.
+ */
+export function queueRollbacks(local: LocalData, rollbacks: readonly Rollback[]): void {
+  if (rollbacks.length === 0) return;
+  const entries = rollbacks
+    .filter((rollback) => canRedo(local, rollback))
+    .flatMap((rollback) => createEntries(local, rollback))
+    .sort((a, b) => KIND_NAMES.indexOf(a.change.kind) - KIND_NAMES.indexOf(b.change.kind));
+  local.outbox.prepend(entries);
+}
+
+function canRedo(local: LocalData, rollback: Rollback): boolean {
+  const { kind, entity } = rollback.before;
+  // A collaborator who sent a missing trip's record would become its owner.
+  if (definitionOf(kind).ownerOnly && isCollaborator(local, rollback)) return false;
+  if (rollback.now) return kind !== 'traveller' || entity.role === 'companion';
+  // A missing member returns as a companion, so that their expenses stay valid until they rejoin.
+  if (kind === 'traveller') return entity.id !== local.plans.account.id;
+  return !entity.deleted || ('done' in entity && entity.done) || isParentTask(local, rollback);
+}
+
+function createEntries(local: LocalData, rollback: Rollback): NewEntry[] {
+  const changes = [...createFieldChanges(local, rollback), ...createOtherTextChanges(rollback)];
+  const reason = chooseReason(local, rollback);
+  return changes.map((change) =>
+    reason ? { change, refusal: refusalOf(local, change, reason) } : { change }
+  );
+}
+
+/**
+ * Null sends the changes without listing them. That is for a record that has been edited since:
+ * only the server's field stamps can tell which of its old values were lost and which replaced.
+ */
+function chooseReason(local: LocalData, rollback: Rollback): Reason | null {
+  const { before, now } = rollback;
+  if (now) return now.entity.updatedAt > before.entity.updatedAt ? null : ROLLED_BACK;
+  const id = tripScopeOf(addressOf(before));
+  const isTripMissing = id !== undefined && !local.replica.get(keyOf({ kind: 'trip', id }));
+  if (isTripMissing && isCollaborator(local, rollback)) return ACCESS_ROLLED_BACK;
+  const isMember = before.kind === 'traveller' && before.entity.role === 'member';
+  return isMember ? MEMBER_ROLLED_BACK : ROLLED_BACK;
+}
+
+function createFieldChanges(local: LocalData, { before, now }: Rollback): Change[] {
+  const address = addressOf(before);
+  const expected = { ...fieldsOf(before) };
+  for (const { change, refusal } of local.outbox.entriesFor(keyOf(address))) {
+    if (!refusal && change.updatedAt !== GENERATED_STAMP) Object.assign(expected, change.fields);
+  }
+  const fields = differing(before.kind, now && fieldsOf(now), expected);
+  const { updatedAt } = before.entity;
+  return Object.keys(fields).length > 0 ? [{ ...address, fields, updatedAt }] : [];
+}
+
+/** A journal entry's losing texts are not writable, so each is sent as an edit that loses again. */
+function createOtherTextChanges({ before, now }: Rollback): Change[] {
+  if (before.kind !== 'journalEntry') return [];
+  const served = now?.kind === 'journalEntry' ? [now.entity, ...now.entity.otherTexts] : [];
+  return before.entity.otherTexts
+    .filter(({ textId }) => !served.some((each) => each.textId === textId))
+    .map((fields) => ({ ...addressOf(before), fields, updatedAt: GENERATED_STAMP }));
+}
+
+function isCollaborator({ index, plans }: LocalData, { before }: Rollback): boolean {
+  const id = tripScopeOf(addressOf(before));
+  return id !== undefined && index.get({ kind: 'trip', id })?.ownerId !== plans.account.id;
+}
+
+function isParentTask({ plans }: LocalData, { before }: Rollback): boolean {
+  return before.kind === 'task' && plans.subtasksOf(before.entity.id).length > 0;
+}
