@@ -63,7 +63,7 @@ describeOnEachStore('calendar files', (server) => {
   });
 
   test.each([
-    ['', '', /not a calendar/],
+    ['', '', /is empty/],
     ['%PDF-1.7', '', /not a calendar/],
     ['BEGIN:VCARD\nFN:Mia\nEND:VCARD', '', /not a calendar/],
     ['PK\x03\x04', '', /Unzip it/],

@@ -201,6 +201,7 @@ describe('files as they come', () => {
   test.each([
     ['CRLF and a byte order mark', `\ufeff${file.replaceAll('\n', '\r\n')}`],
     ['blank lines and trailing spaces', `\n${file.replaceAll('\n', ' \n\n')}`],
+    ['no-break spaces', file.replaceAll(' ', '\u00a0')],
     ['names in lower case', file.replace(/^[A-Z]+/gm, (name) => name.toLowerCase())],
     ['a stray line', file.replace('SUMMARY', 'Thank you for booking\nSUMMARY')],
     ['an alarm', file.replace('SUMMARY', 'BEGIN:VALARM\nDESCRIPTION:Ring\nEND:VALARM\nSUMMARY')],

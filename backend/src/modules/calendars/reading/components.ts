@@ -15,6 +15,7 @@ export interface Component {
 }
 
 const NOT_A_CALENDAR = 'This file is not a calendar. Pick an .ics file.';
+const EMPTY_FILE = 'This file is empty. Download it again.';
 const ZIPPED =
   'This file is a zip archive, not a calendar. Unzip it, and pick the .ics file inside.';
 const READ_PROPERTIES = new Set([
@@ -33,6 +34,7 @@ export async function parseCalendars(
   bytes: Buffer,
   effort: Effort
 ): Promise<{ calendars: Component[]; isWhole: boolean }> {
+  if (bytes.length === 0) throw new ApiError('invalid', EMPTY_FILE);
   const root = newComponent('');
   const open = [root];
   for (const [line, word = ''] of unfoldedText(bytes).matchAll(/^([\w-]+)[:;][^\r\n]*/gm)) {

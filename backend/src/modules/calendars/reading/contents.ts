@@ -19,6 +19,9 @@ export interface Contents {
   isShortened: boolean;
 }
 
+/** Text generated from HTML contains these, and the booking patterns match only U+0020. */
+const NO_BREAK_SPACE = /[\u00a0\u2007\u202f]/g;
+
 const pointSchema = z.tuple([latitudeSchema, longitudeSchema]).optional();
 
 export function contentsOf(source: Component): Contents {
@@ -28,6 +31,7 @@ export function contentsOf(source: Component): Contents {
   const description = textOf(source, 'description')
     .replace(extras?.preface ?? '', '')
     .replaceAll('\0', '')
+    .replace(NO_BREAK_SPACE, ' ')
     .trim();
 
   const title = shortened(summary, LIMITS.titleLength);
@@ -52,7 +56,10 @@ export function contentsOf(source: Component): Contents {
 }
 
 function oneLine(text: string): string {
-  return text.replace(/\p{Cc}+/gu, ' ').trim();
+  return text
+    .replace(/\p{Cc}+/gu, ' ')
+    .replace(NO_BREAK_SPACE, ' ')
+    .trim();
 }
 
 function shortened(text: string, maxLength: number): string {

@@ -65,5 +65,7 @@ function readEvent(
 
 /** From what stays the same each time that a calendar is exported. */
 function madeUpUid(source: Component, start: EventTime): string {
-  return [textOf(source, 'summary'), textOf(source, 'location'), start.wall].join('/');
+  return [textOf(source, 'summary'), textOf(source, 'location'), start.wall]
+    .join('/')
+    .replace(/\s/g, ' ');
 }
