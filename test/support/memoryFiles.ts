@@ -29,11 +29,17 @@ export function createMemoryFiles() {
     handedOver: [],
     handover: { give: handOver('give'), open: handOver('open') },
     picker: { pick: async () => [] },
+    printedHtml: [],
+    printer: {
+      printHtml: async (html) => void files.printedHtml.push(html),
+      renderPdf: async (html) => hold(html),
+    },
     temporary: {
       async inspect(uri) {
         const bytes = contents.get(uri)!;
         return { sizeBytes: bytes.length, head: bytes.subarray(0, 100) };
       },
+      readBytes: async (uri) => new Uint8Array(contents.get(uri)!).buffer,
       toJpeg: async (uri) => hold(contents.get(uri)),
       release: (uri) => void contents.delete(uri),
       releaseAll: () => undefined,

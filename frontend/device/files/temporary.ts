@@ -16,6 +16,8 @@ export const temporary: TemporaryFiles = {
     }
   },
 
+  readBytes: (uri) => new File(uri).arrayBuffer(),
+
   // The manipulator turns a picture upright as it loads it, and saves only its pixels.
   async toJpeg(uri, longestEdgePx) {
     const context = ImageManipulator.manipulate(uri);

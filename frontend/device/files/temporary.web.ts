@@ -10,6 +10,8 @@ export const temporary: TemporaryFiles = {
     return { sizeBytes: blob.size, head };
   },
 
+  readBytes: async (uri) => (await blobAt(uri)).arrayBuffer(),
+
   // Expo's manipulator resizes pixel by pixel in JavaScript here, which freezes the page.
   async toJpeg(uri, longestEdgePx) {
     const upright = await createImageBitmap(await blobAt(uri));

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { CalendarImportPage } from '@/pages/calendar-import/CalendarImportPage';
 import { DeleteAccountPage } from '@/pages/delete-account/DeleteAccountPage';
 import { InvitePage } from '@/pages/invite/InvitePage';
 import { PaywallPage } from '@/pages/paywall/PaywallPage';
@@ -17,6 +18,7 @@ import { SyncPage } from '@/pages/sync/SyncPage';
 import { TaskPage } from '@/pages/task/TaskPage';
 import { TripPage } from '@/pages/trip/TripPage';
 import { TripEditorPage } from '@/pages/trip-editor/TripEditorPage';
+import { TripExportPage } from '@/pages/trip-export/TripExportPage';
 import { TripTodosPage } from '@/pages/trip-todos/TripTodosPage';
 import type { PageProps, StackRoutes } from '@/shared/navigation/routes';
 
@@ -34,6 +36,12 @@ export const STACK_SCREENS: StackScreens = {
   Task: { page: TaskPage, path: 'tasks/:taskId', title: 'Task' },
   Routines: { page: RoutinesPage, path: 'routines', title: 'Routines' },
   TripTodos: { page: TripTodosPage, path: 'trips/:tripId/to-dos', title: 'Trip to-dos' },
+  CalendarImport: {
+    page: CalendarImportPage,
+    path: 'trips/:tripId/import',
+    title: 'Import calendar',
+  },
+  TripExport: { page: TripExportPage, path: 'trips/:tripId/export', title: 'Print or export' },
   SettleUp: { page: SettleUpPage, path: 'trips/:tripId/settle-up', title: 'Settle up' },
   Search: { page: SearchPage, path: 'search', title: 'Search' },
   Settings: { page: SettingsPage, path: 'settings', title: 'Settings' },

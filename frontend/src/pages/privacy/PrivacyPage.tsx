@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AccountExportRow } from '@/features/export/ui/AccountExportRow';
 import { DataCredits } from '@/features/privacy/ui/DataCredits';
 import { PrivacyFacts } from '@/features/privacy/ui/PrivacyFacts';
 import type { PageProps } from '@/shared/navigation/routes';
@@ -13,6 +14,7 @@ export function PrivacyPage({ navigation }: PageProps<'Privacy'>): ReactNode {
       <PrivacyFacts />
       <SectionHeading title="Your choices" />
       <Card divided>
+        <AccountExportRow onOpenSync={() => navigation.navigate('Sync')} />
         <ListRow
           icon="trash-can-outline"
           tone="bad"

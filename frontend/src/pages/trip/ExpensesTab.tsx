@@ -4,7 +4,9 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { CompanionSheet } from '@/features/expenses/ui/CompanionSheet';
 import { ExpenseOverview } from '@/features/expenses/ui/ExpenseOverview';
 import { ExpenseSheet } from '@/features/expenses/ui/ExpenseSheet';
+import { ExpenseExportRow } from '@/features/export/ui/ExpenseExportRow';
 import { AddButton } from '@/shared/ui/AddButton';
+import { Card } from '@/shared/ui/Card';
 import { TabFrame } from './TabFrame';
 import type { TripTabProps } from './tripTabProps';
 
@@ -23,10 +25,24 @@ export function ExpensesTab({ trip, canEdit, date }: TripTabProps): ReactNode {
     }),
     [navigation, trip.id]
   );
+  const exportCard = useMemo(
+    () => (
+      <Card divided className="mt-5">
+        <ExpenseExportRow trip={trip} />
+      </Card>
+    ),
+    [trip]
+  );
 
   return (
     <TabFrame floating={canEdit && <AddButton label="Add expense" onPress={add} />}>
-      <ExpenseOverview trip={trip} canEdit={canEdit} firstDate={date} {...controls} />
+      <ExpenseOverview
+        trip={trip}
+        canEdit={canEdit}
+        firstDate={date}
+        footer={exportCard}
+        {...controls}
+      />
       {sheet?.type === 'expense' && (
         <ExpenseSheet trip={trip} expense={sheet.expense} onClose={close} />
       )}

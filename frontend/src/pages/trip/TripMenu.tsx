@@ -28,6 +28,16 @@ export function TripMenu({ trip, isOwner, canEdit }: OpenTrip): ReactNode {
       icon: 'account-multiple-outline',
       onPress: () => navigation.navigate('Share', { tripId: trip.id }),
     },
+    canEdit && {
+      label: 'Import calendar',
+      icon: 'calendar-import',
+      onPress: () => navigation.navigate('CalendarImport', { tripId: trip.id }),
+    },
+    {
+      label: 'Print or export',
+      icon: 'printer-outline',
+      onPress: () => navigation.navigate('TripExport', { tripId: trip.id }),
+    },
     !isOwner && { label: 'Leave trip', icon: 'exit-to-app', danger: true, onPress: leave },
     isOwner && {
       label: 'Delete trip',

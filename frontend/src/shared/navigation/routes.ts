@@ -21,6 +21,8 @@ export type StackRoutes = {
   Trip: { tripId: string; tab?: TripTab; date?: string };
   TripEditor: { tripId?: string } | undefined;
   TripTodos: { tripId: string };
+  CalendarImport: { tripId: string };
+  TripExport: { tripId: string };
   SuggestedPlan: {
     tripId: string;
     pace?: string;

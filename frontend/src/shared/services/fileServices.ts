@@ -31,12 +31,13 @@ export interface PickedFile {
 
 export interface FilePicker {
   /** Gives no files when the user cancels. */
-  pick(source: FileSource): Promise<PickedFile[] | 'denied'>;
+  pick(source: FileSource | 'calendars'): Promise<PickedFile[] | 'denied'>;
 }
 
 /** Files that may be gone after a restart. */
 export interface TemporaryFiles {
   inspect(uri: string): Promise<{ sizeBytes: number; head: Uint8Array }>;
+  readBytes(uri: string): Promise<ArrayBuffer>;
   /** An upright copy with no metadata, shrunk to fit. Fails on what the platform cannot decode. */
   toJpeg(uri: string, longestEdgePx: number): Promise<string>;
   release(uri: string): void;
@@ -63,9 +64,17 @@ export interface Transfers {
   download(target: Target, signal?: AbortSignal): Promise<string>;
 }
 
+export interface Printer {
+  /** Opens the system print dialog. Resolves if the user dismisses it. */
+  printHtml(html: string): Promise<void>;
+  /** Returns the URI of a temporary PDF. Undefined in browsers, whose print dialog saves PDFs. */
+  renderPdf?(html: string): Promise<string>;
+}
+
 export interface FileServices {
   handover: Handover;
   picker: FilePicker;
+  printer: Printer;
   temporary: TemporaryFiles;
   transfers: Transfers;
   folderOf(accountId: string): FileFolder;

@@ -8,7 +8,10 @@ export const RIDE_ICONS: Record<NonNullable<ItineraryItem['ride']>, IconName> = 
 };
 
 /** "Kyoto → Nara", as far as its ends are known. */
-export function routeOf({ fromName, toName }: ItineraryItem): string | null {
+export function routeOf({
+  fromName,
+  toName,
+}: Pick<ItineraryItem, 'fromName' | 'toName'>): string | null {
   if (fromName && toName) return `${fromName} → ${toName}`;
   if (fromName) return `From ${fromName}`;
   return toName && `To ${toName}`;

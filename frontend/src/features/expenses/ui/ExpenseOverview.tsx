@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import type { Expense, Trip } from '@dayfarer/core/records';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { useTripCosts } from '../model/useTripCosts';
@@ -14,6 +14,8 @@ interface ExpenseOverviewProps {
   trip: Trip;
   canEdit: boolean;
   firstDate?: CalendarDate;
+  /** Rendered below the last expense. */
+  footer: ReactElement;
   onOpen: (expense: Expense) => void;
   onSettleUp: () => void;
   onAddCompanion: () => void;
@@ -23,7 +25,7 @@ interface ExpenseOverviewProps {
 export const ExpenseOverview = memo(function ExpenseOverview(
   props: ExpenseOverviewProps
 ): ReactNode {
-  const { trip, canEdit, firstDate, onOpen, onSettleUp, onAddCompanion } = props;
+  const { trip, canEdit, firstDate, footer, onOpen, onSettleUp, onAddCompanion } = props;
   const costs = useTripCosts(trip);
 
   const header = (
@@ -50,6 +52,7 @@ export const ExpenseOverview = memo(function ExpenseOverview(
       homeCurrency={trip.homeCurrency}
       firstDate={firstDate}
       header={header}
+      footer={footer}
       empty={
         <EmptyState
           icon="wallet-outline"

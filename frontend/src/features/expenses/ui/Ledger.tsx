@@ -23,6 +23,8 @@ interface LedgerProps {
   /** The day to open at. */
   firstDate?: CalendarDate;
   header: ReactElement;
+  /** Hidden while `expenses` is empty. */
+  footer: ReactElement;
   empty: ReactElement;
   onOpen: (expense: Expense) => void;
 }
@@ -34,6 +36,7 @@ export function Ledger({
   homeCurrency,
   firstDate,
   header,
+  footer,
   empty,
   onOpen,
 }: LedgerProps): ReactNode {
@@ -67,6 +70,7 @@ export function Ledger({
       getItemType={(row) => row.type}
       renderItem={renderRow}
       ListHeaderComponent={header}
+      ListFooterComponent={rows.length > 0 ? footer : null}
       ListEmptyComponent={empty}
     />
   );

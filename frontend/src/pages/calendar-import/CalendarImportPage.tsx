@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { CalendarImporter } from '@/features/calendar-import/ui/CalendarImporter';
+import { IMPORT_TITLE } from '@/features/calendar-import/ui/entryText';
+import { ReadOnlyBanner } from '@/features/premium/ui/ReadOnlyBanner';
+import { useTrip } from '@/features/trips/model/useTrip';
+import { TripUnavailable } from '@/features/trips/ui/TripUnavailable';
+import type { PageProps } from '@/shared/navigation/routes';
+import { useShowTrips } from '@/shared/navigation/useShowTrips';
+import { StackScreen } from '@/shared/ui/StackScreen';
+
+export function CalendarImportPage({ route, navigation }: PageProps<'CalendarImport'>): ReactNode {
+  const { tripId } = route.params;
+  const state = useTrip(tripId);
+  const showTrips = useShowTrips();
+  if (state.status !== 'ready') {
+    return <TripUnavailable status={state.status} onShowTrips={showTrips} />;
+  }
+  if (!state.canEdit) {
+    return (
+      <StackScreen title={IMPORT_TITLE}>
+        <ReadOnlyBanner
+          isOwner={state.isOwner}
+          onRenew={() => navigation.navigate('Paywall', { perk: 'trips' })}
+        />
+      </StackScreen>
+    );
+  }
+  return (
+    <CalendarImporter
+      trip={state.trip}
+      onDone={(date) => navigation.popTo('Trip', { tripId, tab: 'itinerary', date })}
+    />
+  );
+}
