@@ -5,6 +5,7 @@ import type { Attachment } from '@dayfarer/core/records';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { AppServices, Handover, Unsubscribe } from '@/shared/services';
 import type { Workspace } from '@/shared/sync';
+import { runWithSystemSheet } from '@/shared/ui/systemSheet';
 import { Downloader } from './Downloader';
 import { LocalFiles } from './LocalFiles';
 import { isComplete, isSettled, keptOffline } from './rules';
@@ -106,7 +107,9 @@ export class TripFiles {
     const uri = this.local.state.copies.get(localPathOf(file));
     if (!uri) throw new Error('The file is not on this device.');
     const name = nameForType(fileName, mime);
-    await this.services.files.handover[how]({ name, mime, content: { uri } });
+    await runWithSystemSheet(() =>
+      this.services.files.handover[how]({ name, mime, content: { uri } })
+    );
   }
 
   private async load(): Promise<void> {

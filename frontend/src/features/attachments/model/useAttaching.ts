@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Linking } from 'react-native';
 import { useTripFiles } from '@/shared/files';
 import { useServices, type FileSource, type PickedFile } from '@/shared/services';
+import { runWithSystemSheet } from '@/shared/ui/systemSheet';
 import { useToast } from '@/shared/ui/useToast';
 import { attachPicked, type Placement, type Refused } from './attaching';
 
@@ -40,7 +41,9 @@ export function useAttaching(tripId: string): Attaching {
     state,
     dismiss: () => setState({ type: 'idle' }),
     async attach(source, dayDate) {
-      const picked = await picker.pick(source).catch(() => 'failed' as const);
+      const picked = await runWithSystemSheet(() => picker.pick(source)).catch(
+        () => 'failed' as const
+      );
       if (picked === 'failed') return toast('Nothing could be picked. Try again.');
       if (picked === 'denied') {
         const action = { label: 'Settings', onPress: () => void Linking.openSettings() };
