@@ -231,3 +231,29 @@ test('a read-only trip shows its costs and its list, also those of a deleted acc
   await expect(text(page, 'You pay Former member')).toBeVisible();
   await expect(button(page, /^(Record|Add a companion)/)).toHaveCount(0);
 });
+
+test('a new home currency asks for one rate, and converts the total and the budget', async ({
+  page,
+  user,
+}) => {
+  const trip = newTrip({ budget: '1000' });
+  const createExpense = (amount, currency, rateToHome) =>
+    createIn(trip, 'expense', { amount, currency, rateToHome, date: '2027-04-05' });
+  await user.save(
+    trip,
+    createExpense('100', 'EUR', '1'),
+    createExpense('1000', 'JPY', '0.006'),
+    createExpense('50', 'USD', '0.9')
+  );
+  await openApp(page, user, `trip-editor/${trip.id}`);
+
+  await button(page, /^Home currency/).tap();
+  await radio(page, /USD/).tap();
+  await field(page, 'Rate for the new home currency').fill('1.1');
+  await button(page, /^Save/).tap();
+  await expect.poll(() => user.read(trip)).toMatchObject({ homeCurrency: 'USD' });
+
+  await page.goto(`/app/trips/${trip.id}/expenses`);
+  await expect(total(page)).toHaveText('$166.60');
+  await expect(remaining(page)).toHaveText('$933.40');
+});
