@@ -1,3 +1,4 @@
+import { lodgingForNight } from '@dayfarer/core/trips';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DocumentChips } from '@/features/attachments/ui/DocumentChips';
@@ -9,7 +10,7 @@ import {
   type LodgingEntry,
   type TypedLodging,
 } from '@/features/lodging/model/lodgingForm';
-import { lodgingsShownOn } from '@/features/lodging/model/lodgingsShownOn';
+import { getSectionLodgings } from '@/features/lodging/model/sectionLodgings';
 import { NightCard } from '@/features/lodging/ui/NightCard';
 import { usePlans } from '@/shared/sync';
 import { Chip } from '@/shared/ui/Chip';
@@ -28,8 +29,8 @@ export function DayFoot(props: DayFootProps): ReactNode {
   const { trip, canEdit, day, files, onAddStop, onOpenLodging } = props;
   const { date, title } = day;
   const lodgings = usePlans((plans) => plans.inTrip('lodging', trip.id));
-  const shown = lodgingsShownOn(date, trip, lodgings);
-  const lacksLodging = date !== null && date < trip.endDate && shown.length === 0;
+  const shown = getSectionLodgings(date, trip, lodgings);
+  const lacksLodging = date !== null && date < trip.endDate && !lodgingForNight(lodgings, date);
 
   return (
     <View testID="itinerary-day-foot">

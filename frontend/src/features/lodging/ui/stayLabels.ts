@@ -10,5 +10,6 @@ export function stayLabel({ checkIn, checkOut }: LodgingEntry, today?: CalendarD
 /** "Night 2 of 4". */
 export function nightLabel({ checkIn, checkOut }: LodgingEntry, date: CalendarDate): string {
   const nights = daysBetween(checkIn, checkOut);
+  if (nights === 0) return 'For the day';
   return nights === 1 ? 'One night' : `Night ${daysBetween(checkIn, date) + 1} of ${nights}`;
 }
