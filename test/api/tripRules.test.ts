@@ -63,6 +63,20 @@ describeOnEachStore('trips', (server) => {
     expect((await owner.read(item)).packed).toBe(true);
   });
 
+  const createExpense = (fields) =>
+    createIn(trip, 'expense', { amount: '5', currency: 'EUR', date: '2027-04-05', ...fields });
+
+  test.each([
+    ['The trip ends before it starts.', () => edit(trip, { endDate: '2027-04-04' })],
+    ['A trip can last at most 60 days.', () => edit(trip, { endDate: '2027-06-04' })],
+    ['Enter more than zero.', () => createExpense({ amount: '0.00' })],
+    ['This currency is unknown.', () => createExpense({ currency: 'ABC', rateToHome: '2' })],
+  ])('an invalid change is rejected with "%s"', async (expectedMessage, createChange) => {
+    expect(await owner.push(createChange())).toMatchObject([
+      { code: 'invalid', message: expect.stringContaining(expectedMessage) },
+    ]);
+  });
+
   test('one user can neither read nor write the records of another', async () => {
     const task = newTask({ title: 'Private' });
     await owner.save(task);
