@@ -1,3 +1,4 @@
+import { KINDS } from '@dayfarer/core/records';
 import { useState } from 'react';
 import type { DestinationValues } from '@/features/destinations/model/destinations';
 import type { LodgingValues } from '@/features/lodging/model/lodgingForm';
@@ -34,7 +35,7 @@ export function useDrafts<Values extends DestinationValues | LodgingValues>(
     for (const item of items) {
       const ref = { id: item.id, tripId };
       const before = opened.find(({ id }) => id === item.id);
-      if (before) write.update(kind, ref, changedValues(before, item));
+      if (before) write.update(kind, ref, changedValues(before, item, KINDS[kind].together));
       else write.create(kind, { ...item, ...ref });
     }
   }

@@ -1,4 +1,4 @@
-import type { Settlement, Trip } from '@dayfarer/core/records';
+import { KINDS, type Settlement, type Trip } from '@dayfarer/core/records';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -42,7 +42,11 @@ export function PaymentSheet({ trip, payment, onClose }: PaymentSheetProps): Rea
 
   const save = form.handleSubmit((fields) => {
     if (isRecorded) {
-      write.update('settlement', payment, changedValues(payment, fields));
+      write.update(
+        'settlement',
+        payment,
+        changedValues(payment, fields, KINDS.settlement.together)
+      );
     } else {
       const tripId = trip.id;
       const id = write.create('settlement', { tripId, ...fields });

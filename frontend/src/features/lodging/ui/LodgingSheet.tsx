@@ -1,4 +1,5 @@
 import { addDays, daysBetween } from '@dayfarer/core/dates';
+import { KINDS } from '@dayfarer/core/records';
 import { countOf } from '@dayfarer/core/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
@@ -36,7 +37,7 @@ export function LodgingSheet({ opened, actions, onClose }: LodgingSheetProps): R
   });
 
   const save = handleSubmit((values) => {
-    if (lodging) actions.edit(lodging, changedValues(lodging, values));
+    if (lodging) actions.edit(lodging, changedValues(lodging, values, KINDS.lodging.together));
     else actions.add(values);
     sheet.close();
   });
