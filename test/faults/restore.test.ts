@@ -230,7 +230,9 @@ describeRelease('after a restore from a backup', (server) => {
       await memberApp.retryNotSynced();
 
       expect(await member.all('trip')).toEqual([]);
-      expect(memberApp.listNotSynced()).toMatchObject([{ tripId: trip.id, isTripLost: true }]);
+      expect(memberApp.listNotSynced()).toMatchObject([
+        { isTripLost: true, lossReason: expect.stringContaining('Ask for a new invite.') },
+      ]);
     });
 
     test('asks its owner to invite the member again', async () => {

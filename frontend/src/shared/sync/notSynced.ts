@@ -1,5 +1,5 @@
 import { tripScopeOf, type FieldValues, type Kind } from '@dayfarer/core/records';
-import type { Entry } from './storage/Outbox';
+import { TRIP_LOST_CODE, type Entry } from './storage/Outbox';
 import type { Plans } from './view/plans';
 
 export interface RefusedChange {
@@ -18,6 +18,8 @@ export interface NotSyncedGroup {
   tripName: string | null;
   /** The trip is gone, so the work can be saved but no longer sent. */
   isTripLost: boolean;
+  /** Why the trip is gone, if known. */
+  lossReason?: string;
   changes: RefusedChange[];
 }
 
@@ -35,6 +37,7 @@ export function groupRefused(
     const group = groups.get(tripId) ?? { tripId, tripName: null, isTripLost, changes: [] };
     const { kind, id: recordId, fields } = change;
     group.tripName ??= refusal.tripName;
+    if (refusal.code === TRIP_LOST_CODE) group.lossReason ??= refusal.message;
     group.changes.push({
       id,
       kind,

@@ -6,6 +6,7 @@ import { groupTitle } from './refusedWork';
 export interface LostWork {
   tripId: string;
   tripName: string;
+  lossReason?: string;
   /** Excludes the attachment records of `files`. */
   changes: RefusedChange[];
   files: Upload[];
@@ -18,10 +19,16 @@ export function groupLostWork(
   const fileIds = new Set(orphanedFiles.map(({ record }) => record.id));
   const workByTripId = new Map<string, LostWork>();
   for (const group of groups) {
-    const { tripId, isTripLost } = group;
+    const { tripId, isTripLost, lossReason } = group;
     if (!tripId || !isTripLost) continue;
     const changes = group.changes.filter(({ recordId }) => !fileIds.has(recordId));
-    workByTripId.set(tripId, { tripId, tripName: groupTitle(group), changes, files: [] });
+    workByTripId.set(tripId, {
+      tripId,
+      tripName: groupTitle(group),
+      lossReason,
+      changes,
+      files: [],
+    });
   }
   for (const file of orphanedFiles) {
     const { tripName, record } = file;

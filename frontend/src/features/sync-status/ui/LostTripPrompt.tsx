@@ -18,6 +18,7 @@ export function LostTripPrompt(): ReactNode {
 }
 
 function LostTripDialog({ work, onClose }: { work: LostWork; onClose: () => void }): ReactNode {
+  const { lossReason = 'You no longer have this trip.' } = work;
   const { discardWork } = useLostWorkActions(work);
 
   function handleDiscard(): Promise<void> {
@@ -28,7 +29,7 @@ function LostTripDialog({ work, onClose }: { work: LostWork; onClose: () => void
   return (
     <Dialog
       title={`Save your work on “${work.tripName}”?`}
-      message="You no longer have this trip, and this work never reached it. It stays under Sync in Profile until you discard it."
+      message={`${lossReason} This work stays under Sync in Profile until you discard it.`}
       onClose={onClose}
     >
       <Card>

@@ -15,7 +15,7 @@ export function LostWorkCard({ work }: { work: LostWork }): ReactNode {
         strong
         icon="bag-suitcase-outline"
         title={work.tripName}
-        subtitle="You no longer have this trip. Save your work to keep it."
+        subtitle={work.lossReason ?? 'You no longer have this trip. Save your work to keep it.'}
       />
       <LostWorkRows work={work} />
       <View className="p-3.5">

@@ -17,7 +17,7 @@ const MEMBER_ROLLED_BACK: Reason = {
 };
 const ACCESS_ROLLED_BACK: Reason = {
   code: TRIP_LOST_CODE,
-  message: 'Dayfarer was restored from a backup without you on this trip. Ask for a new invite.',
+  message: 'Dayfarer was restored from a backup. Ask for a new invite.',
 };
 
 /**
