@@ -1,7 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { runSql } from '../support/database';
+import { createEveryKind } from '../support/everyKind';
 import { createRandom } from '../support/random';
 import { describeRelease, SEEDS } from './support/describeRelease';
-import { listPaths, MALFORMED_VALUES, mutateText, serializeWith } from './support/malformedValues';
+import {
+  HUGE_VALUES,
+  listArrayPaths,
+  listPaths,
+  MALFORMED_VALUES,
+  mutateText,
+  serializeWith,
+} from './support/malformedValues';
 import { isHandled, sendRequest, sendUnfinishedRequest } from './support/rawRequests';
 import { createSampleRequests, listRoutes } from './support/sampleRequests';
 
@@ -36,8 +45,15 @@ function replaceUrlValues(sample) {
 }
 
 function replaceJsonValues(value) {
-  return listPaths(value).flatMap((path) =>
+  const malformed = listPaths(value).flatMap((path) =>
     MALFORMED_VALUES.map((json) => serializeWith(value, path, json))
+  );
+  return [...malformed, ...replaceArrays(value)];
+}
+
+function replaceArrays(value) {
+  return listArrayPaths(value).flatMap((path) =>
+    HUGE_VALUES.map((json) => serializeWith(value, path, json))
   );
 }
 
@@ -67,6 +83,7 @@ describeRelease(
       return unhandled;
     }
 
+    const findSample = (routeName: string) => samples.find(({ route }) => route.name === routeName);
     const listSamplesWithBody = () => samples.filter(({ body }) => body !== undefined);
 
     test('accepts the sample body that the malformed ones derive from', async () => {
@@ -93,7 +110,7 @@ describeRelease(
     });
 
     test('handles a malformed value at each position of a cursor', async () => {
-      const sample = samples.find(({ route }) => route.name === 'POST /sync/pull');
+      const sample = findSample('POST /sync/pull');
       const cursor = JSON.parse(
         Buffer.from(JSON.parse(sample.body).cursor, 'base64url').toString()
       );
@@ -108,6 +125,29 @@ describeRelease(
       }));
       expect(await findUnhandled(() => overrides, [sample])).toEqual([]);
     });
+
+    test('handles a huge value in each array of a record', async () => {
+      const sample = findSample('POST /sync/push');
+      const updatedAt = new Date().toISOString();
+      const changes = createEveryKind(randomUUID()).map((change) => ({ ...change, updatedAt }));
+      const overrides = replaceArrays({ changes }).map((body) => ({ body }));
+      expect(await findUnhandled(() => overrides, [sample])).toEqual([]);
+    });
+
+    test.each(['BEGIN:VEVENT', 'RRULE:FREQ=SECONDLY', 'EXDATE:20270405T090000'])(
+      'refuses a calendar that is filled with %s',
+      async (line) => {
+        const sample = findSample('POST /calendar-imports');
+        const lines = `${line}\n`.repeat(
+          (sample.maxBodyBytes - sample.body.length) / (line.length + 1)
+        );
+        const body = sample.body.replace('SUMMARY', `${lines}SUMMARY`);
+
+        const { text } = await sendRequest(server, { ...sample, body });
+
+        expect(JSON.parse(text).error.message).toMatch('An event in this calendar is too large');
+      }
+    );
 
     test.each(SEEDS)('handles randomly mutated bodies (seed %i)', async (seed) => {
       const random = createRandom(seed);

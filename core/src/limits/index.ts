@@ -24,6 +24,9 @@ export const LIMITS = {
   calendarBytes: 10 * 1024 * 1024,
   /** In one import. */
   calendarEvents: 2000,
+  calendarNesting: 100,
+  /** The property values of one event, each excepted date counted. */
+  calendarEventValues: 20_000,
   accountExportsPerHour: 20,
   bodyBytes: 2 * 1024 * 1024,
   pushChanges: 500,

@@ -1,4 +1,6 @@
 const NESTING_DEPTH = 5000;
+// Leaves room for the base64 encoding of a cursor.
+const HUGE_LENGTH = 750_000;
 const PLACEHOLDER = '@placeholder@';
 
 const toJson = (values: unknown[]) => values.map((value) => JSON.stringify(value));
@@ -27,6 +29,18 @@ export const MALFORMED_VALUES = [
   ...toJson(['Mars/Olympus', '+25:00', 'utc', 'XXX', '00000000-0000-0000-0000-000000000000']),
   ...['-0', '-1', '0.5', '5e-324', '32768', '2147483648', '9007199254740991'],
 ];
+
+/** Each nearly fills a request body. */
+export const HUGE_VALUES = [
+  `[${'0,'.repeat(HUGE_LENGTH)}0]`,
+  '['.repeat(HUGE_LENGTH) + ']'.repeat(HUGE_LENGTH),
+];
+
+export function listArrayPaths(value): string[][] {
+  return listPaths(value).filter((path) =>
+    Array.isArray(path.reduce((parent, key) => parent[key], value))
+  );
+}
 
 /** The path of `value` itself, and of everything nested in it. */
 export function listPaths(value: unknown): string[][] {

@@ -2,6 +2,9 @@ import { KIND_NAMES } from '@dayfarer/core/records';
 import { z } from 'zod';
 import { ApiError } from '../../common/errors';
 
+// More than a request body can hold. It stops zod from reporting on each item of a huge array.
+const MAX_SCOPES = 40_000;
+
 const versionSchema = z.int().min(0);
 
 /**
@@ -12,7 +15,7 @@ const versionSchema = z.int().min(0);
 const cursorSchema = z.object({
   epoch: z.string(),
   /** Each scope's id, the version that the device has whole, and the goal of an unfinished pass. */
-  scopes: z.array(z.tuple([z.guid(), versionSchema, versionSchema])),
+  scopes: z.array(z.tuple([z.guid(), versionSchema, versionSchema])).max(MAX_SCOPES),
   /** The last record that an unfinished pass delivered. */
   last: z
     .object({ kind: z.enum(KIND_NAMES), scopeId: z.guid(), version: versionSchema })

@@ -1,3 +1,4 @@
+import { LIMITS } from '@dayfarer/core/limits';
 import ICAL from 'ical.js';
 import { ApiError } from '../../../common/errors';
 import { EXTRAS_PROPERTY } from '../ownEvents';
@@ -12,12 +13,14 @@ export interface Component {
   children: Component[];
   /** The properties whose lines could not be read. */
   damaged: string[];
+  valueCount: number;
 }
 
 const NOT_A_CALENDAR = 'This file is not a calendar. Pick an .ics file.';
 const EMPTY_FILE = 'This file is empty. Download it again.';
 const ZIPPED =
   'This file is a zip archive, not a calendar. Unzip it, and pick the .ics file inside.';
+const TOO_COMPLEX = 'An event in this calendar is too large to read. Export the calendar again.';
 const READ_PROPERTIES = new Set([
   ...['uid', 'sequence', 'status', 'method', 'summary', 'description', 'location', 'geo'],
   ...['dtstart', 'dtend', 'duration', 'rrule', 'rdate', 'exdate', 'recurrence-id'],
@@ -43,6 +46,9 @@ export async function parseCalendars(
     if (name === 'begin') open.push(begin(line, current));
     else if (name === 'end') open.pop();
     else if (READ_PROPERTIES.has(name)) addProperty(current, name, line);
+    if (open.length > LIMITS.calendarNesting || current.valueCount > LIMITS.calendarEventValues) {
+      throw new ApiError('too_large', TOO_COMPLEX);
+    }
     await effort.giveWay();
   }
 
@@ -83,7 +89,7 @@ function unfoldedText(bytes: Buffer): string {
 }
 
 function newComponent(name: string): Component {
-  return { name, properties: [], children: [], damaged: [] };
+  return { name, properties: [], children: [], damaged: [], valueCount: 0 };
 }
 
 function begin(line: string, parent: Component): Component {
@@ -94,7 +100,10 @@ function begin(line: string, parent: Component): Component {
 
 function addProperty(component: Component, name: string, line: string): void {
   try {
-    component.properties.push(ICAL.parse.property(line.slice(0, MAX_LINE_LENGTH).trimEnd()));
+    const property: Property = ICAL.parse.property(line.slice(0, MAX_LINE_LENGTH).trimEnd());
+    const [, , , ...values] = property;
+    component.properties.push(property);
+    component.valueCount += values.length;
   } catch {
     component.damaged.push(name);
   }
