@@ -225,14 +225,19 @@ describeRelease('after a restore from a backup', (server) => {
       await memberApp.syncUntilIdle();
     });
 
+    test('tells the member to ask for a new invite', async () => {
+      await memberApp.syncUntilIdle();
+
+      expect(memberApp.listNotSynced()).toMatchObject([
+        { isTripLost: true, lossReason: expect.stringContaining('Ask for a new invite.') },
+      ]);
+    });
+
     test('does not become the property of a member who retries first', async () => {
       await memberApp.syncUntilIdle();
       await memberApp.retryNotSynced();
 
       expect(await member.all('trip')).toEqual([]);
-      expect(memberApp.listNotSynced()).toMatchObject([
-        { isTripLost: true, lossReason: expect.stringContaining('Ask for a new invite.') },
-      ]);
     });
 
     test('asks its owner to invite the member again', async () => {
