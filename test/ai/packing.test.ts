@@ -6,10 +6,18 @@ import { planOf, tripOf, type TripSketch } from './trips';
 
 function pack(
   sketch: TripSketch,
-  { style = 'city' as TripStyle, tz = 'Europe/Berlin', has = [] as string[] } = {}
+  {
+    style = 'city' as TripStyle,
+    tz = 'Europe/Berlin',
+    has = [] as string[],
+    temperatureUnit = 'C',
+  } = {}
 ) {
   const packingItems = has.map((name) => ({ name })) as never;
-  const result = generatePackingList({ ...tripOf(sketch), tz, packingItems }, { style });
+  const result = generatePackingList(
+    { ...tripOf(sketch), tz, packingItems },
+    { style, temperatureUnit }
+  );
   const item = (pattern: RegExp) => result.items.find(({ name }) => pattern.test(name));
   return { ...result, item, names: result.items.map(({ name }) => name) };
 }
@@ -43,6 +51,11 @@ describe('weather', () => {
       expect(pack(trip).climate.map(({ placeName }) => placeName)).toEqual(expectedTowns);
     }
   );
+
+  test('reasons use the requested temperatureUnit', () => {
+    const trip = { days: 5, startDate: '2027-07-10', to: ['dubai'] };
+    expect(pack(trip, { temperatureUnit: 'F' }).item(/Shorts/)?.reason).toContain('106 °F');
+  });
 
   test('a typed destination or the trip’s name is looked up', () => {
     expect(pack({ days: 3, to: [{ name: 'lisbon' }] }).climate[0]?.highC).toBe(20);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { TEMPERATURE_UNITS } from '../temperature';
 import {
   currencySchema,
   dateSchema,
@@ -52,7 +53,11 @@ export const itineraryParametersSchema = z.object({
 });
 export type ItineraryParameters = z.output<typeof itineraryParametersSchema>;
 
-export const packingParametersSchema = z.object({ style: z.enum(TRIP_STYLES).default('city') });
+export const packingParametersSchema = z.object({
+  style: z.enum(TRIP_STYLES).default('city'),
+  /** The unit of the temperatures in each item's `reason`. */
+  temperatureUnit: z.enum(TEMPERATURE_UNITS).default('C'),
+});
 export type PackingParameters = z.output<typeof packingParametersSchema>;
 
 export const aiJobRequestSchema = z.discriminatedUnion('kind', [

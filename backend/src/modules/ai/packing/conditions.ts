@@ -1,4 +1,4 @@
-import type { TripStyle } from '@dayfarer/core/api';
+import type { PackingParameters, TripStyle } from '@dayfarer/core/api';
 import { dayCount } from '@dayfarer/core/dates';
 import { countryOfZone, type KnownPlace } from '../../places';
 import type { TripSnapshot } from '../tripSnapshot';
@@ -27,14 +27,14 @@ export interface Conditions {
 export function conditionsOf(
   snapshot: TripSnapshot,
   visits: Visit[],
-  style: TripStyle
+  { style, temperatureUnit }: PackingParameters
 ): Conditions {
   const homeCountry = countryOfZone(snapshot.tz);
   const places = visits.flatMap(({ place }) => place ?? []);
   const byCountry = new Map(places.map((place) => [place.countryCode, place]));
   const abroad = [...byCountry.values()].filter(({ countryCode }) => countryCode !== homeCountry);
   const spells = spellsOf(visits);
-  const outlook = outlookOf(spells);
+  const outlook = outlookOf(spells, temperatureUnit);
   const activities = activitiesIn(snapshot);
   const isBySea = activities.beach !== undefined || places.some(({ kind }) => kind === 'island');
   return {

@@ -28,10 +28,10 @@ const RULES = [
 /** What one person should pack for the trip, less what its list already has. */
 export function generatePackingList(
   snapshot: TripSnapshot,
-  { style }: PackingParameters
+  parameters: PackingParameters
 ): PackingResult {
   const visits = visitsOf(snapshot);
-  const conditions = conditionsOf(snapshot, visits, style);
+  const conditions = conditionsOf(snapshot, visits, parameters);
   const suggestions = RULES.flatMap((rule) => rule(conditions)).flatMap((each) => each || []);
   const { packingItems } = snapshot;
   const needed = missingFrom(packingItems, withoutCovered(suggestions, packingItems));

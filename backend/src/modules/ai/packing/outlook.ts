@@ -1,3 +1,4 @@
+import { convertCelsius, type TemperatureUnit } from '@dayfarer/core/temperature';
 import dayjs from 'dayjs';
 import { WET_MONTH_MM } from '../../climate';
 import { excerptOf } from '../excerpt';
@@ -27,7 +28,11 @@ export type Outlook = Record<
 const NAME_LENGTH = 60;
 const MOSQUITO_LATITUDE = 30;
 
-export function outlookOf(spells: Spell[]): Outlook {
+export function outlookOf(spells: Spell[], unit: TemperatureUnit): Outlook {
+  const describeHigh = (spell: Spell): string =>
+    `Days reach about ${formatTemperature(spell.highC, unit)} ${where(spell)}`;
+  const describeLow = (spell: Spell): string =>
+    `Nights fall to about ${formatTemperature(spell.lowC, unit)} ${where(spell)}`;
   const hottest = lowest(spells, ({ highC }) => -highC);
   const coldestDay = lowest(spells, ({ highC }) => highC);
   const coldestNight = lowest(spells, ({ lowC }) => lowC);
@@ -35,16 +40,16 @@ export function outlookOf(spells: Spell[]): Outlook {
   const highest = lowest(spells, ({ elevationM }) => -elevationM);
   const steamy = spells.find(breedsMosquitoes);
   return {
-    scorching: when(hottest, ({ highC }) => highC >= 34, days),
-    hot: when(hottest, ({ highC }) => highC >= 24, days),
-    sunny: when(hottest, ({ highC }) => highC >= 19, days),
-    mildNights: when(coldestNight, ({ lowC }) => lowC < 19, nights),
-    coolNights: when(coldestNight, ({ lowC }) => lowC < 13, nights),
-    chilly: when(coldestDay, ({ highC }) => highC < 19, days),
+    scorching: when(hottest, ({ highC }) => highC >= 34, describeHigh),
+    hot: when(hottest, ({ highC }) => highC >= 24, describeHigh),
+    sunny: when(hottest, ({ highC }) => highC >= 19, describeHigh),
+    mildNights: when(coldestNight, ({ lowC }) => lowC < 19, describeLow),
+    coolNights: when(coldestNight, ({ lowC }) => lowC < 13, describeLow),
+    chilly: when(coldestDay, ({ highC }) => highC < 19, describeHigh),
     cold:
-      when(coldestDay, ({ highC }) => highC < 11, days) ??
-      when(coldestNight, ({ lowC }) => lowC < 2, nights),
-    freezing: when(coldestDay, ({ highC }) => highC < 5, nights),
+      when(coldestDay, ({ highC }) => highC < 11, describeHigh) ??
+      when(coldestNight, ({ lowC }) => lowC < 2, describeLow),
+    freezing: when(coldestDay, ({ highC }) => highC < 5, describeLow),
     showery: when(wettest, ({ monthlyRainMm }) => monthlyRainMm >= 45, showers),
     wet: when(wettest, ({ monthlyRainMm }) => monthlyRainMm >= WET_MONTH_MM, rain),
     monsoon: when(
@@ -70,14 +75,6 @@ function breedsMosquitoes({ lat, lowC, monthlyRainMm }: Spell): boolean {
   return lowC >= 17 && (isTropical || (Math.abs(lat) < MOSQUITO_LATITUDE && monthlyRainMm >= 40));
 }
 
-function days(spell: Spell): string {
-  return `Days reach about ${degrees(spell.highC)} ${where(spell)}`;
-}
-
-function nights(spell: Spell): string {
-  return `Nights fall to about ${degrees(spell.lowC)} ${where(spell)}`;
-}
-
 function showers(spell: Spell): string {
   return `Expect some showers ${where(spell)}`;
 }
@@ -100,6 +97,6 @@ function where({ placeName, month }: Spell): string {
   return `in ${excerptOf(placeName, NAME_LENGTH)} in ${monthName}`;
 }
 
-function degrees(celsius: number): string {
-  return `${String(celsius).replace('-', '−')} °C`;
+function formatTemperature(celsius: number, unit: TemperatureUnit): string {
+  return `${String(convertCelsius(celsius, unit)).replace('-', '−')} °${unit}`;
 }

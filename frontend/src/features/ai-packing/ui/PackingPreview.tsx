@@ -1,5 +1,6 @@
 import type { PackingResult, TripStyle } from '@dayfarer/core/api';
 import { missingFrom } from '@dayfarer/core/packing';
+import { getTemperatureUnit } from '@dayfarer/core/temperature';
 import { countOf } from '@dayfarer/core/text';
 import { useCallback, useState, type ComponentType, type ReactNode } from 'react';
 import { AcceptOrDiscard } from '@/shared/ai/AcceptOrDiscard';
@@ -8,6 +9,7 @@ import { Notices } from '@/shared/ai/Notices';
 import type { PreviewProps } from '@/shared/ai/previewProps';
 import { ResultCard } from '@/shared/ai/ResultCard';
 import { useAiJob } from '@/shared/ai/useAiJob';
+import { deviceLocale } from '@/shared/format/deviceLocale';
 import { usePlans, useWorkspace } from '@/shared/sync';
 import { StackScreen } from '@/shared/ui/StackScreen';
 import { Text } from '@/shared/ui/Text';
@@ -34,7 +36,7 @@ export function PackingPreview({
   const job = useAiJob({
     kind: 'packing',
     tripId: props.trip.id,
-    parameters: { style: tripStyle },
+    parameters: { style: tripStyle, temperatureUnit: getTemperatureUnit(deviceLocale.regionCode) },
   });
   if (job.status === 'done') return <Suggestions {...props} result={job.result} />;
   return <JobStatusScreen job={job} wording={WORDING} onCancel={props.onLeave} />;

@@ -1,10 +1,14 @@
 import type { ClimateNote } from '@dayfarer/core/records';
+import {
+  convertCelsius,
+  getTemperatureUnit,
+  type TemperatureUnit,
+} from '@dayfarer/core/temperature';
 import { formatDate } from '@/shared/format/dates';
 import type { IconName } from '@/shared/ui/Icon';
 
 export type Climate = Pick<ClimateNote, 'placeName' | 'month' | 'lowC' | 'highC' | 'monthlyRainMm'>;
 
-const FAHRENHEIT_REGIONS = ['US', 'PR', 'BS', 'BZ', 'KY', 'PW'];
 const SOME_RAIN_FROM_MM = 40;
 const MUCH_RAIN_FROM_MM = 150;
 const SNOW_UP_TO_HIGH_C = 2;
@@ -15,17 +19,16 @@ export function describeClimate(
   regionCode: string | null
 ): { sentence: string; icon: IconName } {
   const month = formatDate(`2000-${String(climate.month).padStart(2, '0')}-01`, 'month');
-  const range = temperatureRange(climate, FAHRENHEIT_REGIONS.includes(regionCode ?? ''));
+  const range = temperatureRange(climate, getTemperatureUnit(regionCode));
   const { words, icon } = wetnessOf(climate);
   return { sentence: `${climate.placeName} in ${month} is usually ${range}${words}.`, icon };
 }
 
-function temperatureRange({ lowC, highC }: Climate, inFahrenheit: boolean): string {
-  const degrees = (celsius: number): number =>
-    Math.round(inFahrenheit ? celsius * 1.8 + 32 : celsius);
+function temperatureRange({ lowC, highC }: Climate, unit: TemperatureUnit): string {
+  const degrees = (celsius: number): number => convertCelsius(celsius, unit);
   // A dash beside a minus sign is hard to read.
   const range = [degrees(lowC), degrees(highC)].join(degrees(lowC) < 0 ? ' to ' : '–');
-  return `${range.replaceAll('-', '−')}\u00a0°${inFahrenheit ? 'F' : 'C'}`;
+  return `${range.replaceAll('-', '−')}\u00a0°${unit}`;
 }
 
 function wetnessOf({ highC, monthlyRainMm }: Climate): { words: string; icon: IconName } {
