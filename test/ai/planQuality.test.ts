@@ -1,5 +1,5 @@
 import { minutesOf } from './judge/basics';
-import { planOf, tripOf } from './trips';
+import { accepting, planOf, tripOf } from './trips';
 
 const includeAlternatives = (items) => items.flatMap((item) => [item, ...item.alternatives]);
 
@@ -48,4 +48,21 @@ test('a road transfer allows for slow roads', async () => {
   expect(
     items.find(({ title }) => title === 'Travel to Phuket')!.durationMin
   ).toBeGreaterThanOrEqual(120);
+});
+
+test.each(['Siena', 'Rome'])('consecutive variations of one day in %s differ', async (town) => {
+  const trip = tripOf({ days: 1, to: [town] });
+  let previousTitles: string[] = [];
+  for (const variation of [0, 1, 2, 3, 4]) {
+    const titles = (await planOf(trip, { variation })).items.map(({ title }) => title);
+    expect(titles).not.toEqual(previousTitles);
+    previousTitles = titles;
+  }
+});
+
+test('a second plan keeps the lodging allowance of the accepted one', async () => {
+  const trip = tripOf({ days: 7, budget: '2000', to: ['Kyoto', 'Nara'] });
+  const firstPlan = await planOf(trip, { partySize: 2 });
+  const secondPlan = await planOf(accepting(trip, firstPlan), { partySize: 2 });
+  expect(secondPlan.budget!.forLodging).toBe(firstPlan.budget!.forLodging);
 });

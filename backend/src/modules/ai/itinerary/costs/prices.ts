@@ -7,7 +7,8 @@ export type Comfort = 'generous' | 'standard' | 'thrifty' | 'shoestring';
 
 /** Dollars at United States prices: a meal for one, a room for two, and a factor on long fares. */
 const COMFORTS: Record<Comfort, Record<Meal['name'] | 'room' | 'fares', number>> = {
-  generous: { Lunch: 30, Dinner: 60, room: 230, fares: 1.15 },
+  // `room` equals the standard one, so that spare budget does not inflate the lodging allowance.
+  generous: { Lunch: 30, Dinner: 60, room: 150, fares: 1.15 },
   standard: { Lunch: 20, Dinner: 36, room: 150, fares: 1 },
   thrifty: { Lunch: 12, Dinner: 19, room: 95, fares: 0.85 },
   shoestring: { Lunch: 6, Dinner: 9, room: 60, fares: 0.7 },

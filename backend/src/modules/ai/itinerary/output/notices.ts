@@ -86,12 +86,9 @@ export function budgetNotices(
     const titles = highestFirst(dropped, ({ appeal }) => appeal).map(({ title }) => title);
     notices.push(`Left out to save money: ${listOf(titles, 3)}.`);
   }
-  if (fit.forLodging.gt(0)) {
+  if (fit.forLodging.gt(0) && fit.comfort === 'shoestring') {
     const nights = countOf(funds.unpaidNights.length, 'night');
-    const standard = fit.comfort === 'shoestring' ? ', at hostel prices' : '';
-    notices.push(
-      `About ${money(fit.forLodging)} is set aside for ${nights} not yet paid${standard}.`
-    );
+    notices.push(`The budget allows only hostel prices for the ${nights} not yet paid.`);
   }
   return notices;
 }

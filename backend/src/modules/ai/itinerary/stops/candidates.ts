@@ -20,6 +20,9 @@ const DOORSTEP_KM = 8;
 /** A neighbouring town's sights wait until the better part of the town's own have been seen. */
 const NEIGHBOUR_APPEAL = 0.45;
 const IDEA_APPEAL = 0.2;
+const SHORT_TRIP_MAX_DAYS = 2;
+const ALWAYS_KEPT_SIGHT_COUNT = 2;
+const OMISSION_INTERVAL = 4;
 const NEARBY_TOWNS = { withinKm: 60, searched: 60, kept: 10, visitMin: 240, minPopulation: 5000 };
 
 interface Sources {
@@ -41,13 +44,28 @@ export function* chooseCandidates(
     const isCold = isTooColdToBathe(town, sources.days);
     const proposals = sources.proposals.get(town) ?? [];
     const named = isLocated(town) ? namedCandidates(town, bases, proposals) : [];
-    const candidates = [...named.flatMap((place) => distinct(place, town)), ...ideasIn(town, towns)]
-      .filter((candidate) => !isPlanned(candidate, town))
+    const unplanned = [
+      ...named.flatMap((place) => distinct(place, town)),
+      ...ideasIn(town, towns),
+    ].filter((candidate) => !isPlanned(candidate, town));
+    const candidates = omitSightsForVariation(unplanned, sources)
       .map((candidate) => (isCold ? inColdWeather(candidate) : candidate))
       .map((candidate) => ({ ...candidate, appeal: appealTo(sources.parameters, candidate) }))
       .filter(({ appeal }) => appeal > 0);
     yield [town, highestFirst(candidates, ({ appeal }) => appeal)];
   }
+}
+
+/**
+ * The best-known sights fill a short trip, so reweighting alone would repeat the same plan. Each
+ * variation omits a different quarter of the sights, but never the two best known.
+ */
+function omitSightsForVariation(byRank: Candidate[], { days, parameters }: Sources): Candidate[] {
+  const { variation } = parameters;
+  if (variation === 0 || days.length > SHORT_TRIP_MAX_DAYS) return byRank;
+  const isOmitted = (index: number): boolean =>
+    index >= ALWAYS_KEPT_SIGHT_COUNT && (index + variation) % OMISSION_INTERVAL === 0;
+  return byRank.filter((candidate, index) => !(isSight(candidate) && isOmitted(index)));
 }
 
 export function isSight({ origin }: Candidate): boolean {

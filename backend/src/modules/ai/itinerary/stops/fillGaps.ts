@@ -2,7 +2,15 @@ import { highestFirst } from '../../lists';
 import { clock, overlaps } from '../numbers';
 import type { Candidate, DayPlan } from '../types';
 import { isSight } from './candidates';
-import { affinity, effortOf, growNearby, lacksSights, topUp, travelMinOf } from './growDay';
+import {
+  affinity,
+  effortOf,
+  growNearby,
+  lacksSights,
+  liesTogether,
+  topUp,
+  travelMinOf,
+} from './growDay';
 import { isOutOfTown } from './hops';
 import { solveDay } from './solver';
 
@@ -110,7 +118,9 @@ function withFallbacks(start: DayPlan, unused: Candidate[], thinDays: number): D
 /** A day that its own items already fill still gets one small suggestion, if the clock allows. */
 function withSmallExtra(day: DayPlan, unused: Candidate[]): DayPlan {
   const small = unused.filter((stop) => stop.durationMin <= SMALL_EXTRA_MIN && !isOutOfTown(stop));
-  for (const stop of highestFirst(small, (each) => affinity(day, each)).slice(0, EXTRAS_TRIED)) {
+  const ranked = highestFirst(small, (each) => affinity(day, each));
+  const nearbySights = ranked.filter((stop) => isSight(stop) && liesTogether(day, stop));
+  for (const stop of [nearbySights, ranked].flatMap((stops) => stops.slice(0, EXTRAS_TRIED))) {
     const solved = solveDay(day.frame, [stop]);
     if (solved) return solved;
   }

@@ -16,7 +16,7 @@ interface KindRules {
 export const KIND_RULES: Record<SightKind, KindRules> = {
   landmark:  { label: 'Landmark',         opens: 9,   closes: 18,   mostInADay: 4, forChildren: 1 },
   history:   { label: 'Historic site',    opens: 9,   closes: 17.5, mostInADay: 4, forChildren: 0.9, interest: 'history' },
-  sacred:    { label: 'Place of worship', opens: 8.5, closes: 17,   mostInADay: 4, forChildren: 0.8, interest: 'history' },
+  sacred:    { label: 'Sacred site',      opens: 8.5, closes: 17,   mostInADay: 4, forChildren: 0.8, interest: 'history' },
   art:       { label: 'Art',              opens: 10,  closes: 18,   mostInADay: 2, forChildren: 0.7, interest: 'art' },
   museum:    { label: 'Museum',           opens: 10,  closes: 17.5, mostInADay: 2, forChildren: 0.9, interest: 'history' },
   district:  { label: 'Neighbourhood',    opens: 9.5, closes: 19.5, mostInADay: 3, forChildren: 0.9 },
