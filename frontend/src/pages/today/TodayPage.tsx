@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ProgressPills } from '@/features/progress/ui/ProgressPills';
 import { useHasReminders } from '@/features/reminders/model/useReminders';
 import { RestingNote } from '@/features/routines/ui/RestingNote';
@@ -15,11 +15,14 @@ import { useOpenTask } from '../task/useOpenTask';
 import { TodayTrips } from './TodayTrips';
 
 // A longer date would push the streak and XP onto a line of their own.
-const DATE_ROOM = 18;
+const MAX_DATE_LENGTH = 18;
+const MIN_WIDTH_FOR_LONG_DATE = 360;
 
 export function TodayPage(): ReactNode {
   const today = useToday();
   const longDate = formatDate(today, 'long');
+  const { width } = useWindowDimensions();
+  const fitsLongDate = width >= MIN_WIDTH_FOR_LONG_DATE && longDate.length <= MAX_DATE_LENGTH;
   const openTask = useOpenTask();
   const hasReminders = useHasReminders();
   const [adding, setAdding] = useState(false);
@@ -35,7 +38,7 @@ export function TodayPage(): ReactNode {
   return (
     <TabScreen
       title="Today"
-      overline={longDate.length > DATE_ROOM ? formatDate(today) : longDate}
+      overline={fitsLongDate ? longDate : formatDate(today)}
       actions={
         <>
           <ProgressPills />
