@@ -47,7 +47,7 @@ interface PlanProps extends PreviewProps {
 }
 
 function Plan({ trip, plan, attempts, onLeave }: PlanProps): ReactNode {
-  const { choices, choose, tryAnother } = attempts;
+  const { variation, choices, choose, tryAnother } = attempts;
   const { write } = useWorkspace();
   const toast = useToast();
   const ownItems = usePlans((plans) => plans.inTrip('itineraryItem', trip.id));
@@ -61,7 +61,7 @@ function Plan({ trip, plan, attempts, onLeave }: PlanProps): ReactNode {
 
   return (
     <StackScreen
-      title={WORDING.title}
+      title={variation === 0 ? WORDING.title : `${WORDING.title} ${variation + 1}`}
       action={<TextLink label="Try another" onPress={tryAnother} />}
       scroll={false}
       footer={

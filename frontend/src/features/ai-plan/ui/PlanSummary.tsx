@@ -61,10 +61,10 @@ function costSentence(fit: BudgetFit, cost: string, currency: string): string {
 function setAsideSentence({ budget, currency }: ItineraryResult): string | null {
   if (!budget) return null;
   const parts = [
-    { amount: budget.forLodging, purpose: 'lodging' },
+    { amount: budget.forLodging, purpose: 'nights not yet paid' },
     { amount: budget.forExistingItems, purpose: 'stops already planned' },
   ]
     .filter(({ amount }) => signOf(amount) > 0)
     .map(({ amount, purpose }) => `${formatRoughAmount(amount, currency)} for ${purpose}`);
-  return parts.length > 0 ? `That sets aside ${parts.join(' and ')}.` : null;
+  return parts.length > 0 ? `That is after ${parts.join(' and ')}.` : null;
 }
