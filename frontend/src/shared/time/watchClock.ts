@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { refreshTimeZoneCache } from './refreshTimeZoneCache';
 
 export const MINUTE_MS = 60_000;
 
@@ -15,6 +16,7 @@ function startTicking(): () => void {
 
   function tick(): void {
     waitForNextMinute();
+    refreshTimeZoneCache();
     listeners.forEach((listener) => listener());
   }
 
