@@ -27,9 +27,14 @@ const A_SUNDAY = '2023-01-01';
 const NEARBY_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 const formatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
+// Hermes on iOS ignores the option `calendar: 'gregory'`, but applies the same locale extension.
+const GREGORIAN_LOCALE = deviceLocale.languageTag.includes('-u-')
+  ? deviceLocale.languageTag
+  : `${deviceLocale.languageTag}-u-ca-gregory`;
+
 // A date string parses as midnight in UTC, so formatting it in UTC keeps its day in every zone.
 function formatterFor(style: DateStyle): Intl.DateTimeFormat {
-  return (formatters[style] ??= new Intl.DateTimeFormat(deviceLocale.languageTag, {
+  return (formatters[style] ??= new Intl.DateTimeFormat(GREGORIAN_LOCALE, {
     ...DATE_STYLES[style],
     calendar: 'gregory',
     timeZone: 'UTC',

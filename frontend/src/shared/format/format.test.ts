@@ -49,6 +49,18 @@ test('a range is shown on an engine without formatRange', () => {
   }
 });
 
+test('dates stay Gregorian on an engine that ignores the calendar option', () => {
+  const { DateTimeFormat } = Intl;
+  const constructor = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locale, options) => new DateTimeFormat(locale, { ...options, calendar: undefined })
+    );
+  const text = formatsFor({ languageTag: 'th-TH' }).formatDate('2027-04-12', 'shortWithYear');
+  constructor.mockRestore();
+  expect(text).toContain('2027');
+});
+
 test('durations, distances and sizes round into the next unit', () => {
   expect([0, 59.6, 90, 2880].map(american.formatDuration)).toEqual([
     '0 min',
