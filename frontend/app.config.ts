@@ -1,6 +1,9 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { UNUSED_ANDROID_PERMISSIONS } from './plugins/unusedAndroidPermissions';
+import { withAccentColor } from './plugins/withAccentColor';
 import { withLargerStorage } from './plugins/withLargerStorage';
+import { withoutPushEntitlement } from './plugins/withoutPushEntitlement';
 import { version } from './package.json';
 import { PALETTES } from './src/shared/theme/tokens';
 
@@ -20,7 +23,10 @@ const config: ExpoConfig = {
   version,
   scheme: 'dayfarer',
   platforms: ['ios', 'android', 'web'],
+  // In landscape, a phone's keyboard leaves no room for a sheet's fields. iPads still rotate.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: light.brand,
   icon: asset('icon.png'),
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
@@ -32,7 +38,7 @@ const config: ExpoConfig = {
     },
     // Reminders ring on the minute only with these: the first on Android 12, the second from 13.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   web: { output: 'single', favicon: asset('favicon.png') },
   experiments: { baseUrl: '/app' },
@@ -62,4 +68,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withLargerStorage(config);
+export default withoutPushEntitlement(withAccentColor(withLargerStorage(config)));
