@@ -32,7 +32,7 @@ export function DateTimeTrigger(props: DateTimeTriggerProps): ReactNode {
   const pick = (instant: Date): void => onChange(toValue(instant));
   const settings: PickerSettings = {
     mode,
-    value: toInstant(value || suggested),
+    value: toInstant(clampToRange(value || suggested, min, max)),
     minimumDate: min ? toInstant(min) : undefined,
     maximumDate: max ? toInstant(max) : undefined,
   };
@@ -68,6 +68,12 @@ export function DateTimeTrigger(props: DateTimeTriggerProps): ReactNode {
       )}
     </>
   );
+}
+
+/** iOS displays an out-of-range value as the nearest bound, without emitting a change event. */
+function clampToRange(value: string, min?: string, max?: string): string {
+  if (min && value < min) return min;
+  return max && value > max ? max : value;
 }
 
 interface IosPickerSheetProps {

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
-import { Modal, Platform, StyleSheet } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
+import { AndroidModal } from './AndroidModal';
 import type { OverlayProps } from './overlayProps';
 import { useIsSystemSheetOpen } from './systemSheet';
 
@@ -23,6 +24,9 @@ export function Overlay({ label, role, onRequestClose, children }: OverlayProps)
     </GestureHandlerRootView>
   );
 
+  // A KeyboardAvoidingView does not avoid a keyboard that was visible before it mounted.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   // iOS presents one Modal at a time, so a question could not open over a sheet.
   if (Platform.OS === 'ios') {
     return (
@@ -31,14 +35,5 @@ export function Overlay({ label, role, onRequestClose, children }: OverlayProps)
       </FullWindowOverlay>
     );
   }
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onRequestClose}
-    >
-      {layer}
-    </Modal>
-  );
+  return <AndroidModal onRequestClose={onRequestClose}>{layer}</AndroidModal>;
 }

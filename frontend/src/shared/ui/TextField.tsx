@@ -1,10 +1,11 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '../theme/usePalette';
 import { classes } from './classes';
 import { Field, type FieldProps } from './Field';
 import type { IconName } from './Icon';
 import { InputBox } from './InputBox';
+import { useAutoFocus } from './useAutoFocus';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   icon?: IconName;
@@ -24,10 +25,14 @@ export function TextField({
   trailing,
   onFocus,
   onBlur,
+  ref,
   ...input
 }: TextFieldProps): ReactNode {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const autoFocus = useAutoFocus(inputRef, input.autoFocus);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error} className={className}>
       <InputBox icon={icon} focused={focused} invalid={!!error} disabled={disabled}>
@@ -38,7 +43,11 @@ export function TextField({
           placeholderTextColor={palette.quiet}
           cursorColor={palette.brand}
           textAlignVertical={input.multiline ? 'top' : 'center'}
+          // iOS scrolls a multiline input clear of the keyboard only if it does not scroll itself.
+          scrollEnabled={input.multiline ? false : undefined}
           {...input}
+          ref={inputRef}
+          autoFocus={autoFocus}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
