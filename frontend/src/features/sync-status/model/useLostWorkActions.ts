@@ -1,5 +1,6 @@
 import { useTripFiles, type Upload } from '@/shared/files';
 import { useServices } from '@/shared/services';
+import { runWithSystemSheet } from '@/shared/ui/systemSheet';
 import { useConfirm } from '@/shared/ui/useConfirm';
 import { useToast } from '@/shared/ui/useToast';
 import type { LostWork } from './lostWork';
@@ -23,7 +24,7 @@ export function useLostWorkActions({ tripId, tripName, changes }: LostWork): Los
     saveChanges() {
       const content = formatChangesAsText(tripName, changes);
       const textFile = { name: `${tripName}.txt`, mime: 'text/plain', content };
-      return handover.give(textFile).catch(showSaveError);
+      return runWithSystemSheet(() => handover.give(textFile)).catch(showSaveError);
     },
     saveFile: ({ record }) => tripFiles.handOver(record, 'give').catch(showSaveError),
     async discardWork() {
