@@ -3,11 +3,13 @@ const path = require('node:path');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
+const { createPhoneConfig } = require('./eslint.phones');
 
 const FEATURES = 'frontend/src/features';
 const MODULES = 'backend/src/modules';
 const LAYERS = ['app', 'pages', 'features', 'shared'].map((layer) => `frontend/src/${layer}`);
 const TESTS = ['test/**', '**/*.test.{ts,tsx}'];
+const DEV_GLOBAL = { name: '__DEV__', message: 'The dev entry point hands stand-ins in.' };
 
 function foldersIn(folder) {
   const absolute = path.join(__dirname, folder);
@@ -87,12 +89,8 @@ module.exports = defineConfig([
   },
   {
     files: ['{core,backend,frontend}/src/**', 'frontend/device/**'],
-    rules: {
-      'no-restricted-globals': [
-        'error',
-        { name: '__DEV__', message: 'The dev entry point hands stand-ins in.' },
-      ],
-    },
+    rules: { 'no-restricted-globals': ['error', DEV_GLOBAL] },
   },
+  createPhoneConfig([DEV_GLOBAL]),
   { files: TESTS, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
 ]);

@@ -12,6 +12,7 @@ export function useDirections(): (place: Whereto) => void {
 }
 
 function mapsApp(): MapsApp {
+  // eslint-disable-next-line no-restricted-globals -- guarded by Platform.OS
   const system = Platform.OS === 'web' ? navigator.userAgent : Platform.OS;
   if (/android/i.test(system)) return 'android';
   return /^ios$|Mac OS/.test(system) ? 'apple' : 'browser';

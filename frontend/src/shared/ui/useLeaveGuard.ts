@@ -19,8 +19,10 @@ export function useLeaveGuard(dirty: boolean): () => void {
   useEffect(() => {
     if (!dirty || Platform.OS !== 'web') return;
     const askFirst = (event: Event): void => event.preventDefault();
+    /* eslint-disable no-restricted-globals -- guarded by Platform.OS */
     window.addEventListener('beforeunload', askFirst);
     return () => window.removeEventListener('beforeunload', askFirst);
+    /* eslint-enable no-restricted-globals */
   }, [dirty]);
 
   return useCallback(() => {
