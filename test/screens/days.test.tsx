@@ -106,7 +106,7 @@ test('the calendar shows a day’s tasks beside its itinerary', async () => {
 
 test('a routine is paused and renamed', async () => {
   await renderApp({ path: 'routines', arrange: ({ write }) => write.create('routine', DAILY) });
-  await press('Run is active', 'switch');
+  fireEvent(await screen.findByRole('switch', { name: 'Run is active' }), 'valueChange', false);
   await press(/Paused/);
   fireEvent.changeText(screen.getByLabelText('Title'), 'Swim');
   await press('Save routine');

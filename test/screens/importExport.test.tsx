@@ -3,8 +3,7 @@ import { LIMITS } from '@dayfarer/core/limits';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from './support/renderApp';
 
-const pressControl = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+const pressControl = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function renderTripScreen(subpath, answers = {}) {
   function arrange({ write }) {
@@ -82,7 +81,7 @@ describe('export', () => {
   test('prints expenses only after they are switched on', async () => {
     const { files } = await renderTripScreen('export');
     expect(await screen.findByRole('switch', { name: 'Expenses' })).not.toBeChecked();
-    await pressControl('Expenses', 'switch');
+    fireEvent(screen.getByRole('switch', { name: 'Expenses' }), 'valueChange', true);
     await pressControl('Print');
     await waitFor(() => expect(files.printedHtml).toEqual([expect.stringContaining('Rail pass')]));
   });
