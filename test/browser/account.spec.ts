@@ -95,6 +95,7 @@ test('deleting the account names its shared trips first, then clears the device'
   await expectAccessible(page);
 
   await button(page, 'Delete my account').tap();
+  await expect(question(page)).toContainText('also lose “Kyoto”.');
   await button(question(page), 'Delete for good').tap();
   await expect(button(page, 'Sign in')).toBeVisible();
   expect(await storedValues(page)).not.toMatch(

@@ -138,3 +138,13 @@ test('deleting the account, from the privacy screen, clears unsent work too', as
   await screen.findByRole('button', { name: 'Sign in' });
   expect(await stored()).not.toContain('Call the bank');
 });
+
+test('the sign-in screen confirms an account deletion', async () => {
+  await renderApp({ path: 'privacy', answers: { 'DELETE /me': { status: 204 } } });
+
+  await press('Delete account');
+  await press('Delete my account');
+  await press('Delete for good');
+
+  expect(await screen.findByText('Your account was deleted.')).toBeOnTheScreen();
+});

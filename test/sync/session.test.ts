@@ -44,7 +44,9 @@ describeInMemory('a session on a device', (server) => {
 
     await user.request('DELETE', '/auth/sessions/current');
     app.state().workspace.write.create('task', { title: 'Unsent' });
-    await eventually(() => expect(app.state()).toEqual({ status: 'signedOut', hasExpired: true }));
+    await eventually(() =>
+      expect(app.state()).toEqual({ status: 'signedOut', cause: 'sessionExpired' })
+    );
     expect(app.stored()).not.toMatch(new RegExp(`Synced|${user.email}`));
     expect(app.cleanups).toEqual([{ keepUnsent: true }]);
 

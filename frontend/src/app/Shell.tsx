@@ -27,7 +27,7 @@ export function Shell({ signInExtras }: { signInExtras: ReactNode }): ReactNode 
           <SessionScope>
             {session.status === 'unreadable' && <UnreadablePage cause={session.cause} />}
             {session.status === 'signedOut' && (
-              <SignInPage hasExpired={session.hasExpired} extras={signInExtras} />
+              <SignInPage signOutCause={session.cause} extras={signInExtras} />
             )}
             {session.status === 'signedIn' && <SignedInApp workspace={session.workspace} />}
           </SessionScope>

@@ -19,7 +19,7 @@ export function DeleteAccountPage({ navigation }: PageProps<'DeleteAccount'>): R
   const sharedTrips = usePlans((plans) =>
     tripsOwnedBy(account.id, plans.trips()).filter(({ memberIds }) => memberIds.length > 1)
   );
-  const deletion = useAccountDeletion();
+  const deletion = useAccountDeletion(sharedTrips);
   const isExporting = useIsExportingAccount();
   useSyncOnOpen();
 

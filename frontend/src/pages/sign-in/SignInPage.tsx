@@ -2,10 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { CodeForm } from '@/features/sign-in/ui/CodeForm';
 import { EmailForm } from '@/features/sign-in/ui/EmailForm';
 import { SignInFrame } from '@/features/sign-in/ui/SignInFrame';
+import type { SignOutCause } from '@/shared/session';
 import { Banner } from '@/shared/ui/Banner';
 
 interface SignInPageProps {
-  hasExpired: boolean;
+  signOutCause: SignOutCause;
   extras: ReactNode;
 }
 
@@ -14,7 +15,7 @@ interface Progress {
   email: string;
 }
 
-export function SignInPage({ hasExpired, extras }: SignInPageProps): ReactNode {
+export function SignInPage({ signOutCause, extras }: SignInPageProps): ReactNode {
   const [{ step, email }, setProgress] = useState<Progress>({ step: 'email', email: '' });
   return (
     <SignInFrame>
@@ -22,7 +23,10 @@ export function SignInPage({ hasExpired, extras }: SignInPageProps): ReactNode {
         <CodeForm email={email} onChangeEmail={() => setProgress({ step: 'email', email })} />
       ) : (
         <>
-          {hasExpired && (
+          {signOutCause === 'accountDeleted' && (
+            <Banner tint="good" icon="check-circle-outline" message="Your account was deleted." />
+          )}
+          {signOutCause === 'sessionExpired' && (
             <Banner message="You were signed out. Sign in again with the same address, and any changes that were waiting will sync." />
           )}
           <EmailForm

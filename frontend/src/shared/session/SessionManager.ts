@@ -15,10 +15,12 @@ import { adoptRetainedAccount, retainAccount } from './retainedAccounts';
 
 const ACCOUNT_KEY = 'account';
 
+export type SignOutCause = 'user' | 'sessionExpired' | 'accountDeleted';
+
 export type SessionState =
   | { status: 'opening' }
   | { status: 'unreadable'; cause: 'storage' | 'newerFormat' }
-  | { status: 'signedOut'; hasExpired: boolean }
+  | { status: 'signedOut'; cause: SignOutCause }
   | { status: 'signedIn'; workspace: Workspace };
 
 /** What stays on the device when a session ends. */
@@ -87,14 +89,14 @@ export class SessionManager {
     this.active?.workspace.api
       .send({ method: 'DELETE', url: '/auth/sessions/current' })
       .catch(() => undefined);
-    return this.inTurn(() => this.end({ keepUnsent: false }));
+    return this.inTurn(() => this.endSession('user', { keepUnsent: false }));
   }
 
   /** In one turn, or a sync's 401 could end the session first and keep the unsent work. */
   deleteAccount(): Promise<void> {
     return this.inTurn(async () => {
       await this.active?.workspace.api.send({ method: 'DELETE', url: '/me' });
-      await this.end({ keepUnsent: false });
+      await this.endSession('accountDeleted', { keepUnsent: false });
     });
   }
 
@@ -108,7 +110,7 @@ export class SessionManager {
     if (!isReadable) return this.close({ status: 'unreadable', cause: 'newerFormat' });
     if (user && token) return token === this.active?.token ? undefined : this.open({ user, token });
     if (this.store.getState().status !== 'signedOut')
-      await this.close({ status: 'signedOut', hasExpired: false });
+      await this.close({ status: 'signedOut', cause: 'user' });
   }
 
   private async open({ user, token }: Session): Promise<void> {
@@ -117,7 +119,8 @@ export class SessionManager {
     const onExpired = ({ body }: ApiError): void =>
       void this.inTurn(async () => {
         const keepCache = sessionLostSchema.safeParse(body).success;
-        if (this.active?.token === token) await this.end({ keepUnsent: true, keepCache });
+        if (this.active?.token !== token) return;
+        await this.endSession('sessionExpired', { keepUnsent: true, keepCache });
       });
     const workspace = await openWorkspace({
       ...storageOf(storage, user.id),
@@ -140,7 +143,7 @@ export class SessionManager {
   }
 
   // The token goes last: if the app is killed halfway, the next start ends up here again.
-  private async end(retention: Retention): Promise<void> {
+  private async endSession(cause: SignOutCause, retention: Retention): Promise<void> {
     if (!this.active) return;
     const { services } = this;
     const { keepUnsent, keepCache } = retention;
@@ -160,7 +163,7 @@ export class SessionManager {
     } finally {
       await services.token.clear();
       services.tabs.announce();
-      this.store.setState({ status: 'signedOut', hasExpired: keepUnsent }, true);
+      this.store.setState({ status: 'signedOut', cause }, true);
     }
   }
 }

@@ -1,3 +1,4 @@
+import type { Trip } from '@dayfarer/core/records';
 import { useMutation } from '@tanstack/react-query';
 import { useSession } from '@/shared/session';
 import { useConfirm } from '@/shared/ui/useConfirm';
@@ -9,7 +10,14 @@ interface AccountDeletion {
   error: Error | null;
 }
 
-export function useAccountDeletion(): AccountDeletion {
+function buildDeletionWarning(sharedTrips: readonly Trip[]): string {
+  const warning = 'It goes from all your devices, and nobody can bring it back.';
+  if (sharedTrips.length === 0) return warning;
+  const tripNames = sharedTrips.map(({ name }) => `“${name}”`).join(', ');
+  return `${warning} The people you share with also lose ${tripNames}.`;
+}
+
+export function useAccountDeletion(sharedTrips: readonly Trip[]): AccountDeletion {
   const session = useSession();
   const confirm = useConfirm();
   const { mutate, isPending, error } = useMutation({ mutationFn: () => session.deleteAccount() });
@@ -17,7 +25,7 @@ export function useAccountDeletion(): AccountDeletion {
   async function start(): Promise<void> {
     const isSure = await confirm({
       title: 'Delete your account?',
-      message: 'It goes from all your devices, and nobody can bring it back.',
+      message: buildDeletionWarning(sharedTrips),
       confirmLabel: 'Delete for good',
       cancelLabel: 'Keep my account',
       danger: true,
