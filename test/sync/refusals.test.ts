@@ -70,6 +70,15 @@ describeInMemory('a change that cannot be synced', (server) => {
     expect(await user.all('packingItem')).toMatchObject([{ tripId, name: 'Socks' }]);
   });
 
+  test('in a third trip gives the unsynced trip as its reason', async () => {
+    const { phone } = await phoneWithThirdTrip();
+
+    expect(phone.notSynced()[0].changes).toMatchObject([
+      { kind: 'trip', reason: expect.stringContaining('free plan') },
+      { kind: 'packingItem', reason: 'This syncs as soon as its trip does.' },
+    ]);
+  });
+
   test('goes with a third trip that the user deletes', async () => {
     const { user, phone, tripId } = await phoneWithThirdTrip();
     phone.write.remove('trip', { id: tripId });

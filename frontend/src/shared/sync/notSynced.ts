@@ -25,7 +25,7 @@ export interface NotSyncedGroup {
 
 export function groupRefused(
   refused: readonly Entry[],
-  plans: Pick<Plans, 'find' | 'hasPulled'>
+  plans: Pick<Plans, 'find' | 'hasPulled' | 'isOnServer'>
 ): NotSyncedGroup[] {
   const groups = new Map<string | undefined, NotSyncedGroup>();
   for (const { id, change, refusal } of refused) {
@@ -36,6 +36,12 @@ export function groupRefused(
       plans.hasPulled && tripId !== undefined && !plans.find('trip', { id: tripId });
     const group = groups.get(tripId) ?? { tripId, tripName: null, isTripLost, changes: [] };
     const { kind, id: recordId, fields } = change;
+    // The server answers `not_found` for every record of a trip whose creation it refused.
+    const isBlockedByTrip =
+      refusal.code === 'not_found' &&
+      tripId !== undefined &&
+      !isTripLost &&
+      !plans.isOnServer('trip', { id: tripId });
     group.tripName ??= refusal.tripName;
     if (refusal.code === TRIP_LOST_CODE) group.lossReason ??= refusal.message;
     group.changes.push({
@@ -44,7 +50,7 @@ export function groupRefused(
       recordId,
       title: refusal.title,
       fields,
-      reason: refusal.message,
+      reason: isBlockedByTrip ? 'This syncs as soon as its trip does.' : refusal.message,
     });
     groups.set(tripId, group);
   }
