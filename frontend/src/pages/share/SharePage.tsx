@@ -25,7 +25,7 @@ export function SharePage({ route }: PageProps<'Share'>): ReactNode {
   const { trip, isOwner } = state;
   return (
     <StackScreen
-      title={`Share “${trip.name}”`}
+      title={isOwner ? `Share “${trip.name}”` : trip.name}
       testID="sharing-share-screen"
       footer={!isOwner && <LeaveButton trip={trip} />}
     >

@@ -13,6 +13,8 @@ import { PERKS } from './perks';
 const COVER_HEIGHT = { min: 124, max: 240 };
 /** The cover takes the height that the plans and the footer leave. */
 const HEIGHT_UNDER_COVER = 600;
+/** Below this height the headline overlaps the sun. */
+const MIN_COVER_HEIGHT_FOR_SUN = 160;
 
 type PaywallFrameProps = Pick<ScreenProps, 'footer' | 'children'> & { perk?: Perk };
 
@@ -22,9 +24,12 @@ export function PaywallFrame({ perk, footer, children }: PaywallFrameProps): Rea
   const { height } = useWindowDimensions();
   const spareHeight = height - top - bottom - HEIGHT_UNDER_COVER;
   const coverHeight = Math.min(Math.max(spareHeight, COVER_HEIGHT.min), COVER_HEIGHT.max);
+  // On a short screen `children` go first, as they would be out of view below the perks.
+  const isShortScreen = spareHeight < COVER_HEIGHT.min;
   const header = (
     <Cover
       colorIndex={0}
+      sunless={coverHeight < MIN_COVER_HEIGHT_FOR_SUN}
       className="justify-between pb-3"
       style={{ paddingTop: top, minHeight: top + coverHeight }}
     >
@@ -44,8 +49,9 @@ export function PaywallFrame({ perk, footer, children }: PaywallFrameProps): Rea
   return (
     <Screen underStatusBar header={header} footer={footer} testID="premium-paywall-screen">
       <View className="gap-6 pt-5">
+        {isShortScreen && children}
         <PerkList first={perk} />
-        {children}
+        {!isShortScreen && children}
       </View>
     </Screen>
   );

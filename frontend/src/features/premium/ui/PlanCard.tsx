@@ -22,13 +22,13 @@ export function PlanCard({ account, planName, ownedTrips }: PlanCardProps): Reac
   const lastDay = premiumUntil && formatDate(localDate(new Date(premiumUntil)), 'shortWithYear');
   return (
     <Card divided>
-      <Cover colorIndex={isPremium ? 0 : 1} className="min-h-[116px] justify-end px-3.5 py-3">
+      <Cover colorIndex={isPremium ? 0 : 1} className="min-h-40 justify-end px-3.5 py-3">
         <Text role="heading" aria-level={2} variant="heading" tone="white">
           {isPremium ? 'You have Premium' : 'Free plan'}
         </Text>
       </Cover>
       {isPremium && <ListRow title="Plan" value={lastDay ? planName : 'Given by Dayfarer'} />}
-      <ListRow title="Runs until" value={lastDay ?? 'No end date'} />
+      {isPremium && <ListRow title="Runs until" value={lastDay ?? 'No end date'} />}
       <ListRow
         title="Your own trips"
         value={isPremium ? 'Unlimited' : `${used} of ${LIMITS.freeTrips}`}

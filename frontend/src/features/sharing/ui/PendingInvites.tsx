@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatDate } from '@/shared/format/dates';
 import { useIsOnline } from '@/shared/sync';
+import { Banner } from '@/shared/ui/Banner';
 import { Card } from '@/shared/ui/Card';
 import { ErrorBanner } from '@/shared/ui/ErrorBanner';
 import { IconTile } from '@/shared/ui/IconTile';
@@ -23,6 +24,14 @@ export function PendingInvites({ trip }: { trip: Trip }): ReactNode {
   return (
     <>
       <SectionHeading title="Pending invites" />
+      {!trip.ownerIsPremium && !hasFailed && (
+        <Banner
+          tint="warn"
+          icon="lock-outline"
+          message="Nobody can accept an invite until you renew Premium."
+          className="mb-3"
+        />
+      )}
       {hasFailed ? (
         <ErrorBanner error={error} onRetry={refetch} />
       ) : (
