@@ -119,6 +119,22 @@ test('a 60-day trip draws only the days in view, and a drag scrolls it', async (
     .toBe(true);
 });
 
+test('a day stays selected while its lodging is at the top of the list', async ({ page, user }) => {
+  // A past trip has no to-dos row above Day 1, so the scroll offsets do not depend on the date.
+  const trip = newTrip({ startDate: '2021-04-05', endDate: '2021-04-18' });
+  await user.save(
+    trip,
+    createIn(trip, 'lodging', { name: 'Inn', checkIn: '2021-04-05', checkOut: '2021-04-06' })
+  );
+  await openApp(page, user, `trips/${trip.id}`);
+
+  await button(page, /^Inn/).hover();
+  await page.mouse.wheel(0, 170);
+  await expect(page.getByRole('radio', { name: 'Tue 6' })).toBeChecked();
+  await page.mouse.wheel(0, -100);
+  await expect(page.getByRole('radio', { name: 'Mon 5' })).toBeChecked();
+});
+
 test.describe('from Toronto', () => {
   test.use({ timezoneId: 'America/Toronto' });
 

@@ -1,6 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type RefObject } from 'react';
 import type { Day, ItineraryRow } from './rows';
+import { getViewportOffset } from './viewportOffset';
+
+/** A top row with less than this height in the viewport does not select its day. */
+const MIN_VISIBLE_PX = 64;
 
 interface DayInView {
   date: Day['date'];
@@ -34,8 +38,9 @@ export function useDayInView(
   const onScroll = useCallback(() => {
     const list = listRef.current;
     if (!list || jumpsUnderWay.current > 0) return;
-    // The second row, because the first may be no more than the edge of the day before.
-    const row = list.props.data?.[list.getFirstVisibleIndex() + 1];
+    const topIndex = list.getFirstVisibleIndex();
+    const isTopRowVisible = getViewportOffset(list, topIndex + 1) >= MIN_VISIBLE_PX;
+    const row = list.props.data?.[isTopRowVisible ? topIndex : topIndex + 1];
     if (row) setDate(row.day.date);
   }, [listRef]);
 

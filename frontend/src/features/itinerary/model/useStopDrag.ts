@@ -4,6 +4,7 @@ import { useEffect, useLayoutEffect, useMemo, useRef, useState, type RefObject }
 import { clamp, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { ItineraryRow } from './rows';
 import { edgeScrollSpeed, nearestSlot, targetOf, type Lift } from './slots';
+import { getViewportOffset } from './viewportOffset';
 import type { StopTarget } from './stopEdits';
 
 /** A stalled frame must not fling the list. */
@@ -97,22 +98,17 @@ export function useStopDrag({ rows, listRef, onDrop }: DragOptions): StopDrag {
 
 type List = FlashListRef<ItineraryRow>;
 
-function topInViewport(list: List, index: number): number {
-  const top = list.getLayout(index)?.y ?? Infinity;
-  return top + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-}
-
 function pickUp(list: List, rows: Drag['rows'], itemId: string): Omit<Drag, 'slot'> | null {
   const from = rows.findIndex((row) => row.key === itemId);
   const height = list.getLayout(from)?.height;
   if (!height) return null;
   const lowestTop = list.getWindowSize().height - height;
-  return { rows, from, height, startTop: topInViewport(list, from), lowestTop };
+  return { rows, from, height, startTop: getViewportOffset(list, from), lowestTop };
 }
 
 function slotUnder(list: List, held: Omit<Drag, 'slot'>, travel: number): number {
   const top = clamp(held.startTop + travel, 0, held.lowestTop);
-  return nearestSlot(held.rows, held, top, (index) => topInViewport(list, index));
+  return nearestSlot(held.rows, held, top, (index) => getViewportOffset(list, index));
 }
 
 function eachFrame(step: (elapsedMs: number) => void): () => void {
