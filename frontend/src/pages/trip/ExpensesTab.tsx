@@ -21,6 +21,8 @@ export function ExpensesTab({ trip, canEdit, date }: TripTabProps): ReactNode {
     () => ({
       onOpen: (expense: Expense) => setSheet({ type: 'expense', expense }),
       onAddCompanion: () => setSheet({ type: 'companion' }),
+      onSetBudget: () =>
+        navigation.navigate('TripEditor', { tripId: trip.id, focusedField: 'budget' }),
       onSettleUp: () => navigation.navigate('SettleUp', { tripId: trip.id }),
     }),
     [navigation, trip.id]

@@ -19,7 +19,7 @@ export type StackRoutes = {
   Routines: undefined;
   Search: undefined;
   Trip: { tripId: string; tab?: TripTab; date?: string };
-  TripEditor: { tripId?: string } | undefined;
+  TripEditor: { tripId?: string; focusedField?: 'budget' } | undefined;
   TripTodos: { tripId: string };
   CalendarImport: { tripId: string };
   TripExport: { tripId: string };

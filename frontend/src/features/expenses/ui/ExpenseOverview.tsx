@@ -2,6 +2,7 @@ import type { CalendarDate } from '@dayfarer/core/dates';
 import type { Expense, Trip } from '@dayfarer/core/records';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { usePlans } from '@/shared/sync';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { useTripCosts } from '../model/useTripCosts';
 import { Ledger } from './Ledger';
@@ -19,13 +20,16 @@ interface ExpenseOverviewProps {
   onOpen: (expense: Expense) => void;
   onSettleUp: () => void;
   onAddCompanion: () => void;
+  onSetBudget: () => void;
 }
 
 /** What a trip has cost, above the expenses that make it up. */
 export const ExpenseOverview = memo(function ExpenseOverview(
   props: ExpenseOverviewProps
 ): ReactNode {
-  const { trip, canEdit, firstDate, footer, onOpen, onSettleUp, onAddCompanion } = props;
+  const { trip, canEdit, firstDate, footer, onOpen, onSettleUp, onAddCompanion, onSetBudget } =
+    props;
+  const isOwner = usePlans((plans) => plans.account.id === trip.ownerId);
   const costs = useTripCosts(trip);
 
   const header = (
@@ -35,6 +39,7 @@ export const ExpenseOverview = memo(function ExpenseOverview(
         costs={costs}
         onSettleUp={onSettleUp}
         onAddCompanion={canEdit ? onAddCompanion : undefined}
+        onSetBudget={canEdit && isOwner ? onSetBudget : undefined}
       />
       <NeedsRateBanner
         lead="The total leaves out"

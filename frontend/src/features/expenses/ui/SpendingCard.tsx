@@ -18,6 +18,8 @@ interface SpendingCardProps {
   onSettleUp: () => void;
   /** Left out on a read-only trip. */
   onAddCompanion?: () => void;
+  /** Omitted when the user cannot edit the trip's budget. */
+  onSetBudget?: () => void;
 }
 
 export function SpendingCard({
@@ -25,6 +27,7 @@ export function SpendingCard({
   costs,
   onSettleUp,
   onAddCompanion,
+  onSetBudget,
 }: SpendingCardProps): ReactNode {
   const { spending, yourBalance } = costs;
   const currency = trip.homeCurrency;
@@ -39,6 +42,9 @@ export function SpendingCard({
               {formatAmount(spending.total, currency)}
             </Text>
           </View>
+          {trip.budget === null && onSetBudget && (
+            <TextLink label="Set a budget" onPress={onSetBudget} />
+          )}
           {remaining !== null && (
             <View className="ml-auto max-w-full items-end">
               <Text variant="secondary">Remaining</Text>
