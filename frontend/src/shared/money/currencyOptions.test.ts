@@ -1,9 +1,9 @@
 import { matchOptions } from '@/shared/ui/matchOptions';
 import { currencyOptions } from './currencyOptions';
 
-test('the given currencies come first, once each, and the rest follow by name', () => {
+test('the given currencies come first, once each, then the common ones, then the rest by name', () => {
   const codes = currencyOptions(['JPY', 'EUR', 'JPY', 'nonsense']).map(({ value }) => value);
-  expect(codes.slice(0, 3)).toEqual(['JPY', 'EUR', 'AFN']);
+  expect(codes.slice(0, 8)).toEqual(['JPY', 'EUR', 'USD', 'GBP', 'CAD', 'AUD', 'CHF', 'AFN']);
   expect(new Set(codes).size).toBe(codes.length);
 });
 

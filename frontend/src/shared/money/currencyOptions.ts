@@ -5,12 +5,14 @@ import type { Plans } from '@/shared/sync';
 import type { Option } from '@/shared/ui/option';
 
 const RECENT_TRIPS = 3;
+const COMMON_CODES = ['USD', 'EUR', 'GBP', 'JPY', 'CAD', 'AUD', 'CHF'];
 let optionsByCode: Map<string, Option<string>> | undefined;
 
-/** Every currency: those in `first` in that order, then the rest by name. */
+/** Every currency: those in `first` in that order, then `COMMON_CODES`, then the rest by name. */
 export function currencyOptions(first: readonly string[]): Option<string>[] {
   const options = (optionsByCode ??= buildOptions());
-  return [...new Set([...first.flatMap((code) => options.get(code) ?? []), ...options.values()])];
+  const leadingOptions = [...first, ...COMMON_CODES].flatMap((code) => options.get(code) ?? []);
+  return [...new Set([...leadingOptions, ...options.values()])];
 }
 
 /** Those of a trip's destinations, its own, and those spent on it. */
