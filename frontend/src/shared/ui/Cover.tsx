@@ -12,6 +12,8 @@ interface CoverProps extends ViewProps {
   photoUri?: string | null;
   /** For white text that would cross the sun, where it cannot be read. */
   sunless?: boolean;
+  /** Darkens `photoUri` for white text. Pass false when no text is drawn on the photo. */
+  shaded?: boolean;
 }
 
 /** A trip's picture, behind its children: a photo, or else drawn hills and sun. */
@@ -19,6 +21,7 @@ export function Cover({
   colorIndex,
   photoUri,
   sunless,
+  shaded = true,
   className,
   children,
   ...props
@@ -29,7 +32,7 @@ export function Cover({
       {!!photoUri && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Image source={{ uri: photoUri }} resizeMode="cover" style={StyleSheet.absoluteFill} />
-          <LinearGradient colors={PHOTO_SHADE} style={StyleSheet.absoluteFill} />
+          {shaded && <LinearGradient colors={PHOTO_SHADE} style={StyleSheet.absoluteFill} />}
         </View>
       )}
       {children}

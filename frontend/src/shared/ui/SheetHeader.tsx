@@ -13,7 +13,13 @@ export function SheetHeader(): ReactNode {
     <View className="rounded-t-sheet bg-panel pt-2.5">
       <View className="h-1 w-9 self-center rounded-full bg-edge" />
       <View className="flex-row items-center pl-4 pr-1.5 pt-[3px]">
-        <Text role="heading" aria-level={2} variant="section" numberOfLines={2} className="flex-1">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="section"
+          numberOfLines={2}
+          className="my-2 flex-1"
+        >
           {title}
         </Text>
         <IconButton icon="close" size={20} tone="quiet" label="Close" onPress={onClose} />

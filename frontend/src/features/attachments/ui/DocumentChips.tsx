@@ -41,7 +41,11 @@ function DocumentChip({
         <Text variant="label" numberOfLines={1} ellipsizeMode="middle" className="shrink">
           {document.fileName}
         </Text>
-        <Text variant="pill" tone={tint === 'neutral' ? 'quiet' : TINTS[tint].tone}>
+        <Text
+          variant="pill"
+          className="shrink-0"
+          tone={tint === 'neutral' ? 'quiet' : TINTS[tint].tone}
+        >
           {status.type === 'uploading' ? `${Math.round(status.share * 100)}%` : label}
         </Text>
       </View>

@@ -37,6 +37,7 @@ export function TripCard(props: TripCardProps): ReactNode {
         <Cover
           colorIndex={trip.colorIndex}
           photoUri={photoUri}
+          shaded={false}
           className="min-h-[116px] flex-row flex-wrap items-start gap-2 px-3.5 py-3"
         >
           <Pill

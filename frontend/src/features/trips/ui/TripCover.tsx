@@ -28,10 +28,11 @@ export function TripCover(props: TripCoverProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isRoomy = height / fontScale >= ROOMY_FROM_PX;
+  const route = destinationNames.join(', ');
   const facts = [
     formatDateRange(trip, today),
     countOf(dayCount(trip), 'day'),
-    destinationNames.join(', '),
+    route !== trip.name && route,
   ];
 
   return (
