@@ -38,6 +38,8 @@ test.beforeEach(async ({ page, user }) => {
   trip = newTrip({ startDate: '2099-04-05', endDate: '2099-04-06' });
   await user.save(trip);
   await openApp(page, user, `trips/${trip.id}`);
+  // A test that goes offline needs the first pull to have finished.
+  await expect(button(page, 'Attach to Day 1')).toBeVisible();
 });
 
 test('photos and a PDF added offline outlast a reload and open on a second device', async ({

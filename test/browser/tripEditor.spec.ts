@@ -142,6 +142,31 @@ test('a postponed trip takes its plan along but not its booking, and can be dele
   await expect.poll(() => user.all('trip')).toEqual([]);
 });
 
+test('a lodging edited while the plan moves keeps both dates that the form showed', async ({
+  page,
+  user,
+}) => {
+  const trip = newTrip({ startDate: '2027-06-07', endDate: '2027-06-10' });
+  const lodging = createIn(trip, 'lodging', {
+    name: 'Inn',
+    checkIn: '2027-06-07',
+    checkOut: '2027-06-10',
+  });
+  await user.save(trip, lodging);
+  await openApp(page, user, `trip-editor/${trip.id}`);
+  await button(page, /^Inn/).tap();
+  await field(page, 'Check-out').fill('2027-06-09');
+  await button(page, 'Save').tap();
+  await expect(sheet(page, 'Edit lodging')).toBeHidden();
+  await field(page, 'Start date').fill('2027-07-05');
+  await button(page, 'Save trip').tap();
+  await button(page, 'Move the plan').tap();
+
+  await expect
+    .poll(() => user.read(lodging))
+    .toMatchObject({ checkIn: '2027-06-07', checkOut: '2027-06-09' });
+});
+
 test('a collaborator edits the lodging, but neither edits nor deletes the trip', async ({
   page,
   user,

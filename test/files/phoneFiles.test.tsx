@@ -163,14 +163,12 @@ describe('transfers', () => {
 
   test("an error response rejects with the server's error", async () => {
     spyOnUpload().mockResolvedValueOnce({ status: 413, body: errorBody, headers: {} });
-    jest
-      .mocked(fetch)
-      .mockResolvedValueOnce({
-        ok: false,
-        status: 413,
-        headers: new Headers(),
-        text: async () => errorBody,
-      });
+    jest.mocked(fetch).mockResolvedValueOnce({
+      ok: false,
+      status: 413,
+      headers: new Headers(),
+      text: async () => errorBody,
+    });
     await expect(uploadFile()).rejects.toMatchObject(error);
     await expect(files.transfers.download(target)).rejects.toMatchObject(error);
   });
