@@ -66,3 +66,15 @@ test('a second plan keeps the lodging allowance of the accepted one', async () =
   const secondPlan = await planOf(accepting(trip, firstPlan), { partySize: 2 });
   expect(secondPlan.budget!.forLodging).toBe(firstPlan.budget!.forLodging);
 });
+
+test('a shortfall is the first notice', async () => {
+  const { notices } = await planOf(tripOf({ days: 6, budget: '50', to: ['Iceland'] }));
+  expect(notices[0]).toContain('falls short');
+});
+
+test('a meal near a stop references that stop by title', async () => {
+  const { items } = await planOf(tripOf({ days: 3, to: ['Rome'] }));
+  const lunch = items.find(({ title }) => title.startsWith('Lunch near'))!;
+  expect(lunch.titleDependency!.fallbackTitle).toBe('Lunch');
+  expect(items.map(({ title }) => title)).toContain(lunch.titleDependency!.stopTitle);
+});

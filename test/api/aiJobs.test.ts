@@ -48,8 +48,13 @@ describeOnEachStore('AI jobs', (server) => {
     expect(new Set(plan.items.map(({ dayDate }) => dayDate)).size).toBe(4);
     expect(await owner.all('itineraryItem')).toEqual([]);
 
-    const accepted = plan.items.map(({ kind, label, unverified, alternatives, ...fields }) =>
-      createIn(trip, 'itineraryItem', { ...fields, estimatedCurrency: plan.currency, source: 'ai' })
+    const accepted = plan.items.map(
+      ({ kind, label, unverified, alternatives, titleDependency, ...fields }) =>
+        createIn(trip, 'itineraryItem', {
+          ...fields,
+          estimatedCurrency: plan.currency,
+          source: 'ai',
+        })
     );
     await owner.save(...accepted);
     await waitFor(owner, (await ask(owner, 'itinerary')).body, {

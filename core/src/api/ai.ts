@@ -95,6 +95,8 @@ const suggestedStopSchema = z.object({
   label: z.string().nullable(),
   /** Proposed by the language model, and not in the guide. */
   unverified: z.boolean(),
+  /** Set on a meal whose title names a stop. Without that stop, its title is `fallbackTitle`. */
+  titleDependency: z.object({ stopTitle: z.string(), fallbackTitle: z.string() }).optional(),
 });
 export type SuggestedStop = z.output<typeof suggestedStopSchema>;
 

@@ -8,7 +8,7 @@ import { frameDays } from './days/frames';
 import { findAlternatives } from './output/alternatives';
 import { assembleBudget, assembleDays } from './output/assemble';
 import { faultsIn } from './output/checkPlan';
-import { budgetNotices, pricingNotices, stopNotices } from './output/notices';
+import { budgetNotices, getShortfallNotices, pricingNotices, stopNotices } from './output/notices';
 import { getSeasonNotices } from './output/seasonNotices';
 import { chooseCandidates } from './stops/candidates';
 import { groupIntoDays } from './stops/groupIntoDays';
@@ -72,11 +72,13 @@ export async function buildItinerary(
     ...assembleDays(days, alternatives, pricing),
     budget: fit && assembleBudget(fit, funds, pricing),
     notices: [
+      // Most important first: the app collapses a long list.
+      ...(fit ? getShortfallNotices(fit, pricing) : []),
       ...route.notices,
       ...(proposed?.notices ?? []),
       ...stopNotices(days, pools),
       ...getSeasonNotices(days),
-      ...(fit ? budgetNotices(fullPlan, fit, funds, pricing) : []),
+      ...(fit ? budgetNotices(fullPlan, fit, funds) : []),
       ...pricingNotices(pricing, snapshot.trip.currency),
     ],
   };

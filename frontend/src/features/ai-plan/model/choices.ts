@@ -35,10 +35,24 @@ export function withRemoved(choices: Choices, positions: number[], isRemoved: bo
 
 /** Swapping goes round an item's alternatives, and back to the item. */
 export function applyChoices(items: readonly SuggestedItem[], choices: Choices): Suggestion[] {
-  return items.map((item, position) => {
+  const suggestions = items.map((item, position): Suggestion => {
     const { swaps, isRemoved } = choices[position] ?? UNCHANGED;
     const options = [item, ...item.alternatives];
     const stop = options[swaps % options.length] ?? item;
     return { position, stop, canSwap: options.length > 1, isRemoved };
   });
+  const activeTitles = new Set(
+    suggestions.filter(({ isRemoved }) => !isRemoved).map(({ stop }) => stop.title)
+  );
+  return suggestions.map((suggestion) => ({
+    ...suggestion,
+    stop: resolveTitle(suggestion.stop, activeTitles),
+  }));
+}
+
+/** "Lunch near Gion" becomes "Lunch" once Gion is swapped or removed. */
+function resolveTitle(stop: SuggestedStop, activeTitles: ReadonlySet<string>): SuggestedStop {
+  const { titleDependency } = stop;
+  if (!titleDependency || activeTitles.has(titleDependency.stopTitle)) return stop;
+  return { ...stop, title: titleDependency.fallbackTitle };
 }

@@ -48,6 +48,20 @@ describe('draftOf', () => {
     expect(draft).toMatchObject({ newStopCount: 2, cost: '6.10' });
   });
 
+  test.each([
+    ['kept', {}, 'Lunch near Temple'],
+    ['swapped', withSwap({}, 0), 'Lunch'],
+    ['removed', withRemoved({}, [0], true), 'Lunch'],
+  ])('a meal title follows the stop that it names when that stop is %s', (_, choices, expected) => {
+    const meal = createSuggestedItem({
+      title: 'Lunch near Temple',
+      time: '12:30',
+      titleDependency: { stopTitle: 'Temple', fallbackTitle: 'Lunch' },
+    });
+    const plan = createItineraryResult([PLAN.items[0], meal]);
+    expect(getTitles(draftOf(plan, choices, [])).at(-1)).toBe(expected);
+  });
+
   test('a restored stop keeps its swap', () => {
     const removed = withRemoved(withSwap({}, 0), [0], true);
     expect(getTitles(draftOf(PLAN, withRemoved(removed, [0], false), []))).toContain('Garden');

@@ -1,8 +1,8 @@
 import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
 
-export const SKETCH = { width: 356, height: 104, markerRadius: 12 };
+export const SKETCH = { width: 356, height: 128, markerRadius: 12 };
 /** Where markers' centres may lie, clear of the compass and the scale. */
-const FRAME = { x: 30, y: 20, width: 276, height: 48 };
+const FRAME = { x: 30, y: 20, width: 276, height: 72 };
 const MARKER_GAP = 2 * SKETCH.markerRadius + 3;
 const SPREADING_ROUNDS = 30;
 const LONGEST_SCALE_BAR = 84;

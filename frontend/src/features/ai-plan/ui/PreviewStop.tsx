@@ -29,8 +29,8 @@ interface SuggestedCardProps {
 export const SuggestedCard = memo(function SuggestedCard(props: SuggestedCardProps): ReactNode {
   const { stop, position, canSwap, marker, currency, onChoose } = props;
   // The list recycles this card, so the state names the stop that it is about.
-  const [openedStop, setOpenedStop] = useState<SuggestedStop | null>(null);
-  const isOpen = openedStop === stop;
+  const [expandedPosition, setExpandedPosition] = useState<number | null>(null);
+  const isOpen = expandedPosition === position && stop.note !== '';
   return (
     <Card testID="ai-plan-stop">
       <ListRow
@@ -38,7 +38,7 @@ export const SuggestedCard = memo(function SuggestedCard(props: SuggestedCardPro
         title={stop.title}
         subtitle={factsOf(stop, currency)}
         leading={<TimeAndMarker time={stop.time} marker={marker} />}
-        onPress={stop.note ? () => setOpenedStop(isOpen ? null : stop) : undefined}
+        onPress={stop.note ? () => setExpandedPosition(isOpen ? null : position) : undefined}
         endControl={
           <>
             {canSwap && (

@@ -43,13 +43,15 @@ export function describeTransfer(
 }
 
 export function describeMeal(visit: MealVisit, day: DayPlan, pricing: Pricing): SuggestedStop {
-  const title = `${visit.meal.name} ${whereToEat(visit, day)}`.trim();
+  const { phrase, stop } = whereToEat(visit, day);
+  const title = `${visit.meal.name} ${phrase}`.trim();
   const cost = visitCost(visit, day, pricing);
   return {
     ...entry(title, visit, day, cost, pricing),
     kind: 'meal',
     label: null,
     note: MEAL_NOTES[pricing.comfort],
+    titleDependency: stop && { stopTitle: fitTitle(stop.title), fallbackTitle: visit.meal.name },
   };
 }
 

@@ -1,6 +1,5 @@
 import { formatEstimate } from '@dayfarer/core/money';
 import { countOf } from '@dayfarer/core/text';
-import type Big from 'big.js';
 import type { BudgetFit } from '../costs/fitBudget';
 import type { Funds } from '../costs/funds';
 import type { Pricing } from '../costs/prices';
@@ -62,24 +61,24 @@ function closedThroughout(town: Town, pool: Candidate[], days: readonly DayPlan[
     .map(({ title }) => title);
 }
 
+export function getShortfallNotices({ spare }: BudgetFit, { currency }: Pricing): string[] {
+  if (spare.gte(0)) return [];
+  const shortfall = formatEstimate(spare.abs().toFixed(), currency, 'en');
+  return [`This is the cheapest plan, and the budget still falls short by about ${shortfall}.`];
+}
+
 export function budgetNotices(
   fullPlan: readonly DayPlan[],
   fit: BudgetFit,
-  funds: Funds,
-  { currency }: Pricing
+  funds: Funds
 ): string[] {
-  const money = (amount: Big): string => formatEstimate(amount.toFixed(), currency, 'en');
   const dropped = unusedOf(
     fullPlan.flatMap(({ stops }) => stops.filter(isSight)),
     fit.days
   );
   const notices: string[] = [];
 
-  if (fit.spare.lt(0)) {
-    notices.push(
-      `This is the cheapest plan, and the budget still falls short by about ${money(fit.spare.abs())}.`
-    );
-  } else if (fit.comfort === 'thrifty' || fit.comfort === 'shoestring') {
+  if (fit.spare.gte(0) && (fit.comfort === 'thrifty' || fit.comfort === 'shoestring')) {
     notices.push('To fit the budget, meals are kept simple.');
   }
   if (dropped.length > 0) {

@@ -8,8 +8,14 @@ const OUTSKIRTS_KM = 10;
 const NOT_A_PLACE =
   /\b(from|to|by|at|tour|cruise|ride|show|trip|safari|ferry|walk|hike|trek|class|dance)\b/i;
 
-/** "near Nishiki Market", "in Trastevere", "in Kyoto". */
-export function whereToEat(meal: MealVisit, { visits, frame }: DayPlan): string {
+interface MealLocation {
+  /** "near Nishiki Market", "in Trastevere", "in Kyoto". */
+  phrase: string;
+  /** The stop that `phrase` names, if any. */
+  stop?: Candidate;
+}
+
+export function whereToEat(meal: MealVisit, { visits, frame }: DayPlan): MealLocation {
   const index = visits.indexOf(meal);
   const [before, after] = [visits[index - 1], visits[index + 1]];
   const cameFrom = before?.type === 'stop' && meal.hop.km === 0 ? before : null;
@@ -19,8 +25,9 @@ export function whereToEat(meal: MealVisit, { visits, frame }: DayPlan): string 
   if (after?.type === 'stop' && after.start - meal.end <= STILL_THERE_MIN)
     neighbours.push(after.stop);
   const stop = neighbours.find(({ placeName }) => placeName && !NOT_A_PLACE.test(placeName));
-  if (stop) return nextTo(stop);
-  return cameFrom && cameFrom.stop.kmFromTown > OUTSKIRTS_KM ? 'on the way' : inTown(frame.town);
+  if (stop) return { phrase: nextTo(stop), stop };
+  const isOutOfTown = cameFrom && cameFrom.stop.kmFromTown > OUTSKIRTS_KM;
+  return { phrase: isOutOfTown ? 'on the way' : inTown(frame.town) };
 }
 
 function nextTo({ placeName, kind }: Candidate): string {

@@ -40,7 +40,7 @@ const PASTIMES: Row[] = [
   ['Join a guided walk', 'history', 120, 18, 'out'],
   ['Hire a bicycle for a few hours', 'nature', 150, 18, 'out'],
   ['Hear some live music', 'show', 90, 18, 'in', 'evening'],
-  ['Wander a neighbourhood away from the centre', 'district', 120, 0, 'out'],
+  ['Wander the back streets', 'district', 120, 0, 'out'],
   ['Take a cooking class', 'food', 180, 60, 'in'],
   ['Swim at a public pool', 'spa', 90, 8, 'in', null, 3],
   ['Walk up to a high point for the view', 'views', 90, 0, 'out'],
