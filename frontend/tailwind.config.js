@@ -15,6 +15,8 @@ module.exports = {
   // The class is set at run time, so Tailwind would not otherwise keep its rule.
   safelist: ['dark'],
   future: { hoverOnlyWhenSupported: true },
+  // Otherwise a `*` rule sets 50 custom properties on every element, which slows style resolution.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     extend: {
       colors: mapEntries(PALETTES.light, ([name]) => [
