@@ -6,11 +6,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 
-// Their sources, as Metro bundles them: the worklets in their CommonJS builds do not run.
+// Its source, as Metro bundles it: the worklets in its CommonJS build do not run.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable')
-);
 
 // Its Android half needs native modules as it loads.
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -38,7 +38,7 @@ export function Touchable({
       {...(needsSpaceKey && pressOnSpace(onPress))}
       role={role}
       onPress={() => {
-        if (!isSwiping()) onPress();
+        if (!isSwiping) onPress();
       }}
       className={classes(FEEDBACK[feedback], className)}
     />

@@ -18,15 +18,18 @@ export const DragContext = createContext<Drag | null>(null);
 /** Slides a row out of the way of the stop that is being dragged. */
 export function StepAside({ index, children }: { index: number; children: ReactNode }): ReactNode {
   const drag = use(DragContext);
-  const isStill = useReducedMotion() || !drag;
+  const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
-      style={{
-        opacity: drag?.from === index ? 0 : 1,
-        transform: [{ translateY: drag ? shiftOf(drag, index) : 0 }],
-        transitionProperty: 'transform',
-        transitionDuration: isStill ? 0 : MOTION_MS,
-      }}
+      // No style outside a drag: setting up a transition for each row slows the list's first render.
+      style={
+        drag && {
+          opacity: drag.from === index ? 0 : 1,
+          transform: [{ translateY: shiftOf(drag, index) }],
+          transitionProperty: 'transform',
+          transitionDuration: isMotionReduced ? 0 : MOTION_MS,
+        }
+      }
     >
       {children}
     </Animated.View>
