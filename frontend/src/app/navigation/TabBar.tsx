@@ -9,6 +9,7 @@ import { AppMark } from '@/shared/ui/AppMark';
 import { classes } from '@/shared/ui/classes';
 import { Icon } from '@/shared/ui/Icon';
 import { TAB_BAR_HEIGHT, useIsWide, useTabBarGap } from '@/shared/ui/layout';
+import { memoizeControl } from '@/shared/ui/memoizeControl';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { TABS, type Tab } from './tabs';
@@ -85,7 +86,12 @@ interface TabButtonProps {
   className: string;
 }
 
-function TabButton({ tab, active, onPress, className }: TabButtonProps): ReactNode {
+const TabButton = memoizeControl(function TabButton({
+  tab,
+  active,
+  onPress,
+  className,
+}: TabButtonProps): ReactNode {
   const tone = active ? 'brand' : 'quiet';
   return (
     <Touchable
@@ -106,4 +112,4 @@ function TabButton({ tab, active, onPress, className }: TabButtonProps): ReactNo
       </Text>
     </Touchable>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { byOrder } from '@dayfarer/core/order';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useCoverPhoto } from '@/features/attachments/model/dayFiles';
 import type { OpenTrip } from '@/features/trips/model/useTrip';
 import { TripCover } from '@/features/trips/ui/TripCover';
@@ -10,7 +10,7 @@ import { useToday } from '@/shared/time/useToday';
 import { TripShareButton } from '../share/TripShareButton';
 import { TripMenu } from './TripMenu';
 
-export function TripHeader(open: OpenTrip): ReactNode {
+export const TripHeader = memo(function TripHeader(open: OpenTrip): ReactNode {
   const { trip } = open;
   const today = useToday();
   const photoUri = useCoverPhoto(trip.id);
@@ -24,4 +24,4 @@ export function TripHeader(open: OpenTrip): ReactNode {
       <TripMenu {...open} />
     </TripCover>
   );
-}
+});

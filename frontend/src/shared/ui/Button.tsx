@@ -4,6 +4,7 @@ import { Button as PaperButton } from 'react-native-paper';
 import { FONTS, RADII, TYPE_SCALE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 
 const VARIANTS = {
   filled: { mode: 'contained', tone: 'onBrand' },
@@ -26,7 +27,7 @@ interface ButtonProps {
   testID?: string;
 }
 
-export function Button({
+export const Button = memoizeControl(function Button({
   label,
   onPress,
   variant = 'filled',
@@ -65,7 +66,7 @@ export function Button({
       </PaperButton>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { borderRadius: RADII.control },

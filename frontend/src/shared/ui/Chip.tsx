@@ -3,6 +3,7 @@ import type { Action } from './action';
 import { ChipFace } from './ChipFace';
 import { classes } from './classes';
 import type { IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { Removable } from './Removable';
 import type { Tint } from './tones';
 import { Touchable } from './Touchable';
@@ -20,7 +21,7 @@ interface ChipProps extends Action {
 }
 
 /** 36 points tall inside a touch area of 44, so rows of chips need no gap between them. */
-export function Chip({
+export const Chip = memoizeControl(function Chip({
   label,
   icon,
   tint,
@@ -46,4 +47,4 @@ export function Chip({
       </Touchable>
     </Removable>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { classes } from './classes';
 import { Icon, type IconName } from './Icon';
@@ -15,7 +15,12 @@ interface ChipFaceProps {
 }
 
 /** How a chip looks, apart from what pressing it does. */
-export function ChipFace({ label, icon, tint, removable }: ChipFaceProps): ReactNode {
+export const ChipFace = memo(function ChipFace({
+  label,
+  icon,
+  tint,
+  removable,
+}: ChipFaceProps): ReactNode {
   const tone = tint ? TINTS[tint].tone : 'text';
   return (
     <View
@@ -31,4 +36,4 @@ export function ChipFace({ label, icon, tint, removable }: ChipFaceProps): React
       </Text>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 
@@ -11,7 +11,11 @@ interface DayHeadingProps {
   detail?: string;
 }
 
-export function DayHeading({ title, subtitle, detail }: DayHeadingProps): ReactNode {
+export const DayHeading = memo(function DayHeading({
+  title,
+  subtitle,
+  detail,
+}: DayHeadingProps): ReactNode {
   return (
     <View className="flex-row items-center gap-2 pb-2 pt-4">
       <View className="h-[18px] w-1 rounded-full bg-brand" />
@@ -28,4 +32,4 @@ export function DayHeading({ title, subtitle, detail }: DayHeadingProps): ReactN
       )}
     </View>
   );
-}
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { classes } from './classes';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { TINTS, type Tint, type Tone } from './tones';
 import { Touchable } from './Touchable';
 
@@ -18,7 +19,7 @@ interface IconButtonProps {
   testID?: string;
 }
 
-export function IconButton({
+export const IconButton = memoizeControl(function IconButton({
   icon,
   label,
   tone,
@@ -46,4 +47,4 @@ export function IconButton({
       )}
     </Touchable>
   );
-}
+});

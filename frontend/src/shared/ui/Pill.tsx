@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { classes } from './classes';
 import { Icon, type IconName } from './Icon';
@@ -14,7 +14,13 @@ interface PillProps {
 }
 
 /** A status or a count. For something to press, use a chip. */
-export function Pill({ label, icon, tint = 'neutral', className, testID }: PillProps): ReactNode {
+export const Pill = memo(function Pill({
+  label,
+  icon,
+  tint = 'neutral',
+  className,
+  testID,
+}: PillProps): ReactNode {
   const { ground, tone } = TINTS[tint];
   return (
     <View
@@ -30,4 +36,4 @@ export function Pill({ label, icon, tint = 'neutral', className, testID }: PillP
       </Text>
     </View>
   );
-}
+});

@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
+import { memoizeControl } from './memoizeControl';
 
 /** Dims the app behind a sheet or a question. Keyboards and screen readers use a button instead. */
-export function Scrim({ onPress }: { onPress: () => void }): ReactNode {
+export const Scrim = memoizeControl(function Scrim({
+  onPress,
+}: {
+  onPress: () => void;
+}): ReactNode {
   return (
     <Pressable
       accessible={false}
@@ -11,4 +16,4 @@ export function Scrim({ onPress }: { onPress: () => void }): ReactNode {
       className="absolute inset-0 bg-black/40 web:cursor-default"
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Action } from './action';
 import { classes } from './classes';
@@ -16,7 +16,7 @@ interface SectionHeadingProps {
   first?: boolean;
 }
 
-export function SectionHeading({
+export const SectionHeading = memo(function SectionHeading({
   title,
   tone,
   detail,
@@ -32,4 +32,4 @@ export function SectionHeading({
       {action && <TextLink {...action} />}
     </View>
   );
-}
+});

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Action } from './action';
 import { classes } from './classes';
+import { memoizeControl } from './memoizeControl';
 import type { ChoiceProps } from './option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,29 +28,43 @@ export function Segments<Value>({
       aria-label={label}
       className={classes('flex-row flex-wrap rounded-control bg-well px-1', className)}
     >
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role={role}
-            {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
-            onPress={() => onChange(option.value)}
-            className="grow rounded-control py-1"
-          >
-            <View
-              className={classes(
-                'min-h-9 items-center justify-center rounded-[9px] px-1.5',
-                chosen && 'bg-brand'
-              )}
-            >
-              <Text variant="label" tone={chosen ? 'onBrand' : 'quiet'}>
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Segment
+          key={String(option.value)}
+          role={role}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
   );
 }
+
+interface SegmentProps extends Action {
+  role: 'tab' | 'radio';
+  isSelected: boolean;
+}
+
+const Segment = memoizeControl(function Segment(props: SegmentProps): ReactNode {
+  const { role, label, isSelected, onPress } = props;
+  return (
+    <Touchable
+      role={role}
+      {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
+      onPress={onPress}
+      className="grow rounded-control py-1"
+    >
+      <View
+        className={classes(
+          'min-h-9 items-center justify-center rounded-[9px] px-1.5',
+          isSelected && 'bg-brand'
+        )}
+      >
+        <Text variant="label" tone={isSelected ? 'onBrand' : 'quiet'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { createContext, use, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { MOTION_MS } from '../theme/tokens';
@@ -8,6 +8,19 @@ import { SheetHeader } from './SheetHeader';
 import type { SheetControl } from './useSheet';
 
 const SLIDE = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
+
+const BodyContext = createContext<ReactNode>(null);
+
+// `BottomSheet` is memoised. With constant children, a keystroke in the body does not re-render it.
+const BODY_SLOT = (
+  <BottomSheetView>
+    <BodySlot />
+  </BottomSheetView>
+);
+
+function BodySlot(): ReactNode {
+  return use(BodyContext);
+}
 
 interface SheetSliderProps {
   control: SheetControl;
@@ -28,13 +41,14 @@ export function SheetSlider({
   const sheet = useRef<BottomSheet>(null);
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
+  const margins = useMemo(() => ({ marginHorizontal: sideMargin }), [sideMargin]);
 
   useEffect(() => {
     if (control.closing) sheet.current?.forceClose();
   }, [control.closing]);
 
   return (
-    <>
+    <BodyContext value={children}>
       <Animated.View style={[StyleSheet.absoluteFill, fade]}>
         <Scrim onPress={onPressOutside} />
       </Animated.View>
@@ -53,10 +67,10 @@ export function SheetSlider({
         enableOverDrag={false}
         enablePanDownToClose={canDragAway}
         onClose={control.close}
-        style={{ marginHorizontal: sideMargin }}
+        style={margins}
       >
-        <BottomSheetView>{children}</BottomSheetView>
+        {BODY_SLOT}
       </BottomSheet>
-    </>
+    </BodyContext>
   );
 }

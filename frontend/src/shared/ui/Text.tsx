@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { classes } from './classes';
 import { TEXT_TONES, type Tone } from './tones';
@@ -29,7 +29,7 @@ interface TextProps extends NativeTextProps {
   tone?: Tone;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   weight,
   tone,
@@ -49,4 +49,4 @@ export function Text({
       )}
     />
   );
-}
+});

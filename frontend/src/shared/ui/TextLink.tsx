@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Action } from './action';
 import { classes } from './classes';
+import { memoizeControl } from './memoizeControl';
 import { Text } from './Text';
 import type { Tone } from './tones';
 import { Touchable } from './Touchable';
@@ -13,7 +14,11 @@ interface TextLinkProps extends Action {
 }
 
 /** A small action such as "Move to today". Its touch area reaches past the room that it takes. */
-export function TextLink({ label, tone = 'brandText', ...props }: TextLinkProps): ReactNode {
+export const TextLink = memoizeControl(function TextLink({
+  label,
+  tone = 'brandText',
+  ...props
+}: TextLinkProps): ReactNode {
   return (
     <Touchable
       {...props}
@@ -27,4 +32,4 @@ export function TextLink({ label, tone = 'brandText', ...props }: TextLinkProps)
       </Text>
     </Touchable>
   );
-}
+});

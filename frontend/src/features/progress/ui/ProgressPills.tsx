@@ -1,11 +1,11 @@
 import { countOf } from '@dayfarer/core/text';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatNumber } from '@/shared/format/numbers';
 import { Pill } from '@/shared/ui/Pill';
 import { useProgress } from '../model/useProgress';
 
-export function ProgressPills(): ReactNode {
+export const ProgressPills = memo(function ProgressPills(): ReactNode {
   const { streakCurrent, xp } = useProgress();
   const streak = countOf(streakCurrent, 'day');
   const points = `${formatNumber(xp)} XP`;
@@ -25,4 +25,4 @@ export function ProgressPills(): ReactNode {
       <Pill icon="star-four-points" label={points} testID="progress-today-xp" />
     </View>
   );
-}
+});
