@@ -2,6 +2,7 @@ import { clockTimeAt, localDate, type CalendarDate, type ClockTime } from '@dayf
 import { LIMITS } from '@dayfarer/core/limits';
 import { dateSchema } from '@dayfarer/core/records';
 import { casual, GB, type ParsedResult } from 'chrono-node/en';
+import { findDayPart, maskDayPartNouns } from './dayParts';
 
 type Span = readonly [start: number, end: number];
 
@@ -26,6 +27,7 @@ interface Phrase {
   text: string;
   isLed: boolean;
   isLast: boolean;
+  hasEveningContext: boolean;
 }
 
 // Chrono finds a date in "sun cream" and a time in "for 30 minutes". These keep what people mean.
@@ -37,11 +39,14 @@ const CLOCK =
 const BARE_HOUR = /\bat\s+\d{1,2}(?:\.\d\d)?(?:\s*o.?clock)?\b/i;
 const DELAY = /\bin\s+(?:\S+\s+){0,3}?\d*(?:min(?:ute)?|h(?:ou)?r|day|week|month)s?\b/i;
 const NAMED_DAY = /\b(?:today|tonight|tomorrow|tmrw?|next\s+(?:week|month))\b/i;
+const PART_OF_TODAY = /\bthis\s+(?:morning|afternoon|evening)\b/i;
 const WEEKDAY = /\b(?:mon|tues|wednes|thurs|fri|satur|sun)day\b|\b(?:mon|tues?|thu|thurs|fri)\b/i;
 const MONTH = /(?:\b|\d)(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
 const DAY_AND_MONTH = /\d\/\d/;
 const WITH_YEAR = /\d[/.-]\d+[/.-]\d/;
+const EVENING_CONTEXT = /\b(?:night|evening|dinner|supper|bedtime)\b/i;
 const LAST_AFTERNOON_HOUR = 6;
+const LAST_EVENING_HOUR = 9;
 
 /** The date and the time that a title names, such as "tomorrow 9am". */
 export function readWhen(title: string, now: Date, isDayFirst: boolean): When {
@@ -49,7 +54,7 @@ export function readWhen(title: string, now: Date, isDayFirst: boolean): When {
   if (title.length > 2 * LIMITS.titleLength) return when;
   // The British parser takes "April 15" for a month in 2015, so it gets only dates in digits.
   const parser = isDayFirst && (DAY_AND_MONTH.test(title) || WITH_YEAR.test(title)) ? GB : casual;
-  for (const result of parser.parse(title, now, { forwardDate: true })) {
+  for (const result of parser.parse(maskDayPartNouns(title), now, { forwardDate: true })) {
     const phrase = phraseOf(result, title);
     if (phrase) Object.assign(when, readPhrase(phrase, localDate(now)));
   }
@@ -67,6 +72,7 @@ export function withoutWords(
     title
   );
   return blanked
+    .replace(/\(\s+\)/g, '')
     .replace(/\s+/g, ' ')
     .replace(/ ([,.!?])(?= |$)/g, '$1')
     .replace(/^[ ,:–-]+|[ ,:–-]+$/g, '');
@@ -83,7 +89,8 @@ function phraseOf(result: ParsedResult, title: string): Phrase | null {
     start: result.index - lead.length,
     text,
     isLed: STARTS_LED.test(text),
-    isLast: /^[\s.!]*$/.test(after),
+    isLast: /^[\s.!)]*$/.test(after),
+    hasEveningContext: EVENING_CONTEXT.test(title) && !/morning/i.test(text),
   };
 }
 
@@ -95,18 +102,24 @@ function readPhrase(phrase: Phrase, today: CalendarDate): When {
   const when: When = {};
 
   const clock = clockIn(phrase);
-  const clockStart = clock ? start + clock.index : end;
-  const clockEnd = clockStart + (clock?.[0].length ?? 0);
-  if (result.start.isCertain('hour') && (clock || DELAY.test(text))) {
+  const hasDay = namesDay(phrase, clock !== null);
+  const dayPart = !clock && hasDay ? findDayPart(text) : null;
+  const timeMatch = clock ?? dayPart?.match;
+  const clockStart = timeMatch ? start + timeMatch.index : end;
+  const clockEnd = clockStart + (timeMatch?.[0].length ?? 0);
+  if (dayPart) {
+    when.time = { value: dayPart.time, key: dayPart.time, spans: cut([clockStart, clockEnd]) };
+  } else if (result.start.isCertain('hour') && (clock || DELAY.test(text))) {
     const value = timeOf(phrase, clock?.[0]);
     when.time = clock
       ? { value, key: value, spans: cut([clockStart, clockEnd]) }
       : { value, key: text, spans: cut([start, end]) };
   }
 
-  const date = localDate(result.start.date());
-  if (namesDay(phrase, clock !== null) && date >= today && dateSchema.safeParse(date).success) {
-    const key = when.time && !clock ? when.time.key : date;
+  // With `forwardDate`, chrono moves "this morning" to tomorrow from 06:00 on.
+  const date = PART_OF_TODAY.test(text) ? today : localDate(result.start.date());
+  if (hasDay && date >= today && dateSchema.safeParse(date).success) {
+    const key = when.time && !timeMatch ? when.time.key : date;
     when.date = { value: date, key, spans: cut([start, clockStart], [clockEnd, end]) };
   }
   return when;
@@ -120,15 +133,19 @@ function clockIn({ result, text, isLast, isLed }: Phrase): RegExpExecArray | nul
 }
 
 /** Nobody who writes "at 5" means five in the morning. */
-function timeOf({ result: { start } }: Phrase, clock: string | undefined): ClockTime {
+function timeOf(
+  { result: { start }, hasEveningContext }: Phrase,
+  clock: string | undefined
+): ClockTime {
   const hour = start.get('hour') ?? 0;
   const isOpen = clock !== undefined && !start.isCertain('meridiem') && !/(?:^|\s)0/.test(clock);
-  const isAfternoon = isOpen && hour >= 1 && hour <= LAST_AFTERNOON_HOUR;
+  const lastPmHour = hasEveningContext ? LAST_EVENING_HOUR : LAST_AFTERNOON_HOUR;
+  const isAfternoon = isOpen && hour >= 1 && hour <= lastPmHour;
   return clockTimeAt((isAfternoon ? hour + 12 : hour) * 60 + (start.get('minute') ?? 0));
 }
 
 function namesDay({ result: { start }, text, isLed, isLast }: Phrase, hasClock: boolean): boolean {
-  if (NAMED_DAY.test(text) || DELAY.test(text)) return true;
+  if (NAMED_DAY.test(text) || PART_OF_TODAY.test(text) || DELAY.test(text)) return true;
   const isMeant = isLed || hasClock;
   if (!start.isCertain('day')) {
     return start.isCertain('weekday') && (isMeant || (isLast && WEEKDAY.test(text)));
