@@ -51,7 +51,7 @@ test('acceptance 2: a routine makes one task, however often the app is opened', 
   await button(page, 'Routines').tap();
   await button(page, 'New routine').tap();
   await field(page, 'Title').fill('Morning run');
-  for (const day of await sheet(page, 'New routine').getByRole('checkbox').all()) await day.tap();
+  await checkbox(page, 'Every day').tap();
   await button(page, 'Save routine').tap();
   await expect(text(page, 'Pick at least one day.')).toBeVisible();
   await checkbox(page, 'Monday').tap();

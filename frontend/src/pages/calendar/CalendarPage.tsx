@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
+import type { Routine } from '@dayfarer/core/records';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useMonthTitle } from '@/features/calendar/model/useMonthTitle';
@@ -7,6 +8,7 @@ import { DayItinerary } from '@/features/calendar/ui/DayItinerary';
 import { MonthControls } from '@/features/calendar/ui/MonthControls';
 import { MonthGrid } from '@/features/calendar/ui/MonthGrid';
 import { MonthSwipe } from '@/features/calendar/ui/MonthSwipe';
+import { RoutineSheet } from '@/features/routines/ui/RoutineSheet';
 import { RoutinesToCome } from '@/features/routines/ui/RoutinesToCome';
 import { DayTasks } from '@/features/tasks/ui/DayTasks';
 import { NewTaskSheet } from '@/features/tasks/ui/NewTaskSheet';
@@ -20,6 +22,7 @@ export function CalendarPage(): ReactNode {
   const openTask = useOpenTask();
   const today = useToday();
   const [adding, setAdding] = useState(false);
+  const [editedRoutine, setEditedRoutine] = useState<Routine | null>(null);
   const { selected, select, turn } = useSelectedDate(today);
   // The grid answers a tap first, and the day's rows follow.
   const listed = useDeferredValue(selected);
@@ -48,15 +51,14 @@ export function CalendarPage(): ReactNode {
         footer={
           <>
             <DayItinerary date={listed} onOpenTrip={openTrip} />
-            <RoutinesToCome
-              date={listed}
-              today={today}
-              onOpen={() => navigation.navigate('Routines')}
-            />
+            <RoutinesToCome date={listed} today={today} onOpen={setEditedRoutine} />
           </>
         }
       />
       {adding && <NewTaskSheet date={selected} onClose={() => setAdding(false)} />}
+      {editedRoutine && (
+        <RoutineSheet routine={editedRoutine} onClose={() => setEditedRoutine(null)} />
+      )}
     </TabScreen>
   );
 }

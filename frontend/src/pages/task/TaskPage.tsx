@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import type { Routine } from '@dayfarer/core/records';
+import { useState, type ReactNode } from 'react';
+import { RoutineSheet } from '@/features/routines/ui/RoutineSheet';
 import { useTaskActions } from '@/features/tasks/model/useTaskActions';
 import { TaskEditor } from '@/features/tasks/ui/TaskEditor';
 import type { PageProps } from '@/shared/navigation/routes';
@@ -11,6 +13,11 @@ import { StackScreen } from '@/shared/ui/StackScreen';
 export function TaskPage({ route, navigation }: PageProps<'Task'>): ReactNode {
   const { taskId } = route.params;
   const task = usePlans((plans) => plans.find('task', { id: taskId }));
+  const routineId = task?.routineId;
+  const routine = usePlans((plans) =>
+    routineId ? plans.find('routine', { id: routineId }) : undefined
+  );
+  const [editedRoutine, setEditedRoutine] = useState<Routine | null>(null);
   const isLoading = usePlans((plans) => !plans.hasPulled || !plans.hasHistory);
   const { remove } = useTaskActions();
 
@@ -54,8 +61,11 @@ export function TaskPage({ route, navigation }: PageProps<'Task'>): ReactNode {
       <TaskEditor
         key={task.id}
         task={task}
-        onOpenRoutines={() => navigation.navigate('Routines')}
+        onEditRoutine={routine && (() => setEditedRoutine(routine))}
       />
+      {editedRoutine && (
+        <RoutineSheet routine={editedRoutine} onClose={() => setEditedRoutine(null)} />
+      )}
     </StackScreen>
   );
 }

@@ -27,6 +27,7 @@ interface DraftField {
  */
 export function useDraft({ value, onSave, schema, saveWithinMs }: DraftOptions): DraftField {
   const [draft, setDraft] = useState<string | null>(null);
+  const valueAtFocus = useRef(value);
   const { saveSoon, flush } = useDelayedSave(onSave, saveWithinMs);
   const error = draft === null ? undefined : schema?.safeParse(draft).error?.issues[0]?.message;
 
@@ -35,9 +36,14 @@ export function useDraft({ value, onSave, schema, saveWithinMs }: DraftOptions):
     error,
     onChangeText(text) {
       setDraft(text);
-      saveSoon(schema ? schema.safeParse(text).data : text);
+      // Backspacing saves ever shorter prefixes, so a rejected blank restores the original text.
+      const fallback = text.trim() === '' ? valueAtFocus.current : undefined;
+      saveSoon(schema ? (schema.safeParse(text).data ?? fallback) : text);
     },
-    onFocus: () => setDraft((typed) => typed ?? value),
+    onFocus() {
+      valueAtFocus.current = value;
+      setDraft((typed) => typed ?? value);
+    },
     onBlur() {
       flush();
       if (!error) setDraft(null);

@@ -2,10 +2,9 @@ import { addDays, localDate, type CalendarDate } from '@dayfarer/core/dates';
 import type { Routine, Task } from '@dayfarer/core/records';
 import { instanceOf, isDueOn, type RoutineInstance } from '@dayfarer/core/routines';
 import { compareText } from '@dayfarer/core/text';
-import dayjs from 'dayjs';
 import { formatRelativeDate } from '@/shared/format/dates';
 import { formatTime } from '@/shared/format/times';
-import { UNTIMED_REMINDER_BASE } from '@/shared/notifications/reminderOffsets';
+import { getFireTime } from '@/shared/notifications/reminderOffsets';
 import type { Reminder } from '@/shared/services';
 import type { Plans } from '@/shared/sync';
 
@@ -77,11 +76,9 @@ function alarmsOn(
 }
 
 function alarmFor(task: Alarm['task'], now: Date): Alarm | null {
-  const { dueDate, dueTime, reminderOffsetMin } = task;
-  if (dueDate === null || reminderOffsetMin === null) return null;
-  // A local date already moves a skipped time forward, and takes the first of a repeated one.
-  const due = dayjs(`${dueDate}T${dueTime ?? UNTIMED_REMINDER_BASE}`);
-  const fireAt = due.valueOf() - reminderOffsetMin * 60_000;
+  const { dueDate } = task;
+  const fireAt = getFireTime(task);
+  if (dueDate === null || fireAt === null) return null;
   return fireAt > now.getTime() ? { task, dueDate, fireAt } : null;
 }
 

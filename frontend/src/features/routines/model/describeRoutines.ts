@@ -10,16 +10,25 @@ export const RUNS_LABELS: Record<Routine['runs'], string> = {
   trips: 'On trips only',
 };
 
-const NAMED_WEEKS: Record<string, string> = {
-  1234567: 'Every day',
-  12345: 'Weekdays',
-  67: 'Weekends',
-};
+interface WeekdayPreset {
+  label: string;
+  weekdays: number[];
+}
+
+export const WEEKDAY_PRESETS: WeekdayPreset[] = [
+  { label: 'Every day', weekdays: [1, 2, 3, 4, 5, 6, 7] },
+  { label: 'Weekdays', weekdays: [1, 2, 3, 4, 5] },
+  { label: 'Weekends', weekdays: [6, 7] },
+];
+
+export function findWeekdayPreset(weekdays: readonly number[]): WeekdayPreset | undefined {
+  return WEEKDAY_PRESETS.find((preset) => preset.weekdays.join() === [...weekdays].sort().join());
+}
 
 /** "Every day", or "Mon, Wed". */
 export function describeWeekdays(weekdays: readonly number[]): string {
   const chosen = weekdaysInOrder().filter((weekday) => weekdays.includes(weekday));
-  const name = NAMED_WEEKS[[...chosen].sort().join('')];
+  const name = findWeekdayPreset(chosen)?.label;
   return name ?? chosen.map((weekday) => formatWeekday(weekday)).join(', ');
 }
 

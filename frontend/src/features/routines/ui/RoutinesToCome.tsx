@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
+import type { Routine } from '@dayfarer/core/records';
 import type { ReactNode } from 'react';
 import { routinesToCome } from '@/shared/agenda';
 import { formatTime } from '@/shared/format/times';
@@ -10,7 +11,7 @@ import { SectionHeading } from '@/shared/ui/SectionHeading';
 interface RoutinesToComeProps {
   date: CalendarDate;
   today: CalendarDate;
-  onOpen: () => void;
+  onOpen: (routine: Routine) => void;
 }
 
 export function RoutinesToCome({ date, today, onOpen }: RoutinesToComeProps): ReactNode {
@@ -20,14 +21,14 @@ export function RoutinesToCome({ date, today, onOpen }: RoutinesToComeProps): Re
     <>
       <SectionHeading title="Routines to come" />
       <Card divided>
-        {routines.map(({ id, title, time }) => (
+        {routines.map((routine) => (
           <ListRow
-            key={id}
+            key={routine.id}
             icon="repeat"
-            title={title}
-            subtitle={time && formatTime(time)}
+            title={routine.title}
+            subtitle={routine.time && formatTime(routine.time)}
             chevron
-            onPress={onOpen}
+            onPress={() => onOpen(routine)}
           />
         ))}
       </Card>

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { formatDate } from '@/shared/format/dates';
@@ -22,17 +23,26 @@ interface NewTaskForm {
 export function useNewTaskForm(date: CalendarDate, onSave: (task: NewTask) => void): NewTaskForm {
   const now = useNow();
   const isDayFirst = formatDate('2000-01-31', 'short').startsWith('31');
-  const { control, handleSubmit, reset, setFocus, setValue } = useForm<TypedTask, unknown, NewTask>(
-    {
-      defaultValues: blankTask(date),
-      resolver: zodResolver(
-        z.transform((form: TypedTask) => understand(form, now, isDayFirst).task).pipe(newTaskSchema)
-      ),
-    }
-  );
+  const { control, getValues, handleSubmit, reset, setFocus, setValue } = useForm<
+    TypedTask,
+    unknown,
+    NewTask
+  >({
+    defaultValues: blankTask(date),
+    resolver: zodResolver(
+      z.transform((form: TypedTask) => understand(form, now, isDayFirst).task).pipe(newTaskSchema)
+    ),
+  });
   const typed = useWatch({ control, compute: (form) => form });
   const understood = understand(typed, now, isDayFirst);
   const fromTitle = { dueDate: understood.date, dueTime: understood.time };
+
+  // `date` changes at midnight. A stale default would make the next task overdue on creation.
+  const previousDate = useRef(date);
+  useEffect(() => {
+    if (getValues('dueDate') === previousDate.current) setValue('dueDate', date);
+    previousDate.current = date;
+  }, [date, getValues, setValue]);
 
   return {
     control,
@@ -47,6 +57,8 @@ export function useNewTaskForm(date: CalendarDate, onSave: (task: NewTask) => vo
       if (part) return setValue('dismissed', [...typed.dismissed, part.key]);
       setValue(field, null);
       if (field === 'dueTime') return;
+      // A time or a reminder would imply today's date again.
+      if (understood.time) setValue('dismissed', [...typed.dismissed, understood.time.key]);
       setValue('dueTime', null);
       setValue('reminderOffsetMin', null);
     },

@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '@/shared/theme/usePalette';
 import { classes } from '@/shared/ui/classes';
 import { Field } from '@/shared/ui/Field';
+import { useLeaveGuard } from '@/shared/ui/useLeaveGuard';
 
 const SIZES = {
   heading: 'py-[7px] font-inter-bold text-heading',
@@ -26,6 +27,8 @@ export function InlineInput({
   onChangeText,
   ...input
 }: InlineInputProps): ReactNode {
+  const hasUnsavedText = !!error && !!input.value?.trim();
+  useLeaveGuard(hasUnsavedText);
   return (
     <Field label={label} hideLabel error={error} className={classes('flex-1', !!error && 'pb-2')}>
       <TextInput

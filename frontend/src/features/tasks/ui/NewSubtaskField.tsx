@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 import { usePalette } from '@/shared/theme/usePalette';
 import { Field } from '@/shared/ui/Field';
 import { Icon } from '@/shared/ui/Icon';
+import { useLeaveGuard } from '@/shared/ui/useLeaveGuard';
 
 /** Adds on Enter, and also when it is left, so that nothing typed is lost. */
 export function NewSubtaskField({ onAdd }: { onAdd: (title: string) => void }): ReactNode {
@@ -11,6 +12,7 @@ export function NewSubtaskField({ onAdd }: { onAdd: (title: string) => void }): 
   const [text, setText] = useState('');
   const title = KINDS.subtask.fields.title.safeParse(text);
   const error = text.trim() ? title.error?.issues[0]?.message : undefined;
+  useLeaveGuard(error !== undefined);
 
   function add(): void {
     if (!title.success) return;

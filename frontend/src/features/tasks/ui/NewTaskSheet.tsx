@@ -3,7 +3,6 @@ import type { Trip } from '@dayfarer/core/records';
 import type { ReactNode } from 'react';
 import { formatRelativeDate } from '@/shared/format/dates';
 import { ReminderField } from '@/shared/notifications/ReminderField';
-import { ReminderNotice } from '@/shared/notifications/ReminderNotice';
 import { useWorkspace } from '@/shared/sync';
 import { useToday } from '@/shared/time/useToday';
 import { Button } from '@/shared/ui/Button';
@@ -17,6 +16,7 @@ import { useToast } from '@/shared/ui/useToast';
 import { addTask } from '../model/taskEdits';
 import { useNewTaskForm } from '../model/useNewTaskForm';
 import { LeadField } from './LeadField';
+import { TaskReminderNotice } from './TaskReminderNotice';
 
 interface NewTaskSheetProps {
   /** When the task is due, unless the user says otherwise. */
@@ -91,7 +91,7 @@ export function NewTaskSheet({ date, trip, onClose }: NewTaskSheetProps): ReactN
           onChange={setReminder}
         />
       </ChipRow>
-      {task.reminderOffsetMin !== null && <ReminderNotice />}
+      <TaskReminderNotice task={task} />
     </Sheet>
   );
 }

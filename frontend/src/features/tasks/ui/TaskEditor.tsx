@@ -10,17 +10,17 @@ import { TaskTrip } from './TaskTrip';
 
 interface TaskEditorProps {
   task: Task;
-  onOpenRoutines: () => void;
+  onEditRoutine: (() => void) | undefined;
 }
 
 /** Every edit is saved as it is made. */
-export function TaskEditor({ task, onOpenRoutines }: TaskEditorProps): ReactNode {
+export function TaskEditor({ task, onEditRoutine }: TaskEditorProps): ReactNode {
   const scroller = useAnimatedRef<ScrollView>();
   return (
     <ScreenScroll ref={scroller}>
       <View className="gap-4">
         <TaskTitle task={task} />
-        <TaskSchedule task={task} onOpenRoutines={onOpenRoutines} />
+        <TaskSchedule task={task} onEditRoutine={onEditRoutine} />
         <Subtasks taskId={task.id} scroller={scroller} />
         <TaskNotes task={task} />
         <TaskTrip task={task} />

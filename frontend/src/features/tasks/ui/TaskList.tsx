@@ -1,9 +1,12 @@
 import type { Task } from '@dayfarer/core/records';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   createContext,
   memo,
   use,
   useCallback,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -59,6 +62,8 @@ const Rows = memo(function Rows({
   keys,
   ...context
 }: TaskRowContext & { keys: string[] }): ReactNode {
+  const list = useRef<FlashListRef<string>>(null);
+  useScrollToTop(list);
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
   const toggle = useCallback((id: string) => {
     setExpandedIds((ids) =>
@@ -77,6 +82,7 @@ const Rows = memo(function Rows({
 
   return (
     <ScreenList
+      ref={list}
       data={keys}
       renderItem={renderItem}
       keyExtractor={(key) => key}

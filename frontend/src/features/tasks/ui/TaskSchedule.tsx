@@ -3,7 +3,6 @@ import type { Task } from '@dayfarer/core/records';
 import type { ReactNode } from 'react';
 import { formatRelativeDate } from '@/shared/format/dates';
 import { ReminderField } from '@/shared/notifications/ReminderField';
-import { ReminderNotice } from '@/shared/notifications/ReminderNotice';
 import { useWorkspace } from '@/shared/sync';
 import { useToday } from '@/shared/time/useToday';
 import { Banner } from '@/shared/ui/Banner';
@@ -13,6 +12,7 @@ import { DateField } from '@/shared/ui/DateField';
 import { Field } from '@/shared/ui/Field';
 import { TimeField } from '@/shared/ui/TimeField';
 import { moveTasks, setTiming } from '../model/taskEdits';
+import { TaskReminderNotice } from './TaskReminderNotice';
 
 const QUICK_MOVES = [
   { label: 'Today', days: 0 },
@@ -22,10 +22,11 @@ const QUICK_MOVES = [
 
 interface TaskScheduleProps {
   task: Task;
-  onOpenRoutines: () => void;
+  /** Undefined if the task has no routine, or its routine was deleted. */
+  onEditRoutine: (() => void) | undefined;
 }
 
-export function TaskSchedule({ task, onOpenRoutines }: TaskScheduleProps): ReactNode {
+export function TaskSchedule({ task, onEditRoutine }: TaskScheduleProps): ReactNode {
   const workspace = useWorkspace();
   const today = useToday();
   const moveTo = (date: CalendarDate | null): void => moveTasks(workspace, [task], date);
@@ -59,12 +60,12 @@ export function TaskSchedule({ task, onOpenRoutines }: TaskScheduleProps): React
           onChange={(reminderOffsetMin) => setTiming(workspace, task, { reminderOffsetMin }, today)}
         />
       </ChipRow>
-      {task.reminderOffsetMin !== null && !task.done && <ReminderNotice />}
+      {!task.done && <TaskReminderNotice task={task} />}
       {!canMove && (
         <Banner
           icon="repeat"
           message={`${formatRelativeDate(task.dueDate ?? today, today)}, from a routine. Changes here are for this day only.`}
-          action={{ label: 'Routines', onPress: onOpenRoutines }}
+          action={onEditRoutine && { label: 'Edit routine', onPress: onEditRoutine }}
         />
       )}
       {canMove && !task.done && (
