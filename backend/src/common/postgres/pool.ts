@@ -23,10 +23,15 @@ export function createPool(url: string, logger: Logger): Pool {
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types: wireTypes(),
   });
+  handlePoolErrors(pool, logger);
+  return pool;
+}
+
+/** Without these listeners, a lost connection would crash the process. */
+export function handlePoolErrors(pool: Pool, logger: Logger): void {
   pool.on('error', (err) => logger.warn({ err }, 'lost an idle database connection'));
   // A connection in use reports its loss through its next statement.
   pool.on('connect', (client) => client.on('error', () => undefined));
-  return pool;
 }
 
 /** Reads columns as the API writes them: dates, times and instants are strings. */

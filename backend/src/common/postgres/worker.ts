@@ -7,10 +7,12 @@ import {
   type TaskList,
   type WorkerEvents,
 } from 'graphile-worker';
+import { Pool } from 'pg';
 import type { JobRunners, Worker } from '../jobs';
 import type { Logger } from '../logger';
 import type { Database } from './database';
 import { createWorkerLogger } from './jobQueue';
+import { handlePoolErrors } from './pool';
 
 const CONCURRENT_JOBS = 4;
 const SUPERVISION_INTERVAL_MS = 2000;
@@ -36,7 +38,15 @@ interface WorkerOptions {
 }
 
 export async function startPostgresWorker(options: WorkerOptions): Promise<Worker> {
-  const { db, logger } = options;
+  const { url, db, logger } = options;
+  // Pipelined, since REGISTER_WORKER and the runner's LISTEN share a connection.
+  const pool = new Pool({
+    connectionString: url,
+    max: CONCURRENT_JOBS + 1,
+    keepAlive: true,
+    pipeline: true,
+  });
+  handlePoolErrors(pool, logger);
   const shutdown = new AbortController();
   let runner: Runner | undefined;
 
@@ -44,7 +54,7 @@ export async function startPostgresWorker(options: WorkerOptions): Promise<Worke
   async function ensureRunner(): Promise<void> {
     await db.rows(UNLOCK_JOBS_OF_DEAD_WORKERS);
     if (runner) return;
-    runner = await startRunner(options);
+    runner = await startRunner(pool, options);
     void Promise.allSettled([runner.promise]).then(() => (runner = undefined));
   }
 
@@ -66,11 +76,15 @@ export async function startPostgresWorker(options: WorkerOptions): Promise<Worke
       shutdown.abort();
       await supervision;
       await runner?.stop();
+      await pool.end();
     },
   };
 }
 
-function startRunner({ url, logger, runners, hourlyJobs }: WorkerOptions): Promise<Runner> {
+function startRunner(
+  pgPool: Pool,
+  { logger, runners, hourlyJobs }: WorkerOptions
+): Promise<Runner> {
   const taskList: TaskList = {};
   for (const [name, runJob] of Object.entries(runners)) {
     taskList[name] = (payload, { job }) =>
@@ -84,12 +98,11 @@ function startRunner({ url, logger, runners, hourlyJobs }: WorkerOptions): Promi
   });
   const cronItems = hourlyJobs.map((task) => ({ task, match: HOURLY_CRON_PATTERN }));
   return run({
-    connectionString: url,
+    pgPool,
     taskList,
     events,
     parsedCronItems: parseCronItems(cronItems),
     concurrency: CONCURRENT_JOBS,
-    maxPoolSize: CONCURRENT_JOBS + 1,
     noHandleSignals: true,
     logger: createWorkerLogger(logger),
   });
