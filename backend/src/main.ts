@@ -1,3 +1,5 @@
+// Compiles each schema on its first use. It must precede every module that defines one.
+import 'zod/compile';
 import { createLogger } from './common/logger';
 import { runUntilStopped } from './common/process';
 import { readSettings } from './common/settings';

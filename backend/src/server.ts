@@ -2,13 +2,12 @@ import { constants } from 'node:zlib';
 import { LIMITS } from '@dayfarer/core/limits';
 import { fastifyCompress } from '@fastify/compress';
 import { fastifyCors } from '@fastify/cors';
-import { fastifyHelmet } from '@fastify/helmet';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Api } from './common/http';
 import { sendError, sendNotFound } from './common/http/errorAnswers';
 import { serveOpenApi } from './common/http/openApi';
-import { SECURITY_HEADERS } from './common/http/securityHeaders';
+import { addSecurityHeaders } from './common/http/securityHeaders';
 import { serveWebApp } from './common/http/webApp';
 import { requireSignIn } from './modules/auth';
 import { ROUTES } from './routes';
@@ -32,7 +31,7 @@ export function createServer(services: Services): Api {
   logRequests(server);
   endConnectionsOnClose(server);
 
-  server.register(fastifyHelmet, SECURITY_HEADERS);
+  addSecurityHeaders(server);
   if (settings.corsOrigins) allowOrigins(server, settings.corsOrigins);
   server.register(fastifyCompress, {
     encodings: ['br', 'gzip'],
