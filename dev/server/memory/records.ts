@@ -80,6 +80,9 @@ export function createMemoryScopeStore(db: MemoryDatabase): ScopeStore {
         .flatMap((id) => scopes.get(id) ?? [])
         .filter((scope) => (scope.id === scope.ownerId) === (type === 'user')),
 
+    tryLock: async (ids) =>
+      [...new Set(ids)].flatMap((id) => scopes.get(id) ?? []).filter((scope) => !scope.closed),
+
     async visibleTo(id) {
       const user = recordTable(db, 'user').get(keyText({ kind: 'user', scopeId: id, id }));
       if (!user) return undefined;

@@ -1,5 +1,11 @@
+import { batchCalls } from '../../common/batching';
 import type { Database } from '../../common/postgres/database';
 import type { CodeStore, SessionGap, SessionStore, SignInCode, StoredSession } from './store';
+
+// Raw SQL, since every request runs it.
+const FIND_SESSIONS = `
+  select token_hash as "tokenHash", user_id as "userId", expires_at as "expiresAt"
+  from sessions where token_hash = any($1::text[])`;
 
 export function createPostgresCodeStore(database: Database): CodeStore {
   const db = database.withTables<{ signInCodes: SignInCode }>();
@@ -30,12 +36,10 @@ export function createPostgresSessionStore(database: Database): SessionStore {
     async add(session) {
       await db.insertInto('sessions').values(session).execute();
     },
-    find: (tokenHash) =>
-      db
-        .selectFrom('sessions')
-        .select(['tokenHash', 'userId', 'expiresAt'])
-        .where('tokenHash', '=', tokenHash)
-        .executeTakeFirst(),
+    find: batchCalls(async (tokenHashes) => {
+      const sessions = await database.rows<StoredSession>(FIND_SESSIONS, [tokenHashes]);
+      return tokenHashes.map((hash) => sessions.find((session) => session.tokenHash === hash));
+    }),
     async extend(tokenHash, expiresAt) {
       await db
         .updateTable('sessions')

@@ -1,5 +1,6 @@
+import { batchCalls } from '../../common/batching';
 import type { Database } from '../../common/postgres/database';
-import type { Scope, ScopeHead, ScopeStore } from './store';
+import type { Scope, ScopeHead, ScopeStore, VisibleScopes } from './store';
 
 const CREATE = `
   insert into scopes (id, owner_id) values ($1, $2) on conflict do nothing returning id`;
@@ -9,16 +10,24 @@ const LOCK = `
   where id = any($1::uuid[]) and (id = owner_id) = $2
   order by id for no key update`;
 
+const TRY_LOCK = `
+  select id, owner_id as "ownerId", version, closed from scopes
+  where id = any($1::uuid[]) and not closed
+  for no key update skip locked`;
+
 const VISIBLE_TO = `
-  select id, version, kind_versions as "kindVersions", premium as "ownerIsPremium",
-    (select epoch from sync_epoch) as epoch
-  from (
-    select id, is_premium as premium from users where id = $1
-    union all
-    select id, owner_is_premium from trips where member_ids @> array[$1::uuid]
-  ) as visible,
+  select user_id as "userId", id, version, kind_versions as "kindVersions",
+    premium as "ownerIsPremium", (select epoch from sync_epoch) as epoch
+  from unnest($1::uuid[]) as user_id,
+    lateral (
+      select id, is_premium as premium from users where id = user_id
+      union all
+      select id, owner_is_premium from trips where member_ids @> array[user_id]
+    ) as visible,
     lateral (select version, kind_versions from scopes where id = visible.id limit 1) as scope
-  order by id <> $1, id`;
+  order by id <> user_id, id`;
+
+type VisibleScopeRow = ScopeHead & { userId: string; epoch: string };
 
 const CLOSE = `
   with removed_trip as (delete from trips where id = $1),
@@ -32,10 +41,8 @@ export function createPostgresScopeStore(db: Database): ScopeStore {
       return created.length > 0;
     },
     lock: (type, ids) => db.rows<Scope>(LOCK, [ids, type === 'user']),
-    async visibleTo(userId) {
-      const heads = await db.rows<ScopeHead & { epoch: string }>(VISIBLE_TO, [userId]);
-      return heads[0]?.id === userId ? { epoch: heads[0].epoch, heads } : undefined;
-    },
+    tryLock: (ids) => db.rows<Scope>(TRY_LOCK, [ids]),
+    visibleTo: batchCalls((userIds) => findVisibleScopes(db, userIds)),
     async close(id) {
       await db.rows(CLOSE, [id]);
     },
@@ -43,4 +50,15 @@ export function createPostgresScopeStore(db: Database): ScopeStore {
       await db.rows('update sync_epoch set epoch = default');
     },
   };
+}
+
+async function findVisibleScopes(
+  db: Database,
+  userIds: readonly string[]
+): Promise<(VisibleScopes | undefined)[]> {
+  const rows = await db.rows<VisibleScopeRow>(VISIBLE_TO, [[...new Set(userIds)]]);
+  return userIds.map((userId) => {
+    const heads = rows.filter((row) => row.userId === userId);
+    return heads[0]?.id === userId ? { epoch: heads[0].epoch, heads } : undefined;
+  });
 }

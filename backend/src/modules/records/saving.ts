@@ -1,8 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { SyncRecord } from '@dayfarer/core/api';
 import { isTripPart, KIND_NAMES, type FieldValues, type Kind } from '@dayfarer/core/records';
 import type { Transaction } from '../../services';
 import type { MergeableRecord, RecordKey, Scope, StoredRecord } from './store';
+
+const RECORDS_PER_STATEMENT = 100;
 
 export function keyText({ kind, scopeId, id }: RecordKey): string {
   return `${kind}/${scopeId}/${id}`;
@@ -31,16 +34,33 @@ export async function saveRecords(
   records: readonly MergeableRecord[]
 ): Promise<void> {
   const versions = new Map(locked.map((scope) => [scope.id, scope.version]));
-  const stored = records.map((record): StoredRecord => {
+
+  function assignVersion(record: MergeableRecord): StoredRecord {
     const { kind, scopeId, id, fields, history } = record;
     const last = versions.get(scopeId);
-    if (last === undefined) throw new Error('A record was written outside the locked scopes.');
+    if (last === undefined) throw new Error(`Scope ${scopeId} is written without being locked.`);
     versions.set(scopeId, last + 1);
     tx.announce(scopeId);
     const jsonBytes = Buffer.byteLength(JSON.stringify(syncRecordOf(record))) + ','.length;
     return { kind, scopeId, id, fields, history, version: last + 1, jsonBytes };
+  }
+
+  const writes = splitIntoStatements(records).map(async ([kind, batch], index) => {
+    // Yielding flushes the previous batch, which the database stores while this one is serialized.
+    if (index > 0) await setImmediate();
+    await tx.records.save(kind, batch.map(assignVersion));
   });
-  await Promise.all(byKind(stored).map(([kind, ofKind]) => tx.records.save(kind, ofKind)));
+  await Promise.all(writes);
+}
+
+function splitIntoStatements(records: readonly MergeableRecord[]): [Kind, MergeableRecord[]][] {
+  const batches: [Kind, MergeableRecord[]][] = [];
+  for (const [kind, ofKind] of byKind(records)) {
+    for (let start = 0; start < ofKind.length; start += RECORDS_PER_STATEMENT) {
+      batches.push([kind, ofKind.slice(start, start + RECORDS_PER_STATEMENT)]);
+    }
+  }
+  return batches;
 }
 
 /** Each kind that occurs, after the kinds that it refers to. */

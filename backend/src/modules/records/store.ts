@@ -84,6 +84,8 @@ export interface ScopeStore {
   create(id: string, ownerId: string): Promise<boolean>;
   /** Locks, in the order of their ids, those that exist and are of this type. */
   lock(type: 'user' | 'trip', ids: readonly string[]): Promise<Scope[]>;
+  /** Locks the scopes that are open and that no other transaction has locked. It never waits. */
+  tryLock(ids: readonly string[]): Promise<Scope[]>;
   /** Undefined if there is no such user. */
   visibleTo(userId: string): Promise<VisibleScopes | undefined>;
   /** Removes all of a scope's records for good. */

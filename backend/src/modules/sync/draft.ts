@@ -8,7 +8,7 @@ import {
   type Scope,
 } from '../records';
 
-/** The records that one push works on: read together, edited in memory, and each written once. */
+/** The records that one transaction works on: read together, edited in memory, and each written once. */
 export class Draft {
   readonly createdTripIds = new Set<string>();
   readonly deletedTripIds = new Set<string>();
@@ -16,10 +16,7 @@ export class Draft {
   private readonly changed = new Map<string, MergeableRecord>();
   private locked: Scope[] = [];
 
-  constructor(
-    readonly tx: Transaction,
-    readonly userId: string
-  ) {}
+  constructor(readonly tx: Transaction) {}
 
   /** The locks have been asked for already, so the reads queue behind them in one round trip. */
   async load(locking: Scope[] | Promise<Scope[]>, keys: readonly RecordKey[]): Promise<void> {
@@ -52,12 +49,12 @@ export class Draft {
   }
 
   /** False if the id is taken. */
-  async claimTripId(id: string): Promise<boolean> {
-    if (!(await this.tx.scopes.create(id, this.userId))) return false;
-    this.locked.push({ id, ownerId: this.userId, version: 0, closed: false });
+  async claimTripId(id: string, ownerId: string): Promise<boolean> {
+    if (!(await this.tx.scopes.create(id, ownerId))) return false;
+    this.locked.push({ id, ownerId, version: 0, closed: false });
     this.createdTripIds.add(id);
     // The owner's other devices are not yet waiting on the trip itself.
-    this.tx.announce(this.userId);
+    this.tx.announce(ownerId);
     return true;
   }
 

@@ -7,6 +7,8 @@ import type { RecordKey } from '../records';
 export interface Edit extends RecordKey {
   /** Its place in the push. */
   index: number;
+  /** The author. */
+  userId: string;
   fields: FieldValues;
   stamp: string;
   /** `stamp` in milliseconds. */
@@ -40,6 +42,7 @@ export function readChange(
   if (!fields.ok) return invalidFields(fields.errors);
   return {
     index,
+    userId,
     kind,
     scopeId: tripScopeOf(change) ?? userId,
     id,

@@ -2,18 +2,20 @@ import type { PushAnswer, Refusal } from '@dayfarer/core/api';
 import { definitionOf, type Attachment, type Fields } from '@dayfarer/core/records';
 import type { Services, Transaction } from '../../services';
 import { releaseFiles } from '../files';
-import { lockAccount, lockScopes, tripKey, type RecordKey } from '../records';
+import { lockAccount, lockScopes, tripKey } from '../records';
 import { alignTripsWithAccount, deleteTrip } from '../trips';
 import { Draft } from './draft';
 import { deletesTrip, readChange, type Edit } from './edits';
-import { editRecord, referencesIn } from './recordEdits';
+import type { GroupCommit } from './groupCommit';
+import { editRecord, listRequiredKeys } from './recordEdits';
 import { editInTrip } from './tripEdits';
 
 /** Applies changes in order, in one transaction. A refused one leaves the others untouched. */
 export async function push(
   services: Services,
   userId: string,
-  changes: readonly unknown[]
+  changes: readonly unknown[],
+  tryGroupCommit?: GroupCommit
 ): Promise<PushAnswer> {
   const now = services.clock();
   const edits: Edit[] = [];
@@ -25,7 +27,10 @@ export async function push(
   });
 
   if (edits.length > 0) {
-    refused.push(...(await services.transaction((tx) => applyEdits(tx, userId, edits, now))));
+    const editRefusals =
+      (await tryGroupCommit?.(edits)) ??
+      (await services.transaction((tx) => applyEdits(tx, userId, edits, now)));
+    refused.push(...editRefusals);
   }
   return { refused: refused.sort((a, b) => a.index - b.index) };
 }
@@ -56,26 +61,16 @@ async function applyEdits(
 /** Locks the scopes that the edits can change, and reads the records that they need. */
 async function openDraft(tx: Transaction, userId: string, edits: readonly Edit[]): Promise<Draft> {
   const tripIds = [...new Set(edits.filter(isInTrip).map((edit) => edit.scopeId))];
-  const keys = [
-    ...tripIds.map(tripKey),
-    ...edits,
-    ...edits.flatMap((edit) => targetsOf(edit, userId)),
-  ];
+  const keys = [...tripIds.map(tripKey), ...edits.flatMap(listRequiredKeys)];
   // A new trip is counted against the free limit under its owner's lock.
   const needsOwnScope = edits.some((edit) => edit.kind === 'trip' || !isInTrip(edit));
   const locking = edits.some(reachesOtherTrips)
     ? await lockAccount(tx, userId, tripIds)
     : lockScopes(tx, { userId: needsOwnScope ? userId : undefined, tripIds });
 
-  const draft = new Draft(tx, userId);
+  const draft = new Draft(tx);
   await draft.load(locking, keys);
   return draft;
-}
-
-/** The records that an edit points to, itself or through the defaults that it may get. */
-function targetsOf(edit: Edit, userId: string): RecordKey[] {
-  const defaults = definitionOf(edit.kind).contextDefaults?.(edit.fields, { userId });
-  return referencesIn(edit, defaults ? { ...defaults, ...edit.fields } : edit.fields);
 }
 
 function deletedAttachments(draft: Draft): Attachment[] {

@@ -34,7 +34,7 @@ const ERASED: Problem = {
 
 /** Applies an edit in the caller's own scope, or in `trip`, of which they are a member. */
 export function editRecord(draft: Draft, given: Edit, trip?: Fields<'trip'>): Problem | null {
-  const { userId } = draft;
+  const { userId } = given;
   const { prepare, merge = mergeFields, forbid } = SERVER_RULES[given.kind] ?? {};
   const stored = draft.get(given);
   const edit = prepare?.(given, stored?.fields) ?? given;
@@ -62,8 +62,15 @@ function editErasedRecord(draft: Draft, merged: MergeableRecord, edit: Edit): Pr
   return null;
 }
 
+/** The record that `edit` changes, and those that it references, also through its defaults. */
+export function listRequiredKeys(edit: Edit): RecordKey[] {
+  const { kind, fields, userId } = edit;
+  const defaults = definitionOf(kind).contextDefaults?.(fields, { userId });
+  return [edit, ...referencesIn(edit, defaults ? { ...defaults, ...fields } : fields)];
+}
+
 /** The records that these fields point to, each with the field that does. */
-export function referencesIn(
+function referencesIn(
   { kind, scopeId }: RecordKey,
   fields: FieldValues
 ): (RecordKey & { field: string })[] {

@@ -11,6 +11,7 @@ import type { Api, Routes } from '../../common/http';
 import { authenticate } from '../auth';
 import { Backlog } from './backlog';
 import { decodeCursor } from './cursor';
+import { createGroupCommit } from './groupCommit';
 import { heldPull } from './heldPull';
 import { pull } from './pull';
 import { push } from './push';
@@ -18,6 +19,7 @@ import { push } from './push';
 export const syncRoutes: Routes = (api, services) => {
   const holdLimit = limitHolds(api, services.settings.holdMs);
   const backlog = new Backlog(services);
+  const tryGroupCommit = createGroupCommit(services);
   // Records were checked on their way in, so here the answers' schemas only describe.
   api.setSerializerCompiler(() => JSON.stringify);
 
@@ -30,7 +32,8 @@ export const syncRoutes: Routes = (api, services) => {
         response: { 200: pushAnswerSchema, 409: clockAheadSchema },
       },
     },
-    ({ caller, body }) => backlog.run(caller.id, () => push(services, caller.id, body.changes))
+    ({ caller, body }) =>
+      backlog.run(caller.id, () => push(services, caller.id, body.changes, tryGroupCommit))
   );
 
   api.post(

@@ -18,10 +18,10 @@ const TRIP_LIMIT: Problem = {
 export async function editInTrip(draft: Draft, edit: Edit): Promise<Problem | null> {
   const trip = draft.get(tripKey(edit.scopeId))?.fields as Fields<'trip'> | undefined;
   if (!trip) return edit.kind === 'trip' ? editMissingTrip(draft, edit) : TRIP_NOT_FOUND;
-  if (!trip.memberIds.includes(draft.userId)) return TRIP_NOT_FOUND;
+  if (!trip.memberIds.includes(edit.userId)) return TRIP_NOT_FOUND;
   if (!deletesTrip(edit)) return editRecord(draft, edit, trip);
 
-  if (trip.ownerId !== draft.userId) return OWNER_ONLY;
+  if (trip.ownerId !== edit.userId) return OWNER_ONLY;
   draft.deletedTripIds.add(edit.id);
   return null;
 }
@@ -29,12 +29,12 @@ export async function editInTrip(draft: Draft, edit: Edit): Promise<Problem | nu
 async function editMissingTrip(draft: Draft, edit: Edit): Promise<Problem | null> {
   const formerScope = draft.scope(edit.id);
   if (!formerScope) return createTrip(draft, edit);
-  const repeatsDeletion = deletesTrip(edit) && formerScope.ownerId === draft.userId;
+  const repeatsDeletion = deletesTrip(edit) && formerScope.ownerId === edit.userId;
   return repeatsDeletion ? null : TRIP_NOT_FOUND;
 }
 
 async function createTrip(draft: Draft, edit: Edit): Promise<Problem | null> {
-  const { userId } = draft;
+  const { userId } = edit;
   const owner = await readAccount(draft.tx, userId);
   const fields = { ...edit.fields, ownerIsPremium: owner.isPremium };
   const trip = createRecord({ ...edit, fields }, { userId });
@@ -42,8 +42,8 @@ async function createTrip(draft: Draft, edit: Edit): Promise<Problem | null> {
   if (errors) return deletesTrip(edit) ? TRIP_NOT_FOUND : invalidFields(errors);
 
   const needsRoom = !owner.isPremium && !deletesTrip(edit);
-  if (needsRoom && (await countOwnedTrips(draft)) >= LIMITS.freeTrips) return TRIP_LIMIT;
-  if (!(await draft.claimTripId(edit.id))) return TRIP_NOT_FOUND;
+  if (needsRoom && (await countOwnedTrips(draft, userId)) >= LIMITS.freeTrips) return TRIP_LIMIT;
+  if (!(await draft.claimTripId(edit.id, userId))) return TRIP_NOT_FOUND;
 
   const traveller: Edit = {
     ...edit,
@@ -57,8 +57,8 @@ async function createTrip(draft: Draft, edit: Edit): Promise<Problem | null> {
   return null;
 }
 
-async function countOwnedTrips(draft: Draft): Promise<number> {
-  const stored = await listTrips(draft.tx, draft.userId);
-  const owned = stored.filter((trip) => trip.ownerId === draft.userId);
+async function countOwnedTrips(draft: Draft, userId: string): Promise<number> {
+  const stored = await listTrips(draft.tx, userId);
+  const owned = stored.filter((trip) => trip.ownerId === userId);
   return owned.length + draft.createdTripIds.size - draft.deletedTripIds.size;
 }
