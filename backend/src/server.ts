@@ -35,7 +35,8 @@ export function createServer(services: Services): Api {
   if (settings.corsOrigins) allowOrigins(server, settings.corsOrigins);
   server.register(fastifyCompress, {
     encodings: ['br', 'gzip'],
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    // On sync's JSON, quality 1 is smaller than quality 2 and over twice as fast.
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
     zlibOptions: { level: 3 },
     globalDecompression: false,
   });

@@ -3,11 +3,13 @@ import { KIND_NAMES, type Fields, type Kind } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
 import {
   keyText,
+  syncRecordOf,
   type RecordStore,
   type Room,
   type Scope,
   type ScopeHead,
   type ScopeStore,
+  type SerializedRecord,
   type StoredRecord,
 } from '../../../backend/src/modules/records';
 import type { MemoryDatabase, Table } from './database';
@@ -35,7 +37,8 @@ export function createMemoryRecordStore(db: MemoryDatabase): RecordStore {
           .where((record) => record.scopeId === scopeId && record.version > after)
           .sort((a, b) => a.version - b.version)
       );
-      return room ? records.slice(0, countFitting(records, room) + 1) : records;
+      const page = room ? records.slice(0, countFitting(records, room) + 1) : records;
+      return page.map(serializeRecord);
     },
 
     findErasable: async (kind, cutoff, limit) =>
@@ -102,6 +105,12 @@ export function createMemoryScopeStore(db: MemoryDatabase): ScopeStore {
       epoch = randomUUID();
     },
   };
+}
+
+function serializeRecord(record: StoredRecord): SerializedRecord {
+  const { kind, scopeId, version, jsonBytes, fields } = record;
+  const json = JSON.stringify(syncRecordOf(record));
+  return { kind, scopeId, version, jsonBytes, updatedAt: String(fields.updatedAt), json };
 }
 
 function countFitting(records: readonly StoredRecord[], room: Room): number {

@@ -3,7 +3,7 @@ import { ApiError } from '@/shared/api';
 import { ApiError as ServerError } from '../../../backend/src/common/errors';
 import { authenticate } from '../../../backend/src/modules/auth';
 import { decodeCursor } from '../../../backend/src/modules/sync/cursor';
-import { pull } from '../../../backend/src/modules/sync/pull';
+import { pull, stringifyPullAnswer } from '../../../backend/src/modules/sync/pull';
 import { push } from '../../../backend/src/modules/sync/push';
 
 const copyAsJson = (value) => JSON.parse(JSON.stringify(value));
@@ -23,9 +23,10 @@ export function createServiceTransport(services, user) {
   };
   return {
     push: wrap((changes) => push(services, user.id, changes)),
-    pull: wrap(
-      async ({ cursor }) => (await pull(services, user.id, cursor && decodeCursor(cursor))).answer
-    ),
+    pull: wrap(async ({ cursor }) => {
+      const { answer } = await pull(services, user.id, cursor && decodeCursor(cursor));
+      return JSON.parse(stringifyPullAnswer(answer));
+    }),
   };
 }
 

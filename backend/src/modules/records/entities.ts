@@ -15,7 +15,7 @@ import { ApiError, signedOut } from '../../common/errors';
 import type { Stores, Transaction } from '../../services';
 import { altersValues, saveRecords, syncRecordOf, tripKey } from './saving';
 import { restamp } from './stamps';
-import type { MergeableRecord, RecordKey, Room, VersionedRecord } from './store';
+import type { MergeableRecord, RecordKey, Room, SerializedRecord } from './store';
 
 /** The kinds whose `Ref` tells their scope. */
 type LocatedKind = 'user' | 'trip' | TripPartKind;
@@ -46,7 +46,7 @@ export async function listRecords<K extends Kind>(
   scopeId: string
 ): Promise<Entity<K>[]> {
   const records = await stores.records.since(kind, [{ scopeId, after: 0 }]);
-  return records.filter(({ fields }) => !fields.deleted).map(entityOf<K>);
+  return records.map(parseEntity<K>).filter((entity: FieldValues) => !entity.deleted);
 }
 
 /** All of a scope's records of one kind, deleted ones too, for more than should be held at once. */
@@ -59,9 +59,10 @@ export async function* recordPages<K extends Kind>(
   const seen = new Set<string>();
   let after: number | undefined = 0;
   while (after !== undefined) {
-    const page: VersionedRecord[] = await stores.records.since(kind, [{ scopeId, after }], PAGE);
-    yield page.filter(({ id }) => !seen.has(id)).map(entityOf<K>);
-    for (const { id } of page) seen.add(id);
+    const page: SerializedRecord[] = await stores.records.since(kind, [{ scopeId, after }], PAGE);
+    const entities = page.map(parseEntity<K>);
+    yield entities.filter(({ id }) => !seen.has(id));
+    for (const { id } of entities) seen.add(id);
     after = page.at(-1)?.version;
   }
 }
@@ -124,4 +125,9 @@ function keyOf(kind: Kind, { id, tripId }: { id: string; tripId?: string }): Rec
 function entityOf<K extends Kind>(record: RecordKey & { fields: FieldValues }): Entity<K> {
   const { kind, fields, ...ref } = syncRecordOf(record);
   return { ...ref, ...fields } as Entity<K>;
+}
+
+function parseEntity<K extends Kind>({ json }: SerializedRecord): Entity<K> {
+  const { kind, fields, ...ref } = JSON.parse(json);
+  return { ...ref, ...fields };
 }

@@ -1,12 +1,11 @@
 import type { FieldValues, Kind } from '@dayfarer/core/records';
 import type { Database } from '../../common/postgres/database';
+import { createPageReader } from './postgresPageReader';
 import { RECORD_SQL } from './recordSql';
-import type { RecordStore, Room, StoredRecord } from './store';
+import type { RecordStore, StoredRecord } from './store';
 
 type Row<Columns extends keyof StoredRecord> = Pick<StoredRecord, 'scopeId' | 'id' | Columns> &
   FieldValues;
-
-const ANY_ROOM: Room = { count: Number.MAX_SAFE_INTEGER, bytes: Number.MAX_SAFE_INTEGER };
 
 export function createPostgresRecordStore(db: Database): RecordStore {
   return {
@@ -24,30 +23,16 @@ export function createPostgresRecordStore(db: Database): RecordStore {
       }));
     },
 
-    async since(kind, ranges, room = ANY_ROOM) {
-      const rows = await db.rows<Row<'version' | 'jsonBytes'>>(RECORD_SQL[kind].since, [
-        ranges.map((range) => range.scopeId),
-        ranges.map((range) => range.after),
-        room.count,
-        room.bytes,
-      ]);
-      return rows.map(({ scopeId, id, version, jsonBytes, ...fields }) => ({
-        kind,
-        scopeId,
-        id,
-        fields,
-        version,
-        jsonBytes,
-      }));
-    },
+    since: createPageReader(db),
 
     async findErasable(kind, cutoff, limit) {
       const rows = await db.rows<Row<never>>(RECORD_SQL[kind].findErasable, [cutoff, limit]);
       return rows.map(({ scopeId, id }) => ({ kind, scopeId, id }));
     },
 
-    async save(kind, records) {
-      await db.rows(RECORD_SQL[kind].save, [
+    async save(kind, records, { allNew }) {
+      const { insert, upsert } = RECORD_SQL[kind];
+      await db.rows(allNew ? insert : upsert, [
         JSON.stringify(records.map((record) => rowOf(kind, record))),
         [...new Set(records.map((record) => record.scopeId))],
       ]);

@@ -48,7 +48,8 @@ export async function saveRecords(
   const writes = splitIntoStatements(records).map(async ([kind, batch], index) => {
     // Yielding flushes the previous batch, which the database stores while this one is serialized.
     if (index > 0) await setImmediate();
-    await tx.records.save(kind, batch.map(assignVersion));
+    const allNew = batch.every((record) => record.isNew);
+    await tx.records.save(kind, batch.map(assignVersion), { allNew });
   });
   await Promise.all(writes);
 }

@@ -19,21 +19,30 @@ export interface History {
 export interface MergeableRecord extends RecordKey {
   fields: FieldValues;
   history: History;
+  /** Set on a record that is not stored yet. */
+  isNew?: true;
 }
 
-export interface VersionedRecord extends RecordKey {
-  fields: FieldValues;
+interface Versioned {
   /** Each write takes its scope's next version, so no two records in a scope share one. */
   version: number;
   /** Its size in a pull's answer. */
   jsonBytes: number;
 }
 
-export type StoredRecord = MergeableRecord & VersionedRecord;
+export type StoredRecord = Omit<MergeableRecord, 'isNew'> & Versioned;
+
+export interface SerializedRecord extends Versioned, Omit<RecordKey, 'id'> {
+  updatedAt: string;
+  /** The `SyncRecord` as JSON. */
+  json: string;
+}
 
 export interface VersionRange {
   scopeId: string;
   after: number;
+  /** The newest version that the caller knows of. It is a size hint, and limits nothing. */
+  latest?: number;
 }
 
 export interface Room {
@@ -49,11 +58,11 @@ export interface RecordStore {
    * Records in the order of `ranges`, then of version. Given `room`, it ends with the first record
    * that does not fit, so that the caller can tell that there are more.
    */
-  since(kind: Kind, ranges: readonly VersionRange[], room?: Room): Promise<VersionedRecord[]>;
+  since(kind: Kind, ranges: readonly VersionRange[], room?: Room): Promise<SerializedRecord[]>;
   /** Deleted records that are not yet erased and whose `updatedAt` is before `cutoff`. */
   findErasable(kind: Kind, cutoff: string, limit: number): Promise<RecordKey[]>;
   /** Writes whole records, each at most once, and raises their scopes' versions to theirs. */
-  save(kind: Kind, records: readonly StoredRecord[]): Promise<void>;
+  save(kind: Kind, records: readonly StoredRecord[], hints: { allNew: boolean }): Promise<void>;
 }
 
 export interface Scope {

@@ -1,7 +1,6 @@
-import type { PullAnswer } from '@dayfarer/core/api';
 import type { Services } from '../../services';
 import type { Cursor } from './cursor';
-import { pull } from './pull';
+import { pull, type SerializedPullAnswer } from './pull';
 
 /**
  * Holds a priority user's pull until it has news or `until` aborts, and then reads it afresh. It has
@@ -12,7 +11,7 @@ export async function heldPull(
   userId: string,
   cursor: Cursor,
   until: AbortSignal
-): Promise<PullAnswer> {
+): Promise<SerializedPullAnswer> {
   let wake = (): void => undefined;
   // Subscribing before the first read leaves no moment in which a change goes unnoticed.
   const scopeIds = cursor.scopes.map(([id]) => id);
@@ -33,6 +32,6 @@ export async function heldPull(
   }
 }
 
-function hasNews({ records, removedTripIds, more }: PullAnswer): boolean {
+function hasNews({ records, removedTripIds, more }: SerializedPullAnswer): boolean {
   return records.length > 0 || removedTripIds.length > 0 || more;
 }

@@ -11,6 +11,7 @@ export function createRecord(edit: Edit, context: CreationContext): MergeableRec
     id,
     fields: newRecord(kind, fields, { ...context, stamp }),
     history: { stamps: restamp([], Object.keys(fields), at) },
+    isNew: true,
   };
 }
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '@dayfarer/core/limits';
 import { KIND_NAMES, type Kind } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
-import type { RecordStore, Room, ScopeHead, VersionedRecord, VersionRange } from '../records';
+import type { RecordStore, Room, ScopeHead, SerializedRecord, VersionRange } from '../records';
 import type { Cursor } from './cursor';
 
 const RECORDS_PER_PAGE = 2500;
@@ -18,7 +18,7 @@ interface ScopePass {
 }
 
 export interface Page {
-  records: VersionedRecord[];
+  records: SerializedRecord[];
   next: Position;
   more: boolean;
 }
@@ -30,7 +30,7 @@ export async function readPage(
   from: Position
 ): Promise<Page> {
   const passes = passesFrom(from, heads);
-  const records: VersionedRecord[] = [];
+  const records: SerializedRecord[] = [];
   const room: Room = {
     count: RECORDS_PER_PAGE,
     bytes:
@@ -73,11 +73,12 @@ function unreadRanges(kind: Kind, passes: ScopePass[], last: Position['last']): 
   return passes.flatMap(({ head, had, goal }) => {
     if (goal === had || (resume && head.id < resume.scopeId)) return [];
     const after = head.id === resume?.scopeId ? resume.version : had;
-    return (head.kindVersions[kind] ?? 0) > after ? [{ scopeId: head.id, after }] : [];
+    const latest = head.kindVersions[kind] ?? 0;
+    return latest > after ? [{ scopeId: head.id, after, latest }] : [];
   });
 }
 
-function pausedAt({ kind, scopeId, version }: VersionedRecord, passes: ScopePass[]): Position {
+function pausedAt({ kind, scopeId, version }: SerializedRecord, passes: ScopePass[]): Position {
   return {
     scopes: passes.map(({ head, had, goal }) => [head.id, had, goal]),
     last: { kind, scopeId, version },

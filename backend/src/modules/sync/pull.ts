@@ -1,12 +1,17 @@
 import type { PullAnswer } from '@dayfarer/core/api';
 import { signedOut } from '../../common/errors';
 import type { Services } from '../../services';
-import { syncRecordOf, type VersionedRecord, type VisibleScopes } from '../records';
+import type { SerializedRecord, VisibleScopes } from '../records';
 import { encodeCursor, type Cursor } from './cursor';
 import { readPage } from './page';
 
+export interface SerializedPullAnswer extends Omit<PullAnswer, 'records'> {
+  /** Each `SyncRecord` as JSON. */
+  records: string[];
+}
+
 export interface Pulled {
-  answer: PullAnswer;
+  answer: SerializedPullAnswer;
   hasPriority: boolean;
 }
 
@@ -25,8 +30,8 @@ export async function pull(
 
   const versions = versionsOf(visible);
   const missingIds = (cursor?.scopes ?? []).map(([id]) => id).filter((id) => !versions.has(id));
-  const answer: PullAnswer = {
-    records: records.map(syncRecordOf),
+  const answer: SerializedPullAnswer = {
+    records: records.map((record) => record.json),
     removedTripIds: reset ? await selectDeletedTripIds(services, missingIds) : missingIds,
     cursor: encodeCursor({ epoch: visible.epoch, ...next }),
     more,
@@ -34,6 +39,10 @@ export async function pull(
   };
   if (reset) answer.reset = true;
   return { answer, hasPriority: hasPriority(visible) };
+}
+
+export function stringifyPullAnswer({ records, ...envelope }: SerializedPullAnswer): string {
+  return `{"records":[${records.join(',')}],${JSON.stringify(envelope).slice('{'.length)}`;
 }
 
 /** The user is Premium, or a member of a Premium owner's trip. */
@@ -68,7 +77,7 @@ async function reachesPastMembership(
   services: Services,
   userId: string,
   visible: VisibleScopes,
-  records: readonly VersionedRecord[]
+  records: readonly SerializedRecord[]
 ): Promise<boolean> {
   const versions = versionsOf(visible);
   const newer = records.filter(({ scopeId, version }) => version > (versions.get(scopeId) ?? 0));
@@ -81,7 +90,6 @@ function versionsOf({ heads }: VisibleScopes): Map<string, number> {
   return new Map(heads.map((head) => [head.id, head.version]));
 }
 
-function laterStamp(stamp: string, { fields }: VersionedRecord): string {
-  const updatedAt = String(fields.updatedAt);
+function laterStamp(stamp: string, { updatedAt }: SerializedRecord): string {
   return updatedAt > stamp ? updatedAt : stamp;
 }

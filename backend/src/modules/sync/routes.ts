@@ -13,7 +13,7 @@ import { Backlog } from './backlog';
 import { decodeCursor } from './cursor';
 import { createGroupCommit } from './groupCommit';
 import { heldPull } from './heldPull';
-import { pull } from './pull';
+import { pull, stringifyPullAnswer, type SerializedPullAnswer } from './pull';
 import { push } from './push';
 
 export const syncRoutes: Routes = (api, services) => {
@@ -49,17 +49,21 @@ export const syncRoutes: Routes = (api, services) => {
       const cursor = body.cursor === null ? null : decodeCursor(body.cursor);
       if (!body.wait || !cursor) {
         const { answer } = await backlog.run(caller.id, () => pull(services, caller.id, cursor));
-        return answer;
+        return sendPullAnswer(reply, answer);
       }
 
       await backlog.admit(caller.id);
       const answer = await heldPull(services, caller.id, cursor, holdLimit(reply));
       // The device may have signed out while it waited.
       if (answer.records.length > 0) await authenticate(services, headers.authorization);
-      return answer;
+      return sendPullAnswer(reply, answer);
     }
   );
 };
+
+function sendPullAnswer(reply: FastifyReply, answer: SerializedPullAnswer): FastifyReply {
+  return reply.type('application/json').send(stringifyPullAnswer(answer));
+}
 
 /** Makes signals that abort when the time is up, the device hangs up or the server closes. */
 function limitHolds(api: Api, holdMs = MAX_WAIT_MS): (reply: FastifyReply) => AbortSignal {

@@ -1,0 +1,59 @@
+import type { Kind } from '@dayfarer/core/records';
+import { batchCalls } from '../../common/batching';
+import type { Database } from '../../common/postgres/database';
+import { RECORD_SQL } from './recordSql';
+import type { RecordStore, Room, SerializedRecord, VersionRange } from './store';
+
+const UNLIMITED: Room = { count: Number.MAX_SAFE_INTEGER, bytes: Number.MAX_SAFE_INTEGER };
+/** A read that may be larger runs alone, so that it delays no other. */
+const MAX_BATCHED_RECORDS = 20;
+
+interface PageRequest {
+  ranges: readonly VersionRange[];
+  room: Room;
+}
+
+type PageReader = (request: PageRequest) => Promise<SerializedRecord[]>;
+type PageRow = Omit<SerializedRecord, 'kind'> & { requestIndex: number };
+
+/** Simultaneous small reads of one kind share a statement. */
+export function createPageReader(db: Database): RecordStore['since'] {
+  const batchedReaders: Partial<Record<Kind, PageReader>> = {};
+  return async (kind, ranges, room = UNLIMITED) => {
+    if (estimateRecordCount(ranges) > MAX_BATCHED_RECORDS) {
+      const [page = []] = await readPages(db, kind, [{ ranges, room }]);
+      return page;
+    }
+    const readInBatch = (batchedReaders[kind] ??= batchCalls((requests) =>
+      readPages(db, kind, requests)
+    ));
+    return readInBatch({ ranges, room });
+  };
+}
+
+function estimateRecordCount(ranges: readonly VersionRange[]): number {
+  return ranges.reduce((count, { after, latest = Infinity }) => count + latest - after, 0);
+}
+
+async function readPages(
+  db: Database,
+  kind: Kind,
+  requests: readonly PageRequest[]
+): Promise<SerializedRecord[][]> {
+  const parameters = requests.map(({ ranges, room }, index) => ({
+    index,
+    scope_ids: ranges.map((range) => range.scopeId),
+    after_versions: ranges.map((range) => range.after),
+    max_count: room.count,
+    max_bytes: room.bytes,
+  }));
+  const rows = await db.rows<PageRow>(RECORD_SQL[kind].since, [JSON.stringify(parameters)]);
+
+  const pages = requests.map((): SerializedRecord[] => []);
+  for (const { requestIndex, scopeId, version, updatedAt, json, jsonBytes: storedBytes } of rows) {
+    // PostgreSQL adds spaces inside jsonb values, so its text can exceed the stored size.
+    const jsonBytes = Math.max(storedBytes, Buffer.byteLength(json) + ','.length);
+    pages[requestIndex]?.push({ kind, scopeId, version, updatedAt, json, jsonBytes });
+  }
+  return pages;
+}
