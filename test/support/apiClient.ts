@@ -20,7 +20,7 @@ export async function request(url: string, method: string, body?: unknown, heade
     method,
     redirect: 'manual',
     headers: isRaw ? headers : { 'content-type': 'application/json', ...headers },
-    body: isRaw ? (body as BodyInit) : JSON.stringify(body),
+    body: isRaw ? (body as RequestInit['body']) : JSON.stringify(body),
   });
   const bytes = Buffer.from(await response.arrayBuffer());
   const isJson = bytes.length > 0 && response.headers.get('content-type')?.includes('json');

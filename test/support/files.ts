@@ -17,7 +17,7 @@ export const PNG_BYTES = Buffer.from(
   'base64'
 );
 
-export const newAttachment = (trip, fields = {}) =>
+export const newAttachment = (trip: { id: string }, fields = {}) =>
   createIn(trip, 'attachment', {
     dayDate: '2027-04-05',
     kind: 'document',
@@ -27,10 +27,16 @@ export const newAttachment = (trip, fields = {}) =>
     ...fields,
   });
 
-export const contentPath = ({ tripId, id }) => `/trips/${tripId}/attachments/${id}/content`;
+export const contentPath = ({ tripId, id }: { tripId?: string; id: string }) =>
+  `/trips/${tripId}/attachments/${id}/content`;
 
 /** Makes an attachment and uploads its bytes. */
-export async function attachFile(user: TestUser, trip, fields = {}, bytes = pdfBytes()) {
+export async function attachFile(
+  user: TestUser,
+  trip: { id: string },
+  fields = {},
+  bytes = pdfBytes()
+) {
   const attachment = newAttachment(trip, fields);
   await user.save(attachment);
   const { status } = await user.request('PUT', contentPath(attachment), bytes);
