@@ -3,6 +3,7 @@ import { ApiError } from '@/shared/api';
 import { ApiError as ServerError } from '../../../backend/src/common/errors';
 import { authenticate } from '../../../backend/src/modules/auth';
 import { decodeCursor } from '../../../backend/src/modules/sync/cursor';
+import { createGroupCommit } from '../../../backend/src/modules/sync/groupCommit';
 import { pull, stringifyPullAnswer } from '../../../backend/src/modules/sync/pull';
 import { push } from '../../../backend/src/modules/sync/push';
 
@@ -21,8 +22,9 @@ export function createServiceTransport(services, user) {
       throw new ApiError({ status: ERROR_STATUS[code], body });
     }
   };
+  const groupCommit = createGroupCommit(services);
   return {
-    push: wrap((changes) => push(services, user.id, changes)),
+    push: wrap((changes) => push(services, user.id, changes, groupCommit)),
     pull: wrap(async ({ cursor }) => {
       const { answer } = await pull(services, user.id, cursor && decodeCursor(cursor));
       return JSON.parse(stringifyPullAnswer(answer));
