@@ -134,6 +134,8 @@ test('a postponed trip takes its plan along but not its booking, and can be dele
   await expect(question(page)).toContainText(/Move the plan too\?.*7 days later.*1 booking stay/);
   await button(page, 'Move the plan').tap();
   await expectItinerary(page, ['Day 1', 'Day 2', 'Castle', 'Unscheduled', 'Flight']);
+  const dayChips = page.getByRole('radiogroup', { name: 'Jump to a day' });
+  await expect(dayChips.getByRole('radio', { checked: true })).toHaveCount(1);
 
   await openEditor(page);
   await button(page, 'Delete trip').tap();

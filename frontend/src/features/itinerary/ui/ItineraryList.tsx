@@ -37,6 +37,10 @@ export const ItineraryList = memo(function ItineraryList(props: ItineraryListPro
   const listRef = useRef<FlashListRef<ItineraryRow>>(null);
   const [firstIndex] = useState(() => rows.findIndex((row) => row.day.date === firstDate));
   const dayInView = useDayInView(listRef, firstDate);
+  // Changing the trip's dates can remove the selected day.
+  const selectedDate = days.some(({ date }) => date === dayInView.date)
+    ? dayInView.date
+    : firstDate;
   const { drag, grip, travel } = useStopDrag({ rows, listRef, onDrop: actions.move });
 
   const renderRow = useCallback<ListRenderItem<ItineraryRow>>(
@@ -67,7 +71,7 @@ export const ItineraryList = memo(function ItineraryList(props: ItineraryListPro
 
   return (
     <>
-      <DayChips days={days} today={today} chosen={dayInView.date} onChoose={dayInView.jumpTo} />
+      <DayChips days={days} today={today} chosen={selectedDate} onChoose={dayInView.jumpTo} />
       <View className="flex-1">
         <DragContext value={drag}>
           <ScreenList
