@@ -57,6 +57,14 @@ describe('time zones', () => {
     ]);
   });
 
+  test('a flight between destinations leaves in the previous one’s zone', async () => {
+    const { add, importFile, listItems } = await createFixture();
+    add('destination', { name: 'Hanoi', tz: 'Asia/Bangkok', arrivalDate: '2027-04-07' });
+    const times = ['DTSTART:20270407T020000Z', 'DTEND:20270407T070000Z'];
+    await importFile(vcalendar(vevent(...times, 'SUMMARY:Flight VN 331 KIX-HAN')));
+    expect(listItems()).toMatchObject([{ time: '11:00', arrivalTime: '14:00' }]);
+  });
+
   test('another UTC event defaults to the destination’s zone', async () => {
     const { importFile, listItems } = await createFixture();
     await importFile(DINNER_FILE);
@@ -167,6 +175,49 @@ describe('a rescheduled event', () => {
     const undo = importEntries(phone, tripId, await previewFiles([LATER_DEPARTURE]));
     undo();
     expect(listItems()).toMatchObject([{ time: '13:25' }]);
+  });
+});
+
+describe('a hotel booking', () => {
+  const HOTEL_FILE = vcalendar(
+    vevent(
+      'UID:hotel',
+      'DTSTART:20270405T150000',
+      'DTEND:20270407T110000',
+      'SUMMARY:Stay at Ryokan Sakura'
+    )
+  );
+  const EXTENDED_STAY = HOTEL_FILE.replace('20270407', '20270408');
+
+  test('is added once when it is downloaded again with a new UID', async () => {
+    const { importFile, all } = await createFixture();
+    await importFile(HOTEL_FILE);
+    await importFile(HOTEL_FILE.replace('UID:hotel', 'UID:new'));
+    expect(all('lodging')).toMatchObject([{ name: 'Ryokan Sakura', checkOut: '2027-04-07' }]);
+  });
+
+  test('is previewed once when two downloads are picked together', async () => {
+    const { previewFiles } = await createFixture();
+    const entries = await previewFiles([HOTEL_FILE, HOTEL_FILE.replace('UID:hotel', 'UID:new')]);
+    expect(entries.map(({ kind }) => kind)).toEqual(['lodging', 'itineraryItem']);
+  });
+
+  test('with new dates updates the existing lodging when selected', async () => {
+    const { phone, tripId, importFile, previewFiles, all } = await createFixture();
+    await importFile(HOTEL_FILE);
+    const [entry] = await previewFiles([EXTENDED_STAY]);
+    expect(entry).toMatchObject({ kind: 'lodging', status: 'rescheduled' });
+    importEntries(phone, tripId, [entry]);
+    expect(all('lodging')).toMatchObject([{ checkOut: '2027-04-08' }]);
+  });
+
+  test('returns to its previous dates on undo', async () => {
+    const { phone, tripId, importFile, previewFiles, all } = await createFixture();
+    await importFile(HOTEL_FILE);
+    const [entry] = await previewFiles([EXTENDED_STAY]);
+    const undo = importEntries(phone, tripId, [entry]);
+    undo();
+    expect(all('lodging')).toMatchObject([{ checkOut: '2027-04-07' }]);
   });
 });
 

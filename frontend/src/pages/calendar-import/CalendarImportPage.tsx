@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@dayfarer/core/dates';
 import type { ReactNode } from 'react';
 import { CalendarImporter } from '@/features/calendar-import/ui/CalendarImporter';
 import { IMPORT_TITLE } from '@/features/calendar-import/ui/entryText';
@@ -6,12 +7,15 @@ import { useTrip } from '@/features/trips/model/useTrip';
 import { TripUnavailable } from '@/features/trips/ui/TripUnavailable';
 import type { PageProps } from '@/shared/navigation/routes';
 import { useShowTrips } from '@/shared/navigation/useShowTrips';
+import { EmptyState } from '@/shared/ui/EmptyState';
 import { StackScreen } from '@/shared/ui/StackScreen';
 
 export function CalendarImportPage({ route, navigation }: PageProps<'CalendarImport'>): ReactNode {
   const { tripId } = route.params;
   const state = useTrip(tripId);
   const showTrips = useShowTrips();
+  const showItinerary = (date?: CalendarDate): void =>
+    navigation.popTo('Trip', { tripId, tab: 'itinerary', date });
   if (state.status !== 'ready') {
     return <TripUnavailable status={state.status} onShowTrips={showTrips} />;
   }
@@ -22,13 +26,15 @@ export function CalendarImportPage({ route, navigation }: PageProps<'CalendarImp
           isOwner={state.isOwner}
           onRenew={() => navigation.navigate('Paywall', { perk: 'trips' })}
         />
+        <EmptyState
+          tint="neutral"
+          icon="calendar-lock-outline"
+          title="Nothing can be added to this trip"
+          message="You can still read, print and export it."
+          action={{ label: 'Back to the trip', onPress: () => showItinerary() }}
+        />
       </StackScreen>
     );
   }
-  return (
-    <CalendarImporter
-      trip={state.trip}
-      onDone={(date) => navigation.popTo('Trip', { tripId, tab: 'itinerary', date })}
-    />
-  );
+  return <CalendarImporter trip={state.trip} onDone={showItinerary} />;
 }

@@ -12,6 +12,7 @@ export interface Omissions {
   overLimit: boolean;
   shortened: number;
   garbled: boolean;
+  ambiguousCheckOutCount: number;
 }
 
 export function noticesOf(omissions: Omissions, shownCount: number): string[] {
@@ -26,6 +27,8 @@ export function noticesOf(omissions: Omissions, shownCount: number): string[] {
     cutSeries > 0 && `Not every repeat of ${countOf(cutSeries, 'event')} is shown.`,
     shortened > 0 && `Shortened very long text in ${countOf(shortened, 'event')}.`,
     omissions.garbled && 'Some letters show as �, because the file was not saved as UTF-8.',
+    omissions.ambiguousCheckOutCount > 0 &&
+      'Compare the check-out date with your booking: some hotels’ files end a day early.',
   ];
   return notices.filter((notice) => notice !== false);
 }

@@ -6,6 +6,7 @@ import { childrenOf, parseCalendars } from './components';
 import { contentsOf, type Contents } from './contents';
 import { Effort } from './effort';
 import { readEvents } from './events';
+import { extractLodgings } from './lodgings';
 import { noticesOf } from './notices';
 import { itemFor, lodgingFor } from './records';
 import { selectOccurrences } from './selection';
@@ -28,8 +29,11 @@ export async function readCalendar(
   const { families, unreadable } = await readEvents(calendars, zoneNamed, effort);
   const { shown, ...leftOut } = await selectOccurrences(families, trip, effort);
 
-  const items: ImportedItem[] = [];
-  const lodgings: ImportedLodging[] = [];
+  // Dayfarer's own exports declare each event's kind. For other producers it is inferred.
+  const ownItems: ImportedItem[] = [];
+  const ownLodgings: ImportedLodging[] = [];
+  const externalItems: ImportedItem[] = [];
+  const clocks = { tz, otherZones, zoneNamed };
   const read = new Set<Contents>();
   const contentsOnce = remembering(contentsOf);
   for (const occurrence of shown) {
@@ -38,14 +42,18 @@ export async function readCalendar(
     const kind = contents.extras?.kind;
     if (kind === 'trip') continue;
     read.add(contents);
-    if (kind === 'lodging') lodgings.push(lodgingFor(occurrence, contents));
-    else
-      items.push(joiningLate(itemFor(occurrence, contents, { tz, otherZones, zoneNamed }), trip));
+    if (kind === 'lodging') ownLodgings.push(lodgingFor(occurrence, contents));
+    else if (kind === 'itineraryItem') ownItems.push(itemFor(occurrence, contents, clocks));
+    else externalItems.push(itemFor(occurrence, contents, clocks));
   }
+  const extracted = extractLodgings(externalItems.sort(byStart));
+  const items = [...ownItems, ...extracted.items].map((item) => joiningLate(item, trip));
+  const lodgings = [...ownLodgings, ...extracted.lodgings];
 
   const omissions = {
     ...leftOut,
     isWhole,
+    ambiguousCheckOutCount: extracted.ambiguousCheckOutCount,
     unreadable: unreadable + leftOut.unreadable,
     shortened: [...read].filter(({ isShortened }) => isShortened).length,
     garbled: [...read].some(({ title, address, note }) => (title + address + note).includes('�')),

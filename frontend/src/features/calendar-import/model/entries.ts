@@ -1,6 +1,6 @@
 import type { CalendarImport, ImportedItem, ImportedLodging } from '@dayfarer/core/api';
 import { isWithin, type CalendarDate, type ClockTime } from '@dayfarer/core/dates';
-import { derivedId, type ItineraryItem } from '@dayfarer/core/records';
+import { derivedId, type ItineraryItem, type Lodging } from '@dayfarer/core/records';
 import { foldText } from '@dayfarer/core/text';
 import type { ImportContext } from './importContext';
 import { buildZoneChoice, type Endpoint, type ZoneChoice } from './timeZones';
@@ -26,6 +26,7 @@ export interface ItemEntry extends BaseEntry {
 interface LodgingEntry extends BaseEntry {
   kind: 'lodging';
   fields: ImportedLodging;
+  existingLodging: Lodging | undefined;
 }
 
 /** One event of the file, compared with the trip's records. */
@@ -51,6 +52,10 @@ export function getSignature(
   time: ClockTime | null
 ): string {
   return `${date} ${time} ${foldText(title)}`;
+}
+
+export function getLodgingSignature({ name, checkIn }: Pick<Lodging, 'name' | 'checkIn'>): string {
+  return getSignature(name, checkIn, null);
 }
 
 export function buildEntries(
@@ -107,22 +112,31 @@ function buildItemEntry(
 }
 
 function buildLodgingEntry(fields: ImportedLodging, context: ImportContext): LodgingEntry {
-  const { importKey, name, checkIn, checkOut } = fields;
+  const { checkIn, checkOut } = fields;
   const { startDate, endDate } = context.trip;
   const id = deriveRecordId(fields, context);
-  const isDuplicate = context.lodgings.some(
-    (lodging) =>
-      [id, importKey].includes(lodging.id) || (lodging.name === name && lodging.checkIn === checkIn)
-  );
+  const existingLodging =
+    context.lodgings.find((lodging) => [id, fields.importKey].includes(lodging.id)) ??
+    context.lodgings.find(
+      (lodging) => getLodgingSignature(lodging) === getLodgingSignature(fields)
+    );
   const isOutsideTrip = checkOut < startDate || checkIn > endDate;
   return {
     kind: 'lodging',
     id,
     date: !isOutsideTrip && checkIn < startDate ? startDate : checkIn,
-    status: isDuplicate ? 'duplicate' : 'new',
+    status: getLodgingStatus(fields, existingLodging),
     isOutsideTrip,
     fields,
+    existingLodging,
   };
+}
+
+function getLodgingStatus(lodging: ImportedLodging, existing?: Lodging): LodgingEntry['status'] {
+  if (!existing) return 'new';
+  const hasSameDates =
+    lodging.checkIn === existing.checkIn && lodging.checkOut === existing.checkOut;
+  return hasSameDates ? 'duplicate' : 'rescheduled';
 }
 
 function deriveRecordId({ importKey }: { importKey: string }, { trip }: ImportContext): string {

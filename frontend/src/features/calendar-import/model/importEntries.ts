@@ -2,6 +2,7 @@ import { byOrder } from '@dayfarer/core/order';
 import {
   timeZoneSchema,
   type ItineraryItem,
+  type Lodging,
   type NewFields,
   type Ref,
   type WritableFields,
@@ -12,6 +13,7 @@ import type { ImportEntry, ItemEntry, ItemFields } from './entries';
 
 type Editor = Pick<Workspace, 'plans' | 'write'>;
 type OrderedStop = Pick<ItineraryItem, 'id' | 'order' | 'time'>;
+type StayDates = Pick<Lodging, 'checkIn' | 'checkOut'>;
 type Schedule = Pick<
   ItineraryItem,
   'dayDate' | 'time' | 'tz' | 'arrivalDate' | 'arrivalTime' | 'arrivalTz' | 'durationMin'
@@ -30,9 +32,10 @@ export function importEntries(
   const supportedZones = findSupportedZones(itemEntries);
 
   write.batch(() => {
-    for (const entry of lodgingEntries) {
-      const { importKey, ...fields } = entry.fields;
-      upsertRecord(editor, 'lodging', { id: entry.id, tripId }, fields);
+    for (const { id, fields: fileFields, existingLodging } of lodgingEntries) {
+      const { importKey, ...fields } = fileFields;
+      if (existingLodging) write.update('lodging', existingLodging, pickStayDates(fields));
+      else upsertRecord(editor, 'lodging', { id, tripId }, fields);
     }
     for (const { id, fields: fileFields, existingItem } of itemEntries) {
       const fields = {
@@ -54,6 +57,8 @@ function undoImport({ write }: Editor, tripId: string, entries: readonly ImportE
       if (entry.kind === 'itineraryItem' && entry.existingItem) {
         const previous = entry.existingItem;
         write.update(entry.kind, previous, { ...pickSchedule(previous), order: previous.order });
+      } else if (entry.kind === 'lodging' && entry.existingLodging) {
+        write.update(entry.kind, entry.existingLodging, pickStayDates(entry.existingLodging));
       } else {
         write.remove(entry.kind, { id: entry.id, tripId });
       }
@@ -109,6 +114,10 @@ function clearUnsupportedZones(fields: ItemFields, supportedZones: Set<string | 
     tz: supportedZones.has(fields.tz) ? fields.tz : null,
     arrivalTz: supportedZones.has(fields.arrivalTz) ? fields.arrivalTz : null,
   };
+}
+
+function pickStayDates({ checkIn, checkOut }: StayDates): StayDates {
+  return { checkIn, checkOut };
 }
 
 function pickSchedule(item: Schedule): Schedule {

@@ -1,23 +1,26 @@
-import type { CalendarImport, ImportedItem } from '@dayfarer/core/api';
-import { getSignature } from './entries';
+import type { CalendarImport } from '@dayfarer/core/api';
+import { getLodgingSignature, getSignature } from './entries';
 
 /** Combines several files' events. An event that an earlier file already contains is dropped. */
 export function mergeCalendars(calendars: readonly CalendarImport[]): CalendarImport {
-  const items: ImportedItem[] = [];
-  for (const calendar of calendars) {
-    const seenKeys = new Set(items.flatMap(listKeys));
-    items.push(
-      ...calendar.items.filter((item) => !listKeys(item).some((key) => seenKeys.has(key)))
-    );
-  }
-  const lodgings = calendars.flatMap((calendar) => calendar.lodgings);
   return {
-    items,
-    lodgings: [...new Map(lodgings.map((lodging) => [lodging.importKey, lodging])).values()],
+    items: mergeByKeys(
+      calendars.map(({ items }) => items),
+      ({ importKey, title, dayDate, time }) => [importKey, getSignature(title, dayDate, time)]
+    ),
+    lodgings: mergeByKeys(
+      calendars.map(({ lodgings }) => lodgings),
+      (lodging) => [lodging.importKey, getLodgingSignature(lodging)]
+    ),
     notices: [...new Set(calendars.flatMap(({ notices }) => notices))],
   };
 }
 
-function listKeys({ importKey, title, dayDate, time }: ImportedItem): string[] {
-  return [importKey, getSignature(title, dayDate, time)];
+function mergeByKeys<Event>(files: Event[][], listKeys: (event: Event) => string[]): Event[] {
+  const merged: Event[] = [];
+  for (const events of files) {
+    const seenKeys = new Set(merged.flatMap(listKeys));
+    merged.push(...events.filter((event) => !listKeys(event).some((key) => seenKeys.has(key))));
+  }
+  return merged;
 }

@@ -1,5 +1,5 @@
 import type { ImportedItem, UtcTime } from '@dayfarer/core/api';
-import type { DateRange } from '@dayfarer/core/dates';
+import { addDays, type DateRange } from '@dayfarer/core/dates';
 import type { Destination } from '@dayfarer/core/records';
 import { destinationNamedIn, destinationOn, type Stay } from '@dayfarer/core/trips';
 
@@ -73,5 +73,11 @@ function inferTimeZone(
     endpoint === 'start' ? date <= trip.startDate : date >= trip.endDate
   );
   if (item.ride === 'flight' && isAtTripBoundary) return homeTz;
-  return readings.find(({ tz, date }) => destinationOn(stays, date)?.tz === tz)?.tz ?? homeTz;
+
+  // A travel day belongs to the next destination, but its flight leaves from the previous one.
+  const dayOffset = item.ride === 'flight' && endpoint === 'start' ? -1 : 0;
+  const localTime = readings.find(
+    ({ tz, date }) => destinationOn(stays, addDays(date, dayOffset))?.tz === tz
+  );
+  return localTime?.tz ?? homeTz;
 }

@@ -32,6 +32,7 @@ export function EntryRow(props: EntryRowProps): ReactNode {
   const title = getEntryTitle(entry);
   const schedule = formatSchedule(entry, tripStart);
   const details = formatDetails(entry);
+  const rescheduleHint = formatRescheduleHint(entry, tripStart);
 
   return (
     <View testID="import-preview-row" className="flex-row items-start gap-0.5 pl-1 pr-3.5">
@@ -62,8 +63,13 @@ export function EntryRow(props: EntryRowProps): ReactNode {
                 {details}
               </Text>
             )}
-            {entry.kind === 'itineraryItem' && (
-              <ScheduleOptions entry={entry} onOpenZoneSheet={onOpenZoneSheet} />
+            {rescheduleHint && (
+              <Text variant="secondary" tone="warn">
+                {rescheduleHint}
+              </Text>
+            )}
+            {entry.kind === 'itineraryItem' && entry.zoneChoices.length > 0 && (
+              <ZoneChips entry={entry} onOpenZoneSheet={onOpenZoneSheet} />
             )}
           </>
         )}
@@ -72,30 +78,21 @@ export function EntryRow(props: EntryRowProps): ReactNode {
   );
 }
 
-type ScheduleOptionsProps = Pick<EntryRowProps, 'onOpenZoneSheet'> & { entry: ItemEntry };
+type ZoneChipsProps = Pick<EntryRowProps, 'onOpenZoneSheet'> & { entry: ItemEntry };
 
-function ScheduleOptions({ entry, onOpenZoneSheet }: ScheduleOptionsProps): ReactNode {
+function ZoneChips({ entry, onOpenZoneSheet }: ZoneChipsProps): ReactNode {
   return (
-    <>
-      {entry.existingItem && (
-        <Text variant="secondary" tone="warn">
-          {formatRescheduleHint(entry.existingItem, entry.fields)}
-        </Text>
-      )}
-      {entry.zoneChoices.length > 0 && (
-        <ChipRow className="pt-2">
-          {entry.zoneChoices.map((choice) => (
-            <Chip
-              key={choice.endpoint}
-              icon={getEndpointIcon(entry, choice.endpoint)}
-              label={`${choice.selected.label} time`}
-              aria-label={`${getEndpointLabel(entry, choice.endpoint)} in ${choice.selected.label} time`}
-              onPress={() => onOpenZoneSheet(entry, choice)}
-            />
-          ))}
-        </ChipRow>
-      )}
-    </>
+    <ChipRow className="pt-2">
+      {entry.zoneChoices.map((choice) => (
+        <Chip
+          key={choice.endpoint}
+          icon={getEndpointIcon(entry, choice.endpoint)}
+          label={`${choice.selected.label} time`}
+          aria-label={`${getEndpointLabel(entry, choice.endpoint)} in ${choice.selected.label} time`}
+          onPress={() => onOpenZoneSheet(entry, choice)}
+        />
+      ))}
+    </ChipRow>
   );
 }
 

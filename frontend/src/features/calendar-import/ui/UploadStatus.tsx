@@ -27,7 +27,7 @@ export function UploadStatus({ state, onPickFiles }: UploadStatusProps): ReactNo
           <EmptyState
             icon="calendar-import"
             title="Bring your bookings in"
-            message="Choose an .ics file from an airline, a railway or a calendar app. You see its events before any are added."
+            message="Choose an .ics file from an airline, a railway, a hotel or a calendar app. You see its events before any are added."
             action={{ label: 'Choose a file', onPress: onPickFiles }}
           />
         </>

@@ -1,5 +1,5 @@
-import type { CalendarDate } from '@dayfarer/core/dates';
-import type { ItineraryItem } from '@dayfarer/core/records';
+import { daysBetween, type CalendarDate } from '@dayfarer/core/dates';
+import type { ItineraryItem, Lodging } from '@dayfarer/core/records';
 import { countOf } from '@dayfarer/core/text';
 import { arrivalDayMark } from '@dayfarer/core/trips';
 import { formatDate, formatDateRange } from '@/shared/format/dates';
@@ -22,8 +22,8 @@ export function getEndpointLabel({ fields }: ItemEntry, endpoint: Endpoint): str
 /** Includes the date for an entry outside the trip, which has no day heading. */
 export function formatSchedule(entry: ImportEntry, tripStart: CalendarDate): string {
   if (entry.kind === 'lodging') {
-    const { checkIn, checkOut } = entry.fields;
-    return formatDateRange({ startDate: checkIn, endDate: checkOut }, tripStart);
+    const nightCount = daysBetween(entry.fields.checkIn, entry.fields.checkOut);
+    return joinParts([formatStayDates(entry.fields, tripStart), countOf(nightCount, 'night')]);
   }
   const { durationMin } = entry.fields;
   return joinParts([
@@ -38,7 +38,24 @@ export function formatDetails({ kind, fields }: ImportEntry): string {
   return joinParts([location, fields.confirmationCode && `Code ${fields.confirmationCode}`]);
 }
 
-export function formatRescheduleHint({ dayDate, time }: ItineraryItem, fields: ItemFields): string {
+/** Null for an event that the trip does not have yet. */
+export function formatRescheduleHint(entry: ImportEntry, tripStart: CalendarDate): string | null {
+  if (entry.kind === 'itineraryItem') {
+    return entry.existingItem ? formatItemHint(entry.existingItem, entry.fields) : null;
+  }
+  if (!entry.existingLodging) return null;
+  const dates = formatStayDates(entry.existingLodging, tripStart);
+  return `Your plan has it for ${dates}. Tick to change the dates.`;
+}
+
+function formatStayDates(
+  { checkIn, checkOut }: Pick<Lodging, 'checkIn' | 'checkOut'>,
+  tripStart: CalendarDate
+): string {
+  return formatDateRange({ startDate: checkIn, endDate: checkOut }, tripStart);
+}
+
+function formatItemHint({ dayDate, time }: ItineraryItem, fields: ItemFields): string {
   if (!dayDate) return 'Your plan has it unscheduled. Tick to move it.';
   if (dayDate === fields.dayDate && time === fields.time) {
     return 'Your plan has it without this arrival time. Tick to update it.';
