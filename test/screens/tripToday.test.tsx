@@ -36,6 +36,11 @@ test('during a trip, Today shows the stops, the lodging and the daily allowance'
   expect(screen.getByText('€100.00 a day')).toBeOnTheScreen();
 });
 
+test('lodging with no address offers directions to its name', async () => {
+  await renderToday(0);
+  expect(await screen.findByRole('button', { name: 'Directions to Guesthouse' })).toBeOnTheScreen();
+});
+
 test('after a trip, the journal prompt can be dismissed', async () => {
   await renderToday(-4);
   expect(await screen.findByText('Finish the journal')).toBeOnTheScreen();

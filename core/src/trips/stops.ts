@@ -18,6 +18,16 @@ export function stopsOn<Stop extends Ordered & Pick<ItineraryItem, 'dayDate'>>(
   return items.filter((item) => item.dayDate === date).sort(byOrder);
 }
 
+/** The rides that left before `date` and arrive on it. */
+export function listOvernightArrivals(
+  items: readonly ItineraryItem[],
+  date: CalendarDate
+): ItineraryItem[] {
+  return items.filter(
+    ({ ride, dayDate, arrivalDate }) => ride && arrivalDate === date && dayDate && dayDate < date
+  );
+}
+
 /**
  * The writes that put a stop where its time says: before the first of the day's `others` that is
  * later. One with no time goes last.

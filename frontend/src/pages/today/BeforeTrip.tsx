@@ -1,15 +1,15 @@
 import { countdownOf } from '@dayfarer/core/trips';
 import type { ReactNode } from 'react';
 import { progressOf } from '@/features/packing/model/checklist';
-import { nightsToBook } from '@/features/trip-today/model/nightsToBook';
 import { Preparations } from '@/features/trip-today/ui/Preparations';
 import { TripFrame } from '@/features/trip-today/ui/TripFrame';
+import { listNightsToBook } from '@/shared/lodging/nightsToBook';
 import { usePlans } from '@/shared/sync';
 import type { TripCardProps } from './tripCardProps';
 
 export function BeforeTrip({ trip, today, cover, links }: TripCardProps): ReactNode {
   const packingList = usePlans((plans) => plans.inTrip('packingItem', trip.id));
-  const nights = usePlans((plans) => nightsToBook(plans, trip));
+  const nights = usePlans((plans) => listNightsToBook(plans, trip));
   return (
     <TripFrame {...cover} when={countdownOf(trip, today)}>
       <Preparations

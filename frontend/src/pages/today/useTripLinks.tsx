@@ -11,6 +11,7 @@ import {
 } from '@/features/lodging/model/lodgingForm';
 import { useLodgingActions } from '@/features/lodging/model/useLodgingActions';
 import { LodgingSheet } from '@/features/lodging/ui/LodgingSheet';
+import { listNightsToBook } from '@/shared/lodging/nightsToBook';
 import type { TripTab } from '@/shared/navigation/routes';
 import { useWorkspace } from '@/shared/sync';
 
@@ -42,8 +43,7 @@ export function useTripLinks(trip: Trip): { links: TripLinks; sheets: ReactNode 
     openTab,
     openFile: files.controls.open,
     openLodging,
-    bookNight: (date) =>
-      openLodging(newLodgingValues(trip, plans().inTrip('lodging', tripId), date)),
+    bookNight: (date) => openLodging(newLodgingValues(trip, listNightsToBook(plans(), trip), date)),
     addExpense: () => setIsAddingExpense(true),
     settleUp: () => navigation.navigate('SettleUp', { tripId }),
   };

@@ -29,6 +29,7 @@ export function TripDetails({ trip, isOwner, canEdit }: OpenTrip): ReactNode {
       <TripFacts trip={trip} today={today} />
       <DestinationsSummary dates={trip} destinations={destinations} />
       <LodgingSection
+        tripId={trip.id}
         dates={trip}
         today={today}
         lodgings={lodgings}

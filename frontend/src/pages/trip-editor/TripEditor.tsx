@@ -53,7 +53,13 @@ export function TripEditor({ trip }: { trip?: Trip }): ReactNode {
         destinations={destinations.items}
         actions={{ ...destinations, add: addDestination }}
       />
-      <LodgingSection dates={dates} today={today} lodgings={lodgings.items} actions={lodgings} />
+      <LodgingSection
+        tripId={trip?.id}
+        dates={dates}
+        today={today}
+        lodgings={lodgings.items}
+        actions={lodgings}
+      />
       <SectionHeading title="Money" />
       <TripMoneyFields
         form={form}

@@ -12,7 +12,8 @@ import {
 } from '@/features/lodging/model/lodgingForm';
 import { getSectionLodgings } from '@/features/lodging/model/sectionLodgings';
 import { NightCard } from '@/features/lodging/ui/NightCard';
-import { usePlans } from '@/shared/sync';
+import { listNightsToBook } from '@/shared/lodging/nightsToBook';
+import { usePlans, useWorkspace } from '@/shared/sync';
 import { Chip } from '@/shared/ui/Chip';
 import { ChipRow } from '@/shared/ui/ChipRow';
 import type { TripTabProps } from './tripTabProps';
@@ -28,6 +29,7 @@ interface DayFootProps extends Omit<TripTabProps, 'date'> {
 export function DayFoot(props: DayFootProps): ReactNode {
   const { trip, canEdit, day, files, onAddStop, onOpenLodging } = props;
   const { date, title } = day;
+  const workspace = useWorkspace();
   const lodgings = usePlans((plans) => plans.inTrip('lodging', trip.id));
   const shown = getSectionLodgings(date, trip, lodgings);
   const lacksLodging = date !== null && date < trip.endDate && !lodgingForNight(lodgings, date);
@@ -64,7 +66,9 @@ export function DayFoot(props: DayFootProps): ReactNode {
             label="Lodging"
             aria-label={`Add lodging to ${title}`}
             icon="bed-outline"
-            onPress={() => onOpenLodging(newLodgingValues(trip, lodgings, date))}
+            onPress={() =>
+              onOpenLodging(newLodgingValues(trip, listNightsToBook(workspace.plans(), trip), date))
+            }
           />
         )}
         <DocumentChips trip={trip} date={date} onOpen={files.open} />

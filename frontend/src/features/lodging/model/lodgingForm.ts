@@ -1,4 +1,4 @@
-import type { CalendarDate, DateRange } from '@dayfarer/core/dates';
+import { addDays, type CalendarDate, type DateRange } from '@dayfarer/core/dates';
 import { dateSchema, KINDS, type Lodging } from '@dayfarer/core/records';
 import { z } from 'zod';
 import { asRefinement } from '@/shared/ui/form/asRefinement';
@@ -22,15 +22,15 @@ export interface LodgingActions {
   remove(lodging: LodgingEntry): void;
 }
 
-/** A new lodging runs from `checkIn` until the next one begins, or else to the trip's end. */
+/** Covers the night of `checkIn` and the consecutive `nightsToBook` that follow it. */
 export function newLodgingValues(
   trip: DateRange | null,
-  others: readonly LodgingEntry[],
-  checkIn: CalendarDate | undefined = trip?.startDate
+  nightsToBook: readonly CalendarDate[],
+  checkIn: CalendarDate | undefined = nightsToBook[0] ?? trip?.startDate
 ): TypedLodging {
   const blank = { name: '', address: '', confirmationCode: '' };
-  if (!trip || !checkIn) return { ...blank, checkIn: null, checkOut: null };
-  const later = others.map((other) => other.checkIn).filter((date) => date > checkIn);
-  const [checkOut = trip.endDate] = [...later, trip.endDate].sort();
+  if (!checkIn) return { ...blank, checkIn: null, checkOut: null };
+  let checkOut = addDays(checkIn, 1);
+  while (nightsToBook.includes(checkOut)) checkOut = addDays(checkOut, 1);
   return { ...blank, checkIn, checkOut };
 }

@@ -1,7 +1,8 @@
 import type { CalendarDate, DateRange } from '@dayfarer/core/dates';
 import { compareText, countOf } from '@dayfarer/core/text';
-import { nightsWithoutLodging } from '@dayfarer/core/trips';
 import { useState, type ReactNode } from 'react';
+import { listNightsToBook } from '@/shared/lodging/nightsToBook';
+import { usePlans } from '@/shared/sync';
 import { Card } from '@/shared/ui/Card';
 import { ListRow } from '@/shared/ui/ListRow';
 import { SectionHeading } from '@/shared/ui/SectionHeading';
@@ -16,6 +17,8 @@ import { LodgingSheet } from './LodgingSheet';
 import { stayLabel } from './stayLabels';
 
 interface LodgingSectionProps {
+  /** Undefined for a new trip. */
+  tripId: string | undefined;
   /** Null until a new trip has its dates. */
   dates: DateRange | null;
   today: CalendarDate;
@@ -25,6 +28,7 @@ interface LodgingSectionProps {
 }
 
 export function LodgingSection({
+  tripId,
   dates,
   today,
   lodgings,
@@ -32,7 +36,9 @@ export function LodgingSection({
 }: LodgingSectionProps): ReactNode {
   const [opened, setOpened] = useState<LodgingEntry | TypedLodging | null>(null);
   const inOrder = [...lodgings].sort((a, b) => compareText(a.checkIn, b.checkIn));
-  const openNights = dates ? nightsWithoutLodging(dates, lodgings) : [];
+  const openNights = usePlans((plans) =>
+    dates ? listNightsToBook(plans, { ...dates, id: tripId }, lodgings) : []
+  );
   if (!actions && lodgings.length === 0) return null;
 
   return (
@@ -56,7 +62,7 @@ export function LodgingSection({
             title="Add lodging"
             tone="brandText"
             strong
-            onPress={() => setOpened(newLodgingValues(dates, lodgings, openNights[0]))}
+            onPress={() => setOpened(newLodgingValues(dates, openNights))}
           />
         )}
       </Card>

@@ -14,14 +14,14 @@ interface NightCardProps {
 }
 
 export function NightCard({ lodging, date, onPress }: NightCardProps): ReactNode {
-  const { address, checkIn } = lodging;
+  const { name, address, checkIn } = lodging;
   return (
     <View className="mb-2 overflow-hidden rounded-card border border-dashed border-edge/50">
       <LodgingRow
         lodging={lodging}
         when={date ? nightLabel(lodging, date) : stayLabel(lodging)}
         showsCode={date === null || date === checkIn}
-        endControl={address !== '' && <DirectionsButton to={{ text: address }} />}
+        endControl={<DirectionsButton to={{ text: address || name }} />}
         onPress={onPress}
       />
     </View>

@@ -1,6 +1,6 @@
 import { minutesOfDay, type CalendarDate, type ClockTime } from '@dayfarer/core/dates';
 import type { ItineraryItem } from '@dayfarer/core/records';
-import { kmBetweenStops, stopsOn } from '@dayfarer/core/trips';
+import { kmBetweenStops, listOvernightArrivals, stopsOn } from '@dayfarer/core/trips';
 
 /** How long a stop with no length of its own stays under way, for someone who runs late. */
 const USUAL_STOP_MIN = 30;
@@ -46,9 +46,7 @@ export function liveDay(
 }
 
 function dayStops(items: readonly ItineraryItem[], date: CalendarDate): DayStop[] {
-  const arriving = items.filter(
-    ({ ride, dayDate, arrivalDate }) => ride && arrivalDate === date && dayDate && dayDate < date
-  );
+  const arriving = listOvernightArrivals(items, date);
   return [
     ...arriving.map((item) => ({ item, time: item.arrivalTime, isArrival: true })),
     ...stopsOn(items, date).map((item) => ({ item, time: item.time, isArrival: false })),

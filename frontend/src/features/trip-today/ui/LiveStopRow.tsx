@@ -11,6 +11,7 @@ import { useTimeColumnWidth } from '@/shared/stops/useTimeColumnWidth';
 import { factsLine } from '@/shared/ui/factsLine';
 import { Text } from '@/shared/ui/Text';
 import type { Tone } from '@/shared/ui/tones';
+import { buildDepartureQuery } from '../model/departureQuery';
 import type { LiveStop } from '../model/liveDay';
 import { TripRow } from './TripRow';
 
@@ -32,7 +33,7 @@ export function LiveStopRow({ stop, onPress }: { stop: LiveStop; onPress: () => 
       marked={status === 'next'}
       strong={status === 'next'}
       tone={status === 'over' ? 'quiet' : 'text'}
-      title={item.title}
+      title={stop.isArrival ? `Arrival: ${item.title}` : item.title}
       subtitle={factsOf(stop)}
       leading={
         <View className="-mr-3" style={{ width: timeWidth }}>
@@ -51,7 +52,8 @@ export function LiveStopRow({ stop, onPress }: { stop: LiveStop; onPress: () => 
 /** The way to a ride leads to where it leaves from. */
 function wheretoOf({ item, status, isArrival }: LiveStop): Whereto | null {
   if (isArrival || status === 'over' || status === 'later') return null;
-  if (item.ride) return item.fromName ? { text: item.fromName } : null;
+  if (item.ride)
+    return item.fromName ? { text: buildDepartureQuery(item.ride, item.fromName) } : null;
   if (!item.placeName && !hasCoordinates(item)) return null;
   return { text: item.placeName || item.title, lat: item.lat, lng: item.lng };
 }
@@ -70,7 +72,6 @@ function factsOf(stop: LiveStop): ReactNode {
 }
 
 function arrivalOf({ item, isArrival }: LiveStop): string | null {
-  if (isArrival) return 'Arrival';
-  if (!item.ride || !item.arrivalTime) return null;
+  if (isArrival || !item.ride || !item.arrivalTime) return null;
   return ['Arrives', formatTime(item.arrivalTime), arrivalDayMark(item)].filter(Boolean).join(' ');
 }

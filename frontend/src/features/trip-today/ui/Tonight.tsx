@@ -3,9 +3,9 @@ import type { Lodging } from '@dayfarer/core/records';
 import { lodgingForNight } from '@dayfarer/core/trips';
 import type { ReactNode } from 'react';
 import { formatDate } from '@/shared/format/dates';
+import { listNightsToBook } from '@/shared/lodging/nightsToBook';
 import { DirectionsButton } from '@/shared/maps/DirectionsButton';
 import { usePlans } from '@/shared/sync';
-import { nightsToBook } from '../model/nightsToBook';
 import type { TripDayProps } from './tripDayProps';
 import { TripRow } from './TripRow';
 
@@ -19,7 +19,7 @@ interface TonightProps extends TripDayProps {
 /** The lodging to leave today, and the one to sleep at. */
 export function Tonight({ trip, today, onOpen, onBook }: TonightProps): ReactNode {
   const lodgings = usePlans((plans) => plans.inTrip('lodging', trip.id));
-  const needsBooking = usePlans((plans) => nightsToBook(plans, trip).includes(today));
+  const needsBooking = usePlans((plans) => listNightsToBook(plans, trip).includes(today));
   const leaving = lodgings.find(({ checkOut }) => checkOut === today);
   const staying = lodgingForNight(lodgings, today);
   const checkOut = ({ checkOut: date }: Lodging): string =>
@@ -40,7 +40,7 @@ export function Tonight({ trip, today, onOpen, onBook }: TonightProps): ReactNod
           icon="bed-outline"
           title={staying.name}
           subtitle={`Tonight · check out ${checkOut(staying)}`}
-          endControl={staying.address !== '' && <DirectionsButton to={{ text: staying.address }} />}
+          endControl={<DirectionsButton to={{ text: staying.address || staying.name }} />}
           code={
             staying.checkIn === today
               ? { text: staying.confirmationCode, indent: ICON_COLUMN_PX }
