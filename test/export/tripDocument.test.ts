@@ -44,6 +44,13 @@ test('marks a flight that lands the day before it leaves', async () => {
   expect(renderTripDocument(getRecords(), ['itinerary'])).toMatch(/Arrives [^<]*:25[^<]* −1 day/);
 });
 
+test('lists an overnight flight’s arrival on the day that it lands', async () => {
+  const { addRecord, getRecords } = await createOfflineTrip();
+  const dates = { dayDate: '2027-04-15', arrivalDate: '2027-04-16' };
+  addRecord('itineraryItem', { title: 'Flight to Osaka', ride: 'flight', ...dates });
+  expect(renderTripDocument(getRecords(), ['itinerary'])).toMatch(/Day 2.*Arrival.*to Osaka/s);
+});
+
 test('lists items outside the trip’s dates under Unscheduled', async () => {
   const { addRecord, getRecords } = await createOfflineTrip();
   addRecord('itineraryItem', { title: 'Nara', dayDate: '2027-04-20' });

@@ -50,6 +50,14 @@ describe('calendar import', () => {
     expect(await screen.findByRole('button', { name: 'Move Dinner' })).toBeOnTheScreen();
   });
 
+  test('Set all applies one time zone to every UTC event', async () => {
+    const call = { ...DINNER, importKey: randomUUID(), title: 'Call' };
+    await pickFile({ body: { ...EMPTY_CALENDAR, items: [DINNER, call] } });
+    await pressControl('Set all');
+    await pressControl(/^Home/, 'radio');
+    expect(await screen.findAllByText('Home (UTC) time')).toHaveLength(2);
+  });
+
   test('reports a calendar with no events', async () => {
     await pickFile({ body: EMPTY_CALENDAR });
     expect(await screen.findByText('No events to add')).toBeOnTheScreen();
@@ -107,6 +115,16 @@ describe('export', () => {
       { name: 'Kyoto expenses.csv', content: expect.stringContaining('Rail pass') },
     ];
     await waitFor(() => expect(files.handedOver).toMatchObject(expected));
+  });
+
+  test('warns that the archive omits changes that the server refused', async () => {
+    const refused = [{ index: 0, code: 'invalid', message: 'Refused.' }];
+    await renderApp({
+      path: 'settings',
+      arrange: ({ write }) => void write.create('task', { title: 'Pack' }),
+      answers: { 'POST /sync/push': { body: { refused } } },
+    });
+    expect(await screen.findByText(/archive will leave them out/)).toBeOnTheScreen();
   });
 
   test('disables account deletion while the archive downloads', async () => {

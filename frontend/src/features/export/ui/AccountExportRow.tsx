@@ -25,7 +25,7 @@ export function AccountExportRow({ onOpenSync }: { onOpenSync: () => void }): Re
         <Banner
           tint="warn"
           message="Some changes or files have not synced, so the archive will leave them out."
-          action={{ label: 'See which', onPress: onOpenSync }}
+          action={{ label: 'Open Sync', onPress: onOpenSync }}
           className="mx-3.5 mb-3"
         />
       )}

@@ -4,6 +4,7 @@ import { countOf } from '@dayfarer/core/text';
 import {
   arrivalDayMark,
   destinationOn,
+  listOvernightArrivals,
   lodgingForNight,
   staysOf,
   stopsOn,
@@ -18,7 +19,10 @@ import { safeHtml, type HtmlContent, type SafeHtml } from './html';
 export function renderItinerary({ trip, destinations, lodgings, items }: TripRecords): HtmlContent {
   const stays = staysOf(trip, destinations);
   const days = datesIn(trip).map((date) => {
-    const itemRows = stopsOn(items, date).map((item) => renderItem(item));
+    const itemRows = [
+      ...listOvernightArrivals(items, date).map(renderArrival),
+      ...stopsOn(items, date).map((item) => renderItem(item)),
+    ];
     const lodging = lodgingForNight(lodgings, date);
     return [
       renderDayHeading(trip, date, destinationOn(stays, date)?.name),
@@ -59,6 +63,13 @@ function renderItem(item: ItineraryItem, dateLabel?: string | null): SafeHtml {
       renderDetails(note),
     ],
     renderCode(item.confirmationCode)
+  );
+}
+
+function renderArrival({ arrivalTime, title, toName }: ItineraryItem): SafeHtml {
+  return renderRow(
+    arrivalTime && safeHtml`<b>${formatTime(arrivalTime)}</b>`,
+    safeHtml`<b>Arrival</b>${renderDetails(toName, title)}`
   );
 }
 
