@@ -65,6 +65,26 @@ test('a part payment lowers the balance and can be undone', async () => {
   expect(await screen.findByText('You are owed €9.00')).toBeOnTheScreen();
 });
 
+test('a part payment is listed in both people’s figures', async () => {
+  await openTrip('settle-up');
+  await press('Record: Ben pays you');
+  type('Amount', '4');
+  await press('Record payment');
+  expect(await screen.findByText(/share\s€9.00, got\sback\s€4.00/)).toBeOnTheScreen();
+  expect(screen.getByText(/share\s€9.00, paid\sback\s€4.00/)).toBeOnTheScreen();
+});
+
+test('a suggested payment follows the currency and rate until its amount is typed', async () => {
+  await openTrip('settle-up');
+  await press('Record: Ben pays you');
+  await press(/^Currency/);
+  await press(/JPY/, 'radio');
+  expect(await screen.findByDisplayValue('1500')).toBeOnTheScreen();
+  type('Amount', '1000');
+  type('Exchange rate', '0.005');
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1000');
+});
+
 test('nobody can pay themselves', async () => {
   await openTrip('settle-up');
   await press('Record: Ben pays you');

@@ -51,6 +51,11 @@ export function homeValueOf(price: Price, homeCurrency: string): Big | null {
   return rate === null ? null : new Big(price.amount).times(rate);
 }
 
+/** The amount in `currency` that is worth `homeAmount`, rounded to the currency's decimals. */
+export function convertFromHome(homeAmount: string, rateToHome: string, currency: string): string {
+  return roundMoney(new Big(homeAmount).div(rateToHome), currency);
+}
+
 export function spendingOf<Item extends Cost>(
   expenses: readonly Item[],
   homeCurrency: string

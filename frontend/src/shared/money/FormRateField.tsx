@@ -1,12 +1,11 @@
 import { INVERSE_PREFIX } from '@dayfarer/core/money';
 import type { ReactNode } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
-import { formatRate } from '@/shared/format/money';
 import type { Binding } from '@/shared/ui/form/useBoundField';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
-import { readTypedRate } from './typedMoney';
+import { formatRateHint } from './rateHint';
 
 interface RateFieldProps {
   /** The rate is what one unit of `from` is worth in `to`. */
@@ -38,7 +37,6 @@ export function FormRateField<Values extends FieldValues, Name extends FieldPath
   const prefix = text.startsWith(INVERSE_PREFIX) ? INVERSE_PREFIX : '';
   const digits = text.slice(prefix.length);
   const [one, many] = prefix ? [to, from] : [from, to];
-  const reading = readTypedRate(digits);
 
   return (
     <TextField
@@ -51,9 +49,7 @@ export function FormRateField<Values extends FieldValues, Name extends FieldPath
       onChangeText={(typed) => onChange(prefix + typed)}
       onBlur={onBlur}
       error={fieldState.error?.message}
-      hint={
-        reading.ok ? formatRate(reading.value, one, many) : `What is 1 ${one} worth in ${many}?`
-      }
+      hint={formatRateHint(digits, one, many)}
       trailing={
         <>
           <Text variant="secondary">{`${many} per ${one}`}</Text>

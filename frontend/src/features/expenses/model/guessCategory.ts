@@ -11,7 +11,7 @@ const CLUES: [Category, string][] = [
   ],
   [
     'food',
-    'breakfast brunch lunch dinner coffee cafe snack drink beer wine bar restaurant groceries',
+    'breakfast brunch lunch dinner coffee cafe snack drink beer wine bar restaurant groceries supermarket bakery pizza burger sandwich sushi ramen noodles tapas',
   ],
   ['activity', 'museum tour ticket entry show concert temple castle gallery zoo lesson spa'],
   ['lodging', 'hotel hostel motel guesthouse apartment campsite camping room'],

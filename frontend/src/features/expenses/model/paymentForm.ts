@@ -21,7 +21,7 @@ export const paymentFormSchema = priceFormSchema
 /** A suggested payment, or just two people when the user starts one of their own. */
 export type PaymentDraft = Omit<Payment, 'amount'> & { amount: string | null };
 
-type PaymentValues = z.input<typeof paymentFormSchema>;
+export type PaymentValues = z.input<typeof paymentFormSchema>;
 
 export function paymentValues(
   payment: PaymentDraft | Settlement,

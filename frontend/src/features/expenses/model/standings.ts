@@ -5,10 +5,12 @@ import type { TripCosts } from './useTripCosts';
 /** Where one person stands, in the home currency. */
 export interface Standing {
   person: Person;
-  /** For expenses; payments between people count only in the balance. */
+  /** Expenses only, without payments between people. */
   paid: string;
   /** What the trip has cost them. */
   share: string;
+  /** Payments made minus payments received. */
+  netPayments: string;
   balance: string;
 }
 
@@ -27,6 +29,7 @@ export function standingsOf(
       paid,
       // Derived from the other two, so that the three agree to the cent.
       share: amountLeft(paid, [amountIn(beforePayments)], homeCurrency),
+      netPayments: amountLeft(amountIn(balances), [amountIn(beforePayments)], homeCurrency),
       balance: amountIn(balances),
     };
   });

@@ -16,6 +16,7 @@ import { useToast } from '@/shared/ui/useToast';
 import { paymentFormSchema, paymentValues, type PaymentDraft } from '../model/paymentForm';
 import { personOptions } from '../model/people';
 import { useRecheck } from '../model/useRecheck';
+import { useSuggestedAmount } from '../model/useSuggestedAmount';
 import { usePeople } from '../model/useTripCosts';
 import { HomeValue } from './HomeValue';
 import { PriceFields } from './PriceFields';
@@ -39,6 +40,7 @@ export function PaymentSheet({ trip, payment, onClose }: PaymentSheetProps): Rea
   const person = { control: form.control, options: personOptions(usePeople(trip.id)) };
   const isRecorded = 'id' in payment;
   useRecheck(form);
+  useSuggestedAmount(form, isRecorded ? null : payment.amount);
 
   const save = form.handleSubmit((fields) => {
     if (isRecorded) {

@@ -41,8 +41,14 @@ export function Standings({ standings, ...shared }: StandingsProps): ReactNode {
   );
 }
 
+function formatNetPayments(netPayments: string, currency: string): string {
+  if (signOf(netPayments) === 0) return '';
+  const verb = signOf(netPayments) > 0 ? 'paid' : 'got';
+  return `, ${verb}\u00a0back\u00a0${formatAmount(withoutSign(netPayments), currency)}`;
+}
+
 function StandingRow(props: Standing & Omit<StandingsProps, 'standings'>): ReactNode {
-  const { person, paid, share, balance, currency, onOpenCompanion } = props;
+  const { person, paid, share, netPayments, balance, currency, onOpenCompanion } = props;
   const sign = signOf(balance);
   const open = formatAmount(withoutSign(balance), currency);
   const status = { 1: `${open} to get back`, 0: 'Settled', [-1]: `${open} to pay` }[sign];
@@ -56,6 +62,7 @@ function StandingRow(props: Standing & Omit<StandingsProps, 'standings'>): React
             {status}
           </Text>
           {`\nPaid\u00a0${formatAmount(paid, currency)}, share\u00a0${formatAmount(share, currency)}`}
+          {formatNetPayments(netPayments, currency)}
         </>
       }
       leading={<Avatar name={person.name} />}
