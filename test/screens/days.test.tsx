@@ -124,6 +124,18 @@ test('a task due during a trip moves after it', async () => {
   expect(screen.queryByText('Dentist')).toBeNull();
 });
 
+test('one of several tasks due during a trip moves alone', async () => {
+  await renderApp({
+    arrange({ write }) {
+      for (const title of ['Dentist', 'Pay rent']) write.create('task', { title, dueDate: TODAY });
+      return { path: `trips/${write.create('trip', TRIP)}/to-dos` };
+    },
+  });
+  await press('Move Dentist after the trip');
+  expect(screen.queryByText('Dentist')).toBeNull();
+  expect(screen.getByText('Pay rent')).toBeOnTheScreen();
+});
+
 test('Profile leads to Settings, where the theme is chosen', async () => {
   await renderApp({ path: 'profile' });
   await press('Settings');

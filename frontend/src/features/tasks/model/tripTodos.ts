@@ -4,6 +4,8 @@ import { dateSchema, type Task, type Trip } from '@dayfarer/core/records';
 import { countOf } from '@dayfarer/core/text';
 import type { Plans, Workspace } from '@/shared/sync';
 
+const LEAD_OPTIONS_DAYS = [0, 1, 2, 3, 7, 14, 30, 60];
+
 export function tripOf({ forTripId }: Task, plans: Plans): Trip | undefined {
   return forTripId ? plans.find('trip', { id: forTripId }) : undefined;
 }
@@ -50,6 +52,15 @@ export function datesAround(
     before: trip.startDate > today ? addDays(trip.startDate, -1) : null,
     after: trip.endDate < today ? today : addDays(trip.endDate, 1),
   };
+}
+
+/** Days before departure, without those that would make a to-do overdue. Always includes 0. */
+export function listLeadOptions(
+  { startDate }: Pick<Trip, 'startDate'>,
+  today: CalendarDate
+): number[] {
+  const maxDays = Math.max(daysBetween(today, startDate), 0);
+  return LEAD_OPTIONS_DAYS.filter((days) => days <= maxDays);
 }
 
 export function describeLead(daysBefore: number): string {

@@ -2,10 +2,9 @@ import { addDays, type CalendarDate } from '@dayfarer/core/dates';
 import type { Trip } from '@dayfarer/core/records';
 import type { ReactNode } from 'react';
 import { formatDate } from '@/shared/format/dates';
+import { useToday } from '@/shared/time/useToday';
 import { PickerField } from '@/shared/ui/PickerField';
-import { describeLead, linkTo } from '../model/tripTodos';
-
-const USUAL_LEADS = [0, 1, 2, 3, 7, 14, 30, 60];
+import { describeLead, linkTo, listLeadOptions } from '../model/tripTodos';
 
 interface LeadFieldProps {
   trip: Trip;
@@ -18,7 +17,8 @@ interface LeadFieldProps {
 /** A to-do's date, picked as so many days before departure. */
 export function LeadField({ trip, dueDate, onChange, ...field }: LeadFieldProps): ReactNode {
   const { daysBeforeTrip } = linkTo(trip, dueDate);
-  const options = USUAL_LEADS.map((days) => {
+  const today = useToday();
+  const options = listLeadOptions(trip, today).map((days) => {
     const date = addDays(trip.startDate, -days);
     return { value: date, label: describeLead(days), detail: formatDate(date) };
   });

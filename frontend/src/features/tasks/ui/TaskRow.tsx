@@ -24,6 +24,8 @@ export interface TaskRowContext {
   /** The date and the trip that the list is about, which its rows need not repeat. */
   listDate?: CalendarDate;
   listTripId?: string;
+  /** Returns controls that replace the subtask toggle of `task`, or null to keep it. */
+  renderActions?: (task: Task) => ReactNode;
   onOpen: (taskId: string) => void;
 }
 
@@ -34,7 +36,7 @@ interface TaskRowProps extends TaskRowContext {
 }
 
 export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
-  const { taskId, expanded, onOpen, onToggle } = props;
+  const { taskId, expanded, renderActions, onOpen, onToggle } = props;
   const { tick, remove } = useTaskActions();
   const task = usePlans((plans) => plans.find('task', { id: taskId }));
   const subtasks = usePlans((plans) => plans.subtasksOf(taskId));
@@ -60,7 +62,8 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
             />
           }
           endControl={
-            hasSubtasks && (
+            renderActions?.(task) ??
+            (hasSubtasks && (
               <IconButton
                 icon={expanded ? 'chevron-up' : 'chevron-down'}
                 size={20}
@@ -68,7 +71,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
                 label={`${expanded ? 'Hide' : 'Show'} subtasks of ${task.title}`}
                 onPress={() => onToggle(task.id)}
               />
-            )
+            ))
           }
           testID="tasks-list-row"
         />

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import type { Task, Trip } from '@dayfarer/core/records';
 import { countOf } from '@dayfarer/core/text';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { usePlans } from '@/shared/sync';
 import { Chip } from '@/shared/ui/Chip';
 import { ChipRow } from '@/shared/ui/ChipRow';
@@ -11,6 +11,7 @@ import { useJustTicked } from '../model/justTicked';
 import { doneShare, inListOrder } from '../model/taskLists';
 import { datesAround, tasksDuring } from '../model/tripTodos';
 import { useTaskActions } from '../model/useTaskActions';
+import { MoveTaskButtons } from './MoveTaskButtons';
 import { TaskList } from './TaskList';
 
 interface TripTodosProps {
@@ -25,6 +26,14 @@ export function TripTodos({ trip, today, onOpen, onAdd }: TripTodosProps): React
   const todos = usePlans((plans) => plans.tasksForTrip(trip.id));
   const clashing = usePlans((plans) => tasksDuring(trip, plans.openTasks()));
 
+  const renderActions = useCallback(
+    (task: Task) =>
+      clashing.length > 1 && clashing.includes(task) ? (
+        <MoveTaskButtons task={task} {...datesAround(trip, today)} />
+      ) : null,
+    [clashing, trip, today]
+  );
+
   const invitation = (
     <EmptyState
       icon="checkbox-marked-circle-plus-outline"
@@ -38,6 +47,7 @@ export function TripTodos({ trip, today, onOpen, onAdd }: TripTodosProps): React
     <TaskList
       today={today}
       listTripId={trip.id}
+      renderActions={renderActions}
       onOpen={onOpen}
       header={todos.length === 0 ? invitation : undefined}
       sections={[
@@ -68,9 +78,19 @@ function ClashingHeading({ trip, today, tasks }: ClashingHeadingProps): ReactNod
       <SectionHeading title="Due while you’re away" detail={countOf(tasks.length, 'task')} />
       <ChipRow className="pb-3">
         {before && (
-          <Chip label="Move before the trip" tint="brand" onPress={() => move(tasks, before)} />
+          <Chip
+            label={tasks.length > 1 ? 'Move all before' : 'Move before the trip'}
+            icon="calendar-arrow-left"
+            tint="brand"
+            onPress={() => move(tasks, before)}
+          />
         )}
-        <Chip label="Move after the trip" tint="brand" onPress={() => move(tasks, after)} />
+        <Chip
+          label={tasks.length > 1 ? 'Move all after' : 'Move after the trip'}
+          icon="calendar-arrow-right"
+          tint="brand"
+          onPress={() => move(tasks, after)}
+        />
       </ChipRow>
     </>
   );
