@@ -59,7 +59,7 @@ describe('time zones', () => {
 
   test('a flight between destinations leaves in the previous one’s zone', async () => {
     const { add, importFile, listItems } = await createFixture();
-    add('destination', { name: 'Hanoi', tz: 'Asia/Bangkok', arrivalDate: '2027-04-07' });
+    add('destination', { name: 'Hanoi', tz: 'Asia/Bangkok', arrivalDate: '2027-04-07', order: 1 });
     const times = ['DTSTART:20270407T020000Z', 'DTEND:20270407T070000Z'];
     await importFile(vcalendar(vevent(...times, 'SUMMARY:Flight VN 331 KIX-HAN')));
     expect(listItems()).toMatchObject([{ time: '11:00', arrivalTime: '14:00' }]);

@@ -106,12 +106,13 @@ test('a stay that begins before the trip keeps its check-in date', async () => {
   expect(lodgings).toMatchObject([{ checkIn: '2027-04-05' }]);
 });
 
-test('a description is kept as the note of a check-in stop', async () => {
-  const { items } = await parseEvents([createAllDayEvent('Stay at Casa Azul', 'Door code 4711')]);
-  expect(items).toMatchObject([
-    { title: 'Check-in: Casa Azul', note: 'Door code 4711', arrivalDate: null },
-  ]);
-});
+test.each(['Door code 4711', 'Booking reference K4M9TW ring twice'])(
+  'the description "%s" is kept as the note of a check-in stop',
+  async (note) => {
+    const { items } = await parseEvents([createAllDayEvent('Stay at Casa Azul', note)]);
+    expect(items).toMatchObject([{ title: 'Check-in: Casa Azul', note, arrivalDate: null }]);
+  }
+);
 
 describe('separate check-in and check-out events', () => {
   const CHECK_IN = vevent('DTSTART:20270405T150000', 'SUMMARY:Check-in: Casa Azul');

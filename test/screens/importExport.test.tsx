@@ -54,7 +54,7 @@ describe('calendar import', () => {
     const call = { ...DINNER, importKey: randomUUID(), title: 'Call' };
     await pickFile({ body: { ...EMPTY_CALENDAR, items: [DINNER, call] } });
     await pressControl('Set all');
-    await pressControl(/^Home/, 'radio');
+    fireEvent.press(await screen.findByRole('radio', { name: /^Home/ }));
     expect(await screen.findAllByText('Home (UTC) time')).toHaveLength(2);
   });
 

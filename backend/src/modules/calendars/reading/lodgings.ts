@@ -19,6 +19,7 @@ import {
 const MINUTES_PER_DAY = 24 * 60;
 const TYPICAL_CHECK_IN_TIME = '15:00';
 const TYPICAL_CHECK_OUT_TIME = '11:00';
+const LABEL_ONLY = /^[\p{L} ]{0,25}[.:# ]{0,4}$/u;
 
 interface LodgingExtraction {
   items: ImportedItem[];
@@ -128,7 +129,9 @@ function resolveLocalStart(
 
 function hasNoteBeyondCode({ note, confirmationCode }: ImportedItem): boolean {
   const isCodeOnly =
-    confirmationCode !== '' && /^[\p{L} ]*[.:# ]*$/u.test(note.replace(confirmationCode, ''));
+    confirmationCode !== '' &&
+    note.endsWith(confirmationCode) &&
+    LABEL_ONLY.test(note.slice(0, -confirmationCode.length));
   return note !== '' && !isCodeOnly;
 }
 
