@@ -38,20 +38,26 @@ export function createLocalBilling({
     readJson(storage, STORAGE_KEY, localSubscriptionSchema);
 
   async function status(): Promise<Purchase | null> {
-    const held = await read();
-    if (!held) return null;
+    const subscription = await read();
+    if (!subscription) return null;
     return {
-      planId: held.planId,
-      receipt: writeReceipt(held),
-      isActive: held.endsAtMs > Date.now(),
+      planId: subscription.planId,
+      receipt: writeReceipt(subscription),
+      isActive: subscription.endsAtMs > Date.now(),
     };
   }
 
-  async function moveEnd(endFor: (held: LocalSubscription) => number): Promise<void> {
-    const held = await read();
-    if (!held) return;
-    const moved = { ...held, endsAtMs: endFor(held), revision: held.revision + 1 };
-    await writeJson(storage, STORAGE_KEY, moved);
+  async function updateEndTime(
+    getEndTime: (subscription: LocalSubscription) => number
+  ): Promise<void> {
+    const subscription = await read();
+    if (!subscription) return;
+    const updated = {
+      ...subscription,
+      endsAtMs: getEndTime(subscription),
+      revision: subscription.revision + 1,
+    };
+    await writeJson(storage, STORAGE_KEY, updated);
   }
 
   return {
@@ -59,7 +65,7 @@ export function createLocalBilling({
     async purchase(planId) {
       if (outcome === 'fail') throw new Error('The payment was declined.');
       if (outcome === 'cancel') return null;
-      const endsAtMs = Date.now() + periodMsOf(planId);
+      const endsAtMs = Date.now() + getPeriodMs(planId);
       await writeJson(storage, STORAGE_KEY, { id: newId(), planId, endsAtMs, revision: 1 });
       return status();
     },
@@ -69,12 +75,16 @@ export function createLocalBilling({
     setOutcome(next) {
       outcome = next;
     },
-    renew: () => moveEnd((held) => Math.max(held.endsAtMs, Date.now()) + periodMsOf(held.planId)),
-    lapse: () => moveEnd(() => 0),
+    renew: () =>
+      updateEndTime(
+        (subscription) =>
+          Math.max(subscription.endsAtMs, Date.now()) + getPeriodMs(subscription.planId)
+      ),
+    lapse: () => updateEndTime(() => 0),
   };
 }
 
-function periodMsOf(planId: string): number {
+function getPeriodMs(planId: string): number {
   const plan = PLANS.find(({ id }) => id === planId);
   if (!plan) throw new Error(`The local store has no plan "${planId}".`);
   return PERIOD_MS[plan.period];

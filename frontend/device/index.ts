@@ -5,7 +5,7 @@ import { readApiUrl } from './apiUrl';
 import { files } from './files';
 import { haptics } from './haptics';
 import { createNotifications } from './notifications';
-import { presence } from './presence';
+import { deviceStatus } from './deviceStatus';
 import { storage } from './storage';
 import { tabs } from './tabs';
 import { token } from './token';
@@ -17,7 +17,7 @@ export function createDeviceServices(apiUrl: string = readApiUrl()): AppServices
     files,
     tabs,
     token,
-    presence,
+    deviceStatus,
     notifications: createNotifications(),
     haptics,
     newId: () => idFromRandomBytes(getRandomValues(new Uint8Array(16))),

@@ -1,7 +1,7 @@
-import type { Presence } from '../src/shared/services';
+import type { DeviceStatus } from '../src/shared/services';
 
 // In Chromium, NetInfo follows the connection's type instead of these events, and misses reconnects.
-export const onNetworkChange: Presence['onNetworkChange'] = (listener) => {
+export const onNetworkChange: DeviceStatus['onNetworkChange'] = (listener) => {
   const subscription = new AbortController();
   const { signal } = subscription;
   window.addEventListener('online', () => listener(true), { signal });

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import {
-  parseStored,
+  parseStoredJson,
   reminderSchema,
   type NotificationService,
   type Reminder,
@@ -26,7 +26,7 @@ export function createNotifications(): NotificationService {
     cancel: (taskId) => Notifications.cancelScheduledNotificationAsync(taskId),
     async pending() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return requests.flatMap((request) => reminderIn(request) ?? []);
+      return requests.flatMap((request) => parseReminder(request) ?? []);
     },
     async clear() {
       await Notifications.cancelAllScheduledNotificationsAsync();
@@ -82,7 +82,7 @@ async function schedule(
 
 function onOpen(listener: (reminder: Reminder) => void): () => void {
   function report(response: Notifications.NotificationResponse | null): void {
-    const reminder = response && reminderIn(response.notification.request);
+    const reminder = response && parseReminder(response.notification.request);
     if (!reminder) return;
     Notifications.clearLastNotificationResponse();
     listener(reminder);
@@ -93,7 +93,7 @@ function onOpen(listener: (reminder: Reminder) => void): () => void {
   return () => subscription.remove();
 }
 
-function reminderIn({ content }: Notifications.NotificationRequest): Reminder | null {
+function parseReminder({ content }: Notifications.NotificationRequest): Reminder | null {
   const stored = content.data?.reminder;
-  return typeof stored === 'string' ? parseStored(stored, reminderSchema) : null;
+  return typeof stored === 'string' ? parseStoredJson(stored, reminderSchema) : null;
 }

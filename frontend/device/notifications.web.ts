@@ -1,7 +1,7 @@
 import type { NotificationService, Permission, Reminder } from '../src/shared/services';
 
-// Timers stand still while a computer sleeps, so a long wait is made of short ones.
-const LONGEST_WAIT_MS = 30_000;
+// Timers pause while the computer sleeps, so a long delay is split into short ones.
+const MAX_TIMER_DELAY_MS = 30_000;
 
 /** Reminders as timers of the open page, shown through the browser's Notification API. */
 export function createNotifications(): NotificationService {
@@ -11,17 +11,17 @@ export function createNotifications(): NotificationService {
   const otherTabs = new BroadcastChannel('dayfarer-clear-reminders');
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function waitForNext(): void {
+  function startTimer(): void {
     clearTimeout(timer);
     if (pending.size === 0) return;
     const waits = [...pending.values()].map(({ fireAt }) => fireAt - Date.now());
-    timer = setTimeout(ringDue, Math.min(LONGEST_WAIT_MS, ...waits));
+    timer = setTimeout(showDueReminders, Math.min(MAX_TIMER_DELAY_MS, ...waits));
   }
 
-  function ringDue(): void {
+  function showDueReminders(): void {
     const due = [...pending.values()].filter(({ fireAt }) => fireAt <= Date.now());
     for (const { taskId } of due) pending.delete(taskId);
-    waitForNext();
+    startTimer();
     due.forEach(show);
   }
 
@@ -49,7 +49,7 @@ export function createNotifications(): NotificationService {
     ringsWhileClosed: false,
     async schedule(taskId, fireAt, content) {
       pending.set(taskId, { taskId, fireAt, content });
-      waitForNext();
+      startTimer();
     },
     cancel: async (taskId) => void pending.delete(taskId),
     pending: async () => [...pending.values()],

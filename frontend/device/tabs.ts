@@ -1,3 +1,3 @@
-import { createSingleTab, type Tabs } from '../src/shared/services';
+import { createSingleTabCoordinator, type TabCoordinator } from '../src/shared/services';
 
-export const tabs: Tabs = createSingleTab();
+export const tabs: TabCoordinator = createSingleTabCoordinator();

@@ -1,15 +1,15 @@
-import { createLine, type Tabs } from '../src/shared/services';
+import { createMutex, type TabCoordinator } from '../src/shared/services';
 
 const NAME = 'dayfarer';
 const channel = new BroadcastChannel(NAME);
 
-export const tabs: Tabs = {
+export const tabs: TabCoordinator = {
   // Plain HTTP has no locks. Tabs that then collide pull afresh, and lose no edit.
-  exclusive: window.isSecureContext
+  runExclusive: window.isSecureContext
     ? async (work) => navigator.locks.request(NAME, work)
-    : createLine(),
-  announce: () => channel.postMessage(null),
-  onAnnouncement(listener) {
+    : createMutex(),
+  broadcastStorageChange: () => channel.postMessage(null),
+  onStorageChange(listener) {
     channel.addEventListener('message', listener);
     return () => channel.removeEventListener('message', listener);
   },

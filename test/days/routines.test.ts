@@ -68,7 +68,7 @@ test('devices on either side of midnight have nothing more to write', async () =
     open(phone, TUESDAY);
   }
   open(tablet, MONDAY);
-  expect([phone.state().waitingCount, tablet.state().waitingCount]).toEqual([0, 0]);
+  expect([phone.state().pendingCount, tablet.state().pendingCount]).toEqual([0, 0]);
 });
 
 test('a deleted task is not made again', async () => {

@@ -126,7 +126,7 @@ describe('trip to-dos', () => {
     for (const device of [phone, tablet]) {
       followTrips(device);
       expect(find(device, id).dueDate).toBe('2027-04-26');
-      expect(device.state().waitingCount).toBe(0);
+      expect(device.state().pendingCount).toBe(0);
     }
   });
 

@@ -60,7 +60,7 @@ async function createFixture(name: string | undefined) {
   HeadlessApp.stopAll();
 
   const { storage, files } = app.device;
-  const copies = [...(await files.folderOf(user.id).list())];
+  const copies = [...(await files.getAccountDirectory(user.id).list())];
   await writeJson('device.json', {
     values: Object.fromEntries(storage.values),
     files: Object.fromEntries(

@@ -148,7 +148,7 @@ describeRelease('after a restore from a backup', (server) => {
       const user = await server.signIn();
       await user.save(task, trip);
       app = await HeadlessApp.start(server, user);
-      app.device.presence.setForeground(false);
+      app.device.deviceStatus.setForeground(false);
       await user.save(edit(task, { title: 'Renamed' }), edit(trip, { deleted: true }));
     });
 
@@ -217,7 +217,7 @@ describeRelease('after a restore from a backup', (server) => {
       await member.save(expense);
       ownerApp = await HeadlessApp.start(server, owner);
       // In the background it misses the file, which then exists only on the member's device.
-      ownerApp.device.presence.setForeground(false);
+      ownerApp.device.deviceStatus.setForeground(false);
       await ownerApp.syncUntilIdle();
       memberApp = await HeadlessApp.start(server, member);
       attachment = await memberApp.attachPdf(trip.id, pdfBytes());

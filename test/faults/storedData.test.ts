@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
-import { markFormat } from '@/shared/session/accountStorage';
+import { writeFormatVersion } from '@/shared/session/accountStorage';
 import { LOOPBACK, portOf } from '../../dev/ports';
 import { TestUser } from '../support/apiClient';
 import { createTestDatabase } from '../support/database';
@@ -26,7 +26,7 @@ const fixtures = readdirSync(FIXTURES_DIRECTORY).map((name) => {
 
 test("a fixture has the device's current format", async () => {
   const storage = createMemoryStorage();
-  await markFormat(storage);
+  await writeFormatVersion(storage);
 
   expect(fixtures.map(({ stored }) => stored.values.format)).toContain(
     storage.values.get('format')
@@ -44,8 +44,8 @@ describe.each(fixtures)(
       await device.storage.setMany(Object.entries(stored.values));
       await device.token.write(session.token);
       for (const [localPath, content] of Object.entries(stored.files)) {
-        const uri = device.files.hold(Buffer.from(content, 'base64'));
-        await device.files.folderOf(session.user.id).keep(localPath, uri);
+        const uri = device.files.createTemporaryFile(Buffer.from(content, 'base64'));
+        await device.files.getAccountDirectory(session.user.id).copyIn(localPath, uri);
       }
       const app = new HeadlessApp(device);
       await eventually(() => expect(app.plans.hasHistory).toBe(true));
@@ -78,12 +78,9 @@ describe.each(fixtures)(
       });
 
       test.each(['synced.pdf', 'unsent.pdf'])('opens %s', async (name) => {
-        await app.tripFiles.handOver(
-          findByName(app.plans.inTrip('attachment', tripId), name),
-          'open'
-        );
+        await app.tripFiles.openFile(findByName(app.plans.inTrip('attachment', tripId), name));
 
-        expect(app.device.files.handedOver.at(-1)).toMatchObject({ name, content: pdfBytes() });
+        expect(app.device.files.sharedFiles.at(-1)).toMatchObject({ name, content: pdfBytes() });
       });
     });
 

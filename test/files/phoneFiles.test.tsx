@@ -39,7 +39,7 @@ test('inspect returns the size and leading bytes of a picked file', async () => 
 
 test("a stored file survives the release of the picker's copy", async () => {
   const pickedUri = createPickedFile();
-  const storedUri = await files.folderOf('account-1').keep('a.pdf', pickedUri);
+  const storedUri = await files.getAccountDirectory('account-1').copyIn('a.pdf', pickedUri);
   files.temporary.release(pickedUri);
   files.temporary.releaseAll();
 
@@ -49,14 +49,18 @@ test("a stored file survives the release of the picker's copy", async () => {
 });
 
 test("a stored file is listed only in its account's directory", async () => {
-  const storedUri = await files.folderOf('account-2').keep('a.pdf', createPickedFile());
-  expect([...(await files.folderOf('account-2').list())]).toEqual([['a.pdf', storedUri]]);
-  expect((await files.folderOf('account-3').list()).size).toBe(0);
+  const storedUri = await files
+    .getAccountDirectory('account-2')
+    .copyIn('a.pdf', createPickedFile());
+  expect([...(await files.getAccountDirectory('account-2').list())]).toEqual([
+    ['a.pdf', storedUri],
+  ]);
+  expect((await files.getAccountDirectory('account-3').list()).size).toBe(0);
 });
 
 test('remove deletes stored files and ignores missing ones', async () => {
-  const directory = files.folderOf('account-4');
-  await directory.keep('a.pdf', createPickedFile());
+  const directory = files.getAccountDirectory('account-4');
+  await directory.copyIn('a.pdf', createPickedFile());
   await directory.remove(['a.pdf', 'missing.pdf']);
   expect((await directory.list()).size).toBe(0);
 });
@@ -115,7 +119,7 @@ test.each([
       },
     });
     jest.mocked(fetch).mockResolvedValue({ ok: true, body });
-    await files.handover.give({ ...pdf, content: createContent() });
+    await files.sharing.share({ ...pdf, content: createContent() });
     expect([getLastSharedFile().name, await getLastSharedFile().text()]).toEqual([
       pdf.name,
       '%PDF-1.4',
@@ -126,14 +130,14 @@ test.each([
 );
 
 test('open uses a viewer on Android and the share sheet on iOS', async () => {
-  await files.handover.open({ ...pdf, content: '%PDF' });
+  await files.sharing.open({ ...pdf, content: '%PDF' });
   expect(startActivityAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   expect(shareAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });
 
 test('open falls back to the share sheet when no viewer is installed', async () => {
   jest.mocked(startActivityAsync).mockRejectedValueOnce(new Error('No activity'));
-  await files.handover.open({ ...pdf, name: 'Pass [2].pdf', content: '%PDF' });
+  await files.sharing.open({ ...pdf, name: 'Pass [2].pdf', content: '%PDF' });
   expect(getLastSharedFile().name).toBe('Pass _2_.pdf');
 });
 

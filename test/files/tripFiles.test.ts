@@ -1,6 +1,6 @@
 import { ApiError } from '@/shared/api';
 import { clearFiles } from '@/shared/files/clearFiles';
-import { statusOf } from '@/shared/files/rules';
+import { getFileStatus } from '@/shared/files/rules';
 import { TripFiles } from '@/shared/files/TripFiles';
 import { SessionManager } from '@/shared/session';
 import { writeRecord } from '../../backend/src/modules/records';
@@ -47,15 +47,17 @@ describeInMemory("a trip's files on a device", (server) => {
       stop,
       getAttachments,
       addFile: (bytes = pdfBytes()) =>
-        files.add(device.files.hold(bytes), { ...ticket, sizeBytes: bytes.length }),
+        files.add(device.files.createTemporaryFile(bytes), { ...ticket, sizeBytes: bytes.length }),
       getUploads: () => [...files.local.state.uploads.values()],
       getStatuses: () =>
-        getAttachments().map((attachment) => statusOf(attachment, files.local.state, true)),
+        getAttachments().map((attachment) => getFileStatus(attachment, files.local.state, true)),
     };
   }
 
   const expectLocalFileCount = (count) =>
-    eventually(async () => expect((await device.files.folderOf(user.id).list()).size).toBe(count));
+    eventually(async () =>
+      expect((await device.files.getAccountDirectory(user.id).list()).size).toBe(count)
+    );
   const expectStatus = (app, status) =>
     eventually(() => expect(app.getStatuses()).toEqual([status]));
   const expectOnServer = () =>
@@ -111,7 +113,7 @@ describeInMemory("a trip's files on a device", (server) => {
     await expireSessionWithFiles();
     const app = await startApp(await server.signIn());
     expect(app.getUploads()).toEqual([]);
-    expect(app.files.local.state.copies.size).toBe(0);
+    expect(app.files.local.state.localUris.size).toBe(0);
   });
 
   test("an expired session's unsent file uploads at the account's next sign-in", async () => {
@@ -145,8 +147,8 @@ describeInMemory("a trip's files on a device", (server) => {
 
     const { files, getUploads } = await startApp();
     expect(getUploads()).toMatchObject([{ tripName: 'Kyoto' }]);
-    await files.handOver(getUploads()[0].record, 'give');
-    expect(device.files.handedOver).toMatchObject([{ name: 'ticket.pdf', content: pdfBytes() }]);
+    await files.shareFile(getUploads()[0].record);
+    expect(device.files.sharedFiles).toMatchObject([{ name: 'ticket.pdf', content: pdfBytes() }]);
     await files.discard(getUploads());
     await expectLocalFileCount(0);
   });
@@ -228,7 +230,7 @@ describeInMemory("a trip's files on a device", (server) => {
   test('a photo downloads on request', async () => {
     const photo = await attachFile(user, trip, { kind: 'photo' }, PNG_BYTES);
     const app = await startApp();
-    app.files.want(app.workspace.plans().find('attachment', photo));
+    app.files.requestDownload(app.workspace.plans().find('attachment', photo));
     await expectLocalFileCount(1);
   });
 
@@ -236,7 +238,7 @@ describeInMemory("a trip's files on a device", (server) => {
     await attachFile(user, trip);
     const downloadSpy = jest
       .spyOn(device.files.transfers, 'download')
-      .mockImplementation(async () => device.files.hold('<html>Sign in</html>'));
+      .mockImplementation(async () => device.files.createTemporaryFile('<html>Sign in</html>'));
     const app = await startApp();
     await expectStatus(app, { type: 'downloadFailed', reason: 'Needs a connection.' });
     downloadSpy.mockRestore();

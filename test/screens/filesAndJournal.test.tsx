@@ -20,7 +20,11 @@ async function takePhoto() {
 
 async function renderPhotoSheet() {
   const { files } = await renderTrip();
-  const photo = { uri: files.hold(PNG_BYTES), name: 'IMG_7.HEIC', mime: 'image/heic' };
+  const photo = {
+    uri: files.createTemporaryFile(PNG_BYTES),
+    name: 'IMG_7.HEIC',
+    mime: 'image/heic',
+  };
   jest.spyOn(files.picker, 'pick').mockResolvedValue([photo]);
   await takePhoto();
   await pressButton('IMG_7.jpg, Upload pending');
@@ -37,7 +41,7 @@ test('a denied camera permission links to the system settings', async () => {
 
 test('a HEIC photo from the camera opens as a JPEG', async () => {
   const files = await renderPhotoSheet();
-  const openViewer = jest.spyOn(files.handover, 'open');
+  const openViewer = jest.spyOn(files.sharing, 'open');
   await pressButton('Open');
   await screen.findByRole('button', { name: 'Open' });
   expect(openViewer.mock.lastCall).toMatchObject([{ name: 'IMG_7.jpg', mime: 'image/jpeg' }]);
@@ -47,7 +51,7 @@ test('only iOS hides the attachment sheet while a system sheet is open', async (
   const files = await renderPhotoSheet();
   let closeViewer;
   jest
-    .spyOn(files.handover, 'open')
+    .spyOn(files.sharing, 'open')
     .mockReturnValue(new Promise((resolve) => (closeViewer = resolve)));
   await pressButton('Open');
   expect(screen.queryAllByRole('button', { name: 'Open' })).toHaveLength(

@@ -38,7 +38,7 @@ describe('calendar import', () => {
 
   async function pickFile(response, sizeBytes = 10) {
     const { files } = await renderTripScreen('import', { 'POST /calendar-imports': response });
-    const uri = files.hold(Buffer.alloc(sizeBytes));
+    const uri = files.createTemporaryFile(Buffer.alloc(sizeBytes));
     files.picker.pick = async () => [{ uri, name: 'booking.ics', mime: null }];
     await pressControl('Choose a file');
   }
@@ -98,7 +98,7 @@ describe('export', () => {
     const { files } = await renderTripScreen('export');
     await pressControl('Share PDF');
     const expected = [{ name: 'Kyoto.pdf', mime: 'application/pdf' }];
-    await waitFor(() => expect(files.handedOver).toMatchObject(expected));
+    await waitFor(() => expect(files.sharedFiles).toMatchObject(expected));
   });
 
   test('offers Retry when printing fails', async () => {
@@ -114,7 +114,7 @@ describe('export', () => {
     const expected = [
       { name: 'Kyoto expenses.csv', content: expect.stringContaining('Rail pass') },
     ];
-    await waitFor(() => expect(files.handedOver).toMatchObject(expected));
+    await waitFor(() => expect(files.sharedFiles).toMatchObject(expected));
   });
 
   test('warns that the archive omits changes that the server refused', async () => {
@@ -130,7 +130,7 @@ describe('export', () => {
   test('disables account deletion while the archive downloads', async () => {
     const { files } = await renderApp({ path: 'delete-account' });
     let finishDownload;
-    files.handover.give = () => new Promise((resolve) => (finishDownload = resolve));
+    files.sharing.share = () => new Promise((resolve) => (finishDownload = resolve));
     const getDeleteButton = () => screen.getByRole('button', { name: 'Delete my account' });
 
     await pressControl(/Export all your data/);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createLine } from '@/shared/services';
+import { createMutex } from '@/shared/services';
 import { createMemoryFiles } from './memoryFiles';
 import { createMemoryNotifications } from './memoryNotifications';
 
@@ -47,17 +47,18 @@ function createListeners() {
 
 /** Returns a function that opens one more tab of the same browser. */
 export function createBrowserTabs() {
-  const exclusive = createLine();
+  const runExclusive = createMutex();
   const all = [];
   return () => {
     const own = createListeners();
     all.push(own);
-    const announce = () => all.filter((other) => other !== own).forEach((other) => other.emit());
-    return { exclusive, announce, onAnnouncement: own.add };
+    const broadcastStorageChange = () =>
+      all.filter((other) => other !== own).forEach((other) => other.emit());
+    return { runExclusive, broadcastStorageChange, onStorageChange: own.add };
   };
 }
 
-export function createMemoryPresence() {
+export function createMemoryDeviceStatus() {
   const [foreground, network] = [createListeners(), createListeners()];
   let isForeground = true;
   return {
@@ -80,7 +81,7 @@ export function createMemoryDevice(apiUrl) {
     storage: createMemoryStorage(),
     files: createMemoryFiles(),
     tabs: createBrowserTabs()(),
-    presence: createMemoryPresence(),
+    deviceStatus: createMemoryDeviceStatus(),
     notifications: createMemoryNotifications(),
     haptics: { light: () => undefined },
     token: {

@@ -5,7 +5,7 @@ import { ApiError } from '@/shared/api';
 export function createMemoryFiles() {
   const contents = new Map<string, Buffer>();
 
-  function hold(bytes) {
+  function createTemporaryFile(bytes) {
     const uri = `temporary:${randomUUID()}`;
     contents.set(uri, Buffer.from(bytes));
     return uri;
@@ -17,22 +17,22 @@ export function createMemoryFiles() {
     throw new ApiError(answer && { status: answer.status, body: await answer.json() });
   }
 
-  const handOver =
+  const recordSharing =
     (how) =>
     async ({ content, ...file }) =>
-      void files.handedOver.push({ how, ...file, content: contents.get(content.uri) ?? content });
+      void files.sharedFiles.push({ how, ...file, content: contents.get(content.uri) ?? content });
 
   const files = {
     contents,
-    hold,
+    createTemporaryFile,
     /** What the user was given or shown. */
-    handedOver: [],
-    handover: { give: handOver('give'), open: handOver('open') },
+    sharedFiles: [],
+    sharing: { share: recordSharing('share'), open: recordSharing('open') },
     picker: { pick: async () => [] },
     printedHtml: [],
     printer: {
       printHtml: async (html) => void files.printedHtml.push(html),
-      renderPdf: async (html) => hold(html),
+      renderPdf: async (html) => createTemporaryFile(html),
     },
     temporary: {
       async inspect(uri) {
@@ -40,7 +40,7 @@ export function createMemoryFiles() {
         return { sizeBytes: bytes.length, head: bytes.subarray(0, 100) };
       },
       readBytes: async (uri) => new Uint8Array(contents.get(uri)!).buffer,
-      toJpeg: async (uri) => hold(contents.get(uri)),
+      toJpeg: async (uri) => createTemporaryFile(contents.get(uri)),
       release: (uri) => void contents.delete(uri),
       releaseAll: () => undefined,
     },
@@ -49,16 +49,16 @@ export function createMemoryFiles() {
         await call(target, { method: 'PUT', body: contents.get(uri), duplex: 'half', signal });
       },
       download: async (target, signal) =>
-        hold(await (await call(target, { signal })).arrayBuffer()),
+        createTemporaryFile(await (await call(target, { signal })).arrayBuffer()),
     },
-    folderOf(accountId) {
+    getAccountDirectory(accountId) {
       const prefix = `kept:${accountId}/`;
       return {
         async list() {
           const uris = [...contents.keys()].filter((uri) => uri.startsWith(prefix));
           return new Map(uris.map((uri) => [uri.slice(prefix.length), uri]));
         },
-        async keep(name, uri) {
+        async copyIn(name, uri) {
           contents.set(prefix + name, contents.get(uri)!);
           return prefix + name;
         },

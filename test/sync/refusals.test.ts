@@ -1,7 +1,7 @@
 import { ApiError } from '@/shared/api';
 import { removeAll } from '@/shared/services';
 import { InvalidRecordError } from '@/shared/sync';
-import { discardScope, retryScope } from '@/shared/sync/exchange/refusals';
+import { discardScope, retryScope } from '@/shared/sync/client/refusals';
 import { edit, newTask, newTrip } from '../support/changes';
 import { describeInMemory } from '../support/eachStore';
 import { createBrowserTabs } from '../support/memoryDevice';
@@ -52,7 +52,7 @@ describeInMemory('a change that cannot be synced', (server) => {
       { tripId: trip.id, isTripLost: false, changes: [{ reason: expect.stringMatching(/owner/) }] },
     ]);
     expect(restarted.plans().trips()).toMatchObject([{ name: 'Kyoto' }]);
-    expect(restarted.state().waitingCount).toBe(0);
+    expect(restarted.state().pendingCount).toBe(0);
 
     discardScope(restarted.local, trip.id);
     expect((await restarted.restart()).notSynced()).toEqual([]);
@@ -138,7 +138,7 @@ describeInMemory('a change that cannot be synced', (server) => {
     const addBoth = () => ['Fine', ''].forEach((title) => phone.write.create('task', { title }));
 
     expect(() => phone.write.batch(addBoth)).toThrow(InvalidRecordError);
-    expect([phone.plans().openTasks(), phone.state().waitingCount]).toEqual([[], 0]);
+    expect([phone.plans().openTasks(), phone.state().pendingCount]).toEqual([[], 0]);
   });
 });
 
@@ -149,7 +149,7 @@ describeInMemory('an abandoned pull', (server) => {
     const phone = await openEngine(server, user);
     const attempt = new AbortController();
 
-    const pulling = phone.exchange.pull(attempt.signal);
+    const pulling = phone.client.pull(attempt.signal);
     attempt.abort();
 
     await expect(pulling).rejects.toThrow('abandoned');

@@ -73,8 +73,8 @@ describeInMemory('three years of eight daily routines', (server) => {
 
     const ticked = phone.plans().find('task', task);
     await phone.sync();
-    const shelves = written.flatMap((key) => key.match(/chunks\/\d+\/([^/]+)/)?.[1] ?? []);
-    expect(new Set(shelves)).toEqual(new Set(['current', `month-${today.slice(0, 7)}`]));
+    const partitions = written.flatMap((key) => key.match(/chunks\/\d+\/([^/]+)/)?.[1] ?? []);
+    expect(new Set(partitions)).toEqual(new Set(['current', `month-${today.slice(0, 7)}`]));
     expect(phone.plans().find('task', task)).toBe(ticked);
     expect(phone.plans().tasksDueOn(today)).toBe(before.today);
     expect(phone.plans().routines()).toBe(before.routines);
@@ -94,7 +94,7 @@ describeInMemory("a device's storage", (server) => {
 
     await offline.sync();
     const synced = await offline.restart();
-    expect([synced.plans().openTasks().length, synced.state().waitingCount]).toEqual([150, 0]);
+    expect([synced.plans().openTasks().length, synced.state().pendingCount]).toEqual([150, 0]);
   });
 
   test('queues a few copies of a text typed offline, not one for each pause', async () => {
@@ -113,7 +113,7 @@ describeInMemory("a device's storage", (server) => {
         replacesTextIds: [textId],
       });
     }
-    expect(phone.state().waitingCount).toBe(3);
+    expect(phone.state().pendingCount).toBe(3);
 
     await phone.sync();
     expect(await user.read(entry)).toMatchObject({
@@ -135,7 +135,7 @@ describeInMemory("a device's storage", (server) => {
 
     phone.storage.beforeWrite = () => undefined;
     await phone.sync();
-    expect(phone.state()).toMatchObject({ isStorageFull: false, waitingCount: 0 });
+    expect(phone.state()).toMatchObject({ isStorageFull: false, pendingCount: 0 });
     expect(titlesOn(await phone.restart())).toEqual(['Kept']);
   });
 

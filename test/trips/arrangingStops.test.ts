@@ -39,7 +39,7 @@ describeInMemory('arranging stops', (server) => {
     const { phone, stop, titlesOn } = await plannedTrip();
     const undo = moveStop(phone, stop('Lunch'), { dayDate: TUESDAY });
     expect(titlesOn(TUESDAY)).toEqual(['Tower', 'Lunch', 'Fado']);
-    expect(phone.state().waitingCount).toBe(1);
+    expect(phone.state().pendingCount).toBe(1);
     undo();
     expect(titlesOn(MONDAY)).toEqual(['Castle', 'Lunch', 'Dinner']);
   });

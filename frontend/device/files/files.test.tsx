@@ -37,16 +37,16 @@ afterEach(() => jest.clearAllMocks());
 
 test('a stored file outlives the picked copy, and is listed by name', async () => {
   const { uri } = createPickedFile();
-  await files.folderOf('mia').keep('ticket.pdf', uri);
+  await files.getAccountDirectory('mia').copyIn('ticket.pdf', uri);
   files.temporary.release(uri);
 
-  const urisByName = await files.folderOf('mia').list();
+  const urisByName = await files.getAccountDirectory('mia').list();
   expect([...urisByName.keys()]).toEqual(['ticket.pdf']);
   expect(await new File(urisByName.get('ticket.pdf')).text()).toBe(CONTENT);
 });
 
 test('a shared file has its display name', async () => {
-  await files.handover.give(createTicket());
+  await files.sharing.share(createTicket());
   expect(shareAsync).toHaveBeenCalledWith(
     expect.stringMatching(/\/Ticket\.pdf$/),
     expect.objectContaining({ mimeType: 'application/pdf' })
@@ -55,14 +55,14 @@ test('a shared file has its display name', async () => {
 
 test('a file opens in a viewer on Android and in the share sheet on iOS', async () => {
   startActivityAsync.mockResolvedValue({});
-  await files.handover.open(createTicket());
+  await files.sharing.open(createTicket());
   expect(startActivityAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   expect(shareAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });
 
 test('a file with no viewer installed opens in the share sheet', async () => {
   startActivityAsync.mockRejectedValue(new Error('No Activity found to handle Intent'));
-  await files.handover.open(createTicket());
+  await files.sharing.open(createTicket());
   expect(shareAsync).toHaveBeenCalledTimes(1);
 });
 

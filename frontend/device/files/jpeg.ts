@@ -5,7 +5,7 @@ interface Size {
 
 export const JPEG_QUALITY = 0.82;
 
-export function shrunkToFit({ width, height }: Size, longestEdgePx: number): Size {
+export function scaleDownToFit({ width, height }: Size, longestEdgePx: number): Size {
   const scale = Math.min(1, longestEdgePx / Math.max(width, height));
   return {
     width: Math.max(1, Math.round(width * scale)),

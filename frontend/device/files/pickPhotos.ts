@@ -1,7 +1,7 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { PickedFile } from '../../src/shared/services';
 
-/** The system's picker hands over only what was picked, so it needs no permission. */
+/** The system picker exposes only the selected photos, so it needs no permission. */
 export async function pickPhotos(): Promise<PickedFile[]> {
   const { assets } = await launchImageLibraryAsync({
     allowsMultipleSelection: true,

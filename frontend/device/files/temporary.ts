@@ -2,8 +2,8 @@ import { HEAD_BYTES } from '@dayfarer/core/files';
 import { File, FileMode } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { TemporaryFiles } from '../../src/shared/services';
-import { JPEG_QUALITY, shrunkToFit } from './jpeg';
-import { deleteIfThere, scratchFolder } from './scratch';
+import { JPEG_QUALITY, scaleDownToFit } from './jpeg';
+import { deleteIfExists, getTemporaryDirectory } from './temporaryDirectory';
 
 export const temporary: TemporaryFiles = {
   async inspect(uri) {
@@ -22,18 +22,18 @@ export const temporary: TemporaryFiles = {
   async toJpeg(uri, longestEdgePx) {
     const context = ImageManipulator.manipulate(uri);
     // A decoded photo takes some 50 MB, too much to leave to the garbage collector.
-    const held: { release(): void }[] = [context];
+    const nativeObjects: { release(): void }[] = [context];
     try {
       const upright = await context.renderAsync();
-      held.push(upright);
-      const shrunk = await context.resize(shrunkToFit(upright, longestEdgePx)).renderAsync();
-      held.push(shrunk);
+      nativeObjects.push(upright);
+      const shrunk = await context.resize(scaleDownToFit(upright, longestEdgePx)).renderAsync();
+      nativeObjects.push(shrunk);
       return (await shrunk.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
     } finally {
-      for (const each of held) each.release();
+      for (const each of nativeObjects) each.release();
     }
   },
 
-  release: (uri) => deleteIfThere(new File(uri)),
-  releaseAll: () => deleteIfThere(scratchFolder()),
+  release: (uri) => deleteIfExists(new File(uri)),
+  releaseAll: () => deleteIfExists(getTemporaryDirectory()),
 };

@@ -1,21 +1,21 @@
 import { HEAD_BYTES, JPEG } from '@dayfarer/core/files';
 import type { TemporaryFiles } from '../../src/shared/services';
-import { blobAt } from './blobs';
-import { JPEG_QUALITY, shrunkToFit } from './jpeg';
+import { fetchBlob } from './fetchBlob';
+import { JPEG_QUALITY, scaleDownToFit } from './jpeg';
 
 export const temporary: TemporaryFiles = {
   async inspect(uri) {
-    const blob = await blobAt(uri);
+    const blob = await fetchBlob(uri);
     const head = new Uint8Array(await blob.slice(0, HEAD_BYTES).arrayBuffer());
     return { sizeBytes: blob.size, head };
   },
 
-  readBytes: async (uri) => (await blobAt(uri)).arrayBuffer(),
+  readBytes: async (uri) => (await fetchBlob(uri)).arrayBuffer(),
 
   // Expo's manipulator resizes pixel by pixel in JavaScript here, which freezes the page.
   async toJpeg(uri, longestEdgePx) {
-    const upright = await createImageBitmap(await blobAt(uri));
-    const { width, height } = shrunkToFit(upright, longestEdgePx);
+    const upright = await createImageBitmap(await fetchBlob(uri));
+    const { width, height } = scaleDownToFit(upright, longestEdgePx);
     const canvas = new OffscreenCanvas(width, height);
     const context = canvas.getContext('2d');
     if (!context) throw new Error('The browser gave no canvas to draw on.');

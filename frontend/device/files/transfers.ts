@@ -1,30 +1,30 @@
 import { File } from 'expo-file-system';
 import type { Transfers } from '../../src/shared/services';
-import { noAnswer, refusal, requestFile } from './answers';
-import { newScratchFile } from './scratch';
+import { throwUnreachableError, createApiError, requestFile } from './requestFile';
+import { allocateTemporaryFile } from './temporaryDirectory';
 
 export const transfers: Transfers = {
   async upload(uri, { url, headers }, { signal, onProgress }) {
-    const answer = await new File(uri)
+    const response = await new File(uri)
       .upload(url, {
         httpMethod: 'PUT',
         headers,
         signal,
         onProgress: ({ bytesSent }) => onProgress(bytesSent),
       })
-      .catch(noAnswer);
-    if (answer.status >= 300)
-      throw refusal(answer.status, answer.body, new Headers(answer.headers));
+      .catch(throwUnreachableError);
+    if (response.status >= 300)
+      throw createApiError(response.status, response.body, new Headers(response.headers));
   },
 
-  // File.downloadFileAsync would hide the server's reason for a refusal.
+  // File.downloadFileAsync does not expose an error response's body.
   async download(target, signal) {
     const { body } = await requestFile(target, signal);
-    const file = newScratchFile('download');
+    const file = allocateTemporaryFile('download');
     file.create();
     await body?.pipeTo(file.writableStream()).catch(() => {
       file.delete();
-      noAnswer();
+      throwUnreachableError();
     });
     return file.uri;
   },

@@ -1,14 +1,14 @@
 import { createApi } from '../../src/shared/api';
 import type { Transfers } from '../../src/shared/services';
-import { noAnswer, requestFile } from './answers';
-import { blobAt } from './blobs';
+import { throwUnreachableError, requestFile } from './requestFile';
+import { fetchBlob } from './fetchBlob';
 
 export const transfers: Transfers = {
   async upload(uri, { url, headers }, { signal, onProgress }) {
     await createApi({ baseUrl: url }).send({
       method: 'PUT',
       headers,
-      data: await blobAt(uri),
+      data: await fetchBlob(uri),
       timeout: 0,
       signal,
       onUploadProgress: ({ loaded }) => onProgress(loaded),
@@ -16,7 +16,7 @@ export const transfers: Transfers = {
   },
 
   async download(target, signal) {
-    const answer = await requestFile(target, signal);
-    return URL.createObjectURL(await answer.blob().catch(noAnswer));
+    const response = await requestFile(target, signal);
+    return URL.createObjectURL(await response.blob().catch(throwUnreachableError));
   },
 };

@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import { CrashPage } from '@/pages/trouble/CrashPage';
+import { CrashPage } from '@/pages/errors/CrashPage';
 
 interface ErrorBoundaryProps {
   /** Offers a way back, where there is a screen to go back to. */

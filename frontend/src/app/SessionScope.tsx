@@ -5,12 +5,15 @@ import { ToastHost } from '@/shared/ui/ToastHost';
 import { hideToast } from '@/shared/ui/toastStore';
 
 // A call made offline fails at once, so that its screen can say so and offer Retry.
-const FAIL_AT_ONCE = { networkMode: 'always', retry: false } as const;
+const FAIL_FAST_OPTIONS = { networkMode: 'always', retry: false } as const;
 
-/** Holds what must not outlive a session: cached answers, an open question and an offer to undo. */
+/** Owns the state that must not outlive a session: the query cache, confirm dialog and toast. */
 export function SessionScope({ children }: { children: ReactNode }): ReactNode {
   const [queries] = useState(
-    () => new QueryClient({ defaultOptions: { queries: FAIL_AT_ONCE, mutations: FAIL_AT_ONCE } })
+    () =>
+      new QueryClient({
+        defaultOptions: { queries: FAIL_FAST_OPTIONS, mutations: FAIL_FAST_OPTIONS },
+      })
   );
   useEffect(() => hideToast, []);
 

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { SignInPage } from '@/pages/sign-in/SignInPage';
-import { UnreadablePage } from '@/pages/trouble/UnreadablePage';
+import { StorageErrorPage } from '@/pages/errors/StorageErrorPage';
 import { useSessionState } from '@/shared/session';
 import { ThemeProvider } from '@/shared/theme/ThemeProvider';
 import { useAppFonts } from '@/shared/theme/useAppFonts';
@@ -25,7 +25,7 @@ export function Shell({ signInExtras }: { signInExtras: ReactNode }): ReactNode 
       {isReady && (
         <ErrorBoundary key={session.status}>
           <SessionScope>
-            {session.status === 'unreadable' && <UnreadablePage cause={session.cause} />}
+            {session.status === 'unreadable' && <StorageErrorPage cause={session.cause} />}
             {session.status === 'signedOut' && (
               <SignInPage signOutCause={session.cause} extras={signInExtras} />
             )}

@@ -60,7 +60,7 @@ export class HeadlessApp {
   syncUntilIdle() {
     return eventually(async () => {
       await this.workspace.syncNow();
-      if (this.workspace.local.getState().waitingCount > 0) throw new Error('Edits are queued.');
+      if (this.workspace.local.getState().pendingCount > 0) throw new Error('Edits are queued.');
     });
   }
 
@@ -71,7 +71,7 @@ export class HeadlessApp {
 
   /** Returns the new attachment. Its upload runs in the background. */
   async attachPdf(tripId: string, bytes: Buffer, fileName = 'ticket.pdf') {
-    await this.tripFiles.add(this.device.files.hold(bytes), {
+    await this.tripFiles.add(this.device.files.createTemporaryFile(bytes), {
       tripId,
       dayDate: '2027-04-05',
       kind: 'document',

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { retryScope } from '@/shared/sync/exchange/refusals';
+import { retryScope } from '@/shared/sync/client/refusals';
 import { deleteAccount } from '../../../backend/src/modules/accountDeletion/service';
 import { listTrips } from '../../../backend/src/modules/records';
 import { acceptInvite } from '../../../backend/src/modules/sharing/answering';

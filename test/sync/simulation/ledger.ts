@@ -1,7 +1,7 @@
 import { tripScopeOf } from '@dayfarer/core/records';
-import { keyOf } from '@/shared/sync/heldRecord';
+import { getRecordKey } from '@/shared/sync/localRecord';
 
-const contentOf = (change) => `${keyOf(change)} ${JSON.stringify(change.fields)}`;
+const contentOf = (change) => `${getRecordKey(change)} ${JSON.stringify(change.fields)}`;
 
 /** Watches storage and the wire from outside, to say afterwards what must have become of each edit. */
 export function createLedger() {
@@ -21,7 +21,7 @@ export function createLedger() {
           ([, earlier]) =>
             earlier.device === device &&
             earlier.user === user &&
-            keyOf(earlier) === keyOf(change) &&
+            getRecordKey(earlier) === getRecordKey(change) &&
             Object.keys(earlier.fields).every((name) => name in change.fields)
         );
         for (const [content] of rewritten) stored.delete(content);
@@ -64,8 +64,8 @@ export function createLedger() {
         .toReversed()
         .toSorted((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt));
       for (const change of inOrder.filter(({ kind }) => kind !== 'journalEntry')) {
-        const fields = { ...records.get(keyOf(change))?.fields, ...change.fields };
-        records.set(keyOf(change), { ...change, fields });
+        const fields = { ...records.get(getRecordKey(change))?.fields, ...change.fields };
+        records.set(getRecordKey(change), { ...change, fields });
       }
       return [...records.values()].filter(
         (record) => tripScopeOf(record) || !deletedUsers.has(record.user)
@@ -75,7 +75,7 @@ export function createLedger() {
     /** The texts of a journal entry that nobody replaced. */
     expectedTexts(record) {
       const writes = accepted
-        .filter((change) => keyOf(change) === keyOf(record))
+        .filter((change) => getRecordKey(change) === getRecordKey(record))
         .map(({ fields }) => fields);
       const replaced = writes.flatMap(({ replacesTextIds }) => replacesTextIds);
       return new Set(

@@ -1,8 +1,8 @@
 import { LIMITS } from '@dayfarer/core/limits';
 import { momentOf, progressOf } from '@dayfarer/core/progress';
 import { isTripPart, KIND_NAMES, tripScopeOf } from '@dayfarer/core/records';
-import { discardScope } from '@/shared/sync/exchange/refusals';
-import { hold, keyOf } from '@/shared/sync/heldRecord';
+import { discardScope } from '@/shared/sync/client/refusals';
+import { createLocalRecord, getRecordKey } from '@/shared/sync/localRecord';
 import { describeUser } from '../../../backend/src/modules/accounts';
 import { openMemoryStorage } from '../../../dev/server/memory/storage';
 import { describeOnPostgres } from '../../support/eachStore';
@@ -45,7 +45,7 @@ async function runSeed(services, seed) {
   await world.converge();
 
   const states = world.tabs.map(({ engine }) => engine.state());
-  expect(states.map(({ waitingCount }) => waitingCount)).toEqual([0, 0, 0, 0]);
+  expect(states.map(({ pendingCount }) => pendingCount)).toEqual([0, 0, 0, 0]);
   expect(world.ledger.lostEdits(states.flatMap(({ refused }) => refused))).toEqual([]);
   const allRecords = [];
   for (const person of world.people) {
@@ -77,7 +77,7 @@ async function expectToShow(tab, records, xp) {
   await local.saveQueue();
   const live = records.filter(({ fields }) => !fields.deleted);
   const expected = Object.fromEntries(
-    live.map((each) => [keyOf(each), hold(each, each.fields).entity])
+    live.map((each) => [getRecordKey(each), createLocalRecord(each, each.fields).entity])
   );
   const shownXp = () => progressOf(tab.engine.plans().tickDays(), momentOf(new Date())).xp;
 
@@ -100,17 +100,17 @@ function shown(plans) {
   }
   return Object.fromEntries(
     Object.entries(lists).flatMap(([kind, list]) =>
-      list.map((entity) => [keyOf({ ...entity, kind }), entity])
+      list.map((entity) => [getRecordKey({ ...entity, kind }), entity])
     )
   );
 }
 
 function expectLatestEditsWon(ledger, records) {
-  const served = new Map(records.map((record) => [keyOf(record), record.fields]));
+  const served = new Map(records.map((record) => [getRecordKey(record), record.fields]));
   for (const expected of ledger.expectedFields()) {
     const tripId = tripScopeOf(expected);
-    if (tripId && !served.has(keyOf({ kind: 'trip', id: tripId }))) continue;
-    expect(served.get(keyOf(expected))).toMatchObject(expected.fields);
+    if (tripId && !served.has(getRecordKey({ kind: 'trip', id: tripId }))) continue;
+    expect(served.get(getRecordKey(expected))).toMatchObject(expected.fields);
   }
   for (const entry of records.filter(({ kind }) => kind === 'journalEntry')) {
     const texts = [entry.fields, ...entry.fields.otherTexts].map(({ text }) => text);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@/shared/api';
-import { storageOf } from '@/shared/session/accountStorage';
-import { Exchange } from '@/shared/sync/exchange/Exchange';
+import { getAccountStorage } from '@/shared/session/accountStorage';
+import { SyncClient } from '@/shared/sync/client/SyncClient';
 import { LocalData } from '@/shared/sync/LocalData';
 import { groupRefused } from '@/shared/sync/notSynced';
 import { createWriter } from '@/shared/sync/writer';
@@ -36,16 +36,16 @@ export async function openEngine(server, user, given = {}) {
   const { storage, transport, ...options } = parts;
   const local = new LocalData({
     ...options,
-    ...storageOf(storage, user.id),
+    ...getAccountStorage(storage, user.id),
     account: { ...user.session.user, deleted: false },
   });
   await local.open();
-  const exchange = new Exchange(local, transport);
+  const client = new SyncClient(local, transport);
   const loadHistory = () => local.loadHistory(async () => undefined);
 
   return {
     local,
-    exchange,
+    client,
     storage,
     write: createWriter(local, () => undefined),
     plans: () => local.plans,
@@ -54,7 +54,7 @@ export async function openEngine(server, user, given = {}) {
     loadHistory,
     async sync() {
       if (!local.plans.hasHistory) await loadHistory();
-      await exchange.sync(NEVER_ABORTED);
+      await client.sync(NEVER_ABORTED);
     },
     /** Another run of the app on the same storage. */
     async restart(changed = {}) {

@@ -3,11 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { navigationTheme } from '@/shared/theme/libraryThemes';
 import { useScheme } from '@/shared/theme/usePalette';
-import { AccountKeeper } from '../AccountKeeper';
-import { DayKeeper } from '../DayKeeper';
+import { AccountEffects } from '../AccountEffects';
+import { PlannerEffects } from '../PlannerEffects';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { LINKS } from './links';
-import { RestWhenCovered } from './RestWhenCovered';
+import { FreezeOnBlur } from './FreezeOnBlur';
 import { STACK_SCREENS } from './screens';
 import { TabNavigator } from './TabNavigator';
 
@@ -26,9 +26,9 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group
           screenLayout={({ navigation, children }) => (
-            <RestWhenCovered>
+            <FreezeOnBlur>
               <ErrorBoundary onBack={navigation.goBack}>{children}</ErrorBoundary>
-            </RestWhenCovered>
+            </FreezeOnBlur>
           )}
         >
           {Object.entries(STACK_SCREENS).map(([name, { page, title }]) => (
@@ -41,8 +41,8 @@ export function RootNavigator(): ReactNode {
           ))}
         </Stack.Group>
       </Stack.Navigator>
-      <DayKeeper />
-      <AccountKeeper />
+      <PlannerEffects />
+      <AccountEffects />
     </NavigationContainer>
   );
 }

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import type { TabRoutes } from '@/shared/navigation/routes';
 import { useIsWide } from '@/shared/ui/layout';
 import { ErrorBoundary } from '../ErrorBoundary';
-import { RestWhenCovered } from './RestWhenCovered';
+import { FreezeOnBlur } from './FreezeOnBlur';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 
@@ -19,9 +19,9 @@ export function TabNavigator(): ReactNode {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, freezeOnBlur: true, tabBarPosition }}
       screenLayout={({ children }) => (
-        <RestWhenCovered>
+        <FreezeOnBlur>
           <ErrorBoundary>{children}</ErrorBoundary>
-        </RestWhenCovered>
+        </FreezeOnBlur>
       )}
     >
       {TABS.map(({ name, page }) => (

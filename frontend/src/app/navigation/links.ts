@@ -24,7 +24,7 @@ export const LINKS: LinkingOptions<RootRoutes> = {
 };
 
 /** After signing out, the next sign-in opens Today. An expired session returns to where it was. */
-export const forgetOpenLink: AccountCleanup = async ({ keepUnsent: hasExpired }) => {
+export const clearInitialLink: AccountCleanup = async ({ keepUnsent: hasExpired }) => {
   if (Platform.OS !== 'web') clearInitialURL();
   // eslint-disable-next-line no-restricted-globals -- guarded by Platform.OS
   else if (!hasExpired) window.history.replaceState(null, '', `/${BASE_PATH}/`);

@@ -1,9 +1,9 @@
 import { errorBodySchema, type ErrorCode } from '@dayfarer/core/api';
 
 export const NEEDS_CONNECTION = 'Needs a connection.';
-const SERVER_TROUBLE = 'Dayfarer is not answering properly. Try again in a moment.';
+const SERVER_ERROR_MESSAGE = 'Dayfarer is not answering properly. Try again in a moment.';
 
-interface FailedAnswer {
+interface ErrorResponse {
   status: number;
   body: unknown;
   retryAfter?: string;
@@ -11,26 +11,28 @@ interface FailedAnswer {
 
 /** A failed call, with a message that can be shown to the user. */
 export class ApiError extends Error {
-  /** `unreachable` when no answer came. */
+  /** `unreachable` if there was no response. */
   readonly code: ErrorCode | 'unreachable';
   readonly fields: Record<string, string>;
   readonly retryAfterMs: number;
   readonly body: unknown;
 
-  constructor(answer: FailedAnswer | null) {
-    const problem = errorBodySchema.safeParse(answer?.body).data?.error;
-    super(problem?.message ?? (answer ? SERVER_TROUBLE : NEEDS_CONNECTION));
-    this.code = problem?.code ?? codeWithoutBody(answer);
-    this.fields = problem?.fields ?? {};
-    this.retryAfterMs = (Number(answer?.retryAfter) || 0) * 1000;
-    this.body = answer?.body;
+  constructor(response: ErrorResponse | null) {
+    const bodyError = errorBodySchema.safeParse(response?.body).data?.error;
+    super(bodyError?.message ?? (response ? SERVER_ERROR_MESSAGE : NEEDS_CONNECTION));
+    this.code = bodyError?.code ?? getFallbackCode(response);
+    this.fields = bodyError?.fields ?? {};
+    this.retryAfterMs = (Number(response?.retryAfter) || 0) * 1000;
+    this.body = response?.body;
   }
 }
 
-/** Such an answer is a proxy's or a hotspot's, so even its 401 must not sign anyone out. */
-function codeWithoutBody(answer: FailedAnswer | null): ApiError['code'] {
-  if (!answer) return 'unreachable';
-  return answer.status === 413 ? 'too_large' : 'unavailable';
+/**
+ * A response without an error body comes from a proxy or captive portal, so its 401 is not ours.
+ */
+function getFallbackCode(response: ErrorResponse | null): ApiError['code'] {
+  if (!response) return 'unreachable';
+  return response.status === 413 ? 'too_large' : 'unavailable';
 }
 
 export function hasCode(error: unknown, ...codes: ApiError['code'][]): boolean {

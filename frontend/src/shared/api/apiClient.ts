@@ -5,12 +5,12 @@ import { ApiError } from './ApiError';
 const TIMEOUT_MS = 20_000;
 
 export interface Api {
-  /** Makes a call and checks its answer. Fails with an `ApiError`, unless it was aborted. */
-  fetch<Answer>(schema: z.ZodType<Answer>, request: AxiosRequestConfig): Promise<Answer>;
-  /** The same, for a call whose answer holds nothing. */
+  /** Validates the response body with `schema`. Rejects with an `ApiError` unless aborted. */
+  fetch<Body>(schema: z.ZodType<Body>, request: AxiosRequestConfig): Promise<Body>;
+  /** Like `fetch`, for a response with no body. */
   send(request: AxiosRequestConfig): Promise<void>;
-  /** The address and headers for a transfer that the platform makes itself, such as a file's. */
-  target(path: string): { url: string; headers: Record<string, string> };
+  /** The URL and headers for a request that the platform sends itself, such as a file upload. */
+  getRequestTarget(path: string): { url: string; headers: Record<string, string> };
 }
 
 interface ApiOptions {
@@ -24,7 +24,7 @@ export function createApi({ baseUrl, session }: ApiOptions): Api {
     : {};
   const http = create({ baseURL: baseUrl, timeout: TIMEOUT_MS, headers });
 
-  async function call(request: AxiosRequestConfig): Promise<unknown> {
+  async function sendRequest(request: AxiosRequestConfig): Promise<unknown> {
     try {
       return (await http.request(request)).data;
     } catch (cause) {
@@ -47,13 +47,13 @@ export function createApi({ baseUrl, session }: ApiOptions): Api {
 
   return {
     async fetch(schema, request) {
-      const answer = schema.safeParse(await call(request));
-      if (!answer.success) throw new ApiError({ status: 502, body: null });
-      return answer.data;
+      const parsed = schema.safeParse(await sendRequest(request));
+      if (!parsed.success) throw new ApiError({ status: 502, body: null });
+      return parsed.data;
     },
     async send(request) {
-      await call(request);
+      await sendRequest(request);
     },
-    target: (path) => ({ url: http.getUri({ url: path }), headers }),
+    getRequestTarget: (path) => ({ url: http.getUri({ url: path }), headers }),
   };
 }

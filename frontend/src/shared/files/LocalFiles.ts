@@ -1,37 +1,37 @@
 import { createStore } from 'zustand/vanilla';
-import type { FileFolder, Tabs } from '@/shared/services';
-import type { Upload, UploadNotes } from './uploadNotes';
+import type { FileDirectory, TabCoordinator } from '@/shared/services';
+import type { Upload, UploadStore } from './UploadStore';
 
 /** Everything is keyed by `localPath`. */
 export interface FilesState {
   /** The URI of each file that is on the device. */
-  copies: ReadonlyMap<string, string>;
+  localUris: ReadonlyMap<string, string>;
   uploads: ReadonlyMap<string, Upload>;
-  /** The share sent, of the uploads under way. */
-  sending: ReadonlyMap<string, number>;
-  /** Why a download was given up. */
+  /** The fraction sent of each running upload, from 0 to 1. */
+  uploadProgress: ReadonlyMap<string, number>;
+  /** The user-facing reason for each failed download. */
   failedDownloads: ReadonlyMap<string, string>;
 }
 
 type ValueIn<Part extends keyof FilesState> = ReturnType<FilesState[Part]['get']>;
 
 /**
- * An account's files on this device, with the notes on those that are unsent.
+ * An account's files on this device, and the `Upload` entries of those that are unsent.
  *
- * Invariant: both change only under the tabs' lock, and a file that has a note is never removed.
+ * Invariant: both change only under the cross-tab lock, and a file with an entry is never removed.
  */
 export class LocalFiles {
   readonly store = createStore<FilesState>(() => ({
-    copies: new Map(),
+    localUris: new Map(),
     uploads: new Map(),
-    sending: new Map(),
+    uploadProgress: new Map(),
     failedDownloads: new Map(),
   }));
 
   constructor(
-    private readonly folder: FileFolder,
-    private readonly notes: UploadNotes,
-    private readonly tabs: Tabs
+    private readonly directory: FileDirectory,
+    private readonly uploadStore: UploadStore,
+    private readonly tabs: TabCoordinator
   ) {}
 
   get state(): FilesState {
@@ -39,7 +39,11 @@ export class LocalFiles {
   }
 
   /** Undefined removes the entry. */
-  show<Part extends keyof FilesState>(part: Part, localPath: string, value: ValueIn<Part>): void {
+  setEntry<Part extends keyof FilesState>(
+    part: Part,
+    localPath: string,
+    value: ValueIn<Part>
+  ): void {
     const entries = new Map<string, unknown>(this.state[part]);
     if (value === undefined) entries.delete(localPath);
     else entries.set(localPath, value);
@@ -48,52 +52,60 @@ export class LocalFiles {
 
   /** Reads what any tab has stored. */
   load(): Promise<void> {
-    return this.tabs.exclusive(async () => {
-      const [copies, uploads] = await Promise.all([this.folder.list(), this.notes.readAll()]);
-      this.store.setState({ copies, uploads });
+    return this.tabs.runExclusive(async () => {
+      const [localUris, uploads] = await Promise.all([
+        this.directory.list(),
+        this.uploadStore.readAll(),
+      ]);
+      this.store.setState({ localUris, uploads });
     });
   }
 
   remove(localPaths: readonly string[]): Promise<void> {
-    return this.change(async () => {
-      const uploads = await this.notes.readAll();
+    return this.mutate(async () => {
+      const uploads = await this.uploadStore.readAll();
       const sent = localPaths.filter((path) => !uploads.has(path));
-      const copies = new Map(this.state.copies);
-      for (const path of sent) copies.delete(path);
-      this.store.setState({ copies, uploads });
-      await this.folder.remove(sent);
+      const localUris = new Map(this.state.localUris);
+      for (const path of sent) localUris.delete(path);
+      this.store.setState({ localUris, uploads });
+      await this.directory.remove(sent);
     });
   }
 
-  /** Keeps nothing once `session` has ended, as the account's files may have been cleared. */
-  keep(localPath: string, uri: string, session: AbortSignal, upload?: Upload): Promise<void> {
-    return this.change(async () => {
-      if (session.aborted) throw new Error('The session has ended.');
-      this.show('copies', localPath, await this.folder.keep(localPath, uri));
+  /** Rejects once `sessionSignal` has aborted, as the account's files may have been cleared. */
+  storeFile(
+    localPath: string,
+    uri: string,
+    sessionSignal: AbortSignal,
+    upload?: Upload
+  ): Promise<void> {
+    return this.mutate(async () => {
+      if (sessionSignal.aborted) throw new Error('The session has ended.');
+      this.setEntry('localUris', localPath, await this.directory.copyIn(localPath, uri));
       if (!upload) return;
-      await this.notes.write(upload);
-      this.show('uploads', localPath, upload);
+      await this.uploadStore.write(upload);
+      this.setEntry('uploads', localPath, upload);
     });
   }
 
-  note(upload: Upload): Promise<void> {
-    return this.change(async () => {
-      // Shown first, or full storage would have the same file sent again and again.
-      this.show('uploads', upload.localPath, upload);
-      await this.notes.write(upload);
+  saveUpload(upload: Upload): Promise<void> {
+    return this.mutate(async () => {
+      // State is updated first: with full storage, the same file would otherwise upload in a loop.
+      this.setEntry('uploads', upload.localPath, upload);
+      await this.uploadStore.write(upload);
     });
   }
 
-  forget(uploads: readonly Upload[]): Promise<void> {
-    return this.change(async () => {
+  removeUploads(uploads: readonly Upload[]): Promise<void> {
+    return this.mutate(async () => {
       const paths = uploads.map(({ localPath }) => localPath);
-      await this.notes.remove(paths);
-      for (const path of paths) this.show('uploads', path, undefined);
+      await this.uploadStore.remove(paths);
+      for (const path of paths) this.setEntry('uploads', path, undefined);
     });
   }
 
-  private async change(work: () => Promise<void>): Promise<void> {
-    await this.tabs.exclusive(work);
-    this.tabs.announce();
+  private async mutate(work: () => Promise<void>): Promise<void> {
+    await this.tabs.runExclusive(work);
+    this.tabs.broadcastStorageChange();
   }
 }

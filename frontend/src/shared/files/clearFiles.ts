@@ -1,11 +1,11 @@
 import type { AccountCleanup } from '@/shared/session';
-import { UploadNotes } from './uploadNotes';
+import { UploadStore } from './UploadStore';
 
 export const clearFiles: AccountCleanup = ({ services, userId, unsent, keepUnsent, keepCache }) =>
-  services.tabs.exclusive(async () => {
+  services.tabs.runExclusive(async () => {
     services.files.temporary.releaseAll();
     if (keepCache) return;
-    const folder = services.files.folderOf(userId);
-    const kept = keepUnsent ? await new UploadNotes(unsent).readAll() : null;
-    await folder.remove([...(await folder.list()).keys()].filter((path) => !kept?.has(path)));
+    const directory = services.files.getAccountDirectory(userId);
+    const kept = keepUnsent ? await new UploadStore(unsent).readAll() : null;
+    await directory.remove([...(await directory.list()).keys()].filter((path) => !kept?.has(path)));
   });

@@ -5,9 +5,9 @@ import { useShallow } from 'zustand/react/shallow';
 import { useServices } from '@/shared/services';
 import { useIsOnline, type Workspace } from '@/shared/sync';
 import type { FilesState } from './LocalFiles';
-import { statusOf, type FileStatus } from './rules';
+import { getFileStatus, type FileStatus } from './rules';
 import { TripFiles } from './TripFiles';
-import { localPathOf, type Upload } from './uploadNotes';
+import { getLocalPath, type Upload } from './UploadStore';
 
 export const TripFilesContext = createContext<TripFiles | null>(null);
 
@@ -33,9 +33,11 @@ function useFilesState<Selected>(select: (state: FilesState) => Selected): Selec
 /** The file on this device. One that is missing is downloaded. */
 export function useFileUri(attachment: Attachment | undefined): string | undefined {
   const files = useTripFiles();
-  const uri = useFilesState(({ copies }) => attachment && copies.get(localPathOf(attachment)));
+  const uri = useFilesState(
+    ({ localUris }) => attachment && localUris.get(getLocalPath(attachment))
+  );
   useEffect(
-    () => (attachment && !uri ? files.want(attachment) : undefined),
+    () => (attachment && !uri ? files.requestDownload(attachment) : undefined),
     [files, attachment, uri]
   );
   return uri;
@@ -43,7 +45,7 @@ export function useFileUri(attachment: Attachment | undefined): string | undefin
 
 export function useFileStatus(attachment: Attachment): FileStatus {
   const isOnline = useIsOnline();
-  return useFilesState((state) => statusOf(attachment, state, isOnline));
+  return useFilesState((state) => getFileStatus(attachment, state, isOnline));
 }
 
 /** The files that only this device holds, also those whose trip is gone. */

@@ -4,23 +4,27 @@ import { compareText } from '@dayfarer/core/text';
 import { phaseOf } from '@dayfarer/core/trips';
 import type { Plans } from '@/shared/sync';
 import type { FilesState } from './LocalFiles';
-import { localPathOf, type Upload } from './uploadNotes';
+import { getLocalPath, type Upload } from './UploadStore';
 
 export type FileStatus =
   | { type: 'ready' | 'waitingToUpload' | 'notDownloaded' | 'needsConnection' | 'notUploaded' }
   | { type: 'uploading'; share: number }
   | { type: 'uploadFailed' | 'downloadFailed'; reason: string };
 
-export function statusOf(attachment: Attachment, state: FilesState, isOnline: boolean): FileStatus {
-  const path = localPathOf(attachment);
+export function getFileStatus(
+  attachment: Attachment,
+  state: FilesState,
+  isOnline: boolean
+): FileStatus {
+  const path = getLocalPath(attachment);
   const upload = state.uploads.get(path);
   if (upload?.uploadState === 'failed')
     return { type: 'uploadFailed', reason: upload.reason ?? '' };
   if (upload?.uploadState === 'pending') {
-    const share = state.sending.get(path);
+    const share = state.uploadProgress.get(path);
     return share === undefined ? { type: 'waitingToUpload' } : { type: 'uploading', share };
   }
-  if (state.copies.has(path)) return { type: 'ready' };
+  if (state.localUris.has(path)) return { type: 'ready' };
   if (!attachment.remotePath) return { type: 'notUploaded' };
   if (!isOnline) return { type: 'needsConnection' };
   const reason = state.failedDownloads.get(path);
@@ -28,7 +32,7 @@ export function statusOf(attachment: Attachment, state: FilesState, isOnline: bo
 }
 
 /** The documents of current and upcoming trips, those needed soonest first. */
-export function keptOffline(plans: Plans, today: CalendarDate): Attachment[] {
+export function listOfflineDocuments(plans: Plans, today: CalendarDate): Attachment[] {
   return plans
     .trips()
     .filter((trip) => phaseOf(trip, today) !== 'past')
@@ -38,14 +42,14 @@ export function keptOffline(plans: Plans, today: CalendarDate): Attachment[] {
 }
 
 /** The server has the file, or someone deleted it. An unsent file outlasts a trip that vanished. */
-export function isSettled({ record, uploadState }: Upload, plans: Plans): boolean {
+export function isUploadObsolete({ record, uploadState }: Upload, plans: Plans): boolean {
   const attachment = plans.findEvenIfDeleted('attachment', record);
   const trip = plans.findEvenIfDeleted('trip', { id: record.tripId });
-  if (!trip) return uploadState === 'uploaded' && isComplete(plans);
+  if (!trip) return uploadState === 'uploaded' && isFullyLoaded(plans);
   return Boolean(attachment?.remotePath || attachment?.deleted || trip.deleted);
 }
 
 /** Until then, a record that is missing may only not have been read yet. */
-export function isComplete(plans: Plans): boolean {
+export function isFullyLoaded(plans: Plans): boolean {
   return plans.hasPulled && plans.hasHistory;
 }

@@ -1,35 +1,38 @@
 import type { Ref } from '@dayfarer/core/records';
-import type { Target } from '@/shared/services';
+import type { RequestTarget } from '@/shared/services';
 import type { Workspace } from '@/shared/sync';
 
 /** How often a transfer is tried before the user is asked to retry. */
-export const ATTEMPTS = 3;
+export const MAX_ATTEMPTS = 3;
 
 export const STORAGE_FULL = 'This device’s storage is full. Free up some space and try again.';
 
-export function contentOf({ api }: Workspace, { tripId, id }: Ref<'attachment'>): Target {
-  return api.target(`/trips/${tripId}/attachments/${id}/content`);
+export function getContentTarget(
+  { api }: Workspace,
+  { tripId, id }: Ref<'attachment'>
+): RequestTarget {
+  return api.getRequestTarget(`/trips/${tripId}/attachments/${id}/content`);
 }
 
 export function isOnline({ connection }: Workspace): boolean {
   return connection.getState().link === 'online';
 }
 
-/** Ends a transfer when the connection goes, so that a dead socket cannot hold up its queue. */
-export async function whileConnected<Result>(
+/** Aborts `transfer` when the device goes offline, so that a dead socket cannot block the queue. */
+export async function runWhileConnected<Result>(
   { connection }: Workspace,
-  session: AbortSignal,
+  sessionSignal: AbortSignal,
   transfer: (signal: AbortSignal) => Promise<Result>
 ): Promise<Result> {
-  const control = new AbortController();
-  const abort = (): void => control.abort();
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
   const unsubscribe = connection.subscribe(({ link }) => link === 'offline' && abort());
-  session.addEventListener('abort', abort);
-  if (session.aborted) abort();
+  sessionSignal.addEventListener('abort', abort);
+  if (sessionSignal.aborted) abort();
   try {
-    return await transfer(control.signal);
+    return await transfer(controller.signal);
   } finally {
     unsubscribe();
-    session.removeEventListener('abort', abort);
+    sessionSignal.removeEventListener('abort', abort);
   }
 }

@@ -17,12 +17,12 @@ function follow(answer: Promise<Permission>): void {
 
 /** Read again on each return to the app, as the user may have been to the system's settings. */
 export function useNotificationPermission(): NotificationPermission {
-  const { notifications, presence } = useServices();
+  const { notifications, deviceStatus } = useServices();
   useEffect(() => {
     const read = (): void => follow(notifications.permission());
     read();
-    return presence.onForegroundChange(read);
-  }, [notifications, presence]);
+    return deviceStatus.onForegroundChange(read);
+  }, [notifications, deviceStatus]);
 
   return { status: useStatus(), request: () => follow(notifications.requestPermission()) };
 }

@@ -3,7 +3,7 @@ import type { BillingService } from './billingService';
 import type { FileServices } from './fileServices';
 import type { KeyValueStorage, Unsubscribe } from './keyValueStorage';
 import type { NotificationService } from './notificationService';
-import type { Tabs } from './tabs';
+import type { TabCoordinator } from './tabCoordinator';
 
 export interface TokenStore {
   read(): Promise<string | null>;
@@ -11,7 +11,7 @@ export interface TokenStore {
   clear(): Promise<void>;
 }
 
-export interface Presence {
+export interface DeviceStatus {
   isForeground(): boolean;
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
   /** A hint only: whether the server answers is found out by calling it. */
@@ -22,14 +22,14 @@ export interface Haptics {
   light(): void;
 }
 
-/** Everything that the app needs from outside itself. An entry point hands these in. */
+/** The app's platform dependencies, injected by an entry point. */
 export interface AppServices {
   apiUrl: string;
   storage: KeyValueStorage;
   files: FileServices;
-  tabs: Tabs;
+  tabs: TabCoordinator;
   token: TokenStore;
-  presence: Presence;
+  deviceStatus: DeviceStatus;
   notifications: NotificationService;
   haptics: Haptics;
   /** Without one, the app says that purchases are unavailable. */

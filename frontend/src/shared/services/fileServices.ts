@@ -1,5 +1,5 @@
-/** An address on the server, from `api.target`. */
-export interface Target {
+/** An address on the server, from `api.getRequestTarget`. */
+export interface RequestTarget {
   url: string;
   headers: Record<string, string>;
 }
@@ -8,14 +8,14 @@ export interface OutgoingFile {
   name: string;
   mime: string;
   /** Text, bytes, a file on the device, or one to download. */
-  content: string | Uint8Array<ArrayBuffer> | { uri: string } | Target;
+  content: string | Uint8Array<ArrayBuffer> | { uri: string } | RequestTarget;
 }
 
-/** Hands a file to the user. A download that fails does so with an `ApiError`. */
-export interface Handover {
-  /** To keep or to send on: the share sheet on a phone, a download in a browser. */
-  give(file: OutgoingFile): Promise<void>;
-  /** To read now, in the device's own viewer. */
+/** Passes a file out of the app. A failed download rejects with an `ApiError`. */
+export interface FileSharing {
+  /** Opens the share sheet on a phone, and downloads the file in a browser. */
+  share(file: OutgoingFile): Promise<void>;
+  /** Opens the file in the system viewer. */
   open(file: OutgoingFile): Promise<void>;
 }
 
@@ -44,12 +44,12 @@ export interface TemporaryFiles {
   releaseAll(): void;
 }
 
-/** A folder of files that last. */
-export interface FileFolder {
+/** A persistent directory. */
+export interface FileDirectory {
   /** Each file's URI, by its name. A URI holds only until the app restarts. */
   list(): Promise<Map<string, string>>;
-  /** Copies a file in, whole or not at all, and returns the copy's URI. */
-  keep(name: string, uri: string): Promise<string>;
+  /** Atomically copies `uri` to `name`, and returns the copy's URI. */
+  copyIn(name: string, uri: string): Promise<string>;
   remove(names: readonly string[]): Promise<void>;
 }
 
@@ -57,11 +57,11 @@ export interface FileFolder {
 export interface Transfers {
   upload(
     uri: string,
-    target: Target,
+    target: RequestTarget,
     watch: { signal: AbortSignal; onProgress(sentBytes: number): void }
   ): Promise<void>;
   /** Returns the URI of a temporary file. */
-  download(target: Target, signal?: AbortSignal): Promise<string>;
+  download(target: RequestTarget, signal?: AbortSignal): Promise<string>;
 }
 
 export interface Printer {
@@ -72,10 +72,10 @@ export interface Printer {
 }
 
 export interface FileServices {
-  handover: Handover;
+  sharing: FileSharing;
   picker: FilePicker;
   printer: Printer;
   temporary: TemporaryFiles;
   transfers: Transfers;
-  folderOf(accountId: string): FileFolder;
+  getAccountDirectory(accountId: string): FileDirectory;
 }

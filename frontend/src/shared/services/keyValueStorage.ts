@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-/** Lasting text by key. One key is written whole or not at all; several keys are not atomic. */
+/** Persistent string storage. A write of one key is atomic; a write of several keys is not. */
 export interface KeyValueStorage {
   keys(): Promise<string[]>;
   getMany(keys: readonly string[]): Promise<(string | null)[]>;
@@ -8,8 +8,8 @@ export interface KeyValueStorage {
   removeMany(keys: readonly string[]): Promise<void>;
 }
 
-/** The part of `storage` under `prefix`, as a storage of its own. */
-export function within(storage: KeyValueStorage, prefix: string): KeyValueStorage {
+/** A view of the keys of `storage` that start with `prefix`, with the prefix removed. */
+export function createPrefixedStorage(storage: KeyValueStorage, prefix: string): KeyValueStorage {
   const full = (key: string): string => prefix + key;
   return {
     async keys() {

@@ -4,7 +4,7 @@ import type { Unsubscribe } from './keyValueStorage';
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
-/** A schema, because a reminder comes back from the system long after it was handed over. */
+/** Validates a reminder that is read back from a system notification. */
 export const reminderSchema = z.object({
   taskId: z.string(),
   /** Milliseconds since 1970. */
@@ -28,7 +28,7 @@ export interface NotificationService {
   /** Removes every reminder, also those already on show. */
   clear(): Promise<void>;
   permission(): Promise<Permission>;
-  /** Shows the system's question, if it still asks it. */
+  /** Shows the system prompt, if the system still allows it. */
   requestPermission(): Promise<Permission>;
   /** Null where an app cannot open them, as in a browser. */
   openSettings: (() => Promise<void>) | null;

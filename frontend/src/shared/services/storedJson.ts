@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { readText, type KeyValueStorage } from './keyValueStorage';
 
 /** Null for a value that is missing or damaged. */
-export function parseStored<Value>(
+export function parseStoredJson<Value>(
   text: string | null | undefined,
   schema: z.ZodType<Value>
 ): Value | null {
@@ -18,7 +18,7 @@ export async function readJson<Value>(
   key: string,
   schema: z.ZodType<Value>
 ): Promise<Value | null> {
-  return parseStored(await readText(storage, key), schema);
+  return parseStoredJson(await readText(storage, key), schema);
 }
 
 export function writeJson(storage: KeyValueStorage, key: string, value: unknown): Promise<void> {

@@ -2,7 +2,7 @@ import { sessionLostSchema, userSchema, type Session } from '@dayfarer/core/api'
 import { createStore } from 'zustand/vanilla';
 import { createApi, type Api, type ApiError } from '@/shared/api';
 import {
-  createLine,
+  createMutex,
   readJson,
   removeAll,
   writeJson,
@@ -10,7 +10,12 @@ import {
   type Unsubscribe,
 } from '@/shared/services';
 import { openWorkspace, type Workspace } from '@/shared/sync';
-import { checkFormat, markFormat, storageOf, type AccountStorage } from './accountStorage';
+import {
+  isFormatSupported,
+  writeFormatVersion,
+  getAccountStorage,
+  type AccountStorage,
+} from './accountStorage';
 import { adoptRetainedAccount, retainAccount } from './retainedAccounts';
 
 const ACCOUNT_KEY = 'account';
@@ -40,7 +45,7 @@ export class SessionManager {
   readonly store = createStore<SessionState>(() => ({ status: 'opening' }));
   /** For the calls that come before a session. */
   readonly publicApi: Api;
-  private readonly inTurn = createLine();
+  private readonly runExclusive = createMutex();
   private active: (Session & { workspace: Workspace }) | null = null;
 
   constructor(
@@ -52,18 +57,18 @@ export class SessionManager {
 
   start(): Unsubscribe {
     void this.reopen();
-    const stopListening = this.services.tabs.onAnnouncement(() => void this.reopen());
+    const stopListening = this.services.tabs.onStorageChange(() => void this.reopen());
     return () => {
       stopListening();
-      void this.inTurn(() => this.close({ status: 'opening' }));
+      void this.runExclusive(() => this.close({ status: 'opening' }));
     };
   }
 
-  /** Follows the stored session, which another tab may have begun or ended. */
+  /** Reloads the stored session, which another tab may have started or ended. */
   reopen(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.runExclusive(async () => {
       try {
-        await this.followStored();
+        await this.loadStoredSession();
       } catch {
         await this.close({ status: 'unreadable', cause: 'storage' });
       }
@@ -71,16 +76,16 @@ export class SessionManager {
   }
 
   signIn(session: Session): Promise<void> {
-    return this.inTurn(async () => {
+    return this.runExclusive(async () => {
       const { storage, token, tabs } = this.services;
       // A token left by another account must never be found beside this one's name.
       await token.clear();
-      await markFormat(storage);
+      await writeFormatVersion(storage);
       await adoptRetainedAccount(this.services, session.user);
       await writeJson(storage, ACCOUNT_KEY, session.user);
       await token.write(session.token);
       await this.open(session);
-      tabs.announce();
+      tabs.broadcastStorageChange();
     });
   }
 
@@ -89,21 +94,23 @@ export class SessionManager {
     this.active?.workspace.api
       .send({ method: 'DELETE', url: '/auth/sessions/current' })
       .catch(() => undefined);
-    return this.inTurn(() => this.endSession('user', { keepUnsent: false }));
+    return this.runExclusive(() => this.endSession('user', { keepUnsent: false }));
   }
 
-  /** In one turn, or a sync's 401 could end the session first and keep the unsent work. */
+  /**
+   * Holds the mutex throughout: a sync's 401 must not end the session first and keep unsent work.
+   */
   deleteAccount(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.runExclusive(async () => {
       await this.active?.workspace.api.send({ method: 'DELETE', url: '/me' });
       await this.endSession('accountDeleted', { keepUnsent: false });
     });
   }
 
-  private async followStored(): Promise<void> {
+  private async loadStoredSession(): Promise<void> {
     const { storage } = this.services;
     const [isReadable, user, token] = await Promise.all([
-      checkFormat(storage),
+      isFormatSupported(storage),
       readJson(storage, ACCOUNT_KEY, userSchema),
       this.services.token.read(),
     ]);
@@ -115,19 +122,19 @@ export class SessionManager {
 
   private async open({ user, token }: Session): Promise<void> {
     if (this.active) await this.close({ status: 'opening' });
-    const { apiUrl, storage, tabs, presence, newId } = this.services;
+    const { apiUrl, storage, tabs, deviceStatus, newId } = this.services;
     const onExpired = ({ body }: ApiError): void =>
-      void this.inTurn(async () => {
+      void this.runExclusive(async () => {
         const keepCache = sessionLostSchema.safeParse(body).success;
         if (this.active?.token !== token) return;
         await this.endSession('sessionExpired', { keepUnsent: true, keepCache });
       });
     const workspace = await openWorkspace({
-      ...storageOf(storage, user.id),
+      ...getAccountStorage(storage, user.id),
       account: { ...user, deleted: false },
       api: createApi({ baseUrl: apiUrl, session: { token, onExpired } }),
       tabs,
-      presence,
+      deviceStatus,
       newId,
       now: () => Date.now(),
     });
@@ -149,20 +156,20 @@ export class SessionManager {
     const { keepUnsent, keepCache } = retention;
     const { user } = this.active;
     const userId = user.id;
-    const stored = storageOf(services.storage, userId);
+    const stored = getAccountStorage(services.storage, userId);
     await this.close({ status: 'opening' });
     try {
       await Promise.allSettled(
         this.cleanups.map((cleanup) => cleanup({ ...stored, ...retention, services, userId }))
       );
-      await services.tabs.exclusive(async () => {
+      await services.tabs.runExclusive(async () => {
         await (keepCache ? retainAccount(services, user) : removeAll(stored.cache));
         if (!keepUnsent) await removeAll(stored.unsent);
       });
       await services.storage.removeMany([ACCOUNT_KEY]);
     } finally {
       await services.token.clear();
-      services.tabs.announce();
+      services.tabs.broadcastStorageChange();
       this.store.setState({ status: 'signedOut', cause }, true);
     }
   }

@@ -1,7 +1,7 @@
-import { readText, within, type KeyValueStorage } from '@/shared/services';
+import { readText, createPrefixedStorage, type KeyValueStorage } from '@/shared/services';
 
 const FORMAT_KEY = 'format';
-/** The layout of everything stored on the device. Raising it takes a migration in `checkFormat`. */
+/** The layout of everything stored on the device. Raising it takes a migration in `isFormatSupported`. */
 const FORMAT = 1;
 
 export interface AccountStorage {
@@ -11,19 +11,22 @@ export interface AccountStorage {
 
 /** Each account has its own keys, so one never sees what another left behind. */
 export function getAccountRoot(storage: KeyValueStorage, userId: string): KeyValueStorage {
-  return within(storage, `accounts/${userId}/`);
+  return createPrefixedStorage(storage, `accounts/${userId}/`);
 }
 
-export function storageOf(storage: KeyValueStorage, userId: string): AccountStorage {
+export function getAccountStorage(storage: KeyValueStorage, userId: string): AccountStorage {
   const root = getAccountRoot(storage, userId);
-  return { cache: within(root, 'cache/'), unsent: within(root, 'unsent/') };
+  return {
+    cache: createPrefixedStorage(root, 'cache/'),
+    unsent: createPrefixedStorage(root, 'unsent/'),
+  };
 }
 
 /** False if a newer release wrote the data, which this one must then leave alone. */
-export async function checkFormat(storage: KeyValueStorage): Promise<boolean> {
+export async function isFormatSupported(storage: KeyValueStorage): Promise<boolean> {
   return !(Number(await readText(storage, FORMAT_KEY)) > FORMAT);
 }
 
-export function markFormat(storage: KeyValueStorage): Promise<void> {
+export function writeFormatVersion(storage: KeyValueStorage): Promise<void> {
   return storage.setMany([[FORMAT_KEY, String(FORMAT)]]);
 }

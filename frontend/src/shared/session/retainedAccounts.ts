@@ -1,17 +1,17 @@
 import type { User } from '@dayfarer/core/api';
-import { readText, removeAll, within, type AppServices } from '@/shared/services';
+import { readText, removeAll, createPrefixedStorage, type AppServices } from '@/shared/services';
 import { getAccountRoot } from './accountStorage';
 
 const RETAINED_PREFIX = 'retained/';
 
 /** Notes which id the data of `user.email` is stored under: a restored server may not know that id. */
 export function retainAccount({ storage }: AppServices, { email, id }: User): Promise<void> {
-  return within(storage, RETAINED_PREFIX).setMany([[email, id]]);
+  return createPrefixedStorage(storage, RETAINED_PREFIX).setMany([[email, id]]);
 }
 
 /** Moves the data retained for `user.email` to `user.id`. It is safe to repeat after a crash. */
 export async function adoptRetainedAccount(services: AppServices, user: User): Promise<void> {
-  const retainedIds = within(services.storage, RETAINED_PREFIX);
+  const retainedIds = createPrefixedStorage(services.storage, RETAINED_PREFIX);
   const oldId = await readText(retainedIds, user.email);
   if (oldId === null) return;
   if (oldId !== user.id) {
@@ -22,9 +22,9 @@ export async function adoptRetainedAccount(services: AppServices, user: User): P
 }
 
 async function moveFiles({ files }: AppServices, oldId: string, newId: string): Promise<void> {
-  const [source, target] = [files.folderOf(oldId), files.folderOf(newId)];
+  const [source, target] = [files.getAccountDirectory(oldId), files.getAccountDirectory(newId)];
   for (const [name, uri] of await source.list()) {
-    await target.keep(name, uri);
+    await target.copyIn(name, uri);
     await source.remove([name]);
   }
 }

@@ -3,11 +3,20 @@ import { addDays, localDate } from '@dayfarer/core/dates';
 import type { Account } from '@dayfarer/core/records';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { within, type KeyValueStorage, type Tabs } from '@/shared/services';
-import { keyOf, type HeldRecord } from './heldRecord';
+import {
+  createPrefixedStorage,
+  type KeyValueStorage,
+  type TabCoordinator,
+} from '@/shared/services';
+import { getRecordKey, type LocalRecord } from './localRecord';
 import { Outbox, type Entry } from './storage/Outbox';
 import { Replica } from './storage/Replica';
-import { CURRENT_SHELF, isMonthShelf, monthShelf, tripShelf } from './storage/shelves';
+import {
+  CURRENT_PARTITION,
+  isMonthPartition,
+  getMonthPartition,
+  getTripPartition,
+} from './storage/partitions';
 import { StampClock } from './storage/StampClock';
 import { overlay } from './view/overlay';
 import { createPlans, type Plans } from './view/plans';
@@ -25,14 +34,14 @@ export interface LocalOptions {
   cache: KeyValueStorage;
   /** What exists nowhere else, and so outlasts an expired session. */
   unsent: KeyValueStorage;
-  tabs: Tabs;
+  tabs: TabCoordinator;
   newId(): string;
   now(): number;
 }
 
 export interface LocalState {
   plans: Plans;
-  waitingCount: number;
+  pendingCount: number;
   refused: readonly Entry[];
   isStorageFull: boolean;
   /** An unsent edit was found damaged, and is gone. */
@@ -57,14 +66,14 @@ export class LocalData {
   constructor(readonly options: LocalOptions) {
     const { account, cache, unsent, newId, now } = options;
     const onChange = (key: string): void => void this.changedKeys.add(key);
-    this.replica = new Replica(within(cache, 'replica/'), newId, onChange);
-    this.outbox = new Outbox(within(unsent, 'outbox/'), newId, onChange);
+    this.replica = new Replica(createPrefixedStorage(cache, 'replica/'), newId, onChange);
+    this.outbox = new Outbox(createPrefixedStorage(unsent, 'outbox/'), newId, onChange);
     this.clock = new StampClock(cache, now);
     this.index = new RecordIndex((date) => this.ticks.invalidate(date));
-    this.accountKey = keyOf({ kind: 'user', id: account.id });
+    this.accountKey = getRecordKey({ kind: 'user', id: account.id });
     this.store = createStore<LocalState>(() => ({
       plans: this.createPlans(),
-      waitingCount: 0,
+      pendingCount: 0,
       refused: [],
       isStorageFull: false,
       hasLostEdit: false,
@@ -78,12 +87,12 @@ export class LocalData {
 
   /** Reads what the first screen needs. */
   open(): Promise<void> {
-    return this.options.tabs.exclusive(async () => {
+    return this.options.tabs.runExclusive(async () => {
       await this.reloadQueue();
-      await this.replica.adoptStored();
+      await this.replica.reloadManifest();
       await this.loadRecent();
-      this.ticks.standIn(await this.replica.readUnloadedTicks());
-      this.hasHistory = this.replica.unloaded().length === 0;
+      this.ticks.setStoredTotals(await this.replica.readUnloadedTicks());
+      this.hasHistory = this.replica.listUnloadedChunks().length === 0;
       this.publish();
     });
   }
@@ -92,18 +101,18 @@ export class LocalData {
   async loadHistory(pause: () => Promise<void>): Promise<void> {
     do {
       await pause();
-      await this.exclusive(async () => {
+      await this.runExclusive(async () => {
         await this.replica.load(() => true, CHUNKS_PER_SLICE);
-        this.hasHistory = this.replica.unloaded().length === 0;
-        if (this.hasHistory) await this.replica.removeLeftovers();
+        this.hasHistory = this.replica.listUnloadedChunks().length === 0;
+        if (this.hasHistory) await this.replica.removeOrphanedChunks();
       });
     } while (!this.hasHistory);
   }
 
-  /** Runs work on the newest stored records, while no other tab changes them. */
-  exclusive<Result>(work: () => Promise<Result>): Promise<Result> {
-    return this.options.tabs.exclusive(async () => {
-      if (await this.replica.adoptStored()) {
+  /** Runs `work` under the cross-tab lock, after loading what other tabs have stored. */
+  runExclusive<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.options.tabs.runExclusive(async () => {
+      if (await this.replica.reloadManifest()) {
         await (this.hasHistory ? this.replica.load(() => true) : this.loadRecent());
         await this.reloadQueue();
       }
@@ -115,7 +124,7 @@ export class LocalData {
 
   /** Catches up with what other tabs have stored. */
   refresh(): Promise<void> {
-    return this.exclusive(() => this.reloadQueue());
+    return this.runExclusive(() => this.reloadQueue());
   }
 
   enqueue(changes: readonly Change[]): void {
@@ -126,11 +135,11 @@ export class LocalData {
   /** Shows the queue's changes at once, and resolves when they are stored or have failed to be. */
   saveQueue(): Promise<boolean> {
     this.publish();
-    return this.attempt('outbox', () => this.outbox.save());
+    return this.trySave('outbox', () => this.outbox.save());
   }
 
   saveReplica(): Promise<boolean> {
-    return this.attempt('replica', async () => {
+    return this.trySave('replica', async () => {
       // The clock goes first: an edit after a restart must beat every stored record.
       if (this.replica.cursor !== this.clockSavedAtCursor || this.clock.hasDrifted) {
         await this.clock.save();
@@ -145,12 +154,12 @@ export class LocalData {
     this.publish();
   }
 
-  private async attempt(
+  private async trySave(
     part: 'outbox' | 'replica',
     save: () => Promise<boolean>
   ): Promise<boolean> {
     try {
-      if (await save()) this.options.tabs.announce();
+      if (await save()) this.options.tabs.broadcastStorageChange();
       this.failedWrites.delete(part);
     } catch {
       this.failedWrites.add(part);
@@ -162,17 +171,21 @@ export class LocalData {
   private async reloadQueue(): Promise<void> {
     const [isDamaged] = await Promise.all([this.outbox.reload(), this.clock.reload()]);
     this.hasLostEdit ||= isDamaged;
-    for (const { change } of this.outbox.entries()) this.clock.passed(change.updatedAt);
+    for (const { change } of this.outbox.entries()) this.clock.observeStamp(change.updatedAt);
   }
 
   private async loadRecent(): Promise<void> {
     const since = addDays(localDate(new Date(this.options.now())), -RECENT_DAYS);
     await this.replica.load(
-      (shelf) => shelf === CURRENT_SHELF || (isMonthShelf(shelf) && shelf >= monthShelf(since))
+      (partition) =>
+        partition === CURRENT_PARTITION ||
+        (isMonthPartition(partition) && partition >= getMonthPartition(since))
     );
     this.publish();
     const trips = this.plans.trips().filter(({ endDate }) => endDate >= since);
-    await this.replica.load((shelf) => trips.some(({ id }) => tripShelf(id) === shelf));
+    await this.replica.load((partition) =>
+      trips.some(({ id }) => getTripPartition(id) === partition)
+    );
   }
 
   private publish(): void {
@@ -184,17 +197,17 @@ export class LocalData {
     for (const key of this.changedKeys) {
       this.index.set(
         key,
-        overlay(this.served(key), this.outbox.entriesFor(key), this.options.account.id)
+        overlay(this.getServerRecord(key), this.outbox.entriesFor(key), this.options.account.id)
       );
     }
     this.changedKeys.clear();
-    this.ticks.keepStandInsFor(new Set(this.replica.unloaded()));
+    this.ticks.retainStoredTotals(new Set(this.replica.listUnloadedChunks()));
 
     const entries = this.outbox.entries();
     const refused = entries.filter(({ refusal }) => refusal);
     this.setState({
       plans: isChanged ? this.createPlans() : before.plans,
-      waitingCount: entries.length - refused.length,
+      pendingCount: entries.length - refused.length,
       refused: shallow(refused, before.refused) ? before.refused : refused,
       hasLostEdit: this.hasLostEdit,
     });
@@ -205,7 +218,7 @@ export class LocalData {
     if (!shallow(state, { ...state, ...part })) this.store.setState(part);
   }
 
-  private served(key: string): HeldRecord | undefined {
+  private getServerRecord(key: string): LocalRecord | undefined {
     const record = this.replica.get(key);
     return !record && key === this.accountKey
       ? { kind: 'user', entity: this.options.account }
@@ -217,7 +230,7 @@ export class LocalData {
     return createPlans({
       index: this.index,
       ticks: this.ticks,
-      isServed: (address) => this.replica.get(keyOf(address)) !== undefined,
+      isOnServer: (address) => this.replica.get(getRecordKey(address)) !== undefined,
       account: this.index.get({ kind: 'user', id: account.id }) ?? account,
       hasPulled: this.replica.hasPulled,
       hasHistory: this.hasHistory,

@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Connection } from './exchange/Scheduler';
+import type { Connection } from './client/Scheduler';
 import type { LocalState } from './LocalData';
 import { groupRefused, type NotSyncedGroup } from './notSynced';
 import type { Plans } from './view/plans';
@@ -16,7 +16,7 @@ export function useWorkspace(): Workspace {
 }
 
 /**
- * Redraws when what `select` returns changes, compared one level deep. So return records, lists
+ * Re-renders when the result of `select` changes, by shallow comparison. So return records, lists
  * of them or a flat object of those, and derive anything deeper with `useMemo`.
  */
 export function usePlans<Selected>(select: (plans: Plans) => Selected): Selected {

@@ -1,4 +1,4 @@
-export { backoffMs, sleep } from './exchange/delays';
+export { backoffMs, sleep } from './client/delays';
 export * from './hooks';
 export type { NotSyncedGroup, RefusedChange } from './notSynced';
 export { useSyncOnOpen } from './useSyncOnOpen';

@@ -1,11 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/shared/api';
-import type { KeyValueStorage, Presence } from '@/shared/services';
-import { sleep } from './exchange/delays';
-import { Exchange } from './exchange/Exchange';
-import { discardScope, retryScope } from './exchange/refusals';
-import { Scheduler, type Connection } from './exchange/Scheduler';
-import { createTransport } from './exchange/transport';
+import type { KeyValueStorage, DeviceStatus } from '@/shared/services';
+import { sleep } from './client/delays';
+import { SyncClient } from './client/SyncClient';
+import { discardScope, retryScope } from './client/refusals';
+import { Scheduler, type Connection } from './client/Scheduler';
+import { createTransport } from './client/transport';
 import { LocalData, type LocalOptions, type LocalState } from './LocalData';
 import type { Plans } from './view/plans';
 import { createWriter, type Writer } from './writer';
@@ -18,7 +18,7 @@ export interface Workspace {
   plans(): Plans;
   local: StoreApi<LocalState>;
   connection: StoreApi<Connection>;
-  /** For a feature's own notes about this account. Cleared when the session ends. */
+  /** Per-account storage for features. Cleared when the session ends. */
   cache: KeyValueStorage;
   /** The same, for unsent work: it is kept when the session expires. */
   unsent: KeyValueStorage;
@@ -32,20 +32,24 @@ export interface Workspace {
 
 interface WorkspaceOptions extends LocalOptions {
   api: Api;
-  presence: Presence;
+  deviceStatus: DeviceStatus;
 }
 
 export async function openWorkspace({
   api,
-  presence,
+  deviceStatus,
   ...options
 }: WorkspaceOptions): Promise<Workspace> {
   const local = new LocalData(options);
   await local.open();
-  const scheduler = createScheduler(local, new Exchange(local, createTransport(api)), presence);
+  const scheduler = createScheduler(
+    local,
+    new SyncClient(local, createTransport(api)),
+    deviceStatus
+  );
   const running = scheduler.run();
   // A read that fails here fails again in the next sync, which reports it.
-  const stopListening = options.tabs.onAnnouncement(
+  const stopListening = options.tabs.onStorageChange(
     () => void local.refresh().catch(() => scheduler.wake())
   );
 
@@ -77,7 +81,11 @@ export async function openWorkspace({
   };
 }
 
-function createScheduler(local: LocalData, exchange: Exchange, presence: Presence): Scheduler {
+function createScheduler(
+  local: LocalData,
+  client: SyncClient,
+  deviceStatus: DeviceStatus
+): Scheduler {
   let hasLoaded = false;
   return new Scheduler(
     {
@@ -85,13 +93,13 @@ function createScheduler(local: LocalData, exchange: Exchange, presence: Presenc
         // A pull replaces records wherever they are stored, so it needs all of them in memory.
         if (!hasLoaded) await local.loadHistory(() => sleep(0, signal));
         hasLoaded = true;
-        await exchange.sync(signal);
+        await client.sync(signal);
       },
-      waitForChanges: (signal) => exchange.pull(signal, true),
-      canWait: () => local.store.getState().waitingCount === 0 && hasPriority(local.plans),
-      hasUnsent: () => exchange.unsent().length > 0,
+      waitForChanges: (signal) => client.pull(signal, true),
+      canWait: () => local.store.getState().pendingCount === 0 && hasPriority(local.plans),
+      hasUnsent: () => client.listUnsent().length > 0,
     },
-    presence
+    deviceStatus
   );
 }
 

@@ -13,19 +13,19 @@ import {
   type TripPartKind,
   type WritableFields,
 } from '@dayfarer/core/records';
-import { isSameValue, keyOf, type Address } from './heldRecord';
+import { isSameValue, getRecordKey, type Address } from './localRecord';
 import type { LocalData } from './LocalData';
-import { addressFor } from './view/plans';
+import { createAddress } from './view/plans';
 
-/** Where a new record goes. Give an `id` only where it must be the same on every device. */
-type Placement<K extends Kind> = (K extends TripPartKind ? { tripId: string } : unknown) & {
+/** Pass an `id` only if it must be the same on every device. */
+type NewRecordAddress<K extends Kind> = (K extends TripPartKind ? { tripId: string } : unknown) & {
   id?: string;
 };
 
 /** Edits. Each shows at once, is stored, and is then sent. An invalid one throws and changes nothing. */
 export interface Writer {
   /** Returns the record's id. */
-  create<K extends Kind>(kind: K, record: NewFields<K> & Placement<K>): string;
+  create<K extends Kind>(kind: K, record: NewFields<K> & NewRecordAddress<K>): string;
   /** Creates a record that loses to every edit, on any device. Does nothing if it ever existed. */
   generate<K extends Kind>(kind: K, record: NewFields<K> & Ref<K>): void;
   /** Writes the given fields that differ, with the fields that belong together with them. */
@@ -42,93 +42,93 @@ export class InvalidRecordError extends Error {
   }
 }
 
-interface Draft {
+interface Batch {
   changes: Change[];
   records: Map<string, FieldValues>;
 }
 
 export function createWriter(local: LocalData, onEdit: () => void): Writer {
-  let openDraft: Draft | null = null;
+  let currentBatch: Batch | null = null;
 
-  function inDraft<Result>(edit: (draft: Draft) => Result): Result {
-    if (openDraft) return edit(openDraft);
-    const draft: Draft = { changes: [], records: new Map() };
-    openDraft = draft;
+  function runInBatch<Result>(edit: (batch: Batch) => Result): Result {
+    if (currentBatch) return edit(currentBatch);
+    const batch: Batch = { changes: [], records: new Map() };
+    currentBatch = batch;
     let result: Result;
     try {
-      result = edit(draft);
+      result = edit(batch);
     } finally {
-      openDraft = null;
+      currentBatch = null;
     }
-    if (draft.changes.length > 0) {
-      local.enqueue(draft.changes);
+    if (batch.changes.length > 0) {
+      local.enqueue(batch.changes);
       onEdit();
     }
     return result;
   }
 
-  function current(address: Address): FieldValues | undefined {
-    return openDraft?.records.get(keyOf(address)) ?? local.index.fields(address);
+  function getCurrentFields(address: Address): FieldValues | undefined {
+    return currentBatch?.records.get(getRecordKey(address)) ?? local.index.fields(address);
   }
 
   function add(change: Change, record: FieldValues | undefined): void {
     const errors = record && !record.deleted ? checkRecord(change.kind, record) : null;
     if (errors) throw new InvalidRecordError(errors);
-    inDraft((draft) => {
-      draft.changes.push(change);
-      if (record) draft.records.set(keyOf(change), record);
+    runInBatch((batch) => {
+      batch.changes.push(change);
+      if (record) batch.records.set(getRecordKey(change), record);
     });
   }
 
-  function create(address: Address, given: FieldValues, stamp: string): void {
-    const fields = parsed(address.kind, given);
+  function create(address: Address, input: FieldValues, stamp: string): void {
+    const fields = parseOrThrow(address.kind, input);
     const record = newRecord(address.kind, fields, { userId: local.plans.account.id, stamp });
     add({ ...address, fields, updatedAt: stamp }, record);
   }
 
   // A record that a sync has just taken away is still written: the refusal keeps what was typed.
-  function update(address: Address, given: FieldValues): void {
-    const before = current(address);
-    const fields = differing(address.kind, before, parsed(address.kind, given));
+  function update(address: Address, input: FieldValues): void {
+    const before = getCurrentFields(address);
+    const fields = getChangedFields(address.kind, before, parseOrThrow(address.kind, input));
     if (Object.keys(fields).length === 0) return;
     add({ ...address, fields, updatedAt: local.clock.next() }, before && { ...before, ...fields });
   }
 
-  function placed(kind: Kind, record: object): [Address, FieldValues] {
+  function splitAddress(kind: Kind, record: object): [Address, FieldValues] {
     const {
       id = local.options.newId(),
       tripId,
       ...fields
     } = record as Partial<Omit<Address, 'kind'>>;
-    return [addressFor(kind, { id, tripId }), fields];
+    return [createAddress(kind, { id, tripId }), fields];
   }
 
   return {
     create(kind, record) {
-      const [address, fields] = placed(kind, record);
+      const [address, fields] = splitAddress(kind, record);
       create(address, fields, local.clock.next());
       return address.id;
     },
     generate(kind, record) {
-      const [address, fields] = placed(kind, record);
-      if (!current(address)) create(address, fields, GENERATED_STAMP);
+      const [address, fields] = splitAddress(kind, record);
+      if (!getCurrentFields(address)) create(address, fields, GENERATED_STAMP);
     },
-    update: (kind, ref, fields) => update(addressFor(kind, ref), fields),
-    remove: (kind, ref) => update(addressFor(kind, ref), { deleted: true }),
-    restore: (kind, ref) => update(addressFor(kind, ref), { deleted: false }),
-    batch: (edit) => inDraft(() => edit()),
+    update: (kind, ref, fields) => update(createAddress(kind, ref), fields),
+    remove: (kind, ref) => update(createAddress(kind, ref), { deleted: true }),
+    restore: (kind, ref) => update(createAddress(kind, ref), { deleted: false }),
+    batch: (edit) => runInBatch(() => edit()),
   };
 }
 
-function parsed(kind: Kind, given: FieldValues): FieldValues {
-  const defined = Object.entries(given).filter(([, value]) => value !== undefined);
+function parseOrThrow(kind: Kind, input: FieldValues): FieldValues {
+  const defined = Object.entries(input).filter(([, value]) => value !== undefined);
   const result = parseFields(kind, Object.fromEntries(defined));
   if (!result.ok) throw new InvalidRecordError(result.errors);
   return result.value;
 }
 
 /** The writable fields of `after` that differ from `before`, each with the rest of its group. */
-export function differing(
+export function getChangedFields(
   kind: Kind,
   before: FieldValues | undefined,
   after: FieldValues

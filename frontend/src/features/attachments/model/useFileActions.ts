@@ -22,8 +22,8 @@ export function useFileActions(attachment: Attachment): FileActions {
   const tellOfFailure = (): void => toast('This file could not be opened. Try again.');
 
   return {
-    open: () => files.handOver(attachment, 'open').catch(tellOfFailure),
-    saveCopy: () => files.handOver(attachment, 'give').catch(tellOfFailure),
+    open: () => files.openFile(attachment).catch(tellOfFailure),
+    saveCopy: () => files.shareFile(attachment).catch(tellOfFailure),
     retry: () => files.retry(attachment),
     moveTo: (dayDate) => write.update('attachment', attachment, { dayDate }),
     async remove() {

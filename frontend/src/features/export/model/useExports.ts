@@ -4,7 +4,7 @@ import { PDF } from '@dayfarer/core/files';
 import type { Trip } from '@dayfarer/core/records';
 import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { deviceLocale } from '@/shared/format/deviceLocale';
-import { useServices, type Target } from '@/shared/services';
+import { useServices, type RequestTarget } from '@/shared/services';
 import { useWorkspace, type Workspace } from '@/shared/sync';
 import { formatCsv } from './csv';
 import { renderTripDocument, type SectionName } from './document/tripDocument';
@@ -21,14 +21,14 @@ export function useDocumentExport(
   sectionNames: readonly SectionName[]
 ): UseMutationResult<void, Error, DocumentOutput> {
   const { plans } = useWorkspace();
-  const { printer, handover, temporary } = useServices().files;
+  const { printer, sharing, temporary } = useServices().files;
   return useMutation({
     async mutationFn(output) {
       const html = renderTripDocument(collectTripRecords(plans(), trip), sectionNames);
       if (output === 'print' || !printer.renderPdf) return printer.printHtml(html);
       const uri = await printer.renderPdf(html);
       try {
-        await handover.give({ name: `${trip.name}.pdf`, mime: PDF, content: { uri } });
+        await sharing.share({ name: `${trip.name}.pdf`, mime: PDF, content: { uri } });
       } finally {
         temporary.release(uri);
       }
@@ -38,35 +38,35 @@ export function useDocumentExport(
 
 export function useCalendarExport({ id, name }: Trip): ExportMutation {
   const workspace = useWorkspace();
-  const { handover } = useServices().files;
+  const { sharing } = useServices().files;
   return useMutation({
     async mutationFn() {
       const content = await prepareDownload(workspace, `/trips/${id}/calendar`);
-      await handover.give({ name: `${name}.ics`, mime: CALENDAR_MIME, content });
+      await sharing.share({ name: `${name}.ics`, mime: CALENDAR_MIME, content });
     },
   });
 }
 
 export function useExpenseExport(trip: Trip): ExportMutation {
   const { plans } = useWorkspace();
-  const { handover } = useServices().files;
+  const { sharing } = useServices().files;
   return useMutation({
     async mutationFn() {
       const content = formatCsv(buildExpenseTable(collectTripRecords(plans(), trip)), deviceLocale);
-      await handover.give({ name: `${trip.name} expenses.csv`, mime: 'text/csv', content });
+      await sharing.share({ name: `${trip.name} expenses.csv`, mime: 'text/csv', content });
     },
   });
 }
 
 export function useAccountExport(): ExportMutation {
   const workspace = useWorkspace();
-  const { handover } = useServices().files;
+  const { sharing } = useServices().files;
   return useMutation({
     mutationKey: ACCOUNT_EXPORT_KEY,
     async mutationFn() {
       const content = await prepareDownload(workspace, '/me/export');
       const name = `Dayfarer ${localDate(new Date())}.zip`;
-      await handover.give({ name, mime: 'application/zip', content });
+      await sharing.share({ name, mime: 'application/zip', content });
     },
   });
 }
@@ -77,7 +77,7 @@ export function useIsExportingAccount(): boolean {
 }
 
 /** Syncs first, because the server generates the file at `path` from its own records. */
-async function prepareDownload(workspace: Workspace, path: string): Promise<Target> {
+async function prepareDownload(workspace: Workspace, path: string): Promise<RequestTarget> {
   await workspace.syncNow();
-  return workspace.api.target(path);
+  return workspace.api.getRequestTarget(path);
 }

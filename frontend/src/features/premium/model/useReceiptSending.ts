@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { createLine, useServices } from '@/shared/services';
+import { createMutex, useServices } from '@/shared/services';
 import { useWorkspace } from '@/shared/sync';
 import { sendReceipt, unsentPurchase } from './receipts';
 
@@ -10,13 +10,13 @@ export function useReceiptSending(): void {
 
   useEffect(() => {
     if (!billing) return;
-    const inTurn = createLine();
+    const runExclusive = createMutex();
     const send = async (): Promise<void> => {
       const purchase = await unsentPurchase(workspace, billing);
       if (purchase) await sendReceipt(workspace, purchase);
     };
     // What fails now is still unsent after the next sync.
-    const trySending = (): void => void inTurn(send).catch(() => undefined);
+    const trySending = (): void => void runExclusive(send).catch(() => undefined);
 
     trySending();
     return workspace.connection.subscribe((now, before) => {

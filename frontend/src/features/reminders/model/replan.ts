@@ -1,14 +1,14 @@
-import { createLine, type NotificationService, type Reminder } from '@/shared/services';
+import { createMutex, type NotificationService, type Reminder } from '@/shared/services';
 import type { AccountCleanup } from '@/shared/session';
 import type { Plans } from '@/shared/sync';
 import { planReminders } from './planReminders';
 
 // In turn, so that a slow replanning cannot bring back what a later one, or a sign-out, removed.
-const inTurn = createLine();
+const runExclusive = createMutex();
 
 /** Makes the device's pending reminders match the plans, touching only those that differ. */
 export function replan(notifications: NotificationService, plans: Plans, now: Date): Promise<void> {
-  return inTurn(async () => {
+  return runExclusive(async () => {
     const wanted = planReminders(plans, now);
     const pending = await notifications.pending();
     // One that has just come due is no longer wanted, yet the system may be about to ring it.
@@ -27,7 +27,7 @@ export function replan(notifications: NotificationService, plans: Plans, now: Da
 }
 
 export const clearReminders: AccountCleanup = ({ services }) =>
-  inTurn(() => services.notifications.clear());
+  runExclusive(() => services.notifications.clear());
 
 function isSame(a: Reminder, b: Reminder): boolean {
   return (

@@ -48,7 +48,7 @@ export function useLeaveTrip(
     if (!isSure) return;
     try {
       // Waiting edits go first, while they are still allowed.
-      if (workspace.local.getState().waitingCount > 0) await workspace.syncNow();
+      if (workspace.local.getState().pendingCount > 0) await workspace.syncNow();
       await endMembership(workspace, trip, workspace.plans().account.id);
       onLeft();
       toast('You left the trip');

@@ -10,7 +10,7 @@ export function useInviteList<Item>(
   queryKey: readonly string[],
   queryFn: () => Promise<Item[]>
 ): UseQueryResult<Item[]> {
-  const { presence } = useServices();
+  const { deviceStatus } = useServices();
   const query = useQuery({ queryKey, queryFn });
   const { refetch } = query;
 
@@ -19,14 +19,17 @@ export function useInviteList<Item>(
       const refreshIf = (isDue: boolean): void => {
         if (isDue) void refetch({ cancelRefetch: false });
       };
-      const timer = setInterval(() => refreshIf(presence.isForeground()), REFRESH_MS);
-      const stops = [presence.onForegroundChange(refreshIf), presence.onNetworkChange(refreshIf)];
+      const timer = setInterval(() => refreshIf(deviceStatus.isForeground()), REFRESH_MS);
+      const stops = [
+        deviceStatus.onForegroundChange(refreshIf),
+        deviceStatus.onNetworkChange(refreshIf),
+      ];
       refreshIf(true);
       return () => {
         clearInterval(timer);
         for (const stop of stops) stop();
       };
-    }, [presence, refetch])
+    }, [deviceStatus, refetch])
   );
   return query;
 }

@@ -4,7 +4,7 @@ import type { Tint } from '@/shared/ui/tones';
 
 interface SyncFacts {
   link: 'online' | 'offline' | 'failing';
-  waitingCount: number;
+  pendingCount: number;
   refusedCount: number;
   hasSynced: boolean;
 }
@@ -19,13 +19,13 @@ export interface SyncStatus {
 /** The one thing that most needs saying about sync. */
 export function describeSync({
   link,
-  waitingCount,
+  pendingCount,
   refusedCount,
   hasSynced,
 }: SyncFacts): SyncStatus {
   const waiting =
-    waitingCount > 0
-      ? `${countOf(waitingCount, 'change is', 'changes are')} waiting on this device.`
+    pendingCount > 0
+      ? `${countOf(pendingCount, 'change is', 'changes are')} waiting on this device.`
       : 'You can keep planning.';
 
   if (refusedCount > 0) {
@@ -52,7 +52,7 @@ export function describeSync({
       tint: 'warn',
     };
   }
-  if (waitingCount > 0 || !hasSynced) {
+  if (pendingCount > 0 || !hasSynced) {
     return { label: 'Syncing', explanation: waiting, icon: 'cloud-sync-outline', tint: 'neutral' };
   }
   return {

@@ -14,7 +14,7 @@ interface LostWorkActions {
 }
 
 export function useLostWorkActions({ tripId, tripName, changes }: LostWork): LostWorkActions {
-  const { handover } = useServices().files;
+  const { sharing } = useServices().files;
   const tripFiles = useTripFiles();
   const confirm = useConfirm();
   const toast = useToast();
@@ -24,9 +24,9 @@ export function useLostWorkActions({ tripId, tripName, changes }: LostWork): Los
     saveChanges() {
       const content = formatChangesAsText(tripName, changes);
       const textFile = { name: `${tripName}.txt`, mime: 'text/plain', content };
-      return runWithSystemSheet(() => handover.give(textFile)).catch(showSaveError);
+      return runWithSystemSheet(() => sharing.share(textFile)).catch(showSaveError);
     },
-    saveFile: ({ record }) => tripFiles.handOver(record, 'give').catch(showSaveError),
+    saveFile: ({ record }) => tripFiles.shareFile(record).catch(showSaveError),
     async discardWork() {
       const isConfirmed = await confirm({
         title: 'Discard this work?',

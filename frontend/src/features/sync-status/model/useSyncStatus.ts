@@ -5,7 +5,7 @@ import { useUploadsInState } from './useUploadsInState';
 
 export function useSyncStatus(): SyncStatus {
   const { link, lastSyncedAt } = useConnection();
-  const queuedCount = useLocalState((state) => state.waitingCount);
+  const queuedCount = useLocalState((state) => state.pendingCount);
   const pendingUploads = useUploadsInState('pending');
   const failedUploads = useUploadsInState('failed');
   const refusedChanges = useNotSynced().flatMap((group) => (group.isTripLost ? [] : group.changes));
@@ -13,7 +13,7 @@ export function useSyncStatus(): SyncStatus {
   return describeSync({
     link,
     hasSynced: lastSyncedAt !== null,
-    waitingCount: queuedCount + pendingUploads.length,
+    pendingCount: queuedCount + pendingUploads.length,
     refusedCount: refusedChanges.length + lostItems.length + failedUploads.length,
   });
 }

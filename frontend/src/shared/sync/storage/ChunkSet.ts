@@ -1,71 +1,71 @@
-import { addressOf, keyOf, type HeldRecord } from '../heldRecord';
-import { CURRENT_SHELF, taskShelf, tripShelf } from './shelves';
+import { getAddress, getRecordKey, type LocalRecord } from '../localRecord';
+import { CURRENT_PARTITION, getTaskPartition, getTripPartition } from './partitions';
 
 const RECORDS_PER_CHUNK = 200;
 
 export interface Chunk {
-  shelf: string;
+  partition: string;
   /** Each fresh pull begins a generation; older chunks hold what it has not confirmed yet. */
   generation: number;
   /** Where exactly these records are stored, or null once they have changed. */
   storedAs: string | null;
-  records: Map<string, HeldRecord>;
+  records: Map<string, LocalRecord>;
 }
 
-/** The server's records in memory, each placed in a bounded chunk of its shelf. */
+/** The server's records in memory, in bounded chunks per partition. */
 export class ChunkSet {
-  private readonly shelves = new Map<string, Set<Chunk>>();
-  private readonly homes = new Map<string, Chunk>();
+  private readonly chunksByPartition = new Map<string, Set<Chunk>>();
+  private readonly chunksByKey = new Map<string, Chunk>();
   private readonly subtaskKeys = new Map<string, Set<string>>();
 
   all(): Chunk[] {
-    return [...this.shelves.values()].flatMap((chunks) => [...chunks]);
+    return [...this.chunksByPartition.values()].flatMap((chunks) => [...chunks]);
   }
 
-  on(shelf: string): Chunk[] {
-    return [...(this.shelves.get(shelf) ?? [])];
+  listPartition(partition: string): Chunk[] {
+    return [...(this.chunksByPartition.get(partition) ?? [])];
   }
 
-  homeOf(key: string): Chunk | undefined {
-    return this.homes.get(key);
+  findChunk(key: string): Chunk | undefined {
+    return this.chunksByKey.get(key);
   }
 
-  get(key: string): HeldRecord | undefined {
-    return this.homes.get(key)?.records.get(key);
+  get(key: string): LocalRecord | undefined {
+    return this.chunksByKey.get(key)?.records.get(key);
   }
 
   add(chunk: Chunk): Chunk {
-    addTo(this.shelves, chunk.shelf, chunk);
+    addTo(this.chunksByPartition, chunk.partition, chunk);
     chunk.records.forEach((record, key) => this.register(key, record, chunk));
     return chunk;
   }
 
   drop(chunk: Chunk): void {
-    this.shelves.get(chunk.shelf)?.delete(chunk);
-    for (const key of chunk.records.keys()) this.homes.delete(key);
+    this.chunksByPartition.get(chunk.partition)?.delete(chunk);
+    for (const key of chunk.records.keys()) this.chunksByKey.delete(key);
   }
 
-  put(record: HeldRecord, generation: number): void {
-    const key = keyOf(addressOf(record));
-    const shelf = this.shelfOf(record);
-    let home = this.homes.get(key);
-    if (home?.shelf !== shelf || home.generation !== generation) {
+  put(record: LocalRecord, generation: number): void {
+    const key = getRecordKey(getAddress(record));
+    const partition = this.getPartition(record);
+    let chunk = this.chunksByKey.get(key);
+    if (chunk?.partition !== partition || chunk.generation !== generation) {
       this.remove(key);
-      home = this.withRoom(shelf, generation);
+      chunk = this.getChunkWithCapacity(partition, generation);
     }
-    home.records.set(key, record);
-    home.storedAs = null;
-    this.register(key, record, home);
-    if (record.kind === 'task') this.bringSubtasks(record.entity.id, shelf);
+    chunk.records.set(key, record);
+    chunk.storedAs = null;
+    this.register(key, record, chunk);
+    if (record.kind === 'task') this.moveSubtasks(record.entity.id, partition);
   }
 
   remove(key: string): void {
-    const home = this.homes.get(key);
-    if (!home) return;
-    this.homes.delete(key);
-    home.records.delete(key);
-    home.storedAs = null;
-    if (home.records.size === 0) this.drop(home);
+    const chunk = this.chunksByKey.get(key);
+    if (!chunk) return;
+    this.chunksByKey.delete(key);
+    chunk.records.delete(key);
+    chunk.storedAs = null;
+    if (chunk.records.size === 0) this.drop(chunk);
   }
 
   /** Moves half of a chunk's records into a new chunk, and returns that. */
@@ -75,31 +75,34 @@ export class ChunkSet {
     return this.add({ ...chunk, records });
   }
 
-  private shelfOf({ kind, entity }: HeldRecord): string {
-    if (kind === 'task') return taskShelf(entity);
+  private getPartition({ kind, entity }: LocalRecord): string {
+    if (kind === 'task') return getTaskPartition(entity);
     if (kind === 'subtask') {
-      return this.homes.get(keyOf({ kind: 'task', id: entity.taskId }))?.shelf ?? CURRENT_SHELF;
+      return (
+        this.chunksByKey.get(getRecordKey({ kind: 'task', id: entity.taskId }))?.partition ??
+        CURRENT_PARTITION
+      );
     }
-    return 'tripId' in entity ? tripShelf(entity.tripId) : CURRENT_SHELF;
+    return 'tripId' in entity ? getTripPartition(entity.tripId) : CURRENT_PARTITION;
   }
 
-  private withRoom(shelf: string, generation: number): Chunk {
-    const roomy = this.on(shelf).find(
+  private getChunkWithCapacity(partition: string, generation: number): Chunk {
+    const existing = this.listPartition(partition).find(
       (chunk) => chunk.generation === generation && chunk.records.size < RECORDS_PER_CHUNK
     );
-    return roomy ?? this.add({ shelf, generation, storedAs: null, records: new Map() });
+    return existing ?? this.add({ partition, generation, storedAs: null, records: new Map() });
   }
 
-  private register(key: string, record: HeldRecord, home: Chunk): void {
-    this.homes.set(key, home);
+  private register(key: string, record: LocalRecord, chunk: Chunk): void {
+    this.chunksByKey.set(key, chunk);
     if (record.kind === 'subtask') addTo(this.subtaskKeys, record.entity.taskId, key);
   }
 
-  private bringSubtasks(taskId: string, shelf: string): void {
+  private moveSubtasks(taskId: string, partition: string): void {
     for (const key of this.subtaskKeys.get(taskId) ?? []) {
-      const home = this.homes.get(key);
-      const subtask = home?.records.get(key);
-      if (home && subtask && home.shelf !== shelf) this.put(subtask, home.generation);
+      const chunk = this.chunksByKey.get(key);
+      const subtask = chunk?.records.get(key);
+      if (chunk && subtask && chunk.partition !== partition) this.put(subtask, chunk.generation);
     }
   }
 }

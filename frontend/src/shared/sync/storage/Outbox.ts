@@ -1,10 +1,10 @@
 import { changeSchema, type Change } from '@dayfarer/core/api';
 import { compareText } from '@dayfarer/core/text';
 import { z } from 'zod';
-import { createLine, parseStored, type KeyValueStorage } from '@/shared/services';
-import { inBatches } from '../inBatches';
-import { keyOf } from '../heldRecord';
-import { supersede } from '../supersede';
+import { createMutex, parseStoredJson, type KeyValueStorage } from '@/shared/services';
+import { splitIntoBatches } from '../splitIntoBatches';
+import { getRecordKey } from '../localRecord';
+import { coalesceChanges } from '../coalesceChanges';
 
 /** Marks unsent work whose trip is gone. It is kept to be saved, and shown nowhere else. */
 export const TRIP_LOST_CODE = 'trip_lost';
@@ -28,7 +28,7 @@ const editSchema = z.array(entrySchema);
 export type Entry = z.output<typeof entrySchema>;
 export type NewEntry = Omit<Entry, 'id'>;
 
-const formatNumber = (number: number): string => String(number).padStart(10, '0');
+const padSequenceNumber = (number: number): string => String(number).padStart(10, '0');
 
 /**
  * The changes that the server has not confirmed, in the order in which they were made.
@@ -37,9 +37,9 @@ const formatNumber = (number: number): string => String(number).padStart(10, '0'
 export class Outbox {
   private edits = new Map<string, Entry[]>();
   private byRecord = new Map<string, Entry[]>();
-  private lastNumber = 0;
+  private lastSequenceNumber = 0;
   private readonly unsaved = new Set<string>();
-  private readonly inTurn = createLine();
+  private readonly runExclusive = createMutex();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -61,21 +61,21 @@ export class Outbox {
     const [last, ...others] = [...this.edits.values()].at(-1) ?? [];
     // Cutting a change out of a larger edit could be stored before its successor is.
     const isReplaceable = last && !last.refusal && others.length === 0;
-    const both = first && isReplaceable ? supersede(last.change, first) : null;
-    if (both) this.revise((entry) => (entry === last ? null : entry));
-    this.add((both ? [both, ...rest] : changes).map((change) => ({ change })));
+    const coalesced = first && isReplaceable ? coalesceChanges(last.change, first) : null;
+    if (coalesced) this.revise((entry) => (entry === last ? null : entry));
+    this.add((coalesced ? [coalesced, ...rest] : changes).map((change) => ({ change })));
   }
 
   /** Adds entries ahead of all edits, under names that sort first. */
   prepend(entries: readonly NewEntry[]): void {
-    this.add(entries, `${formatNumber(0)}-`);
+    this.add(entries, `${padSequenceNumber(0)}-`);
     this.setEdits([...this.edits]);
   }
 
   private add(entries: readonly NewEntry[], namePrefix = ''): void {
-    for (const batch of inBatches(entries)) {
-      this.lastNumber += 1;
-      const name = `${namePrefix}${formatNumber(this.lastNumber)}-${this.newId().slice(-12)}`;
+    for (const batch of splitIntoBatches(entries)) {
+      this.lastSequenceNumber += 1;
+      const name = `${namePrefix}${padSequenceNumber(this.lastSequenceNumber)}-${this.newId().slice(-12)}`;
       const edit = batch.map((entry, index) => ({ id: `${name}.${index}`, ...entry }));
       this.edits.set(name, edit);
       this.unsaved.add(name);
@@ -90,7 +90,7 @@ export class Outbox {
         const next = revise(entry);
         if (next !== entry) {
           this.unsaved.add(name);
-          this.onChange(keyOf(entry.change));
+          this.onChange(getRecordKey(entry.change));
         }
         return next ?? [];
       });
@@ -102,7 +102,7 @@ export class Outbox {
 
   /** Returns whether there was anything to store. What fails is tried again by the next call. */
   save(): Promise<boolean> {
-    return this.inTurn(async () => {
+    return this.runExclusive(async () => {
       const names = [...this.unsaved].sort();
       if (names.length === 0) return false;
       this.unsaved.clear();
@@ -124,19 +124,19 @@ export class Outbox {
 
   /** Reads what is stored, keeping what is not stored yet. Returns whether any edit was damaged. */
   reload(): Promise<boolean> {
-    return this.inTurn(async () => {
+    return this.runExclusive(async () => {
       const names = await this.storage.keys();
       const texts = await this.storage.getMany(names);
       const edits = [...this.edits].filter(([name]) => this.unsaved.has(name));
       let isDamaged = false;
       names.forEach((name, index) => {
         if (texts[index] === null || this.unsaved.has(name)) return;
-        const stored = parseStored(texts[index], editSchema);
+        const stored = parseStoredJson(texts[index], editSchema);
         const edit = stored ?? this.edits.get(name);
         if (!stored) this.unsaved.add(name);
         if (edit) edits.push([name, edit]);
         else isDamaged = true;
-        this.lastNumber = Math.max(this.lastNumber, parseInt(name, 10));
+        this.lastSequenceNumber = Math.max(this.lastSequenceNumber, parseInt(name, 10));
       });
 
       for (const key of this.byRecord.keys()) this.onChange(key);
@@ -157,7 +157,7 @@ export class Outbox {
   }
 
   private index(entry: Entry): string {
-    const key = keyOf(entry.change);
+    const key = getRecordKey(entry.change);
     const entries = this.byRecord.get(key);
     if (entries) entries.push(entry);
     else this.byRecord.set(key, [entry]);

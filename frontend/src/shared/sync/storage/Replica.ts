@@ -1,11 +1,16 @@
 import type { PullAnswer } from '@dayfarer/core/api';
 import type { TickDays } from '@dayfarer/core/progress';
 import { z } from 'zod';
-import { parseStored, readText, within, type KeyValueStorage } from '@/shared/services';
-import { hold, keyOf, type HeldRecord } from '../heldRecord';
-import { ChunkFiles, describeChunk } from './ChunkFiles';
+import {
+  parseStoredJson,
+  readText,
+  createPrefixedStorage,
+  type KeyValueStorage,
+} from '@/shared/services';
+import { createLocalRecord, getRecordKey, type LocalRecord } from '../localRecord';
+import { ChunkStore, parseChunkName } from './ChunkStore';
 import { ChunkSet, type Chunk } from './ChunkSet';
-import { tripShelf } from './shelves';
+import { getTripPartition } from './partitions';
 
 const MANIFEST = 'manifest';
 
@@ -30,8 +35,8 @@ const EMPTY: Manifest = {
 
 /** A record as this device had it before the server was restored, and as the server has it now. */
 export interface Rollback {
-  before: HeldRecord;
-  now?: HeldRecord;
+  before: LocalRecord;
+  now?: LocalRecord;
 }
 
 /**
@@ -48,14 +53,14 @@ export class Replica {
   private manifestText: string | null = null;
   private unloadedNames = new Set<string>();
   private readonly chunks = new ChunkSet();
-  private readonly files: ChunkFiles;
+  private readonly files: ChunkStore;
 
   constructor(
     private readonly storage: KeyValueStorage,
     newId: () => string,
     private readonly onChange: (key: string) => void
   ) {
-    this.files = new ChunkFiles(within(storage, 'chunks/'), newId);
+    this.files = new ChunkStore(createPrefixedStorage(storage, 'chunks/'), newId);
   }
 
   get cursor(): string | null {
@@ -66,21 +71,21 @@ export class Replica {
     return this.manifest.pulled;
   }
 
-  get(key: string): HeldRecord | undefined {
+  get(key: string): LocalRecord | undefined {
     return this.chunks.get(key);
   }
 
   /** The names of the stored chunks that are not in memory. */
-  unloaded(): string[] {
+  listUnloadedChunks(): string[] {
     return [...this.unloadedNames];
   }
 
-  /** Takes over the stored manifest if another tab, or an earlier run, wrote it. */
-  async adoptStored(): Promise<boolean> {
+  /** Loads the stored manifest, and returns whether it differed from the one in memory. */
+  async reloadManifest(): Promise<boolean> {
     const text = await readText(this.storage, MANIFEST);
     if (text === this.manifestText) return false;
     this.manifestText = text;
-    this.manifest = parseStored(text, manifestSchema) ?? EMPTY;
+    this.manifest = parseStoredJson(text, manifestSchema) ?? EMPTY;
     this.unloadedNames = new Set(this.manifest.chunks);
     for (const chunk of this.chunks.all()) {
       const isListed = chunk.storedAs !== null && this.unloadedNames.delete(chunk.storedAs);
@@ -89,9 +94,9 @@ export class Replica {
     return true;
   }
 
-  async load(isWanted: (shelf: string) => boolean, limit = Infinity): Promise<void> {
-    const names = this.unloaded()
-      .filter((name) => isWanted(describeChunk(name).shelf))
+  async load(shouldLoad: (partition: string) => boolean, limit = Infinity): Promise<void> {
+    const names = this.listUnloadedChunks()
+      .filter((name) => shouldLoad(parseChunkName(name).partition))
       .slice(0, limit);
     const chunks = await this.files.read(names);
     for (const name of names) this.unloadedNames.delete(name);
@@ -102,9 +107,9 @@ export class Replica {
     if (chunks.includes(null)) this.beginFreshPull(this.manifest.afterRestore);
   }
 
-  /** Tick totals by chunk name, which stand in for the months that are not loaded yet. */
+  /** The stored tick totals of the month chunks that are not loaded yet, by chunk name. */
   readUnloadedTicks(): Promise<Map<string, TickDays>> {
-    return this.files.readTicks(this.unloaded());
+    return this.files.readTicks(this.listUnloadedChunks());
   }
 
   /** Changes memory only, and needs every chunk loaded. */
@@ -115,10 +120,10 @@ export class Replica {
 
     for (const tripId of answer.removedTripIds) this.removeTrip(tripId);
     for (const record of answer.records) {
-      const key = keyOf(record);
-      const now = hold(record, record.fields);
+      const key = getRecordKey(record);
+      const now = createLocalRecord(record, record.fields);
       const before = this.chunks.get(key);
-      if (before && this.chunks.homeOf(key)?.generation !== generation)
+      if (before && this.chunks.findChunk(key)?.generation !== generation)
         rollbacks.push({ before, now });
       this.chunks.put(now, generation);
       this.onChange(key);
@@ -155,9 +160,9 @@ export class Replica {
     return true;
   }
 
-  /** Leftovers only take room, so a failure here can wait for the next start. */
-  removeLeftovers(): Promise<void> {
-    return this.files.keepOnly(this.manifest.chunks).catch(() => undefined);
+  /** Orphaned chunks only waste space, so a failure is left for the next start. */
+  removeOrphanedChunks(): Promise<void> {
+    return this.files.removeAllExcept(this.manifest.chunks).catch(() => undefined);
   }
 
   private beginFreshPull(afterRestore: boolean): void {
@@ -166,10 +171,10 @@ export class Replica {
   }
 
   private removeTrip(tripId: string): void {
-    const key = keyOf({ kind: 'trip', id: tripId });
+    const key = getRecordKey({ kind: 'trip', id: tripId });
     this.chunks.remove(key);
     this.onChange(key);
-    for (const chunk of this.chunks.on(tripShelf(tripId))) this.drop(chunk);
+    for (const chunk of this.chunks.listPartition(getTripPartition(tripId))) this.drop(chunk);
   }
 
   private drop(chunk: Chunk): void {

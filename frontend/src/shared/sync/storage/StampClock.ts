@@ -25,25 +25,27 @@ export class StampClock {
     return new Date(this.lastMs).toISOString();
   }
 
-  /** Notes a stamp from an earlier run or another tab. */
-  passed(stamp: string): void {
+  /** Makes later stamps exceed `stamp`, which comes from an earlier run or another tab. */
+  observeStamp(stamp: string): void {
     this.lastMs = Math.max(this.lastMs, Date.parse(stamp));
   }
 
-  received(clock: string): void {
+  observeServerTime(clock: string): void {
     this.offsetMs = Date.parse(clock) - this.now();
     this.receivedMs = Math.max(this.receivedMs, Date.parse(clock));
   }
 
-  /** Goes back to the newest of `stamps` that the server accepts, and says which it does not. */
-  setBack(serverTime: string, stamps: readonly string[]): (stamp: string) => boolean {
+  /**
+   * Rewinds to the newest of `stamps` that the server accepts. Returns a test for rejected stamps.
+   */
+  rewind(serverTime: string, stamps: readonly string[]): (stamp: string) => boolean {
     const latestMs = Date.parse(serverTime) + MAX_CLOCK_LEAD_MS;
     const isAhead = (stamp: string): boolean => Date.parse(stamp) > latestMs;
     // Only a server whose own clock was put back has sent a time that it now refuses.
     if (this.receivedMs > latestMs) this.receivedMs = 0;
-    this.received(serverTime);
+    this.observeServerTime(serverTime);
     this.lastMs = 0;
-    for (const stamp of stamps) if (!isAhead(stamp)) this.passed(stamp);
+    for (const stamp of stamps) if (!isAhead(stamp)) this.observeStamp(stamp);
     return isAhead;
   }
 

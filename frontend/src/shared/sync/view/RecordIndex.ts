@@ -1,7 +1,13 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import { tickDate } from '@dayfarer/core/progress';
 import type { Entity, FieldValues, Kind } from '@dayfarer/core/records';
-import { fieldsOf, isSameValue, keyOf, type Address, type HeldRecord } from '../heldRecord';
+import {
+  getFields,
+  isSameValue,
+  getRecordKey,
+  type Address,
+  type LocalRecord,
+} from '../localRecord';
 
 /** The lists that a record of a kind can be in, beside the list of its whole kind. */
 export const LIST = {
@@ -19,14 +25,14 @@ interface List {
   snapshot: readonly unknown[] | null;
 }
 
-const NOTHING: readonly never[] = [];
+const EMPTY_LIST: readonly never[] = [];
 
 /**
  * The records as the user sees them, in the lists that screens ask for. A record and a list keep
  * their identity until they change, so an edit costs, and redraws, only what it touched.
  */
 export class RecordIndex {
-  private readonly records = new Map<string, HeldRecord>();
+  private readonly records = new Map<string, LocalRecord>();
   private readonly lists = new Map<string, List>();
 
   constructor(private readonly onTicksChange: (date: CalendarDate) => void) {}
@@ -37,22 +43,22 @@ export class RecordIndex {
   }
 
   fields(address: Address): FieldValues | undefined {
-    return this.records.get(keyOf(address))?.entity;
+    return this.records.get(getRecordKey(address))?.entity;
   }
 
   list<K extends Kind>(kind: K, name: string): readonly Entity<K>[] {
     const list = this.lists.get(`${kind}/${name}`);
-    if (!list) return NOTHING;
+    if (!list) return EMPTY_LIST;
     list.snapshot ??= [...list.members.values()];
     return list.snapshot as readonly Entity<K>[];
   }
 
-  set(key: string, record: HeldRecord | undefined): void {
+  set(key: string, record: LocalRecord | undefined): void {
     const old = this.records.get(key);
     if (old === record || (old && record && isSameRecord(old, record))) return;
 
-    const lists = record ? this.touchListsOf(record) : [];
-    for (const list of old ? this.touchListsOf(old) : []) {
+    const lists = record ? this.invalidateLists(record) : [];
+    for (const list of old ? this.invalidateLists(old) : []) {
       if (!lists.includes(list)) list.members.delete(key);
     }
     for (const list of lists) list.members.set(key, record?.entity);
@@ -60,18 +66,18 @@ export class RecordIndex {
     else this.records.delete(key);
   }
 
-  private touchListsOf(record: HeldRecord): List[] {
+  private invalidateLists(record: LocalRecord): List[] {
     const ticked =
       record.kind === 'task' || record.kind === 'subtask' ? tickDate(record.entity) : null;
-    const names = record.entity.deleted ? [] : liveListsOf(record, ticked);
+    const names = record.entity.deleted ? [] : getListNames(record, ticked);
     if (ticked) {
       names.push(LIST.ticked(ticked));
       this.onTicksChange(ticked);
     }
-    return names.map((name) => this.touch(`${record.kind}/${name}`));
+    return names.map((name) => this.invalidateList(`${record.kind}/${name}`));
   }
 
-  private touch(name: string): List {
+  private invalidateList(name: string): List {
     let list = this.lists.get(name);
     if (!list) {
       list = { members: new Map(), snapshot: null };
@@ -82,7 +88,7 @@ export class RecordIndex {
   }
 }
 
-function liveListsOf({ kind, entity }: HeldRecord, ticked: CalendarDate | null): string[] {
+function getListNames({ kind, entity }: LocalRecord, ticked: CalendarDate | null): string[] {
   if ('tripId' in entity) return [LIST.under(entity.tripId)];
   const names = [LIST.all];
   if (kind === 'subtask') names.push(LIST.under(entity.taskId));
@@ -95,8 +101,8 @@ function liveListsOf({ kind, entity }: HeldRecord, ticked: CalendarDate | null):
   return names;
 }
 
-function isSameRecord(a: HeldRecord, b: HeldRecord): boolean {
-  const [before, after] = [fieldsOf(a), fieldsOf(b)];
+function isSameRecord(a: LocalRecord, b: LocalRecord): boolean {
+  const [before, after] = [getFields(a), getFields(b)];
   const names = Object.keys(after);
   return (
     names.length === Object.keys(before).length &&

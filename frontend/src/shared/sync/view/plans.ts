@@ -11,7 +11,7 @@ import type {
   Trip,
   TripPartKind,
 } from '@dayfarer/core/records';
-import type { Address } from '../heldRecord';
+import type { Address } from '../localRecord';
 import { LIST, type RecordIndex } from './RecordIndex';
 import type { TickTotals } from './TickTotals';
 
@@ -48,26 +48,26 @@ export interface Plans {
 interface Sources extends Pick<Plans, 'account' | 'hasPulled' | 'hasHistory'> {
   index: RecordIndex;
   ticks: TickTotals;
-  isServed(address: Address): boolean;
+  isOnServer(address: Address): boolean;
 }
 
-export function addressFor<K extends Kind>(
+export function createAddress<K extends Kind>(
   kind: K,
   ref: { id: string; tripId?: string }
 ): Address & { kind: K } {
   return ref.tripId ? { kind, id: ref.id, tripId: ref.tripId } : { kind, id: ref.id };
 }
 
-export function createPlans({ index, ticks, isServed, ...facts }: Sources): Plans {
+export function createPlans({ index, ticks, isOnServer, ...facts }: Sources): Plans {
   return {
     ...facts,
     find(kind, ref) {
-      const entity = index.get(addressFor(kind, ref));
+      const entity = index.get(createAddress(kind, ref));
       return entity && 'deleted' in entity && entity.deleted ? undefined : entity;
     },
-    findEvenIfDeleted: (kind, ref) => index.get(addressFor(kind, ref)),
-    everExisted: (kind, ref) => index.get(addressFor(kind, ref)) !== undefined,
-    isOnServer: (kind, ref) => isServed(addressFor(kind, ref)),
+    findEvenIfDeleted: (kind, ref) => index.get(createAddress(kind, ref)),
+    everExisted: (kind, ref) => index.get(createAddress(kind, ref)) !== undefined,
+    isOnServer: (kind, ref) => isOnServer(createAddress(kind, ref)),
     trips: () => index.list('trip', LIST.all),
     inTrip: (kind, tripId) => index.list(kind, LIST.under(tripId)),
     routines: () => index.list('routine', LIST.all),

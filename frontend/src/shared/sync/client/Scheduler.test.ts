@@ -1,5 +1,5 @@
 import { ApiError } from '@/shared/api';
-import { createMemoryPresence } from '../../../../../test/support/memoryDevice';
+import { createMemoryDeviceStatus } from '../../../../../test/support/memoryDevice';
 import { Scheduler } from './Scheduler';
 
 let scheduler;
@@ -13,35 +13,35 @@ afterEach(() => {
 
 function start({ fail = () => null, ...work } = {}) {
   const syncedAt = [];
-  const presence = createMemoryPresence();
+  const deviceStatus = createMemoryDeviceStatus();
   const sync = async () => {
     syncedAt.push(Date.now());
     if (fail()) throw fail();
   };
   scheduler = new Scheduler(
     { sync, canWait: () => false, hasUnsent: () => false, ...work },
-    presence
+    deviceStatus
   );
   scheduler.run();
-  return { syncedAt, presence };
+  return { syncedAt, deviceStatus };
 }
 
 test('syncs at the start, every 30 seconds, after an edit and on reconnect', async () => {
-  const { syncedAt, presence } = start();
+  const { syncedAt, deviceStatus } = start();
   await pass(31_000);
   scheduler.wake();
   await pass(1000);
-  presence.setConnected(true);
+  deviceStatus.setConnected(true);
   await pass(0);
 
   expect(syncedAt).toEqual([0, 30_000, 31_000, 32_000]);
 });
 
 test('rests in the background, and syncs on return', async () => {
-  const { syncedAt, presence } = start();
-  presence.setForeground(false);
+  const { syncedAt, deviceStatus } = start();
+  deviceStatus.setForeground(false);
   await pass(100_000);
-  presence.setForeground(true);
+  deviceStatus.setForeground(true);
   await pass(0);
 
   expect(syncedAt).toEqual([0, 100_000]);

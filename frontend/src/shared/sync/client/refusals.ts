@@ -1,6 +1,6 @@
 import { LIMITS } from '@dayfarer/core/limits';
 import { tripScopeOf } from '@dayfarer/core/records';
-import type { Address } from '../heldRecord';
+import type { Address } from '../localRecord';
 import type { LocalData } from '../LocalData';
 import { TRIP_LOST_CODE, type Entry } from '../storage/Outbox';
 
@@ -15,7 +15,7 @@ const TRIP_LOST: Reason = {
 };
 
 /** Call it before the view changes, while the record and its trip still have their names. */
-export function refusalOf(
+export function createRefusal(
   local: LocalData,
   change: Address,
   { code, message }: Reason
@@ -33,7 +33,7 @@ export function refusalOf(
 }
 
 /** Unsent work in a trip that is gone is kept for the user to save, unless they deleted it here. */
-export function setAsideLostTrips(
+export function refuseLostTripChanges(
   local: LocalData,
   tripIds: readonly string[],
   acknowledged: ReadonlySet<string>
@@ -43,7 +43,7 @@ export function setAsideLostTrips(
     const tripId = tripScopeOf(entry.change);
     if (!tripId || !tripIds.includes(tripId)) return entry;
     if (acknowledged.has(entry.id) || isDeletedHere(local, tripId)) return null;
-    return { ...entry, refusal: refusalOf(local, entry.change, TRIP_LOST) };
+    return { ...entry, refusal: createRefusal(local, entry.change, TRIP_LOST) };
   });
 }
 
@@ -64,7 +64,7 @@ export function reviewRefusedTrips(local: LocalData): void {
   const owned = plans
     .trips()
     .filter((trip) => trip.ownerId === plans.account.id && plans.isOnServer('trip', trip));
-  let room = plans.account.isPremium ? Infinity : LIMITS.freeTrips - owned.length;
+  let freeSlotCount = plans.account.isPremium ? Infinity : LIMITS.freeTrips - owned.length;
   const overLimit = local.outbox
     .entries()
     .filter(
@@ -76,9 +76,9 @@ export function reviewRefusedTrips(local: LocalData): void {
       local.outbox.revise((entry) => (tripScopeOf(entry.change) === tripId ? null : entry));
     } else if (plans.isOnServer('trip', { id: tripId })) {
       retryScope(local, tripId);
-    } else if (room > 0) {
+    } else if (freeSlotCount > 0) {
       retryScope(local, tripId);
-      room -= 1;
+      freeSlotCount -= 1;
     }
   }
 }

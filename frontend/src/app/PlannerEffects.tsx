@@ -8,8 +8,8 @@ import { useOpenTask } from '@/pages/task/useOpenTask';
 import { useServices } from '@/shared/services';
 import { useWorkspace } from '@/shared/sync';
 
-/** The day planner's work that goes on whichever screen is open. */
-export function DayKeeper(): null {
+/** Runs the day planner's background effects, whichever screen is open. */
+export function PlannerEffects(): null {
   useRoutineInstances();
   useTodosFollowTrips();
   useReminderPlanning();

@@ -1,21 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Suspense, use, type ReactNode } from 'react';
 
-const FOREVER = new Promise<never>(() => {});
+const NEVER_RESOLVES = new Promise<never>(() => {});
 
 /**
  * The browser's counterpart of `freezeOnBlur`. A suspended screen keeps its state, but is neither
  * redrawn nor within reach of a keyboard or a screen reader.
  */
-export function RestWhenCovered({ children }: { children: ReactNode }): ReactNode {
-  const isInFront = useIsFocused();
+export function FreezeOnBlur({ children }: { children: ReactNode }): ReactNode {
+  const isFocused = useIsFocused();
   return (
     <Suspense>
-      <Gate isOpen={isInFront}>{children}</Gate>
+      <Gate isOpen={isFocused}>{children}</Gate>
     </Suspense>
   );
 }
 
 function Gate({ isOpen, children }: { isOpen: boolean; children: ReactNode }): ReactNode {
-  return isOpen ? children : use(FOREVER);
+  return isOpen ? children : use(NEVER_RESOLVES);
 }

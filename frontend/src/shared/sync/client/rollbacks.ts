@@ -1,11 +1,11 @@
 import type { Change } from '@dayfarer/core/api';
 import { definitionOf, GENERATED_STAMP, KIND_NAMES, tripScopeOf } from '@dayfarer/core/records';
-import { addressOf, fieldsOf, keyOf } from '../heldRecord';
+import { getAddress, getFields, getRecordKey } from '../localRecord';
 import type { LocalData } from '../LocalData';
 import { TRIP_LOST_CODE, type NewEntry } from '../storage/Outbox';
 import type { Rollback } from '../storage/Replica';
-import { differing } from '../writer';
-import { refusalOf, type Reason } from './refusals';
+import { getChangedFields } from '../writer';
+import { createRefusal, type Reason } from './refusals';
 
 const ROLLED_BACK: Reason = {
   code: 'rolled_back',
@@ -47,7 +47,7 @@ function createEntries(local: LocalData, rollback: Rollback): NewEntry[] {
   const changes = [...createFieldChanges(local, rollback), ...createOtherTextChanges(rollback)];
   const reason = chooseReason(local, rollback);
   return changes.map((change) =>
-    reason ? { change, refusal: refusalOf(local, change, reason) } : { change }
+    reason ? { change, refusal: createRefusal(local, change, reason) } : { change }
   );
 }
 
@@ -58,20 +58,20 @@ function createEntries(local: LocalData, rollback: Rollback): NewEntry[] {
 function chooseReason(local: LocalData, rollback: Rollback): Reason | null {
   const { before, now } = rollback;
   if (now) return now.entity.updatedAt > before.entity.updatedAt ? null : ROLLED_BACK;
-  const id = tripScopeOf(addressOf(before));
-  const isTripMissing = id !== undefined && !local.replica.get(keyOf({ kind: 'trip', id }));
+  const id = tripScopeOf(getAddress(before));
+  const isTripMissing = id !== undefined && !local.replica.get(getRecordKey({ kind: 'trip', id }));
   if (isTripMissing && isCollaborator(local, rollback)) return ACCESS_ROLLED_BACK;
   const isMember = before.kind === 'traveller' && before.entity.role === 'member';
   return isMember ? MEMBER_ROLLED_BACK : ROLLED_BACK;
 }
 
 function createFieldChanges(local: LocalData, { before, now }: Rollback): Change[] {
-  const address = addressOf(before);
-  const expected = { ...fieldsOf(before) };
-  for (const { change, refusal } of local.outbox.entriesFor(keyOf(address))) {
+  const address = getAddress(before);
+  const expected = { ...getFields(before) };
+  for (const { change, refusal } of local.outbox.entriesFor(getRecordKey(address))) {
     if (!refusal && change.updatedAt !== GENERATED_STAMP) Object.assign(expected, change.fields);
   }
-  const fields = differing(before.kind, now && fieldsOf(now), expected);
+  const fields = getChangedFields(before.kind, now && getFields(now), expected);
   const { updatedAt } = before.entity;
   return Object.keys(fields).length > 0 ? [{ ...address, fields, updatedAt }] : [];
 }
@@ -79,14 +79,14 @@ function createFieldChanges(local: LocalData, { before, now }: Rollback): Change
 /** A journal entry's losing texts are not writable, so each is sent as an edit that loses again. */
 function createOtherTextChanges({ before, now }: Rollback): Change[] {
   if (before.kind !== 'journalEntry') return [];
-  const served = now?.kind === 'journalEntry' ? [now.entity, ...now.entity.otherTexts] : [];
+  const serverTexts = now?.kind === 'journalEntry' ? [now.entity, ...now.entity.otherTexts] : [];
   return before.entity.otherTexts
-    .filter(({ textId }) => !served.some((each) => each.textId === textId))
-    .map((fields) => ({ ...addressOf(before), fields, updatedAt: GENERATED_STAMP }));
+    .filter(({ textId }) => !serverTexts.some((each) => each.textId === textId))
+    .map((fields) => ({ ...getAddress(before), fields, updatedAt: GENERATED_STAMP }));
 }
 
 function isCollaborator({ index, plans }: LocalData, { before }: Rollback): boolean {
-  const id = tripScopeOf(addressOf(before));
+  const id = tripScopeOf(getAddress(before));
   return id !== undefined && index.get({ kind: 'trip', id })?.ownerId !== plans.account.id;
 }
 

@@ -15,7 +15,7 @@ const EXPLANATIONS = {
   },
 };
 
-export function UnreadablePage({ cause }: { cause: keyof typeof EXPLANATIONS }): ReactNode {
+export function StorageErrorPage({ cause }: { cause: keyof typeof EXPLANATIONS }): ReactNode {
   const session = useSession();
   return (
     <Screen testID="app-unreadable-screen">

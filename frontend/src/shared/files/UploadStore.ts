@@ -1,7 +1,12 @@
 import { extensionFor } from '@dayfarer/core/files';
 import { idSchema, KINDS, type Attachment } from '@dayfarer/core/records';
 import { z } from 'zod';
-import { parseStored, within, writeJson, type KeyValueStorage } from '@/shared/services';
+import {
+  parseStoredJson,
+  createPrefixedStorage,
+  writeJson,
+  type KeyValueStorage,
+} from '@/shared/services';
 
 const { dayDate, kind, fileName, mime, sizeBytes, order } = KINDS.attachment.fields;
 
@@ -24,7 +29,7 @@ const uploadSchema = z.object({
   reason: z.string().optional(),
 });
 
-/** What the device notes about a file until a pull has confirmed that the server holds it. */
+/** A file's local upload state, kept until a pull confirms that the server has the file. */
 export type Upload = z.output<typeof uploadSchema>;
 
 /** Undefined unless `value` has every field of an attachment. */
@@ -32,24 +37,27 @@ export function parseUploadRecord(value: unknown): Upload['record'] | undefined 
   return uploadSchema.shape.record.safeParse(value).data;
 }
 
-export type FileFacts = Pick<Attachment, 'id' | 'tripId' | 'fileName' | 'mime' | 'sizeBytes'>;
+export type FileMetadata = Pick<Attachment, 'id' | 'tripId' | 'fileName' | 'mime' | 'sizeBytes'>;
 
-/** Within the account's folder. It holds the size, so that replaced content is fetched anew. */
-export function localPathOf(file: FileFacts): string {
+/**
+ * Relative to the account's directory. It includes the size, so replaced content is downloaded
+ * again.
+ */
+export function getLocalPath(file: FileMetadata): string {
   return `${file.tripId}_${file.id}_${file.sizeBytes}.${extensionFor(file.mime)}`;
 }
 
-/** Each note has a key of its own, so two tabs never overwrite each other's. */
-export class UploadNotes {
+/** Each upload has its own key, so two tabs never overwrite each other's. */
+export class UploadStore {
   private readonly storage: KeyValueStorage;
 
   constructor(unsent: KeyValueStorage) {
-    this.storage = within(unsent, 'uploads/');
+    this.storage = createPrefixedStorage(unsent, 'uploads/');
   }
 
   async readAll(): Promise<Map<string, Upload>> {
     const texts = await this.storage.getMany(await this.storage.keys());
-    const uploads = texts.flatMap((text) => parseStored(text, uploadSchema) ?? []);
+    const uploads = texts.flatMap((text) => parseStoredJson(text, uploadSchema) ?? []);
     return new Map(uploads.map((upload) => [upload.localPath, upload]));
   }
 

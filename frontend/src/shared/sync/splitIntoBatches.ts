@@ -3,8 +3,8 @@ import { LIMITS } from '@dayfarer/core/limits';
 // Small enough for one stored value, and for one request on a slow connection.
 const BATCH_CHARS = 250_000;
 
-/** Cuts queued changes, in order, into batches that are bounded in count and in size. */
-export function inBatches<Item>(items: readonly Item[]): Item[][] {
+/** Splits `items`, in order, into batches that are bounded in count and serialized size. */
+export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
   const batches: Item[][] = [];
   let batch: Item[] = [];
   let chars = Infinity;

@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
-import type { Presence } from '../src/shared/services';
+import type { DeviceStatus } from '../src/shared/services';
 import { onNetworkChange } from './network';
 
-export const presence: Presence = {
+export const deviceStatus: DeviceStatus = {
   isForeground: () => AppState.currentState !== 'background',
   onForegroundChange(listener) {
     const subscription = AppState.addEventListener('change', (state) =>

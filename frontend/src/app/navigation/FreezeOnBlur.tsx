@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
 /** On phones the navigators' `freezeOnBlur` does this, and waits for their transitions. */
-export function RestWhenCovered({ children }: { children: ReactNode }): ReactNode {
+export function FreezeOnBlur({ children }: { children: ReactNode }): ReactNode {
   return children;
 }

@@ -1,11 +1,11 @@
 import { createStore, delMany, getMany, keys, set } from 'idb-keyval';
-import type { FileFolder } from '../../src/shared/services';
-import { blobAt } from './blobs';
+import type { FileDirectory } from '../../src/shared/services';
+import { fetchBlob } from './fetchBlob';
 
 const store = createStore('dayfarer-files', 'files');
 const uris = new Map<string, string>();
 
-async function giveUris(paths: string[]): Promise<void> {
+async function createObjectUrls(paths: string[]): Promise<void> {
   const blobs = await getMany<Blob | undefined>(paths, store);
   paths.forEach((path, index) => {
     const blob = blobs[index];
@@ -13,25 +13,25 @@ async function giveUris(paths: string[]): Promise<void> {
   });
 }
 
-export function folderOf(accountId: string): FileFolder {
+export function getAccountDirectory(accountId: string): FileDirectory {
   const prefix = `${accountId}/`;
-  const uriAt = (path: string): string => uris.get(path) ?? '';
+  const getUri = (path: string): string => uris.get(path) ?? '';
   return {
     async list() {
       const paths = (await keys<string>(store)).filter((path) => path.startsWith(prefix));
-      await giveUris(paths.filter((path) => !uris.has(path)));
-      return new Map(paths.map((path) => [path.slice(prefix.length), uriAt(path)]));
+      await createObjectUrls(paths.filter((path) => !uris.has(path)));
+      return new Map(paths.map((path) => [path.slice(prefix.length), getUri(path)]));
     },
-    async keep(name, uri) {
-      await set(prefix + name, await blobAt(uri), store);
-      await giveUris([prefix + name]);
-      return uriAt(prefix + name);
+    async copyIn(name, uri) {
+      await set(prefix + name, await fetchBlob(uri), store);
+      await createObjectUrls([prefix + name]);
+      return getUri(prefix + name);
     },
     async remove(names) {
       const paths = names.map((name) => prefix + name);
       await delMany(paths, store);
       for (const path of paths) {
-        URL.revokeObjectURL(uriAt(path));
+        URL.revokeObjectURL(getUri(path));
         uris.delete(path);
       }
     },

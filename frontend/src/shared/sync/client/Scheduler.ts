@@ -1,21 +1,21 @@
 import { createStore } from 'zustand/vanilla';
 import { ApiError, hasCode } from '@/shared/api';
-import type { Presence } from '@/shared/services';
+import type { DeviceStatus } from '@/shared/services';
 import { backoffMs, sleep } from './delays';
 
 const POLL_MS = 30_000;
-// A waiting pull that comes back empty sooner than this was not held, so asking again would spin.
-const MIN_HELD_MS = 1000;
+// An empty long poll that returns sooner was not held open, so repeating it would busy-loop.
+const MIN_LONG_POLL_MS = 1000;
 
 export interface Connection {
-  /** `offline`: no answer came. `failing`: the server answered, with trouble. */
+  /** `offline`: no response. `failing`: the server responded with an error. */
   link: 'online' | 'offline' | 'failing';
   lastSyncedAt: number | null;
 }
 
 export interface SyncWork {
   sync(signal: AbortSignal): Promise<void>;
-  /** Holds a pull open, and returns whether it brought anything. */
+  /** Long-polls, and returns whether there were changes. */
   waitForChanges(signal: AbortSignal): Promise<boolean>;
   canWait(): boolean;
   hasUnsent(): boolean;
@@ -29,32 +29,32 @@ interface Waiter {
 /** Decides when to sync: after an edit, on return, on reconnect, every 30 seconds, or live. */
 export class Scheduler {
   readonly store = createStore<Connection>(() => ({ link: 'online', lastSyncedAt: null }));
-  private readonly life = new AbortController();
-  private rest = new AbortController();
+  private readonly stopController = new AbortController();
+  private wakeController = new AbortController();
   private waiters: Waiter[] = [];
-  /** Set while the server has asked this device to stay away. */
-  private heldOffBy: ApiError | null = null;
+  /** Set for the duration of a `Retry-After` response. */
+  private retryAfterError: ApiError | null = null;
 
   constructor(
     private readonly work: SyncWork,
-    private readonly presence: Presence
+    private readonly deviceStatus: DeviceStatus
   ) {}
 
   /** Runs until `stop`. */
   async run(): Promise<void> {
     const subscriptions = [
-      this.presence.onForegroundChange((isForeground) => isForeground && this.wake()),
-      this.presence.onNetworkChange((isConnected) => {
+      this.deviceStatus.onForegroundChange((isForeground) => isForeground && this.wake()),
+      this.deviceStatus.onNetworkChange((isConnected) => {
         if (isConnected) this.wake();
         else this.store.setState({ link: 'offline' });
       }),
     ];
-    for (let failures = 0; !this.life.signal.aborted;) {
-      this.rest = new AbortController();
+    for (let failures = 0; !this.stopController.signal.aborted;) {
+      this.wakeController = new AbortController();
       try {
         await this.syncForWaiters();
         failures = 0;
-        await this.idle(this.rest.signal);
+        await this.idle(this.wakeController.signal);
       } catch (error) {
         failures += 1;
         await this.backOff(error, failures);
@@ -65,58 +65,59 @@ export class Scheduler {
   }
 
   wake(): void {
-    this.rest.abort();
+    this.wakeController.abort();
   }
 
   /** Resolves when everything written so far has been sent, and the server's changes pulled. */
   syncNow(): Promise<void> {
-    if (this.heldOffBy || this.life.signal.aborted)
-      return Promise.reject(this.heldOffBy ?? new ApiError(null));
+    if (this.retryAfterError || this.stopController.signal.aborted)
+      return Promise.reject(this.retryAfterError ?? new ApiError(null));
     this.wake();
     return new Promise((resolve, reject) => this.waiters.push({ resolve, reject }));
   }
 
   stop(): void {
-    this.life.abort();
+    this.stopController.abort();
     this.wake();
   }
 
   private async syncForWaiters(): Promise<void> {
     const waiters = this.waiters.splice(0);
-    const round = this.work.sync(this.life.signal).then(() => this.noteSuccess());
+    const round = this.work.sync(this.stopController.signal).then(() => this.recordSuccess());
     for (const { resolve, reject } of waiters) round.then(resolve, reject);
     await round;
   }
 
-  private async idle(woken: AbortSignal): Promise<void> {
-    while (!woken.aborted && this.presence.isForeground() && this.work.canWait()) {
+  private async idle(wakeSignal: AbortSignal): Promise<void> {
+    while (!wakeSignal.aborted && this.deviceStatus.isForeground() && this.work.canWait()) {
       const startedAt = Date.now();
       try {
-        const hadNews = await this.work.waitForChanges(woken);
-        this.noteSuccess();
-        if (!hadNews && Date.now() - startedAt < MIN_HELD_MS) return sleep(backoffMs(3), woken);
+        const hasChanges = await this.work.waitForChanges(wakeSignal);
+        this.recordSuccess();
+        if (!hasChanges && Date.now() - startedAt < MIN_LONG_POLL_MS)
+          return sleep(backoffMs(3), wakeSignal);
       } catch (error) {
-        if (!woken.aborted) throw error;
+        if (!wakeSignal.aborted) throw error;
       }
     }
-    if (this.work.hasUnsent()) return sleep(backoffMs(1), woken);
-    do await sleep(POLL_MS, woken);
-    while (!woken.aborted && !this.presence.isForeground());
+    if (this.work.hasUnsent()) return sleep(backoffMs(1), wakeSignal);
+    do await sleep(POLL_MS, wakeSignal);
+    while (!wakeSignal.aborted && !this.deviceStatus.isForeground());
   }
 
   private async backOff(error: unknown, failures: number): Promise<void> {
-    if (this.life.signal.aborted) return;
+    if (this.stopController.signal.aborted) return;
     this.store.setState({ link: hasCode(error, 'unreachable') ? 'offline' : 'failing' });
     if (error instanceof ApiError && error.retryAfterMs > 0) {
-      this.heldOffBy = error;
+      this.retryAfterError = error;
       this.failWaiters(error);
-      await sleep(error.retryAfterMs, this.life.signal);
-      this.heldOffBy = null;
+      await sleep(error.retryAfterMs, this.stopController.signal);
+      this.retryAfterError = null;
     }
-    await sleep(backoffMs(failures), this.rest.signal);
+    await sleep(backoffMs(failures), this.wakeController.signal);
   }
 
-  private noteSuccess(): void {
+  private recordSuccess(): void {
     this.store.setState({ link: 'online', lastSyncedAt: Date.now() });
   }
 

@@ -1,17 +1,17 @@
 import { tallyTicks, type TickDays } from '@dayfarer/core/progress';
 import { KINDS } from '@dayfarer/core/records';
 import { z } from 'zod';
-import { parseStored, type KeyValueStorage } from '@/shared/services';
-import { addressOf, keyOf, type HeldRecord } from '../heldRecord';
+import { parseStoredJson, type KeyValueStorage } from '@/shared/services';
+import { getAddress, getRecordKey, type LocalRecord } from '../localRecord';
 import type { Chunk, ChunkSet } from './ChunkSet';
-import { isMonthShelf } from './shelves';
+import { isMonthPartition } from './partitions';
 
 // At three bytes a character, still well under the 2 MB that Android can read back.
 const MAX_CHUNK_CHARS = 250_000;
 const TICKS = '.ticks';
 
 // The server checked each field already, and a full check of ten years would slow the start.
-const recordsSchema = z.custom<HeldRecord[]>(
+const recordsSchema = z.custom<LocalRecord[]>(
   (records) =>
     Array.isArray(records) && records.every((each) => each.kind in KINDS && each.entity.id)
 );
@@ -22,14 +22,14 @@ const ticksSchema = z.array(
   ])
 );
 
-/** A chunk's name is `generation/shelf/id`. */
-export function describeChunk(name: string): Pick<Chunk, 'generation' | 'shelf'> {
-  const [generation, shelf = ''] = name.split('/');
-  return { generation: Number(generation), shelf };
+/** A chunk's name is `generation/partition/id`. */
+export function parseChunkName(name: string): Pick<Chunk, 'generation' | 'partition'> {
+  const [generation, partition = ''] = name.split('/');
+  return { generation: Number(generation), partition };
 }
 
 /** Chunks in storage. Each is written once, under a new name; a month's has its tick totals beside it. */
-export class ChunkFiles {
+export class ChunkStore {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly newId: () => string
@@ -39,18 +39,18 @@ export class ChunkFiles {
   async read(names: readonly string[]): Promise<(Chunk | null)[]> {
     const texts = await this.readTexts(names);
     return names.map((name, index) => {
-      const held = parseStored(texts[index], recordsSchema);
+      const held = parseStoredJson(texts[index], recordsSchema);
       if (!held) return null;
-      const records = new Map(held.map((record) => [keyOf(addressOf(record)), record]));
-      return { ...describeChunk(name), storedAs: name, records };
+      const records = new Map(held.map((record) => [getRecordKey(getAddress(record)), record]));
+      return { ...parseChunkName(name), storedAs: name, records };
     });
   }
 
   async readTicks(names: readonly string[]): Promise<Map<string, TickDays>> {
-    const months = names.filter((name) => isMonthShelf(describeChunk(name).shelf));
+    const months = names.filter((name) => isMonthPartition(parseChunkName(name).partition));
     const texts = await this.readTexts(months.map((name) => name + TICKS));
     return new Map(
-      months.map((name, index) => [name, new Map(parseStored(texts[index], ticksSchema))])
+      months.map((name, index) => [name, new Map(parseStoredJson(texts[index], ticksSchema))])
     );
   }
 
@@ -65,10 +65,10 @@ export class ChunkFiles {
         changed.push(chunk, chunks.split(chunk));
         continue;
       }
-      const name = `${chunk.generation}/${chunk.shelf}/${this.newId().slice(-12)}`;
+      const name = `${chunk.generation}/${chunk.partition}/${this.newId().slice(-12)}`;
       names.set(chunk, name);
       entries.push([name, text]);
-      if (isMonthShelf(chunk.shelf))
+      if (isMonthPartition(chunk.partition))
         entries.push([name + TICKS, JSON.stringify([...ticksIn(records)])]);
     }
     await this.storage.setMany(entries);
@@ -80,7 +80,7 @@ export class ChunkFiles {
   }
 
   /** Removes what a crash left behind. */
-  async keepOnly(names: readonly string[]): Promise<void> {
+  async removeAllExcept(names: readonly string[]): Promise<void> {
     const kept = new Set(withTicks(names));
     await this.storage.removeMany((await this.storage.keys()).filter((key) => !kept.has(key)));
   }
@@ -100,7 +100,7 @@ function withTicks(names: readonly string[]): string[] {
   return names.flatMap((name) => [name, name + TICKS]);
 }
 
-function ticksIn(records: readonly HeldRecord[]): TickDays {
+function ticksIn(records: readonly LocalRecord[]): TickDays {
   return tallyTicks(
     records.flatMap(({ kind, entity }) => (kind === 'task' ? [entity] : [])),
     records.flatMap(({ kind, entity }) => (kind === 'subtask' ? [entity] : []))

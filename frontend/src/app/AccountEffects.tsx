@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useReceiptSending } from '@/features/premium/model/useReceiptSending';
 import { LostTripPrompt } from '@/features/sync-status/ui/LostTripPrompt';
 
-/** Follows the account's purchases and memberships, whichever screen is open. */
-export function AccountKeeper(): ReactNode {
+/** Sends purchase receipts and reports lost trips, whichever screen is open. */
+export function AccountEffects(): ReactNode {
   useReceiptSending();
   return <LostTripPrompt />;
 }

@@ -1,9 +1,9 @@
 import { clockAheadSchema, type PullAnswer, type Refusal } from '@dayfarer/core/api';
 import { ApiError, hasCode } from '@/shared/api';
-import { inBatches } from '../inBatches';
+import { splitIntoBatches } from '../splitIntoBatches';
 import type { LocalData } from '../LocalData';
 import type { Entry } from '../storage/Outbox';
-import { refusalOf, reviewRefusedTrips, setAsideLostTrips } from './refusals';
+import { createRefusal, reviewRefusedTrips, refuseLostTripChanges } from './refusals';
 import { queueRollbacks } from './rollbacks';
 import type { Transport } from './transport';
 
@@ -13,7 +13,7 @@ import type { Transport } from './transport';
  * Invariant: a change leaves the queue only when the server has acknowledged it and a pull begun
  * after that has been stored to its end, so the user never sees an edit flicker back.
  */
-export class Exchange {
+export class SyncClient {
   // Not stored: after a restart these are sent again, which is harmless.
   private readonly acknowledged = new Set<string>();
 
@@ -47,35 +47,35 @@ export class Exchange {
         { cursor, wait: wait && cursor === startCursor },
         signal
       );
-      isDone = await local.exclusive(async () => {
+      isDone = await local.runExclusive(async () => {
         if (signal.aborted) throw new Error('The pull was abandoned.');
         // Another tab got there first, and this answer may be older than what it stored.
         if (local.replica.cursor !== cursor) return false;
-        await this.receive(answer);
+        await this.applyPull(answer);
         return !answer.more;
       });
     }
     return local.replica.cursor !== startCursor;
   }
 
-  unsent(): Entry[] {
+  listUnsent(): Entry[] {
     return this.local.outbox
       .entries()
       .filter(({ id, refusal }) => !refusal && !this.acknowledged.has(id));
   }
 
   private async pushUnsent(signal: AbortSignal): Promise<void> {
-    const entries = this.unsent();
+    const entries = this.listUnsent();
     // If storage is full they are sent all the same: the server is then their only safe place.
     await this.local.saveQueue();
-    for (const batch of inBatches(entries)) {
+    for (const batch of splitIntoBatches(entries)) {
       const refusals = await this.send(batch, signal);
       if (signal.aborted) throw new Error('The push was abandoned.');
-      await this.noteOutcome(batch, refusals);
+      await this.recordPushResult(batch, refusals);
     }
   }
 
-  /** A batch that is turned away whole is halved, until the change at fault stands alone. */
+  /** Bisects a batch that is rejected as a whole, to isolate the invalid change. */
   private async send(batch: readonly Entry[], signal: AbortSignal): Promise<Refusal[]> {
     try {
       const answer = await this.transport.push(
@@ -93,12 +93,15 @@ export class Exchange {
     }
   }
 
-  private async noteOutcome(batch: readonly Entry[], refusals: readonly Refusal[]): Promise<void> {
+  private async recordPushResult(
+    batch: readonly Entry[],
+    refusals: readonly Refusal[]
+  ): Promise<void> {
     const reasons = new Map(refusals.map((refusal) => [refusal.index, refusal]));
     const refusalsById = new Map<string, Entry['refusal']>();
     batch.forEach(({ id, change }, index) => {
       const reason = reasons.get(index);
-      if (reason) refusalsById.set(id, refusalOf(this.local, change, reason));
+      if (reason) refusalsById.set(id, createRefusal(this.local, change, reason));
       else this.acknowledged.add(id);
     });
     if (refusalsById.size === 0) return;
@@ -114,7 +117,7 @@ export class Exchange {
   private async restamp(serverTime: string): Promise<void> {
     const { clock, outbox } = this.local;
     await this.local.refresh();
-    const isAhead = clock.setBack(
+    const isAhead = clock.rewind(
       serverTime,
       outbox.entries().map(({ change }) => change.updatedAt)
     );
@@ -125,10 +128,10 @@ export class Exchange {
     );
   }
 
-  private async receive(answer: PullAnswer): Promise<void> {
+  private async applyPull(answer: PullAnswer): Promise<void> {
     const { local, acknowledged } = this;
-    local.clock.received(answer.clock);
-    setAsideLostTrips(local, answer.removedTripIds, acknowledged);
+    local.clock.observeServerTime(answer.clock);
+    refuseLostTripChanges(local, answer.removedTripIds, acknowledged);
     queueRollbacks(local, local.replica.apply(answer));
     // The queue goes first, as it may now hold the only copy of what the answer takes away.
     const isStored = (await local.saveQueue()) && (await local.saveReplica());

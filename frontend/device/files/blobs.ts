@@ -1,3 +1,0 @@
-export async function blobAt(uri: string): Promise<Blob> {
-  return (await fetch(uri)).blob();
-}
