@@ -5,6 +5,7 @@ import { fastifyCors } from '@fastify/cors';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Api } from './common/http';
+import { acceptEmptyBodies } from './common/http/emptyBodies';
 import { sendError, sendNotFound } from './common/http/errorAnswers';
 import { serveOpenApi } from './common/http/openApi';
 import { addSecurityHeaders } from './common/http/securityHeaders';
@@ -28,6 +29,7 @@ export function createServer(services: Services): Api {
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(sendError);
   server.setNotFoundHandler(sendNotFound);
+  acceptEmptyBodies(server);
   logRequests(server);
   endConnectionsOnClose(server);
 

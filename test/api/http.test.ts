@@ -32,6 +32,21 @@ describeInMemory('the HTTP server', (server) => {
     expect([answer.status, answer.body]).toEqual([status, problem(code)]);
   });
 
+  test.each(['application/json', 'application/x-www-form-urlencoded'])(
+    'ignores the content type %s on a request without a body',
+    async (contentType) => {
+      const otherUser = await server.signIn();
+      const headers = { 'content-type': contentType };
+      const { status } = await otherUser.request('DELETE', '/me', undefined, headers);
+      expect(status).toBe(204);
+    }
+  );
+
+  test('rejects an empty body on a route that requires one', async () => {
+    const { status, body } = await user.request('POST', '/sync/pull', undefined, JSON_TYPE);
+    expect([status, body.error.code]).toEqual([400, 'invalid']);
+  });
+
   test('refuses a body over the limit', async () => {
     const headers = { ...JSON_TYPE, authorization: `Bearer ${user.token}` };
     const body = ' '.repeat(LIMITS.bodyBytes + 1);
