@@ -52,6 +52,12 @@ describeOnEachStore('calendar files', (server) => {
     },
   ];
 
+  test('an export derives the time zone of a destination from its coordinates', async () => {
+    const destination = ['destination', { name: 'Kyoto', lat: 35.01, lng: 135.77, placeId: 'p1' }];
+    const { events } = await exported(destination, stop('Temple'));
+    expect(events.Temple.dtstart).toBe('2027-04-06T00:00:00Z');
+  });
+
   test('an import reads UTC times in the given zone, else the account’s, and stores nothing', async () => {
     const user = await server.signIn(undefined, 'Asia/Tokyo');
     const { body } = await send(user, vcalendar(FLIGHT_OUT), 'tz=Europe/Berlin');

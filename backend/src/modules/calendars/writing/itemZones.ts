@@ -1,5 +1,5 @@
 import type { CalendarDate, DateRange } from '@dayfarer/core/dates';
-import { distanceKm } from '@dayfarer/core/geo';
+import { distanceKm, hasCoordinates } from '@dayfarer/core/geo';
 import type { Destination, ItineraryItem } from '@dayfarer/core/records';
 import { destinationNamedIn, destinationOn, staysOf } from '@dayfarer/core/trips';
 import { locateDestination } from '../../places';
@@ -20,21 +20,27 @@ export function zoneFinderFor(
   const locate = remembering(locateDestination);
   const townIn = remembering(wellKnownTownIn);
 
+  /** `Destination.tz` is optional, so it falls back to the zone at the coordinates. */
+  function getTimeZone(destination: Destination | undefined): string | null {
+    if (!destination) return null;
+    return destination.tz ?? (hasCoordinates(destination) ? locate(destination)?.tz : null) ?? null;
+  }
+
   function zoneOfEnd(
     ride: ItineraryItem['ride'],
     name: string | null,
     date: CalendarDate | null
   ): string | null {
     const stay = date ? destinationOn(stays, date) : undefined;
-    if (!ride) return stay?.tz ?? null;
-    const named = destinationNamedIn(destinations, name)?.tz;
+    if (!ride) return getTimeZone(stay);
+    const named = getTimeZone(destinationNamedIn(destinations, name));
     if (named) return named;
 
     const town = townIn(name);
     // A flight can begin or end anywhere, so the day's destination says nothing about it.
     if (ride === 'flight') return town?.tz ?? null;
     const here = stay && locate(stay);
-    return town && here && distanceKm(town, here) < OVERLAND_KM ? town.tz : (stay?.tz ?? null);
+    return town && here && distanceKm(town, here) < OVERLAND_KM ? town.tz : getTimeZone(stay);
   }
 
   return ({ ride, tz, arrivalTz, fromName, toName, dayDate, arrivalDate }) => ({
