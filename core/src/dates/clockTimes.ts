@@ -1,6 +1,9 @@
 /** `HH:mm` on the wall clock, in no zone. Two of them compare as strings. */
 export type ClockTime = string;
 
+export const MIN_UTC_OFFSET_MIN = -12 * 60;
+export const MAX_UTC_OFFSET_MIN = 14 * 60;
+
 export function minutesOfDay(time: ClockTime): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }

@@ -56,6 +56,12 @@ describe('streaks', () => {
     expect(player.tick(now)).toMatchObject({ streakCurrent: 1, streakBest: 5 });
   });
 
+  it('keeps the current streak after a tick from a clock that was a year ahead', () => {
+    const player = playerWithStreak(30, '2027-03-12', LONDON);
+    player.tick(moment('2028-03-12T09:00', LONDON));
+    expect(player.tick(moment('2027-03-13T09:00', LONDON)).streakCurrent).toBe(31);
+  });
+
   it('does not count a day of subtasks alone', () => {
     const progress = createPlayer().tick(moment('2027-04-12T09:00'), XP.subtask);
     expect(progress).toEqual({ xp: 2, streakCurrent: 0, streakBest: 0, lastStreakDate: null });

@@ -1,4 +1,4 @@
-import { dateAtOffset, daysBetween, type CalendarDate } from '../dates';
+import { dateAtOffset, daysBetween, MAX_UTC_OFFSET_MIN, type CalendarDate } from '../dates';
 import { compareText } from '../text';
 import { dayXp, type Moment, type TickDays } from './ticks';
 
@@ -14,8 +14,8 @@ interface CountedDay {
   offsets: readonly number[];
 }
 
-// A flight that sets the clock this far forward can swallow a whole date.
-const DATE_SWALLOWING_JUMP_MIN = 7 * 60;
+// A flight that raises the UTC offset by this much can skip a whole date.
+const DATE_SKIPPING_OFFSET_CHANGE_MIN = 7 * 60;
 
 export function progressOf(days: TickDays, now: Moment): Progress {
   let xp = 0;
@@ -26,22 +26,34 @@ export function progressOf(days: TickDays, now: Moment): Progress {
   }
   counted.sort((a, b) => compareText(a.date, b.date));
 
-  let last: CountedDay | undefined;
-  let run = 0;
-  let streakBest = 0;
-  for (const day of counted) {
-    run = last && runsOn(last, day) ? run + 1 : 1;
-    streakBest = Math.max(streakBest, run);
-    last = day;
-  }
-
+  const lengths = getStreakLengths(counted);
+  // A date that has not begun in any time zone comes from a wrong clock, and must not end the streak.
+  const latestPossibleDate = dateAtOffset(now.instant, MAX_UTC_OFFSET_MIN);
+  const elapsed = counted.filter(({ date }) => date <= latestPossibleDate);
+  const lastDay = elapsed.at(-1);
   const today = { date: dateAtOffset(now.instant, now.utcOffsetMin), offsets: [now.utcOffsetMin] };
-  const streakCurrent = last && runsOn(last, today) ? run : 0;
-  return { xp, streakCurrent, streakBest, lastStreakDate: last?.date ?? null };
+  const isActive = lastDay !== undefined && continuesStreak(lastDay, today);
+  return {
+    xp,
+    streakCurrent: isActive ? (lengths[elapsed.length - 1] ?? 0) : 0,
+    streakBest: lengths.reduce((best, length) => Math.max(best, length), 0),
+    lastStreakDate: counted.at(-1)?.date ?? null,
+  };
 }
 
-function runsOn(earlier: CountedDay, later: CountedDay): boolean {
+/** The length of the streak on each of `sortedDays`. */
+function getStreakLengths(sortedDays: readonly CountedDay[]): number[] {
+  let length = 0;
+  return sortedDays.map((day, index) => {
+    const previous = sortedDays[index - 1];
+    length = previous && continuesStreak(previous, day) ? length + 1 : 1;
+    return length;
+  });
+}
+
+function continuesStreak(earlier: CountedDay, later: CountedDay): boolean {
   const gap = daysBetween(earlier.date, later.date);
   if (gap !== 2) return gap < 2;
-  return Math.max(...later.offsets) - Math.min(...earlier.offsets) >= DATE_SWALLOWING_JUMP_MIN;
+  const offsetChangeMin = Math.max(...later.offsets) - Math.min(...earlier.offsets);
+  return offsetChangeMin >= DATE_SKIPPING_OFFSET_CHANGE_MIN;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_UTC_OFFSET_MIN, MIN_UTC_OFFSET_MIN } from '../dates';
 import { LIMITS } from '../limits';
 import { XP } from '../progress';
 import { defineKind } from './defineKind';
@@ -23,8 +24,8 @@ const tickFields = {
   doneAt: instantSchema.nullable().default(null),
   doneUtcOffsetMin: z
     .int()
-    .min(-12 * 60)
-    .max(14 * 60)
+    .min(MIN_UTC_OFFSET_MIN)
+    .max(MAX_UTC_OFFSET_MIN)
     .nullable()
     .default(null),
 };
