@@ -66,7 +66,7 @@ export const expense = defineKind({
     ...priceDefaults(given, context),
     payerId: context.userId,
   }),
-  check: (record) => checkPrice(record) ?? checkSplit(record.split, record.amount),
+  check: (record) => checkPrice(record) ?? checkSplit(record.split, record),
 });
 
 /** A payment that evens out balances. It is not spending. */
@@ -102,8 +102,12 @@ function checkPrice({ amount, currency }: Price): FieldErrors | null {
   return checkDecimals('amount', amount, currency);
 }
 
-function checkSplit(split: Split | null, amount: string): FieldErrors | null {
+function checkSplit(split: Split | null, { amount, currency }: Price): FieldErrors | null {
   if (split?.mode !== 'amounts') return null;
+  for (const share of split.shares) {
+    const errors = checkDecimals('split', share.amount, currency);
+    if (errors) return errors;
+  }
   const shared = split.shares.reduce((sum, share) => sum.plus(share.amount), new Big(0));
   return shared.eq(amount) ? null : { split: 'The shares must add up to the amount.' };
 }

@@ -70,6 +70,14 @@ describe('a new record', () => {
     });
   });
 
+  test('has no share with more decimals than its currency', () => {
+    const shares = ['9.995', '0.005'].map((amount) => ({ travellerId: userId, amount }));
+    const split = { mode: 'amounts', shares };
+    expect(errorsOf('expense', { ...expense, currency: 'EUR', split })).toEqual({
+      split: 'Amounts in Euro have at most 2 decimals.',
+    });
+  });
+
   test('has no more decimals than its currency', () => {
     expect(
       errorsOf('expense', { ...expense, amount: '10.5', currency: 'JPY', rateToHome: '0.006' })

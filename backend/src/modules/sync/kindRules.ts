@@ -1,17 +1,20 @@
 import type { Problem } from '@dayfarer/core/api';
-import type { FieldValues, Kind } from '@dayfarer/core/records';
+import type { FieldErrors, Fields, FieldValues, Kind } from '@dayfarer/core/records';
 import type { MergeableRecord } from '../records';
 import type { Edit } from './edits';
 import { mergeJournalEntry, withTextId } from './journalMerge';
+import { addRateHomeCurrency, checkCurrencyChange } from './priceRules';
 
 /** Where the server treats a kind differently from the rest. */
 interface ServerRules {
   /** Rewrites an edit before it is applied. */
-  prepare?(edit: Edit, stored: FieldValues | undefined): Edit;
-  /** Takes the place of the merge field by field. */
+  prepare?(edit: Edit, stored: MergeableRecord | undefined, trip: Fields<'trip'> | undefined): Edit;
+  /** Replaces `mergeFields`. */
   merge?(stored: MergeableRecord, edit: Edit): MergeableRecord;
   /** Why a device may not leave the record like this. */
   forbid?(merged: FieldValues): Problem | null;
+  /** Validates an edit of an existing record. */
+  checkUpdate?(edit: Edit, stored: MergeableRecord, merged: MergeableRecord): FieldErrors | null;
 }
 
 // An entry has to fit in one page of a pull.
@@ -26,17 +29,21 @@ const TOO_MANY_VERSIONS: Problem = {
   message: 'This entry has too many other versions. Merge or dismiss them first.',
 };
 
-/** Once a file has arrived, its bytes alone say what type and size it has. */
-function withoutClaimsAboutBytes(edit: Edit, stored: FieldValues | undefined): Edit {
+/** After the upload, the server derives `mime` and `sizeBytes` from the file. */
+function omitFileMetadata(edit: Edit, stored: MergeableRecord | undefined): Edit {
   const { mime, sizeBytes, ...fields } = edit.fields;
-  return stored?.remotePath ? { ...edit, fields } : edit;
+  return stored?.fields.remotePath ? { ...edit, fields } : edit;
 }
+
+const PRICE_RULES: ServerRules = { prepare: addRateHomeCurrency, checkUpdate: checkCurrencyChange };
 
 export const SERVER_RULES: Partial<Record<Kind, ServerRules>> = {
   traveller: {
     forbid: ({ role }) => (role === 'companion' ? null : NOT_A_COMPANION),
   },
-  attachment: { prepare: withoutClaimsAboutBytes },
+  expense: PRICE_RULES,
+  settlement: PRICE_RULES,
+  attachment: { prepare: omitFileMetadata },
   journalEntry: {
     prepare: withTextId,
     merge: mergeJournalEntry,

@@ -35,9 +35,9 @@ const ERASED: Problem = {
 /** Applies an edit in the caller's own scope, or in `trip`, of which they are a member. */
 export function editRecord(draft: Draft, given: Edit, trip?: Fields<'trip'>): Problem | null {
   const { userId } = given;
-  const { prepare, merge = mergeFields, forbid } = SERVER_RULES[given.kind] ?? {};
+  const { prepare, merge = mergeFields, forbid, checkUpdate } = SERVER_RULES[given.kind] ?? {};
   const stored = draft.get(given);
-  const edit = prepare?.(given, stored?.fields) ?? given;
+  const edit = prepare?.(given, stored, trip) ?? given;
   const merged = stored
     ? merge(stored, edit)
     : createRecord(edit, { userId, homeCurrency: trip?.homeCurrency });
@@ -46,7 +46,10 @@ export function editRecord(draft: Draft, given: Edit, trip?: Fields<'trip'>): Pr
   const denial = (trip && checkRights(edit.kind, trip, userId)) ?? forbid?.(merged.fields);
   if (denial) return stored && !altersValues(stored.fields, merged.fields) ? null : denial;
 
-  const errors = checkRecord(edit.kind, merged.fields) ?? checkReferences(draft, merged, stored);
+  const errors =
+    checkRecord(edit.kind, merged.fields) ??
+    checkReferences(draft, merged, stored) ??
+    (stored && checkUpdate?.(edit, stored, merged));
   if (errors) return invalidFields(errors);
   if (merged.history.erased) return editErasedRecord(draft, merged, edit);
   draft.put(merged);
