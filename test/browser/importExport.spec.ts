@@ -69,7 +69,8 @@ test('a read-only trip exports in every format, and prints and exports CSV offli
     createIn(trip, 'expense', { ...price, date: '2043-04-06', note: '=1+1' })
   );
   await server.makePremium(user, false);
-  await openApp(page, user, `trips/${trip.id}`);
+  await openApp(page, user, `trips/${trip.id}/import`);
+  await button(page, 'Back to the trip').tap();
   await expect(text(page, /^Read-only/)).toBeVisible();
   await button(page, 'Trip menu').tap();
   await button(page, 'Print or export').tap();

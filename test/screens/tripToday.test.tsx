@@ -41,6 +41,19 @@ test('lodging with no address offers directions to its name', async () => {
   expect(await screen.findByRole('button', { name: 'Directions to Guesthouse' })).toBeOnTheScreen();
 });
 
+test('a flight that left yesterday is labelled as an arrival', async () => {
+  const today = localDate(new Date());
+  const startDate = addDays(today, -1);
+  await renderApp({
+    arrange({ write }) {
+      const tripId = write.create('trip', newTrip({ startDate, endDate: today }).fields);
+      const dates = { dayDate: startDate, arrivalDate: today };
+      write.create('itineraryItem', { tripId, title: 'XA 742', ride: 'flight', ...dates });
+    },
+  });
+  expect(await screen.findByText('Arrival: XA 742')).toBeOnTheScreen();
+});
+
 test('after a trip, the journal prompt can be dismissed', async () => {
   await renderToday(-4);
   expect(await screen.findByText('Finish the journal')).toBeOnTheScreen();
