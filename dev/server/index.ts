@@ -3,13 +3,9 @@ import { createServer } from '../../backend/src/server';
 import type { Services } from '../../backend/src/services';
 import { testLoginRoutes } from './testLogins';
 
-const DEV_ROUTES = [testLoginRoutes];
-
 /** The real server, with the routes that only development has. They need no sign-in. */
 export function createDevServer(services: Services): Api {
   const server = createServer(services);
-  for (const routes of DEV_ROUTES) {
-    server.register(async (context) => routes(context.withTypeProvider(), services));
-  }
+  server.register(async (context) => testLoginRoutes(context.withTypeProvider(), services));
   return server;
 }

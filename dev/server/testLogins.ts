@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Routes } from '../../backend/src/common/http';
 import { openAccount, updateAccount } from '../../backend/src/modules/accounts';
 import { startSession } from '../../backend/src/modules/auth';
+import { grantPremium } from '../../backend/src/modules/billing';
 import { push } from '../../backend/src/modules/sync';
 import type { Services } from '../../backend/src/services';
 import { samplePlans } from '../samples';
@@ -22,8 +23,8 @@ export async function seedTestLogins(services: Services, tz: string): Promise<vo
   const now = services.clock();
   const userId = await services.transaction(async (tx) => {
     const id = await openAccount(tx, PREMIUM_EMAIL, tz, now);
-    const fields = { displayName: 'Premium Tester', isPremium: true, premiumSource: 'operator' };
-    await updateAccount(tx, id, fields, now);
+    await updateAccount(tx, id, { displayName: 'Premium Tester' }, now);
+    await grantPremium(tx, id, now);
     return id;
   });
   const { refused } = await push(services, userId, samplePlans(userId, tz, now));

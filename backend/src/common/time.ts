@@ -1,3 +1,4 @@
+import { dateAtOffset, type CalendarDate } from '@dayfarer/core/dates';
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
@@ -17,4 +18,8 @@ export function instantAfter(now: Date, ms: number): string {
 /** Minutes east of UTC. */
 export function utcOffsetIn(tz: string, now: Date): number {
   return dayjs(now).tz(tz).utcOffset();
+}
+
+export function getLocalDate(tz: string, now: Date): CalendarDate {
+  return dateAtOffset(now.toISOString(), utcOffsetIn(tz, now));
 }

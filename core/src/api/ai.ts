@@ -53,7 +53,7 @@ export const itineraryParametersSchema = z.object({
 });
 export type ItineraryParameters = z.output<typeof itineraryParametersSchema>;
 
-export const packingParametersSchema = z.object({
+const packingParametersSchema = z.object({
   style: z.enum(TRIP_STYLES).default('city'),
   /** The unit of the temperatures in each item's `reason`. */
   temperatureUnit: z.enum(TEMPERATURE_UNITS).default('C'),
@@ -133,7 +133,7 @@ export const itineraryResultSchema = z.object({
 });
 export type ItineraryResult = z.output<typeof itineraryResultSchema>;
 
-export const packingResultSchema = z.object({
+const packingResultSchema = z.object({
   items: z.array(
     z.object({
       name: z.string(),
@@ -155,7 +155,7 @@ export const packingResultSchema = z.object({
 });
 export type PackingResult = z.output<typeof packingResultSchema>;
 
-export const journalResultSchema = z.object({ text: z.string(), notices: z.array(z.string()) });
+const journalResultSchema = z.object({ text: z.string(), notices: z.array(z.string()) });
 export type JournalResult = z.output<typeof journalResultSchema>;
 
 const jobSchema = z.object({

@@ -12,7 +12,6 @@ export const sessionRequestSchema = z.object({
     .regex(/^\d{6}$/, 'Enter the six-digit code.'),
   tz: timeZoneSchema,
 });
-export type SessionRequest = z.output<typeof sessionRequestSchema>;
 
 /** The synced account, with the figures that are derived from its ticks. */
 export const userSchema = z

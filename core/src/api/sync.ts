@@ -8,7 +8,7 @@ export const MAX_CLOCK_LEAD_MS = 60_000;
 /** The longest that the server holds a waiting pull. */
 export const MAX_WAIT_MS = 25_000;
 
-export const syncRecordSchema = z.object({
+const syncRecordSchema = z.object({
   kind: z.enum(KIND_NAMES),
   id: idSchema,
   tripId: idSchema.optional(),
@@ -27,7 +27,7 @@ export const pushRequestSchema = z.object({
     .max(LIMITS.pushChanges, `Send at most ${LIMITS.pushChanges} changes at once.`),
 });
 
-export const refusalSchema = problemSchema.extend({ index: z.int() });
+const refusalSchema = problemSchema.extend({ index: z.int() });
 export type Refusal = z.output<typeof refusalSchema>;
 
 export const pushAnswerSchema = z.object({ refused: z.array(refusalSchema) });

@@ -39,6 +39,11 @@ export function isWithin(date: CalendarDate | null, { startDate, endDate }: Date
   return date !== null && date >= startDate && date <= endDate;
 }
 
+/** 1 for January to 12 for December. */
+export function getMonthNumber(date: CalendarDate): number {
+  return Number(date.slice(5, 7));
+}
+
 /** 1 for Monday to 7 for Sunday. */
 export function weekdayOf(date: CalendarDate): number {
   return dayjs.utc(date).day() || 7;

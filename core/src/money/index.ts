@@ -6,4 +6,4 @@ export * from './reading';
 export * from './settling';
 export * from './splits';
 export * from './totals';
-export { decimalMarkOf, type DecimalMark } from './typedNumbers';
+export { decimalMarkOf } from './typedNumbers';

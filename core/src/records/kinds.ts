@@ -41,7 +41,7 @@ export type TripPartKind = Exclude<Kind, 'user' | 'routine' | 'task' | 'subtask'
 export type FieldValues = Record<string, unknown>;
 
 export type WritableFields<K extends Kind> = z.output<z.ZodObject<(typeof KINDS)[K]['fields']>>;
-export type ServerFields<K extends Kind> = z.output<z.ZodObject<(typeof KINDS)[K]['serverFields']>>;
+type ServerFields<K extends Kind> = z.output<z.ZodObject<(typeof KINDS)[K]['serverFields']>>;
 export type Fields<K extends Kind> = WritableFields<K> & ServerFields<K>;
 /** What a creating change gives: fields with a default may be left out. */
 export type NewFields<K extends Kind> = z.input<z.ZodObject<(typeof KINDS)[K]['fields']>>;

@@ -33,6 +33,12 @@ export function wordsOf(text: string): string[] {
   return plain.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
+/** Whether `text` contains the words of `phrase` in sequence, ignoring case and accents. */
+export function containsPhrase(text: string, phrase: string | null): boolean {
+  const phraseWords = wordsOf(phrase ?? '').join(' ');
+  return phraseWords !== '' && ` ${wordsOf(text).join(' ')} `.includes(` ${phraseWords} `);
+}
+
 /** Orders ids, dates and stamps alike on every device, whatever its locale. */
 export function compareText(a: string, b: string): number {
   if (a === b) return 0;

@@ -1,4 +1,4 @@
-import { countOf, foldText } from '.';
+import { containsPhrase, countOf, foldText } from '.';
 
 test.each([
   ['Málaga', 'malaga'],
@@ -16,4 +16,12 @@ test('counts take the right ending', () => {
     '0 nights',
     '2 people',
   ]);
+});
+
+test.each([
+  ['Train to MÁLAGA, Spain', 'Malaga', true],
+  ['Bathurst Station', 'Bath', false],
+  ['', '🏖', false],
+])('containsPhrase(%j, %j) is %s', (text, phrase, expected) => {
+  expect(containsPhrase(text, phrase)).toBe(expected);
 });

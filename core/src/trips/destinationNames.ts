@@ -1,4 +1,4 @@
-import { wordsOf } from '../text';
+import { containsPhrase } from '../text';
 
 /** The destination that a text such as "Kyoto Station" names. */
 export function destinationNamedIn<Place extends { name: string }>(
@@ -6,6 +6,5 @@ export function destinationNamedIn<Place extends { name: string }>(
   text: string | null
 ): Place | undefined {
   if (!text) return undefined;
-  const phrase = (words: string): string => ` ${wordsOf(words).join(' ')} `;
-  return destinations.find(({ name }) => phrase(text).includes(phrase(name)));
+  return destinations.find(({ name }) => containsPhrase(text, name));
 }

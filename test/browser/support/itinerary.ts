@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 /** The day headings and stops from top to bottom. A recycling list keeps them in no other order. */
-export async function readItinerary(page: Page) {
+async function readItinerary(page: Page) {
   const parts = await page
     .getByTestId('itinerary-trip-list')
     .locator('h2, [data-testid="itinerary-stop-handle"]')

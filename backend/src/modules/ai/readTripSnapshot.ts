@@ -1,5 +1,4 @@
-import { dateAtOffset } from '@dayfarer/core/dates';
-import { utcOffsetIn } from '../../common/time';
+import { getLocalDate } from '../../common/time';
 import type { Stores } from '../../services';
 import { listRecords, readAccount } from '../records';
 import { requireTrip } from '../trips';
@@ -22,6 +21,6 @@ export async function readTripSnapshot(
     attachments: await listRecords(stores, 'attachment', tripId),
     journalEntries: await listRecords(stores, 'journalEntry', tripId),
     tz,
-    today: dateAtOffset(now.toISOString(), utcOffsetIn(tz, now)),
+    today: getLocalDate(tz, now),
   };
 }

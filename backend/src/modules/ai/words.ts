@@ -1,15 +1,9 @@
-import { wordsOf } from '@dayfarer/core/text';
-
 const listFormat = new Intl.ListFormat('en-GB');
 
 /** "Tokyo, Kyoto and Osaka". Past `most` names, the rest are counted. */
 export function listOf(names: readonly string[], most = 8): string {
   const rest = names.length - most;
   return listFormat.format(rest > 0 ? [...names.slice(0, most), `${rest} more`] : names);
-}
-
-export function mentions(text: string, name: string | null): boolean {
-  return name !== null && ` ${wordsOf(text).join(' ')} `.includes(` ${wordsOf(name).join(' ')} `);
 }
 
 /** "45 min", "2 h", "1 h 30". */

@@ -1,4 +1,4 @@
-export interface VerifiedPurchase {
+interface VerifiedPurchase {
   /** The store that sold it. It becomes the account's `premiumSource`. */
   source: string;
   /** The store's id for the subscription, which stays the same through its renewals. */

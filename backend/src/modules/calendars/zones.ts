@@ -1,4 +1,5 @@
 import type { CalendarDate, ClockTime } from '@dayfarer/core/dates';
+import { memoize } from '../../common/memoize';
 import { DAY_MS, MINUTE_MS, utcOffsetIn } from '../../common/time';
 
 /** What a clock shows, counted in milliseconds as if it hung in UTC. */
@@ -15,18 +16,10 @@ const WEEK_MS = 7 * DAY_MS;
 
 export const UTC: Zone = { tz: 'UTC', offsetAt: () => 0 };
 
-export function remembering<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const known = new Map<Key, Value>();
-  return (key) => {
-    if (!known.has(key)) known.set(key, compute(key));
-    return known.get(key) as Value;
-  };
-}
-
 /** Asking for an offset is slow, so a week that begins and ends with the same one is asked once. */
 export function ianaZone(tz: string): Zone {
   const exactly = (instant: number): number => utcOffsetIn(tz, new Date(instant)) * MINUTE_MS;
-  const atStartOf = remembering((week: number) => exactly(week * WEEK_MS));
+  const atStartOf = memoize((week: number) => exactly(week * WEEK_MS));
   return {
     tz,
     offsetAt(instant) {

@@ -1,5 +1,6 @@
+import { currencyOfCountry } from '@dayfarer/core/money';
 import { countries } from 'countries-list';
-import { currencyOf, plugTypesOf, priceLevelOf, unitsPerDollar } from '.';
+import { plugTypesOf, priceLevelOf, unitsPerDollar } from '.';
 
 test('price levels are relative to the United States, also where the source has none', () => {
   expect(priceLevelOf('US')).toBe(1);
@@ -16,7 +17,7 @@ test('a territory has its own sockets and not its neighbour’s', () => {
 });
 
 test('every country’s currency has a dollar rate', () => {
-  const currencies = Object.keys(countries).flatMap((code) => currencyOf(code) ?? []);
+  const currencies = Object.keys(countries).flatMap((code) => currencyOfCountry(code) ?? []);
   expect(currencies.filter((currency) => !unitsPerDollar(currency))).toEqual([]);
-  expect(currencyOf('CH')).toBe('CHF');
+  expect(currencyOfCountry('CH')).toBe('CHF');
 });

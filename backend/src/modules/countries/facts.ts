@@ -1,5 +1,3 @@
-import { CURRENCIES } from '@dayfarer/core/currencies';
-import { countries } from 'countries-list';
 import { z } from 'zod';
 import { lazy } from '../../common/lazy';
 import { dataPath } from '../../common/paths';
@@ -12,13 +10,6 @@ const USUAL_PRICE_LEVEL = 0.8;
 export const factsSchema = z.object({ priceLevel: z.number(), plugTypes: z.array(z.string()) });
 const factsByCountry = lazy(() => readJson(COUNTRIES_FILE, z.record(z.string(), factsSchema)));
 
-const CURRENCY_BY_COUNTRY = new Map(
-  Object.entries(countries).map(([code, { currency }]) => [
-    code,
-    currency.find((each) => CURRENCIES.has(each)),
-  ])
-);
-
 /** What everyday things cost there, where the United States is 1. */
 export function priceLevelOf(countryCode: string | null): number {
   return factsByCountry()[countryCode ?? '']?.priceLevel ?? USUAL_PRICE_LEVEL;
@@ -27,8 +18,4 @@ export function priceLevelOf(countryCode: string | null): number {
 /** IEC letters, such as C and F. */
 export function plugTypesOf(countryCode: string): string[] {
   return factsByCountry()[countryCode]?.plugTypes ?? [];
-}
-
-export function currencyOf(countryCode: string): string | null {
-  return CURRENCY_BY_COUNTRY.get(countryCode) ?? null;
 }

@@ -1,2 +1,2 @@
-export { currencyOf, plugTypesOf, priceLevelOf } from './facts';
+export { plugTypesOf, priceLevelOf } from './facts';
 export { unitsPerDollar } from './dollarRates';

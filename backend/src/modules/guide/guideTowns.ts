@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { z } from 'zod';
+import { lazy } from '../../common/lazy';
 import { dataPath } from '../../common/paths';
 import { parseTable } from '../../common/parseTable';
 import { type GuideTown, type Sight, sightRowSchema, townRowSchema } from './schemas';
@@ -14,13 +15,10 @@ function readSights(townId: string, countryCode: string): Sight[] {
   return readRanked(fileName, sightRowSchema).map((sight) => ({ ...sight, townId }));
 }
 
-let towns: readonly GuideTown[] | undefined;
-
-/** Every town with its sights, most popular first. The files are read once. */
-export function guideTowns(): readonly GuideTown[] {
-  towns ??= readRanked('guide/towns.csv', townRowSchema).map((town) => ({
+/** Every town with its sights, most popular first. */
+export const guideTowns = lazy((): readonly GuideTown[] =>
+  readRanked('guide/towns.csv', townRowSchema).map((town) => ({
     ...town,
     sights: readSights(town.id, town.countryCode),
-  }));
-  return towns;
-}
+  }))
+);

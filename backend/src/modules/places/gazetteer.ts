@@ -1,8 +1,8 @@
 import type { Place } from '@dayfarer/core/api';
 import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
+import { currencyOfCountry } from '@dayfarer/core/money';
 import { PLACE_KINDS } from '@dayfarer/core/records';
 import { lazy } from '../../common/lazy';
-import { currencyOf } from '../countries';
 import { NO_ROW, PLACE_COLUMNS, PLACES_FILE, UNITS_PER_DEGREE } from './format';
 import { Table } from './table';
 
@@ -54,7 +54,7 @@ class Gazetteer {
       country: table.text(this.countryRow(row), 'name'),
       countryCode,
       tz: table.text(row, 'tz'),
-      currency: currencyOf(countryCode),
+      currency: currencyOfCountry(countryCode) ?? null,
       population: table.integer(row, 'population'),
       elevationM: table.integer(row, 'elevationM'),
       fame: this.fame(row),

@@ -9,7 +9,7 @@ export interface RecordKey {
 }
 
 /** What the server remembers in order to merge. Devices never see it. */
-export interface History {
+interface History {
   stamps: Stamps;
   replacedTextIds?: string[];
   /** Set once the cleanup job has replaced the content with placeholders. */

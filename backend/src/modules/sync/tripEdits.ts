@@ -1,5 +1,6 @@
 import type { Problem } from '@dayfarer/core/api';
 import { LIMITS } from '@dayfarer/core/limits';
+import { tripsOwnedBy } from '@dayfarer/core/premium';
 import { checkRecord, type Fields } from '@dayfarer/core/records';
 import { invalidFields } from '../../common/errors';
 import { listTrips, readAccount, tripKey } from '../records';
@@ -58,7 +59,6 @@ async function createTrip(draft: Draft, edit: Edit): Promise<Problem | null> {
 }
 
 async function countOwnedTrips(draft: Draft, userId: string): Promise<number> {
-  const stored = await listTrips(draft.tx, userId);
-  const owned = stored.filter((trip) => trip.ownerId === userId);
+  const owned = tripsOwnedBy(userId, await listTrips(draft.tx, userId));
   return owned.length + draft.createdTripIds.size - draft.deletedTripIds.size;
 }

@@ -1,7 +1,6 @@
-import { dateAtOffset } from '@dayfarer/core/dates';
 import { tripsOwnedBy } from '@dayfarer/core/premium';
 import type { Account, Fields, Trip } from '@dayfarer/core/records';
-import { utcOffsetIn } from '../../common/time';
+import { getLocalDate } from '../../common/time';
 import type { Transaction } from '../../services';
 import { releaseFiles } from '../files';
 import { listRecords, listTrips, readAccount, writeRecord } from '../records';
@@ -68,7 +67,7 @@ export async function alignTripsWithAccount(
   }
 
   const owned = tripsOwnedBy(userId, trips);
-  const today = dateAtOffset(now.toISOString(), utcOffsetIn(account.tz, now));
+  const today = getLocalDate(account.tz, now);
   const readOnlyIds = new Set(account.isPremium ? [] : tripsOverLimit(owned, today));
   for (const { id } of owned) {
     const fields = { ownerIsPremium: account.isPremium, readOnly: readOnlyIds.has(id) };

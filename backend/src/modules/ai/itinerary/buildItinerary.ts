@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { ItineraryParameters, ItineraryResult } from '@dayfarer/core/api';
 import { compareText } from '@dayfarer/core/text';
+import Big from 'big.js';
 import type { TripSnapshot } from '../tripSnapshot';
 import { fitBudget } from './costs/fitBudget';
 import { fundsOf, pricingFor } from './costs/funds';
@@ -65,7 +66,7 @@ export async function buildItinerary(
   const fit = funds && (await fitBudget(fullPlan, { pools, funds, pricing: usualPricing }, pause));
   const days = fit?.days ?? fullPlan;
   const pricing = { ...usualPricing, comfort: fit?.comfort ?? usualPricing.comfort };
-  const spare = fit && (fit.spare.gt(0) ? fit.spare : fit.spare.times(0));
+  const spare = fit && (fit.spare.gt(0) ? fit.spare : new Big(0));
   const alternatives = await findAlternatives(days, { pools, pricing, spare }, pause);
 
   const plan: ItineraryResult = {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AiJob, AiJobRequest } from '@dayfarer/core/api';
+import { checkOwnerIsPremium } from '@dayfarer/core/premium';
 import { ApiError } from '../../../common/errors';
 import { DAY_MS, MINUTE_MS } from '../../../common/time';
 import type { Services, Stores } from '../../../services';
@@ -71,14 +72,12 @@ async function requireJob(stores: Stores, id: string): Promise<StoredAiJob> {
 
 async function requireAiAccess(stores: Stores, userId: string, tripId: string): Promise<void> {
   const trip = await requireTrip(stores, userId, tripId);
-  const { isPremium } = await readAccount(stores, userId);
-  if (!isPremium) throw new ApiError('premium_required', 'The AI tools are part of Premium.');
-  if (!trip.ownerIsPremium) {
-    throw new ApiError(
-      'owner_not_premium',
-      "The AI tools need the trip's owner to have Premium too."
-    );
+  const account = await readAccount(stores, userId);
+  if (!account.isPremium) {
+    throw new ApiError('premium_required', 'The AI tools are part of Premium.');
   }
+  const problem = checkOwnerIsPremium(trip, account);
+  if (problem) throw new ApiError(problem.code, problem.message);
 }
 
 function describe({ id, tripId, kind, status, progress, result, error }: StoredAiJob): AiJob {

@@ -1,4 +1,4 @@
-import { datesIn, type DateRange } from '@dayfarer/core/dates';
+import { datesIn, getMonthNumber, type DateRange } from '@dayfarer/core/dates';
 import { distanceKm, hasCoordinates, type Coordinates } from '@dayfarer/core/geo';
 import { staysOf } from '@dayfarer/core/trips';
 import { usualWeather, type Weather } from '../../climate';
@@ -87,7 +87,7 @@ function getTourLocations(area: KnownPlace, range: DateRange): WeatherLocation[]
 }
 
 function monthsOf(range: DateRange): number[] {
-  const monthByDay = datesIn(range).map((date) => Number(date.slice(5, 7)));
+  const monthByDay = datesIn(range).map(getMonthNumber);
   const middle = monthByDay[Math.floor(monthByDay.length / 2)];
   const daysIn = (month: number): number => monthByDay.filter((each) => each === month).length;
   return [...new Set(monthByDay)].filter(

@@ -1,10 +1,10 @@
 import { datesIn, isWithin, type DateRange } from '@dayfarer/core/dates';
 import type { Destination, ItineraryItem } from '@dayfarer/core/records';
-import { compareText } from '@dayfarer/core/text';
+import { compareText, containsPhrase } from '@dayfarer/core/text';
 import { guideTowns } from '../../guide';
 import { guideSightOf } from '../guideSight';
 import type { TripSnapshot } from '../tripSnapshot';
-import { listOf, mentions } from '../words';
+import { listOf } from '../words';
 import { highlightsOf, type Highlight } from './highlights';
 import { dayText, spelled, type Sentences } from './wording';
 
@@ -36,7 +36,7 @@ function findUnlistedTowns(items: ItineraryItem[], destinations: Destination[]):
     .map((item) => guideSightOf(item)?.townId)
     .flatMap((townId) => guideTowns().find(({ id }) => id === townId)?.name ?? []);
   return [...new Set(townNames)].filter(
-    (townName) => !destinations.some(({ name }) => mentions(name, townName))
+    (townName) => !destinations.some(({ name }) => containsPhrase(name, townName))
   );
 }
 

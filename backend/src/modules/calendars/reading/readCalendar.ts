@@ -1,7 +1,7 @@
 import type { CalendarImport, ImportedItem, ImportedLodging } from '@dayfarer/core/api';
 import type { DateRange } from '@dayfarer/core/dates';
 import { compareText } from '@dayfarer/core/text';
-import { remembering } from '../zones';
+import { memoize } from '../../../common/memoize';
 import { childrenOf, parseCalendars } from './components';
 import { contentsOf, type Contents } from './contents';
 import { Effort } from './effort';
@@ -35,7 +35,7 @@ export async function readCalendar(
   const externalItems: ImportedItem[] = [];
   const clocks = { tz, otherZones, zoneNamed };
   const read = new Set<Contents>();
-  const contentsOnce = remembering(contentsOf);
+  const contentsOnce = memoize(contentsOf);
   for (const occurrence of shown) {
     await effort.giveWay();
     const contents = contentsOnce(occurrence.event.source);

@@ -1,7 +1,8 @@
 import { timeZoneSchema } from '@dayfarer/core/records';
 import { WINDOWS_TO_IANA_MAP } from 'windows-iana';
+import { memoize } from '../../../common/memoize';
 import { DAY_MS, MINUTE_MS } from '../../../common/time';
-import { ianaZone, remembering, UTC, type Zone } from '../zones';
+import { ianaZone, UTC, type Zone } from '../zones';
 import { textOf, valueOf, type Component } from './components';
 import type { Effort } from './effort';
 import { repeatsOf } from './repeats';
@@ -27,7 +28,7 @@ const BY_TOWN = new Map(
 /** Finds the zones that a file names: by any name in use, or else by the file's own definition. */
 export function zoneLookupFor(definitions: readonly Component[], effort: Effort): ZoneLookup {
   const defined = new Map(definitions.map((each) => [textOf(each, 'tzid'), each]));
-  return remembering((name: string) => {
+  return memoize((name: string) => {
     if (UTC_NAME.test(name)) return UTC;
     const tz = BY_WINDOWS_NAME.get(name.toLowerCase()) ?? ianaNameIn(name);
     if (tz) return ianaZone(tz);
@@ -58,7 +59,7 @@ function labelledZone(label: string): Zone | null {
 
 /** ical.js has this too, but follows the file's rules for clock changes with no bound. */
 function definedZone({ children }: Component, effort: Effort): Zone {
-  const changesUpTo = remembering((year: number) => {
+  const changesUpTo = memoize((year: number) => {
     const span = { from: (year - 1) * YEAR_MS, to: (year + 1) * YEAR_MS + DAY_MS };
     const changes = children.flatMap((observance) => {
       const [first] = timesOf(observance, 'dtstart');

@@ -2,9 +2,9 @@ import type { CalendarDate, DateRange } from '@dayfarer/core/dates';
 import { distanceKm, hasCoordinates } from '@dayfarer/core/geo';
 import type { Destination, ItineraryItem } from '@dayfarer/core/records';
 import { destinationNamedIn, destinationOn, staysOf } from '@dayfarer/core/trips';
+import { memoize } from '../../../common/memoize';
 import { locateDestination } from '../../places';
 import { wellKnownTownIn } from '../towns';
-import { remembering } from '../zones';
 
 export type ItemZones = Pick<ItineraryItem, 'tz' | 'arrivalTz'>;
 
@@ -17,8 +17,8 @@ export function zoneFinderFor(
   destinations: readonly Destination[]
 ): (item: ItineraryItem) => ItemZones {
   const stays = staysOf(trip, destinations);
-  const locate = remembering(locateDestination);
-  const townIn = remembering(wellKnownTownIn);
+  const locate = memoize(locateDestination);
+  const townIn = memoize(wellKnownTownIn);
 
   /** `Destination.tz` is optional, so it falls back to the zone at the coordinates. */
   function getTimeZone(destination: Destination | undefined): string | null {

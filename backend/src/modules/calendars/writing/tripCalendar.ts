@@ -2,9 +2,10 @@ import { byOrder } from '@dayfarer/core/order';
 import type { Trip } from '@dayfarer/core/records';
 import { compareNullsLast } from '@dayfarer/core/text';
 import ICAL from 'ical.js';
+import { memoize } from '../../../common/memoize';
 import type { Stores } from '../../../services';
 import { listRecords } from '../../records';
-import { ianaZone, remembering } from '../zones';
+import { ianaZone } from '../zones';
 import { itemEvent, lodgingEvent, tripEvent, type DatedItem } from './events';
 import { zoneFinderFor } from './itemZones';
 import { text } from './properties';
@@ -22,7 +23,7 @@ export async function readTripCalendar(stores: Stores, trip: Trip): Promise<stri
   items.sort((a, b) => compareNullsLast(a.dayDate, b.dayDate) || byOrder(a, b));
   const dated = items.filter((item): item is DatedItem => item.dayDate !== null);
   const zonesOf = zoneFinderFor(trip, destinations);
-  const zoneOf = remembering((tz: string | null) => (tz ? ianaZone(tz) : null));
+  const zoneOf = memoize((tz: string | null) => (tz ? ianaZone(tz) : null));
 
   const header = [...text('version', '2.0'), ...text('prodid', '-//Dayfarer//Trips//EN')];
   const events = [

@@ -1,5 +1,5 @@
 import type { ItineraryParameters, Pace } from '@dayfarer/core/api';
-import { weekdayOf } from '@dayfarer/core/dates';
+import { getMonthNumber, weekdayOf } from '@dayfarer/core/dates';
 import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
 import { sumOf } from '../../lists';
@@ -47,7 +47,7 @@ export function frameDays(
     const daylight = daylightOn(town, date);
     return {
       date,
-      month: Number(date.slice(5, 7)),
+      month: getMonthNumber(date),
       weekday: weekdayOf(date),
       town,
       daylight,

@@ -1,10 +1,11 @@
 import { distanceKm } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
+import { containsPhrase } from '@dayfarer/core/text';
 import { lowest } from '../../lists';
 import { clock, DAY_MIN, overlaps, roundUp } from '../numbers';
 import type { Journey, Span, Town, TownDay, Transfer } from '../types';
 import { isLocated } from '../where/towns';
-import { durationText, mentions } from '../../words';
+import { durationText } from '../../words';
 import { utcOffsetMin } from './daylight';
 import { journeyBetween } from './journeys';
 import { isRide, ownSpansOn, type OwnSpan } from './ownItems';
@@ -46,7 +47,7 @@ export function addTravel(days: readonly TownDay[], items: readonly ItineraryIte
 }
 
 function goesTo({ toName, title }: ItineraryItem, town: Town): boolean {
-  return mentions(
+  return containsPhrase(
     toName ??
       title
         .split(/\bto\b|→/i)

@@ -1,3 +1,4 @@
+import { getMonthNumber } from '@dayfarer/core/dates';
 import { usualWeather } from '../../../climate';
 import type { Candidate, Town, TownDay } from '../types';
 
@@ -8,7 +9,7 @@ const BEACH_WALK_APPEAL = 0.5;
 export function isTooColdToBathe(town: Town, days: readonly TownDay[]): boolean {
   const arrival = days.find((day) => day.town === town);
   if (!town.position || !arrival) return false;
-  const month = Number(arrival.date.slice(5, 7));
+  const month = getMonthNumber(arrival.date);
   return usualWeather({ ...town.position, elevationM: 0 }, month).highC < BATHING_HIGH_C;
 }
 

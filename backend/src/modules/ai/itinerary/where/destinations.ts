@@ -2,12 +2,13 @@ import { addDays, datesIn, isWithin, type CalendarDate } from '@dayfarer/core/da
 import { distanceKm, hasCoordinates } from '@dayfarer/core/geo';
 import { byOrder } from '@dayfarer/core/order';
 import type { Destination, ItineraryItem } from '@dayfarer/core/records';
+import { containsPhrase } from '@dayfarer/core/text';
 import { staysOf, type Stay } from '@dayfarer/core/trips';
 import { guideTowns } from '../../../guide';
 import { locateDestination, placeNamedIn, type KnownPlace } from '../../../places';
 import type { TripSnapshot } from '../../tripSnapshot';
 import type { LocatedTown, Noted, Town, TownDay } from '../types';
-import { durationText, listOf, mentions } from '../../words';
+import { durationText, listOf } from '../../words';
 import { journeyBetween } from '../days/journeys';
 import { tourOf } from './tour';
 import { SAME_TOWN_KM, townAt, townsOfArea, unknownTown } from './towns';
@@ -38,7 +39,7 @@ function staysAroundRides({ trip, destinations, itineraryItems }: TripSnapshot):
   const dated = destinations.toSorted(byOrder).map((destination, index) => {
     if (index === 0 || isWithin(destination.arrivalDate, trip)) return destination;
     const [arrivalDate = null] = rides
-      .filter((ride) => mentions(ride.toName ?? '', destination.name))
+      .filter((ride) => containsPhrase(ride.toName ?? '', destination.name))
       .map(firstDateAfter)
       .sort();
     return { ...destination, arrivalDate };
@@ -78,7 +79,7 @@ function townsOfDestination(destination: Destination): LocatedTown[] {
     return place && place.kind !== 'town' ? townsOfArea(place) : [townAt(name, destination, place)];
   }
   if (place) return townsOf(place);
-  const inGuide = guideTowns().find((town) => mentions(name, town.name));
+  const inGuide = guideTowns().find((town) => containsPhrase(name, town.name));
   if (inGuide) return [townAt(inGuide.name, inGuide)];
   const named = placeNamedIn(name);
   return named ? townsOf(named) : [];
@@ -95,7 +96,7 @@ function tourNotices(name: string, tour: LocatedTown[]): string[] {
     ];
   }
   const towns = listOf([...new Set(tour.map((town) => town.name))]);
-  if (mentions(name, towns)) return [];
+  if (containsPhrase(name, towns)) return [];
   return [`For ${name}, this plan stays in ${towns}. ${describeReturnJourney(tour)}`.trim()];
 }
 

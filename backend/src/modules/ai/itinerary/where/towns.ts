@@ -1,9 +1,9 @@
 import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
+import { containsPhrase } from '@dayfarer/core/text';
 import { priceLevelOf } from '../../../countries';
 import * as guide from '../../../guide';
 import { mainTownsOf, nearestTown, townsNear, type KnownPlace } from '../../../places';
 import type { LocatedTown, Town } from '../types';
-import { mentions } from '../../words';
 
 /** How far from a guide town's centre a place still counts as part of it. */
 const GUIDE_REACH_KM = { city: 15, region: 45 };
@@ -78,7 +78,7 @@ function guideTownsOf(area: KnownPlace, mainTowns: KnownPlace[]): guide.GuideTow
   return inCountry.filter(
     (town) =>
       atMainTowns.has(town) ||
-      mentions(town.name, area.name) ||
+      containsPhrase(town.name, area.name) ||
       nearestTown(town)?.region === area.name
   );
 }
