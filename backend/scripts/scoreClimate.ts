@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { distanceKm } from '@dayfarer/core/geo';
 import { z } from 'zod';
-import { parseTable } from '../src/common/parseTable';
+import { parseCsv } from '../src/common/parseCsv';
 import { usualWeather, WET_MONTH_MM } from '../src/modules/climate';
 import { referenceTowns } from '../src/modules/climate/referenceTowns';
 
@@ -47,7 +47,7 @@ function score(normals: Normal[]): Record<string, number> {
 
 const [file] = process.argv.slice(2);
 if (!file) throw new Error('Give the path of a CSV file of measured normals.');
-const normals = parseTable(file, readFileSync(file, 'utf8'), normalSchema);
+const normals = parseCsv(file, readFileSync(file, 'utf8'), normalSchema);
 const isFar = (normal: Normal): boolean =>
   referenceTowns().every((town) => distanceKm(town, normal) > FAR_KM);
 console.table({

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { lazy } from '../../common/lazy';
-import { parseTable } from '../../common/parseTable';
+import { parseCsv } from '../../common/parseCsv';
 import { dataPath } from '../../common/paths';
 
 const FILE_NAME = 'climate.csv';
@@ -24,5 +24,5 @@ const rowSchema = z.object({
 export type ReferenceTown = z.output<typeof rowSchema>;
 
 export const referenceTowns = lazy(() =>
-  parseTable(FILE_NAME, readFileSync(dataPath(FILE_NAME), 'utf8'), rowSchema)
+  parseCsv(FILE_NAME, readFileSync(dataPath(FILE_NAME), 'utf8'), rowSchema)
 );

@@ -2,12 +2,12 @@ import { readFileSync } from 'node:fs';
 import type { z } from 'zod';
 import { lazy } from '../../common/lazy';
 import { dataPath } from '../../common/paths';
-import { parseTable } from '../../common/parseTable';
+import { parseCsv } from '../../common/parseCsv';
 import { type GuideTown, type Sight, sightRowSchema, townRowSchema } from './schemas';
 
 function readRanked<Row>(fileName: string, rowSchema: z.ZodType<Row>): (Row & { rank: number })[] {
   const text = readFileSync(dataPath(fileName), 'utf8');
-  return parseTable(fileName, text, rowSchema).map((row, index) => ({ ...row, rank: index + 1 }));
+  return parseCsv(fileName, text, rowSchema).map((row, index) => ({ ...row, rank: index + 1 }));
 }
 
 function readSights(townId: string, countryCode: string): Sight[] {

@@ -1,10 +1,10 @@
-import { parseTable } from '../../common/parseTable';
+import { parseCsv } from '../../common/parseCsv';
 import { sightRowSchema } from './schemas';
 
 const HEADER = 'name,kind,lat,lng,minutes,price,setting,time,months,closed';
 const ICE_CAVE = 'Ice cave,nature,63.5,-19.1,90,3,in,morning,11-2,mon sun';
 
-const parse = (text) => parseTable('vik.csv', text, sightRowSchema);
+const parse = (text) => parseCsv('vik.csv', text, sightRowSchema);
 
 test('reads a season that runs through the new year, and weekdays from Monday', () => {
   expect(parse(`${HEADER}\n${ICE_CAVE}`)).toEqual([
@@ -45,4 +45,9 @@ test.each([
   expect(() => parse(`${HEADER}\n${ICE_CAVE}\n${row}`)).toThrow(
     new RegExp(`vik.csv, line 3: .*${cause}`, 's')
   );
+});
+
+test('reads a quoted cell that contains a comma', () => {
+  const row = ICE_CAVE.replace('Ice cave', '"Ice cave, Katla"');
+  expect(parse(`${HEADER}\n${row}`)).toMatchObject([{ name: 'Ice cave, Katla' }]);
 });
