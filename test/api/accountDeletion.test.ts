@@ -4,7 +4,7 @@ import { newEmail } from '../support/apiClient';
 import { create, createIn, edit, newTask, newTrip } from '../support/changes';
 import { dumpDatabase } from '../support/database';
 import { describeOnEachStore, describeOnPostgres } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { attachFile, contentPath, filesIn } from '../support/files';
 
 async function ownerOf(server, trip) {
@@ -67,7 +67,7 @@ describeOnEachStore('deleting an account', (server) => {
     expect(await filesIn(server.filesDir)).toHaveLength(3);
 
     await user.request('DELETE', '/me');
-    await eventually(async () => expect(await filesIn(server.filesDir)).toEqual(kept));
+    await waitUntil(async () => expect(await filesIn(server.filesDir)).toEqual(kept));
     expect((await friend.request('GET', contentPath(given))).status).toBe(200);
   });
 

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { LIMITS } from '@dayfarer/core/limits';
 import { createIn, edit, newTask, newTrip } from '../support/changes';
 import { describeOnEachStore } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { attachFile, pdfBytes } from '../support/files';
 import { unzip } from '../support/unzip';
 
@@ -115,9 +115,9 @@ describeOnEachStore('the account export', (server) => {
     const answer = await fetch(`${server.url}/me/export`, {
       headers: { authorization: `Bearer ${user.token}` },
     });
-    await eventually(() => expect(get).toHaveBeenCalled());
+    await waitUntil(() => expect(get).toHaveBeenCalled());
     await answer.body!.cancel();
-    await eventually(() => expect(endless.destroyed).toBe(true));
+    await waitUntil(() => expect(endless.destroyed).toBe(true));
     expect(get).toHaveBeenCalledTimes(1);
   });
 

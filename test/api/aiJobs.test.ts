@@ -4,7 +4,7 @@ import { removeAiJob, type AiTools } from '../../backend/src/modules/ai';
 
 import { createIn, edit, newTrip } from '../support/changes';
 import { describeOnEachStore } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import type { TestServer } from '../support/testServer';
 
 type User = Awaited<ReturnType<TestServer['signIn']>>;
@@ -20,7 +20,7 @@ async function premiumTrip(server: TestServer) {
 }
 
 function waitFor(user: User, { id }: { id: string }, state: object) {
-  return eventually(async () => {
+  return waitUntil(async () => {
     const { body } = await user.request('GET', `/ai-jobs/${id}`);
     expect(body).toMatchObject(state);
     return aiJobSchema.parse(body);

@@ -6,7 +6,7 @@ import { removeUnusedFile } from '../../backend/src/modules/files';
 import { writeRecord } from '../../backend/src/modules/records';
 import { edit, newTrip } from '../support/changes';
 import { describeOnEachStore } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import {
   attachFile,
   contentPath,
@@ -23,7 +23,7 @@ describeOnEachStore('attachments', (server) => {
   const newFiles = async () =>
     (await filesIn(server.filesDir)).filter((name) => !earlierFiles.includes(name));
   const expectFileCount = (count) =>
-    eventually(async () => expect(await newFiles()).toHaveLength(count));
+    waitUntil(async () => expect(await newFiles()).toHaveLength(count));
 
   function beginUpload(headers = {}) {
     return httpRequest(server.url + contentPath(attachment), {
@@ -127,7 +127,7 @@ describeOnEachStore('attachments', (server) => {
     }
     expect((await upload(pdfBytes())).body.error.message).toMatch('at most 10 GB');
     await owner.save(edit(others[0], { deleted: true }));
-    await eventually(async () => expect((await upload(pdfBytes())).status).toBe(204));
+    await waitUntil(async () => expect((await upload(pdfBytes())).status).toBe(204));
   });
 
   test('an upload that is cut off leaves the earlier file as it was', async () => {
@@ -136,9 +136,9 @@ describeOnEachStore('attachments', (server) => {
     const cutOff = beginUpload({ 'content-length': 500_000 });
     cutOff.write(pdfBytes(200_000));
     const [incoming] = await arrived;
-    await eventually(() => expect(incoming.readableDidRead).toBe(true));
+    await waitUntil(() => expect(incoming.readableDidRead).toBe(true));
     cutOff.destroy();
-    await eventually(() => expect(incoming.destroyed).toBe(true));
+    await waitUntil(() => expect(incoming.destroyed).toBe(true));
     expect((await download()).bytes).toEqual(pdfBytes());
     await expectFileCount(1);
   });

@@ -7,7 +7,7 @@ import { buffer } from 'node:stream/consumers';
 import { LIMITS } from '@dayfarer/core/limits';
 import { openFileStore } from '../../backend/src/modules/files';
 import { edit, newTrip } from '../support/changes';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { attachFile, contentPath, filesIn, pdfBytes } from '../support/files';
 import { describeWithS3, S3_SETTINGS } from '../support/s3';
 import { startTestServer } from '../support/testServer';
@@ -85,7 +85,7 @@ describeWithS3('the S3 store', () => {
       expect((await user.request('GET', contentPath(attachment))).bytes).toEqual(pdfBytes());
       const { remotePath } = await user.read(attachment);
       await user.save(edit(trip, { deleted: true }));
-      await eventually(async () => expect(await files.get(remotePath)).toBeNull());
+      await waitUntil(async () => expect(await files.get(remotePath)).toBeNull());
     } finally {
       await server.close();
     }

@@ -2,7 +2,7 @@ import { writeRecord } from '../../backend/src/modules/records';
 import { createIn, edit, newTask, newTrip } from '../support/changes';
 import { runSql } from '../support/database';
 import { describeInMemory, describeOnEachStore, describeOnPostgres } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 // Longer than a test may take, so that only a wake-up can end a pull in time.
@@ -13,7 +13,7 @@ async function hold(server: TestServer, ...devices) {
   for (const device of devices) await device.pullAll();
   const reads = jest.spyOn(server.services.stores.scopes, 'visibleTo');
   const answers = devices.map((device) => device.pull({ wait: true }));
-  await eventually(() => expect(reads.mock.calls.length).toBeGreaterThanOrEqual(devices.length));
+  await waitUntil(() => expect(reads.mock.calls.length).toBeGreaterThanOrEqual(devices.length));
   await Promise.all(reads.mock.results.map((result) => result.value));
   reads.mockRestore();
   return answers;
@@ -122,7 +122,7 @@ describeOnPostgres(
         `select pg_terminate_backend(pid) from pg_stat_activity
        where datname = current_database() and pid <> pg_backend_pid() and usename = current_user`
       );
-      await eventually(() => user.save(task));
+      await waitUntil(() => user.save(task));
 
       expect((await answer).records).toMatchObject([task]);
     });

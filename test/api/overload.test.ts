@@ -1,6 +1,6 @@
 import { createIn, newTrip } from '../support/changes';
 import { describeInMemory } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 
 const STUCK_PUSHES = 70;
 
@@ -30,7 +30,7 @@ describeInMemory('a server that falls behind', (server) => {
     const pushes = Array.from({ length: STUCK_PUSHES }, () =>
       premium.save(createIn(trip, 'packingItem', { name: 'Socks' }))
     );
-    await eventually(() => expect(stuck).toHaveBeenCalledTimes(STUCK_PUSHES));
+    await waitUntil(() => expect(stuck).toHaveBeenCalledTimes(STUCK_PUSHES));
     expect(await statuses()).toEqual([200, 200, 200]);
 
     nowMs += 3000;

@@ -7,7 +7,7 @@ import { writeReceipt } from '../../dev/billing/receipts';
 import { newTask, newTrip } from '../support/changes';
 import { createTestDatabase, DATABASE_URL, runSql } from '../support/database';
 import { describeWithDatabase } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { attachFile, filesIn } from '../support/files';
 import { spawnServer, startProductionServer } from '../support/productionServer';
 import { buildRelease, WEB_SCRIPT } from '../support/release';
@@ -36,7 +36,7 @@ describeWithDatabase('the production build, copied elsewhere', () => {
     expect(await filesIn(server.env.FILES_DIR)).toHaveLength(1);
 
     await server.restart();
-    await eventually(async () => expect(await filesIn(server.env.FILES_DIR)).toEqual([]));
+    await waitUntil(async () => expect(await filesIn(server.env.FILES_DIR)).toEqual([]));
   });
 
   test('refuses every receipt, and leaves Premium to the operator', async () => {
@@ -132,7 +132,7 @@ describeWithDatabase('the production build, copied elsewhere', () => {
       [name]
     );
 
-    await eventually(async () => expect((await server.request('GET', '/health')).status).toBe(503));
+    await waitUntil(async () => expect((await server.request('GET', '/health')).status).toBe(503));
     expect((await user.request('GET', '/me')).body.error.code).toBe('unavailable');
 
     await runSql(DATABASE_URL, `alter database ${name} allow_connections true`);

@@ -4,7 +4,7 @@ import { DAY_MS } from '../../backend/src/common/time';
 import { reviewPurchase } from '../../backend/src/modules/billing';
 import { writeReceipt } from '../../dev/billing/receipts';
 import { describeOnEachStore } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 
 const FREE = { isPremium: false, premiumSource: null, premiumPlanId: null, premiumUntil: null };
 
@@ -90,7 +90,7 @@ describeOnEachStore('purchases', (server) => {
     });
     await user.pullAll();
     await report(user, subscribe());
-    await eventually(async () => expect(await accountOf(user)).toMatchObject(FREE));
+    await waitUntil(async () => expect(await accountOf(user)).toMatchObject(FREE));
     // The account is as it began, so it is sent again only if it was Premium in between.
     expect((await user.pull()).records).toMatchObject([{ kind: 'user' }]);
   });

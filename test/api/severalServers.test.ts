@@ -7,7 +7,7 @@ import { clientFor, newEmail, request } from '../support/apiClient';
 import { edit, newTask, newTrip } from '../support/changes';
 import { createTestDatabase } from '../support/database';
 import { describeWithDatabase } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { attachFile, contentPath, pdfBytes } from '../support/files';
 import { spawnServer } from '../support/productionServer';
 import { buildRelease } from '../support/release';
@@ -140,7 +140,7 @@ function defineClusterTests() {
 
     await deviceB.save(edit(attachment, { deleted: true }));
 
-    await eventually(async () => expect(await readObject()).toBeUndefined());
+    await waitUntil(async () => expect(await readObject()).toBeUndefined());
   });
 
   test('an AI job stays queued until a worker starts', async () => {
@@ -155,7 +155,7 @@ function defineClusterTests() {
 
     worker = await startProcess(release.workerEntry);
 
-    await eventually(async () => expect(await getStatus()).toBe('done'));
+    await waitUntil(async () => expect(await getStatus()).toBe('done'));
   });
 
   test('request metrics are labelled by route pattern, without ids', async () => {

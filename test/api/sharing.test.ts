@@ -2,7 +2,7 @@ import { LIMITS } from '@dayfarer/core/limits';
 import { newEmail } from '../support/apiClient';
 import { createIn, newTask, newTrip } from '../support/changes';
 import { describeOnEachStore } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { attachFile, contentPath, pdfBytes } from '../support/files';
 
 const outcome = ({ status, body }) => body?.error?.code ?? status;
@@ -51,7 +51,7 @@ describeOnEachStore('sharing', (server) => {
     const { invite } = await ownTrip({ name: '<b>Kyoto</b>\r\nBcc: x@example.com' });
     const { body: sent } = await invite(newEmail());
     const mails = () => server.mails.filter(({ to }) => to === sent.email);
-    await eventually(() => expect(mails()).toHaveLength(1));
+    await waitUntil(() => expect(mails()).toHaveLength(1));
     const [{ subject, text }] = mails();
     expect(subject).toContain('“<b>Kyoto</b> Bcc: x@example.com”');
     expect(text).toContain(`http://localhost/app/invites/${sent.id}`);

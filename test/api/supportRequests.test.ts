@@ -1,6 +1,6 @@
 import { LIMITS } from '@dayfarer/core/limits';
 import { describeOnEachStore } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 
 describeOnEachStore('support requests', (server) => {
   const write = (user, subject = 'Help', message = 'It broke.') =>
@@ -13,7 +13,7 @@ describeOnEachStore('support requests', (server) => {
     await write(free, '[Priority] Help\r\nBcc: x@example.com');
     await write(premium, 'Sync', '<b>One</b>\nTwo');
 
-    await eventually(() => {
+    await waitUntil(() => {
       expect(mailsFrom(free)).toMatchObject([
         { subject: '[Standard] [Priority] Help Bcc: x@example.com' },
       ]);

@@ -1,6 +1,6 @@
 import { writeRecord } from '../../backend/src/modules/records';
 import { describeOnEachStore } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 
 describeOnEachStore('a transaction', (server) => {
   const runs = [];
@@ -27,7 +27,7 @@ describeOnEachStore('a transaction', (server) => {
     await expect(failing).rejects.toThrow('on purpose');
     await server.services.transaction((tx) => tx.jobs.add('probe', { id: 'kept' }));
 
-    await eventually(() => expect(runs).toMatchObject([{ id: 'kept' }]));
+    await waitUntil(() => expect(runs).toMatchObject([{ id: 'kept' }]));
     expect(await user.all('user')).toMatchObject([{ theme: 'system' }]);
   });
 
@@ -35,6 +35,6 @@ describeOnEachStore('a transaction', (server) => {
     await server.services.transaction((tx) =>
       tx.jobs.add('probe', { fails: true }, { maxAttempts: 2 })
     );
-    await eventually(() => expect(runs).toMatchObject([{ isLast: false }, { isLast: true }]));
+    await waitUntil(() => expect(runs).toMatchObject([{ isLast: false }, { isLast: true }]));
   });
 });

@@ -5,7 +5,7 @@ import { exitWith } from '../../backend/src/common/process';
 import { writeReceipt } from '../../dev/billing/receipts';
 import { edit, newTask } from '../support/changes';
 import { createTestDatabase } from '../support/database';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { createEveryKind } from '../support/everyKind';
 import { pdfBytes } from '../support/files';
 import { startTestServer } from '../support/testServer';
@@ -31,7 +31,7 @@ async function createSyncedData(server) {
   const app = await HeadlessApp.start(server, user);
   await app.attachPdf(trip.id, pdfBytes(), 'synced.pdf');
   app.write.create('subtask', { taskId: randomUUID(), title: 'Refused' });
-  await eventually(async () => {
+  await waitUntil(async () => {
     await app.syncUntilIdle();
     if (app.tripFiles.local.state.uploads.size > 0) throw new Error('The upload is pending.');
   });

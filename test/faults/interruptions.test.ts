@@ -5,7 +5,7 @@ import { LOOPBACK, portOf } from '../../dev/ports';
 import { newEmail } from '../support/apiClient';
 import { newTrip } from '../support/changes';
 import { runSql } from '../support/database';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { contentPath, filesIn, newAttachment, pdfBytes } from '../support/files';
 import { createRandom } from '../support/random';
 import { blockWrites, cutConnections } from './support/databaseFaults';
@@ -101,10 +101,10 @@ describeRelease(
         const upload = () => user.request('PUT', contentPath(attachment), pdfBytes());
 
         await injectFaultDuringWrite('attachments', () => void upload().catch(() => undefined));
-        await eventually(async () => expect((await upload()).status).toBe(204));
+        await waitUntil(async () => expect((await upload()).status).toBe(204));
         await runSql(server.databaseUrl, RUN_FILE_CLEANUP_NOW);
 
-        await eventually(async () =>
+        await waitUntil(async () =>
           expect(await filesIn(server.env.FILES_DIR)).toHaveLength(fileCount + 1)
         );
         expect(await waitForContent(user, attachment)).toEqual(pdfBytes());
@@ -120,7 +120,7 @@ describeRelease(
         await injectFault();
         heldResponse.writeHead(503).end();
 
-        await eventually(async () => {
+        await waitUntil(async () => {
           const { body } = await user.request('GET', `/ai-jobs/${job.body.id}`);
           expect(body).toMatchObject({ status: 'done', result: { text: expect.any(String) } });
         });
@@ -174,7 +174,7 @@ describeRelease(
         const email = newEmail();
         const mailJobs = "graphile_worker.jobs where task_identifier like 'mail%'";
         const expectRowCount = (sql: string, count: number) =>
-          eventually(async () => expect(await runSql(server.databaseUrl, sql)).toHaveLength(count));
+          waitUntil(async () => expect(await runSql(server.databaseUrl, sql)).toHaveLength(count));
         await user.request('POST', `/trips/${trip.id}/invites`, { email });
         await user.request('POST', '/support-requests', { subject: 'Help', message: 'Please' });
         await expectRowCount(`select from ${mailJobs} and last_error is not null`, 2);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { definitionOf, KIND_NAMES } from '@dayfarer/core/records';
 import { z } from 'zod';
 import { describeOnPostgres } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { createEveryKind } from '../support/everyKind';
 import {
   INVALID_VALUES,
@@ -77,7 +77,7 @@ describeOnPostgres('malformed values in a push', (server) => {
 
   test.each(['itinerary', 'packing', 'journal'])('do not break the AI %s', async (kind) => {
     const job = (await user.request('POST', '/ai-jobs', { kind, tripId })).body;
-    const finalStatus = await eventually(async () => {
+    const finalStatus = await waitUntil(async () => {
       const { status } = (await user.request('GET', `/ai-jobs/${job.id}`)).body;
       expect(['queued', 'running']).not.toContain(status);
       return status;

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { newEmail } from '../support/apiClient';
 import { createIn, edit, newTask, newTrip } from '../support/changes';
 import { DATABASE_URL, runSql } from '../support/database';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { createEveryKind } from '../support/everyKind';
 import { attachFile, pdfBytes } from '../support/files';
 import { createBackup, restoreDatabase, restoreFiles } from './support/backup';
@@ -46,7 +46,7 @@ describeRelease('after a restore from a backup', (server) => {
 
   async function signInAgain(app, email) {
     app.workspace?.syncNow().catch(() => undefined);
-    await eventually(() => expect(app.session.store.getState().status).toBe('signedOut'));
+    await waitUntil(() => expect(app.session.store.getState().status).toBe('signedOut'));
     const user = await server.signIn(email);
     await app.signIn(user);
     return user;
@@ -199,7 +199,7 @@ describeRelease('after a restore from a backup', (server) => {
       await user.request('DELETE', '/me');
       await expect(app.workspace.syncNow()).rejects.toMatchObject({ code: 'unauthorized' });
 
-      await eventually(() => expect([...app.device.storage.values.keys()]).toEqual(['format']));
+      await waitUntil(() => expect([...app.device.storage.values.keys()]).toEqual(['format']));
     });
   });
 

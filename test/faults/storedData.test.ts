@@ -7,7 +7,7 @@ import { LOOPBACK, portOf } from '../../dev/ports';
 import { TestUser } from '../support/apiClient';
 import { createTestDatabase } from '../support/database';
 import { describeWithDatabase } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { pdfBytes } from '../support/files';
 import { createMemoryDevice, createMemoryStorage } from '../support/memoryDevice';
 import { startTestServer } from '../support/testServer';
@@ -48,7 +48,7 @@ describe.each(fixtures)(
         await device.files.getAccountDirectory(session.user.id).copyIn(localPath, uri);
       }
       const app = new HeadlessApp(device);
-      await eventually(() => expect(app.plans.hasHistory).toBe(true));
+      await waitUntil(() => expect(app.plans.hasHistory).toBe(true));
       return app;
     }
 

@@ -6,7 +6,7 @@ import { SessionManager } from '@/shared/session';
 import { writeRecord } from '../../backend/src/modules/records';
 import { edit, newTrip } from '../support/changes';
 import { describeInMemory } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { attachFile, contentPath, pdfBytes, PNG_BYTES } from '../support/files';
 import { createBrowserTabs, createMemoryDevice } from '../support/memoryDevice';
 
@@ -55,13 +55,13 @@ describeInMemory("a trip's files on a device", (server) => {
   }
 
   const expectLocalFileCount = (count) =>
-    eventually(async () =>
+    waitUntil(async () =>
       expect((await device.files.getAccountDirectory(user.id).list()).size).toBe(count)
     );
   const expectStatus = (app, status) =>
-    eventually(() => expect(app.getStatuses()).toEqual([status]));
+    waitUntil(() => expect(app.getStatuses()).toEqual([status]));
   const expectOnServer = () =>
-    eventually(async () => {
+    waitUntil(async () => {
       const [attachment] = await user.all('attachment');
       expect((await user.request('GET', contentPath(attachment))).bytes).toEqual(pdfBytes());
     });
@@ -87,7 +87,7 @@ describeInMemory("a trip's files on a device", (server) => {
 
     const restarted = await startApp();
     await expectOnServer();
-    await eventually(() => expect(restarted.getUploads()).toEqual([]));
+    await waitUntil(() => expect(restarted.getUploads()).toEqual([]));
     await expectStatus(restarted, { type: 'ready' });
   });
 
@@ -100,7 +100,7 @@ describeInMemory("a trip's files on a device", (server) => {
     await expectLocalFileCount(2);
     await user.request('DELETE', '/auth/sessions/current');
     await expect(app.workspace.syncNow()).rejects.toThrow();
-    await eventually(() => expect(app.session.store.getState().status).toBe('signedOut'));
+    await waitUntil(() => expect(app.session.store.getState().status).toBe('signedOut'));
     uploadSpy.mockRestore();
   }
 
@@ -121,7 +121,7 @@ describeInMemory("a trip's files on a device", (server) => {
     server.advanceClock(60_000);
     user = await server.signIn(user.email);
     await startApp();
-    await eventually(async () =>
+    await waitUntil(async () =>
       expect((await user.all('attachment')).filter(({ remotePath }) => remotePath)).toHaveLength(2)
     );
   });
@@ -167,7 +167,7 @@ describeInMemory("a trip's files on a device", (server) => {
     await app.addFile(Buffer.from('Not a PDF'));
     await app.addFile();
     const refused = { type: 'uploadFailed', reason: 'Only photos and PDFs can be attached.' };
-    await eventually(() =>
+    await waitUntil(() =>
       expect(app.getStatuses()).toEqual(expect.arrayContaining([refused, { type: 'ready' }]))
     );
   });

@@ -1,7 +1,7 @@
 import { SessionManager } from '@/shared/session';
 import { newTask } from '../support/changes';
 import { describeInMemory } from '../support/eachStore';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { createBrowserTabs, createMemoryDevice } from '../support/memoryDevice';
 
 describeInMemory('a session on a device', (server) => {
@@ -44,7 +44,7 @@ describeInMemory('a session on a device', (server) => {
 
     await user.request('DELETE', '/auth/sessions/current');
     app.state().workspace.write.create('task', { title: 'Unsent' });
-    await eventually(() =>
+    await waitUntil(() =>
       expect(app.state()).toEqual({ status: 'signedOut', cause: 'sessionExpired' })
     );
     expect(app.stored()).not.toMatch(new RegExp(`Synced|${user.email}`));
@@ -71,7 +71,7 @@ describeInMemory('a session on a device', (server) => {
 
     expect([...app.services.storage.values.keys()]).toEqual(['format']);
     expect(await app.services.token.read()).toBeNull();
-    await eventually(async () => expect((await user.request('GET', '/me')).status).toBe(401));
+    await waitUntil(async () => expect((await user.request('GET', '/me')).status).toBe(401));
   });
 
   test('begins and ends in every tab', async () => {
@@ -79,12 +79,12 @@ describeInMemory('a session on a device', (server) => {
     const second = startApp({ ...device, tabs: openTab() });
     const first = await signedInApp(await server.signIn(), { ...device, tabs: openTab() });
     first.state().workspace.write.create('task', { title: 'Shared' });
-    await eventually(() => expect(second.titles()).toEqual(['Shared']));
+    await waitUntil(() => expect(second.titles()).toEqual(['Shared']));
 
     await first.session.signOut();
 
-    await eventually(() => expect(second.state().status).toBe('signedOut'));
-    await eventually(() => expect(second.stored()).not.toMatch('Shared'));
+    await waitUntil(() => expect(second.state().status).toBe('signedOut'));
+    await waitUntil(() => expect(second.stored()).not.toMatch('Shared'));
   });
 
   test("brings a Premium user another device's edit without being asked", async () => {
@@ -95,7 +95,7 @@ describeInMemory('a session on a device', (server) => {
     await user.save(newTask({ title: 'Live' }));
 
     // Less than the 30 seconds after which everyone syncs.
-    await eventually(() => expect(app.titles()).toEqual(['Live']), 20_000);
+    await waitUntil(() => expect(app.titles()).toEqual(['Live']), 20_000);
   });
 
   test('leaves data from a newer release alone', async () => {
@@ -103,7 +103,7 @@ describeInMemory('a session on a device', (server) => {
     services.storage.values.set('format', '2');
     const app = startApp(services);
 
-    await eventually(() =>
+    await waitUntil(() =>
       expect(app.state()).toEqual({ status: 'unreadable', cause: 'newerFormat' })
     );
     expect(app.stored()).toBe('2');

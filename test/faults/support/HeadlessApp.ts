@@ -2,7 +2,7 @@ import { clearFiles } from '@/shared/files/clearFiles';
 import { TripFiles } from '@/shared/files/TripFiles';
 import { SessionManager } from '@/shared/session/SessionManager';
 import { groupRefused } from '@/shared/sync/notSynced';
-import { eventually } from '../../support/eventually';
+import { waitUntil } from '../../support/waitUntil';
 import { createMemoryDevice } from '../../support/memoryDevice';
 
 /** The app without its screens: session, sync engine and file transfers, over real HTTP. */
@@ -58,7 +58,7 @@ export class HeadlessApp {
   }
 
   syncUntilIdle() {
-    return eventually(async () => {
+    return waitUntil(async () => {
       await this.workspace.syncNow();
       if (this.workspace.local.getState().pendingCount > 0) throw new Error('Edits are queued.');
     });

@@ -1,6 +1,6 @@
 import { Client } from 'pg';
 import { runSql } from '../../support/database';
-import { eventually } from '../../support/eventually';
+import { waitUntil } from '../../support/waitUntil';
 
 /** Terminates the connections to this one database, and none to any other. */
 export async function cutConnections(databaseUrl: string) {
@@ -22,7 +22,7 @@ export async function blockWrites(databaseUrl: string, table: string) {
 
   return {
     waitForWriter: () =>
-      eventually(async () => {
+      waitUntil(async () => {
         expect(await runSql(databaseUrl, selectBlocked, [client.processID])).not.toHaveLength(0);
       }),
     release: () => client.end(),
