@@ -77,7 +77,7 @@ export async function touchDrag(target: Locator, { dx = 0, dy = 0, holdMs = 0, s
   await target.hover({ trial: true });
   const start = await centreOf(target);
   const devtools = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) =>
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: (typeof start)[]) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
   // Timed in the page, so that the app's own long-press timer always ends first.
   const hold = (ms: number) =>

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import type { ReadableStream } from 'node:stream/web';
 import { AwsClient } from 'aws4fetch';
 import type { S3Settings } from '../../common/settings';
 import { MINUTE_MS } from '../../common/time';
@@ -6,16 +7,19 @@ import type { FileStore } from './fileStore';
 
 const ANSWER_WITHIN_MS = 2 * MINUTE_MS;
 
+/** Node's `fetch` options. Spelled out, because `bench` checks this file with the DOM's types. */
+type NodeRequestInit = Omit<RequestInit, 'body'> & { body?: Readable; duplex?: 'half' };
+
 /** For any S3-compatible server, addressed path-style. The bucket has to exist. */
 export function createS3Store({ endpoint, bucket, ...credentials }: S3Settings): FileStore {
   // A stream cannot be sent twice. Devices and jobs try again by themselves.
   const client = new AwsClient({ ...credentials, service: 's3', retries: 0 });
 
   /** The deadline ends with the answer's headers, as its body goes at the pace of a phone. */
-  async function call(path: string, request: RequestInit): Promise<Response> {
+  async function call(path: string, request: NodeRequestInit): Promise<Response> {
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), ANSWER_WITHIN_MS);
-    const options = { ...request, redirect: 'error', signal: deadline.signal } as const;
+    const options = { ...request, redirect: 'error', signal: deadline.signal } as RequestInit;
     return client
       .fetch(`${endpoint}/${bucket}/${path}`, options)
       .finally(() => clearTimeout(timer));
@@ -30,7 +34,7 @@ export function createS3Store({ endpoint, bucket, ...credentials }: S3Settings):
       const answer = await call(path, { headers: { 'accept-encoding': 'identity' } });
       if (answer.ok && answer.body) {
         const sizeBytes = Number(answer.headers.get('content-length'));
-        return { sizeBytes, stream: Readable.fromWeb(answer.body) };
+        return { sizeBytes, stream: Readable.fromWeb(answer.body as ReadableStream) };
       }
       await settle(answer, 404);
       return null;
