@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { waitForPort } from './ports';
 
 interface ExpoOptions {
   apiUrl: string;
@@ -8,8 +9,12 @@ interface ExpoOptions {
   onNetwork: boolean;
 }
 
-/** Runs the dev app, and returns the function that stops it. If it ends by itself, so does all. */
-export function startExpo({ apiUrl, port, onNetwork }: ExpoOptions): () => Promise<void> {
+/** Resolves with Expo's stop function once it is listening. If Expo exits, so does this process. */
+export async function startExpo({
+  apiUrl,
+  port,
+  onNetwork,
+}: ExpoOptions): Promise<() => Promise<void>> {
   const flags = [onNetwork ? '--lan' : '--localhost', '--port', String(port)];
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', ...flags], {
     cwd: path.join(__dirname, 'app'),
@@ -26,6 +31,7 @@ export function startExpo({ apiUrl, port, onNetwork }: ExpoOptions): () => Promi
   const exited = once(expo, 'exit');
   expo.on('exit', () => process.kill(process.pid, 'SIGTERM'));
   process.on('exit', () => expo.kill());
+  await waitForPort(port);
 
   return async () => {
     expo.kill();

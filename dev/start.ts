@@ -41,7 +41,7 @@ runUntilStopped(async () => {
   const port = await freePort(PREFERRED_PORTS.server, host);
   await server.listen({ host, port });
   const apiUrl = `http://${address}:${port}`;
-  const stopExpo = startExpo({ apiUrl, port: appPort, onNetwork: phone });
+  const stopExpo = await startExpo({ apiUrl, port: appPort, onNetwork: phone });
 
   console.log(`
   App     ${appUrl}
@@ -53,6 +53,7 @@ runUntilStopped(async () => {
 ${TEST_LOGINS.map(({ email, label }) => `    ${email.padEnd(24)}${label}`).join('\n')}
 
   ${phone ? 'Anyone on this network can reach it.' : 'For a phone: npm run dev -- --phone'}
+  The first page load builds the app, which can take a minute or two.
   Ctrl-C stops everything.
 `);
 
