@@ -50,6 +50,8 @@ export function TodayPage(): ReactNode {
       testID="tasks-today-screen"
     >
       <TodayTasks
+        // Resets the scroll offset, so that a new day opens at its overdue tasks.
+        key={today}
         today={today}
         header={aboveTasks}
         footer={<RestingNote today={today} />}

@@ -1,14 +1,18 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { tasksOn } from '@/shared/agenda';
 import { formatWeekday, weekdaysInOrder } from '@/shared/format/dates';
 import { deviceLocale } from '@/shared/format/deviceLocale';
 import { usePlans } from '@/shared/sync';
+import { classes } from '@/shared/ui/classes';
 import { Text } from '@/shared/ui/Text';
 import { barRows, monthOf, weeksOf, type Week } from '../model/months';
 import { DayCell } from './DayCell';
 import { TripBars } from './TripBars';
+
+// In a shorter window, tall rows would push the selected day's list off the screen.
+const MIN_HEIGHT_FOR_TALL_ROWS = 760;
 
 interface MonthGridProps {
   /** Its month is the one shown. */
@@ -52,8 +56,9 @@ function WeekRow({
 }: MonthGridProps & { week: Week }): ReactNode {
   const trips = usePlans((plans) => plans.trips());
   const counts = usePlans((plans) => week.dates.map((date) => tasksOn(plans, date, today).length));
+  const hasTallRows = useWindowDimensions().height >= MIN_HEIGHT_FOR_TALL_ROWS;
   return (
-    <View className="min-h-[62px] border-t border-line">
+    <View className={classes('border-t border-line', hasTallRows && 'min-h-[62px]')}>
       <View className="grow flex-row">
         {week.dates.map((date, index) => (
           <DayCell

@@ -29,6 +29,11 @@ export function ProgressCard(): ReactNode {
         <Figure label="Total XP" value={xp} />
       </View>
       <HeatMap weeks={heatWeeks(days, today, weekCount, deviceLocale.firstWeekday)} />
+      {streakBest === 0 && (
+        <Text variant="secondary">
+          Each day that you finish a task fills a square and adds to your streak.
+        </Text>
+      )}
     </Card>
   );
 }
