@@ -70,6 +70,14 @@ describe('task detail', () => {
     }
   );
 
+  test('deletes a task with over-long text without asking', async () => {
+    await renderTaskDetail();
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'x'.repeat(201));
+    await pressControl('Delete task');
+    expect(await screen.findByText('Nothing planned — add a task.')).toBeOnTheScreen();
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
   test('flags a reminder in the past until the task is moved', async () => {
     await renderTaskDetail({ dueDate: addDays(TODAY, -1), reminderOffsetMin: 0 });
     expect(await screen.findByText(/time has passed/)).toBeOnTheScreen();

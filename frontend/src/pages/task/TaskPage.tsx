@@ -1,5 +1,5 @@
 import type { Routine } from '@dayfarer/core/records';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { RoutineSheet } from '@/features/routines/ui/RoutineSheet';
 import { useTaskActions } from '@/features/tasks/model/useTaskActions';
 import { TaskEditor } from '@/features/tasks/ui/TaskEditor';
@@ -20,10 +20,16 @@ export function TaskPage({ route, navigation }: PageProps<'Task'>): ReactNode {
   const [editedRoutine, setEditedRoutine] = useState<Routine | null>(null);
   const isLoading = usePlans((plans) => !plans.hasPulled || !plans.hasHistory);
   const { remove } = useTaskActions();
+  const [wasDeletedHere, setWasDeletedHere] = useState(false);
+
+  // Navigates after the editor unmounts, so that its leave guard does not ask about a deleted task.
+  useEffect(() => {
+    if (wasDeletedHere) navigation.goBack();
+  }, [wasDeletedHere, navigation]);
 
   function deleteTask(): void {
-    navigation.goBack();
     remove('task', taskId);
+    setWasDeletedHere(true);
   }
 
   if (!task) {
