@@ -42,11 +42,10 @@ export function TripEditor({ trip }: { trip?: Trip }): ReactNode {
           control={form.control}
           name="name"
           label="Trip name"
-          placeholder="Where to?"
+          placeholder="Summer by the sea"
           autoFocus={!trip}
         />
         <TripDatesFields form={form} />
-        <TripColorField form={form} />
       </View>
       <DestinationsSection
         dates={dates}
@@ -66,6 +65,9 @@ export function TripEditor({ trip }: { trip?: Trip }): ReactNode {
         opened={opened}
         localCurrencies={destinations.items.flatMap(({ currency }) => currency ?? [])}
       />
+      <View className="pt-5">
+        <TripColorField form={form} />
+      </View>
       {trip && <DeleteTripButton trip={trip} onLeaving={allowLeaving} />}
       {moveQuestion && <MovePlanDialog {...moveQuestion} />}
     </StackScreen>
