@@ -3,8 +3,7 @@ import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import type { RootRoutes } from '@/shared/navigation/routes';
 import type { AccountCleanup } from '@/shared/session';
-import { STACK_SCREENS } from './screens';
-import { TABS } from './tabs';
+import { STACK_PATHS, TAB_PATHS } from './paths';
 
 const BASE_PATH = 'app';
 
@@ -16,10 +15,7 @@ export const LINKS: LinkingOptions<RootRoutes> = {
     path: BASE_PATH,
     // Puts the tabs under a linked screen, so that it has a way back.
     initialRouteName: 'Tabs',
-    screens: {
-      Tabs: { screens: Object.fromEntries(TABS.map(({ name }) => [name, name.toLowerCase()])) },
-      ...Object.fromEntries(Object.entries(STACK_SCREENS).map(([name, { path }]) => [name, path])),
-    },
+    screens: { Tabs: { screens: TAB_PATHS }, ...STACK_PATHS },
   },
 };
 
