@@ -232,6 +232,7 @@ test('a read-only trip can be read and deleted, but not edited', async ({
   const itinerary = page.getByTestId('itinerary-trip-list');
   await expect(text(itinerary, 'Castle')).toBeVisible();
   await expect(button(itinerary, /Castle|^Add/)).toHaveCount(0);
+  await expect(text(page, 'Unscheduled')).toHaveCount(0);
   await button(page, 'Trip menu').tap();
   await button(page, 'Details and lodging').tap();
   await expect(heading(page, 'Trip details')).toBeVisible();

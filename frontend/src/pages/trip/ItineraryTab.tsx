@@ -4,7 +4,6 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { BuildWithAi } from '@/features/ai-plan/ui/BuildWithAi';
 import { useFileSheets } from '@/features/attachments/ui/useFileSheets';
 import { sectionOf, type Day } from '@/features/itinerary/model/rows';
-import { useItinerary } from '@/features/itinerary/model/useItinerary';
 import { ItineraryList } from '@/features/itinerary/ui/ItineraryList';
 import type { StopControls } from '@/features/itinerary/ui/StopRow';
 import { StopSheets, type OpenStopSheet } from '@/features/itinerary/ui/StopSheets';
@@ -16,11 +15,12 @@ import { useToday } from '@/shared/time/useToday';
 import { DayFoot } from './DayFoot';
 import { TabFrame } from './TabFrame';
 import type { TripTabProps } from './tripTabProps';
+import { useVisibleItinerary } from './useVisibleItinerary';
 
 export function ItineraryTab({ trip, canEdit, date }: TripTabProps): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const itinerary = useItinerary(trip);
+  const itinerary = useVisibleItinerary(trip, canEdit);
   const lodgingActions = useLodgingActions(trip.id);
   const [stopSheet, setStopSheet] = useState<OpenStopSheet | null>(null);
   const [lodging, setLodging] = useState<LodgingEntry | TypedLodging | null>(null);
