@@ -52,3 +52,20 @@ test('a trip is planned offline, with a typed destination and a first stop', asy
   fireEvent(screen.getByLabelText('Title'), 'submitEditing');
   expect(await screen.findByRole('button', { name: 'Move Second breakfast' })).toBeOnTheScreen();
 });
+
+test('only a destination without coordinates is marked “No location”', async () => {
+  function createTrip({ write }) {
+    const dates = { startDate: '2099-04-15', endDate: '2099-04-16' };
+    const tripId = write.create('trip', { name: 'Japan', ...dates, currency: 'EUR' });
+    write.create('destination', { tripId, name: 'Kyoto', lat: 35, lng: 135, order: 1 });
+    write.create('destination', { tripId, name: 'Farm', order: 2 });
+  }
+  await renderApp({ path: 'trips', arrange: createTrip });
+  await press(/Japan/);
+  await press('Trip menu');
+  await press('Edit trip');
+
+  const [kyotoRow, farmRow] = await screen.findAllByTestId('destinations-editor-row');
+  expect(kyotoRow).not.toHaveTextContent(/No location/);
+  expect(farmRow).toHaveTextContent(/No location/);
+});

@@ -1,3 +1,4 @@
+import { hasCoordinates } from '@dayfarer/core/geo';
 import type { Stay } from '@dayfarer/core/trips';
 import type { ReactNode } from 'react';
 import { formatDateRange } from '@/shared/format/dates';
@@ -16,12 +17,12 @@ interface DestinationRowProps {
 
 export function DestinationRow(props: DestinationRowProps): ReactNode {
   const { destination, stays, draggable, onPress } = props;
-  const { id, name, region, placeId } = destination;
+  const { id, name, region } = destination;
   const stay = stays.find((each) => each.destination.id === id);
   const facts = [
     stay ? formatDateRange(stay) : stays.length > 0 && 'No day of its own',
     region !== name && region,
-    placeId === null && 'No location',
+    !hasCoordinates(destination) && 'No location',
   ];
   return (
     <ListRow
