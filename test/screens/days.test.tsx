@@ -109,7 +109,7 @@ test('a routine is paused and renamed', async () => {
   fireEvent(await screen.findByRole('switch', { name: 'Run is active' }), 'valueChange', false);
   await press(/Paused/);
   fireEvent.changeText(screen.getByLabelText('Title'), 'Swim');
-  await press('Save routine');
+  await press('Save');
   expect(await screen.findByRole('switch', { name: 'Swim is active' })).not.toBeChecked();
 });
 

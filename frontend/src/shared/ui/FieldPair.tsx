@@ -9,11 +9,15 @@ export function FieldPair({ children }: { children: ReactNode }): ReactNode {
   const flexBasis = NARROWEST_FIELD_PX * useWindowDimensions().fontScale;
   return (
     <View className="flex-row flex-wrap gap-3">
-      {Children.map(children, (field) => (
-        <View className="shrink grow" style={{ flexBasis }}>
-          {field}
-        </View>
-      ))}
+      {Children.map(
+        children,
+        (field) =>
+          field && (
+            <View className="shrink grow" style={{ flexBasis }}>
+              {field}
+            </View>
+          )
+      )}
     </View>
   );
 }

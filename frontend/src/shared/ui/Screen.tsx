@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { classes } from './classes';
 import { Footer } from './Footer';
 import { CoveredEdgeContext, TAB_BAR_HEIGHT, useIsWide, useTabBarGap } from './layout';
 import { ScreenScroll } from './ScreenScroll';
@@ -35,6 +36,7 @@ export function Screen({
 }: FrameProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   const coveredEdge = useCoveredEdge();
+  const hasInsetCover = useIsWide() && underStatusBar;
   return (
     <View
       role="main"
@@ -43,7 +45,9 @@ export function Screen({
       style={{ paddingTop: underStatusBar ? 0 : top, paddingLeft: left, paddingRight: right }}
     >
       <KeyboardAvoidingView behavior="padding" className="w-full max-w-readable flex-1 self-center">
-        {header}
+        <View className={classes(hasInsetCover && 'mx-4 overflow-hidden rounded-b-sheet')}>
+          {header}
+        </View>
         <CoveredEdgeContext value={footer ? 0 : coveredEdge}>
           <View className="flex-1">
             {scroll ? <ScreenScroll>{children}</ScreenScroll> : children}

@@ -83,6 +83,9 @@ function SheetBody({
   testID,
 }: SheetBodyProps & { maxHeight: number }): ReactNode {
   const spacing = flush ? '' : 'gap-3 px-4 pb-1 pt-0.5';
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const isOverflowing = contentHeight - viewportHeight >= 1;
   return (
     <View testID={testID} style={scroll ? { maxHeight } : { height: maxHeight }}>
       {/* The ground runs on below the body, so that no gap opens while its height changes. */}
@@ -92,13 +95,15 @@ function SheetBody({
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerClassName={spacing}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         >
           {children}
         </ScrollView>
       ) : (
         <View className={`flex-1 ${spacing}`}>{children}</View>
       )}
-      <Footer ruled={false}>{footer}</Footer>
+      <Footer ruled={isOverflowing && !!footer}>{footer}</Footer>
     </View>
   );
 }

@@ -63,7 +63,7 @@ export function CompanionSheet({ tripId, companion, onClose }: CompanionSheetPro
   return (
     <Sheet
       control={sheet}
-      title={companion ? 'Companion' : 'New companion'}
+      title={companion ? 'Edit companion' : 'New companion'}
       dirty={isDirty}
       footer={footer}
     >

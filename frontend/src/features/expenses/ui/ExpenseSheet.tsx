@@ -1,9 +1,9 @@
 import { EXPENSE_CATEGORIES, type Expense, type Trip } from '@dayfarer/core/records';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { View } from 'react-native';
 import { CATEGORY_LABELS } from '@/shared/money/expenseLabels';
 import { Button } from '@/shared/ui/Button';
+import { FieldPair } from '@/shared/ui/FieldPair';
 import { FormChipsField } from '@/shared/ui/form/FormChipsField';
 import { FormDateField } from '@/shared/ui/form/FormDateField';
 import { FormPickerField } from '@/shared/ui/form/FormPickerField';
@@ -78,18 +78,17 @@ export function ExpenseSheet({ trip, expense, onClose }: ExpenseSheetProps): Rea
           onSubmitEditing={trip.readOnly ? undefined : save}
         />
         <FormChipsField {...field} name="category" label="Category" options={CATEGORY_OPTIONS} />
-        <View className="flex-row flex-wrap gap-x-2 gap-y-3">
-          <FormDateField {...field} name="date" label="Date" className="min-w-40 flex-1" />
+        <FieldPair>
+          <FormDateField {...field} name="date" label="Date" />
           {isShared && (
             <FormPickerField
               {...field}
               name="payerId"
               label="Paid by"
               options={personOptions(people)}
-              className="min-w-28 flex-1"
             />
           )}
-        </View>
+        </FieldPair>
         {isShared && <SplitFields people={people} disabled={trip.readOnly} />}
       </Sheet>
     </FormProvider>

@@ -75,7 +75,7 @@ export function ItemSheet({ list, item, category, actions, onClose }: ItemSheetP
   );
 
   return (
-    <Sheet control={sheet} title={item ? 'Item' : 'New item'} dirty={isDirty} footer={footer}>
+    <Sheet control={sheet} title={item ? 'Edit item' : 'New item'} dirty={isDirty} footer={footer}>
       <FormTextField
         control={control}
         name="name"

@@ -11,6 +11,7 @@ import { Button } from '@/shared/ui/Button';
 import { FormChipsField } from '@/shared/ui/form/FormChipsField';
 import { FormTextField } from '@/shared/ui/form/FormTextField';
 import { FormTimeField } from '@/shared/ui/form/FormTimeField';
+import { SaveOrDelete } from '@/shared/ui/form/SaveOrDelete';
 import { Sheet } from '@/shared/ui/Sheet';
 import { useSheet } from '@/shared/ui/useSheet';
 import { useToast } from '@/shared/ui/useToast';
@@ -62,12 +63,11 @@ export function RoutineSheet({ routine, onClose }: RoutineSheetProps): ReactNode
       title={routine ? 'Edit routine' : 'New routine'}
       dirty={formState.isDirty}
       footer={
-        <>
+        routine ? (
+          <SaveOrDelete onSave={save} onDelete={() => remove(routine)} />
+        ) : (
           <Button label="Save routine" onPress={save} />
-          {routine && (
-            <Button variant="danger" label="Delete routine" onPress={() => remove(routine)} />
-          )}
-        </>
+        )
       }
     >
       <FormTextField
