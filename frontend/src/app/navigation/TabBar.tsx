@@ -3,6 +3,7 @@ import { BlurView } from 'expo-blur';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_FONT_SCALES } from '@/shared/theme/largeText';
 import { SHADOWS } from '@/shared/theme/tokens';
 import { useScheme } from '@/shared/theme/usePalette';
 import { AppMark } from '@/shared/ui/AppMark';
@@ -106,7 +107,7 @@ const TabButton = memoizeControl(function TabButton({
         variant="tab"
         tone={tone}
         weight={active ? 'bold' : 'medium'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.tab}
       >
         {tab.name}
       </Text>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../theme/largeText';
 import type { Action } from './action';
 import { classes } from './classes';
 import { Icon, type IconName } from './Icon';
@@ -26,6 +27,7 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { ground, tone } = TINTS[tint];
   const isUrgent = tint === 'bad' || tint === 'warn';
+  const isLargeText = useIsLargeText();
   return (
     <View
       role={isUrgent ? 'alert' : undefined}
@@ -41,10 +43,14 @@ export function Banner({
         size={20}
         tone={tone}
       />
-      <Text variant="secondary" tone={tone} className="flex-1">
-        {message}
-      </Text>
-      {action && <TextLink {...action} tone={tint === 'neutral' ? 'brandText' : tone} />}
+      <View
+        className={classes('flex-1 gap-2', isLargeText ? 'items-start' : 'flex-row items-center')}
+      >
+        <Text variant="secondary" tone={tone} className={classes(!isLargeText && 'flex-1')}>
+          {message}
+        </Text>
+        {action && <TextLink {...action} tone={tint === 'neutral' ? 'brandText' : tone} />}
+      </View>
     </View>
   );
 }

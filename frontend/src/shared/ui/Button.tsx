@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
+import { MAX_FONT_SCALES } from '../theme/largeText';
 import { FONTS, RADII, TYPE_SCALE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { Icon, type IconName } from './Icon';
@@ -60,6 +61,7 @@ export const Button = memoizeControl(function Button({
         style={styles.button}
         contentStyle={mode === 'outlined' ? styles.outlinedContent : styles.content}
         labelStyle={styles.label}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.button}
         testID={testID}
       >
         {label}

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type ViewProps } from 'react-native';
+import { useIsLargeText } from '../theme/largeText';
 import { classes } from './classes';
 import { Landscape } from './Landscape';
 
@@ -10,7 +11,7 @@ const PHOTO_SHADE = ['rgba(0, 0, 0, 0.3)', 'rgba(0, 0, 0, 0.7)'] as const;
 interface CoverProps extends ViewProps {
   colorIndex: number;
   photoUri?: string | null;
-  /** For white text that would cross the sun, where it cannot be read. */
+  /** For white text that would cross the sun, where it cannot be read. Implied by large text. */
   sunless?: boolean;
   /** Darkens `photoUri` for white text. Pass false when no text is drawn on the photo. */
   shaded?: boolean;
@@ -26,9 +27,10 @@ export function Cover({
   children,
   ...props
 }: CoverProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View {...props} className={classes('overflow-hidden', className)}>
-      <Landscape colorIndex={colorIndex} scene="hills" sunless={sunless} />
+      <Landscape colorIndex={colorIndex} scene="hills" sunless={sunless || isLargeText} />
       {!!photoUri && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Image source={{ uri: photoUri }} resizeMode="cover" style={StyleSheet.absoluteFill} />

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../theme/largeText';
 import { Text } from './Text';
 
 interface DayHeadingProps {
@@ -16,18 +17,26 @@ export const DayHeading = memo(function DayHeading({
   subtitle,
   detail,
 }: DayHeadingProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row items-center gap-2 pb-2 pt-4">
-      <View className="h-[18px] w-1 rounded-full bg-brand" />
-      <Text role="heading" aria-level={2} variant="section">
-        {title}
-      </Text>
-      <Text variant="secondary" numberOfLines={1} className="flex-1 pt-0.5">
-        {subtitle}
-      </Text>
-      {!!detail && (
-        <Text variant="secondary" className="pt-0.5">
-          {detail}
+    <View className="pb-2 pt-4">
+      <View className="flex-row items-center gap-2">
+        <View className="h-[18px] w-1 rounded-full bg-brand" />
+        <Text role="heading" aria-level={2} variant="section">
+          {title}
+        </Text>
+        <Text variant="secondary" numberOfLines={1} className="flex-1 pt-0.5">
+          {!isLargeText && subtitle}
+        </Text>
+        {!!detail && (
+          <Text variant="secondary" className="pt-0.5">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {isLargeText && !!subtitle && (
+        <Text variant="secondary" className="pl-3">
+          {subtitle}
         </Text>
       )}
     </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../theme/largeText';
 import { classes } from './classes';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -13,7 +14,9 @@ interface RowContentProps {
   icon?: IconName;
   /** Decoration before the title, such as a time or an avatar. */
   leading?: ReactNode;
-  /** Quiet text at the right. */
+  /** Moves `leading` above the title when the text is large. */
+  stacksLeading?: boolean;
+  /** Quiet text at the right, or below the title when the text is large. */
   value?: string;
   /** Decoration at the right, such as a pill or an amount. */
   trailing?: ReactNode;
@@ -83,13 +86,17 @@ export function ListRow({
 
 function RowContent(props: RowContentProps): ReactNode {
   const { title, subtitle, icon, leading, value, trailing, chevron, tone, strong, done } = props;
+  const isLargeText = useIsLargeText();
+  const isLeadingStacked = isLargeText && props.stacksLeading;
+  const maxLines = isLargeText ? undefined : 3;
   return (
     <>
       {icon && <Icon name={icon} tone={tone ?? 'quiet'} />}
-      {leading}
+      {!isLeadingStacked && leading}
       <View className="flex-1">
+        {isLeadingStacked && leading}
         <Text
-          numberOfLines={3}
+          numberOfLines={maxLines}
           tone={done ? 'quiet' : tone}
           weight={strong ? 'semibold' : 'regular'}
           className={classes(done && 'line-through')}
@@ -97,12 +104,13 @@ function RowContent(props: RowContentProps): ReactNode {
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="secondary" numberOfLines={3}>
+          <Text variant="secondary" numberOfLines={maxLines}>
             {subtitle}
           </Text>
         )}
+        {isLargeText && !!value && <Text variant="secondary">{value}</Text>}
       </View>
-      {!!value && (
+      {!isLargeText && !!value && (
         <Text variant="secondary" className="max-w-[45%] text-right">
           {value}
         </Text>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { MAX_FONT_SCALES } from '../theme/largeText';
 import type { Action } from './action';
 import { classes } from './classes';
 import { memoizeControl } from './memoizeControl';
@@ -61,7 +62,11 @@ const Segment = memoizeControl(function Segment(props: SegmentProps): ReactNode 
           isSelected && 'bg-brand'
         )}
       >
-        <Text variant="label" tone={isSelected ? 'onBrand' : 'quiet'}>
+        <Text
+          variant="label"
+          tone={isSelected ? 'onBrand' : 'quiet'}
+          maxFontSizeMultiplier={role === 'tab' ? MAX_FONT_SCALES.tab : undefined}
+        >
           {label}
         </Text>
       </View>

@@ -1,5 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { MAX_FONT_SCALES } from '../theme/largeText';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -18,6 +19,7 @@ export function SheetHeader(): ReactNode {
           aria-level={2}
           variant="section"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.header}
           className="my-2 flex-1"
         >
           {title}

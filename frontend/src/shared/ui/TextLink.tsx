@@ -23,7 +23,7 @@ export const TextLink = memoizeControl(function TextLink({
     <Touchable
       {...props}
       className={classes(
-        '-mx-2 -my-3 min-h-11 min-w-11 items-center justify-center rounded-control px-2',
+        '-mx-2 -my-3 min-h-11 min-w-11 items-center justify-center rounded-control px-2 py-3',
         props.disabled && 'opacity-40'
       )}
     >

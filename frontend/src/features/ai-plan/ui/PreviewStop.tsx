@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { formatRoughAmount } from '@/shared/format/money';
 import { formatDuration, formatTime } from '@/shared/format/times';
 import { useTimeColumnWidth } from '@/shared/stops/useTimeColumnWidth';
+import { useIsLargeText } from '@/shared/theme/largeText';
 import { Card } from '@/shared/ui/Card';
 import { factsLine } from '@/shared/ui/factsLine';
 import { IconButton } from '@/shared/ui/IconButton';
@@ -37,6 +38,7 @@ export const SuggestedCard = memo(function SuggestedCard(props: SuggestedCardPro
         strong
         title={stop.title}
         subtitle={factsOf(stop, currency)}
+        stacksLeading
         leading={<TimeAndMarker time={stop.time} marker={marker} />}
         onPress={stop.note ? () => setExpandedPosition(isOpen ? null : position) : undefined}
         endControl={
@@ -82,6 +84,7 @@ export function KeptCard({
         strong
         title={stop.title}
         subtitle="Already in your plan"
+        stacksLeading
         leading={<TimeAndMarker time={stop.time} marker={marker} />}
         trailing={<Pill icon="lock-outline" label="Kept" />}
       />
@@ -91,8 +94,13 @@ export function KeptCard({
 
 function TimeAndMarker(props: { time: ClockTime | null; marker: number | null }): ReactNode {
   const { time, marker } = props;
+  const width = useTimeColumnWidth();
+  const isLargeText = useIsLargeText();
   return (
-    <View className="-mr-3 items-start gap-0.5" style={{ width: useTimeColumnWidth() }}>
+    <View
+      className={isLargeText ? 'flex-row items-center gap-2' : '-mr-3 items-start gap-0.5'}
+      style={isLargeText ? undefined : { width }}
+    >
       {time && <Text variant="label">{formatTime(time)}</Text>}
       {marker !== null && (
         <View

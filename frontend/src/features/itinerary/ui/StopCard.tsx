@@ -7,6 +7,7 @@ import { formatRoughAmount } from '@/shared/format/money';
 import { formatDuration, formatTime } from '@/shared/format/times';
 import { RIDE_ICONS, routeOf } from '@/shared/stops/rides';
 import { useTimeColumnWidth } from '@/shared/stops/useTimeColumnWidth';
+import { useIsLargeText } from '@/shared/theme/largeText';
 import { Card } from '@/shared/ui/Card';
 import { classes } from '@/shared/ui/classes';
 import { CopyChip } from '@/shared/ui/CopyChip';
@@ -27,9 +28,11 @@ interface StopCardProps {
 
 export function StopCard({ item, timing, showsDate, onPress, handle }: StopCardProps): ReactNode {
   const columnWidth = useTimeColumnWidth();
+  const isLargeText = useIsLargeText();
   const timeWidth = timing === 'untimed' ? 0 : columnWidth;
   const layout = classes(
-    'min-h-[54px] flex-1 flex-row items-center py-2.5 pl-3.5',
+    'min-h-[54px] flex-1 py-2.5 pl-3.5',
+    !isLargeText && 'flex-row items-center',
     !handle && 'pr-3.5'
   );
   const content = (
@@ -40,7 +43,7 @@ export function StopCard({ item, timing, showsDate, onPress, handle }: StopCardP
             {formatTime(item.time)}
           </Text>
         )}
-        {!item.time && timing === 'timed' && <View className="h-px w-3 bg-edge" />}
+        {!item.time && timing === 'timed' && !isLargeText && <View className="h-px w-3 bg-edge" />}
       </View>
       <StopText item={item} timing={timing} showsDate={showsDate} lines={handle ? 2 : undefined} />
     </>
@@ -59,7 +62,10 @@ export function StopCard({ item, timing, showsDate, onPress, handle }: StopCardP
         {handle}
       </View>
       {item.confirmationCode !== '' && (
-        <View className="-mt-2 flex-row px-3.5 pb-1.5" style={{ marginLeft: timeWidth }}>
+        <View
+          className="-mt-2 flex-row px-3.5 pb-1.5"
+          style={{ marginLeft: isLargeText ? 0 : timeWidth }}
+        >
           <CopyChip code={item.confirmationCode} />
         </View>
       )}
@@ -76,7 +82,7 @@ function StopText({ item, timing, showsDate, lines }: StopTextProps): ReactNode 
   const facts = [date, ...factsOf(item)].filter(Boolean).join(' · ');
   const dayMark = arrivalDayMark(item);
   return (
-    <View className="flex-1">
+    <View className="shrink grow">
       <Text weight="semibold" numberOfLines={lines}>
         {item.ride && <Icon name={RIDE_ICONS[item.ride]} size={16} tone="brandText" />}
         {item.ride && ' '}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Perk } from '@/shared/navigation/routes';
+import { MAX_FONT_SCALES } from '@/shared/theme/largeText';
 import { BackButton } from '@/shared/ui/BackButton';
 import { Cover } from '@/shared/ui/Cover';
 import { Screen, type ScreenProps } from '@/shared/ui/Screen';
@@ -21,8 +22,8 @@ type PaywallFrameProps = Pick<ScreenProps, 'footer' | 'children'> & { perk?: Per
 /** The picture and what Premium gives, above whatever can be offered. */
 export function PaywallFrame({ perk, footer, children }: PaywallFrameProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const spareHeight = height - top - bottom - HEIGHT_UNDER_COVER;
+  const { height, fontScale } = useWindowDimensions();
+  const spareHeight = height - top - bottom - HEIGHT_UNDER_COVER * fontScale;
   const coverHeight = Math.min(Math.max(spareHeight, COVER_HEIGHT.min), COVER_HEIGHT.max);
   // On a short screen `children` go first, as they would be out of view below the perks.
   const isShortScreen = spareHeight < COVER_HEIGHT.min;
@@ -36,7 +37,14 @@ export function PaywallFrame({ perk, footer, children }: PaywallFrameProps): Rea
       <StatusBar style="light" />
       <View className="flex-row items-center pl-2 pr-4 pt-3.5">
         <BackButton tone="white" />
-        <Text role="heading" variant="section" tone="white" numberOfLines={1} className="flex-1">
+        <Text
+          role="heading"
+          variant="section"
+          tone="white"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.header}
+          className="flex-1"
+        >
           Dayfarer Premium
         </Text>
       </View>

@@ -1,11 +1,14 @@
 import type { Account } from '@dayfarer/core/records';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '@/shared/theme/largeText';
 import { Avatar } from '@/shared/ui/Avatar';
 import { Pill } from '@/shared/ui/Pill';
 import { Text } from '@/shared/ui/Text';
 
 export function ProfileHeader({ account }: { account: Account }): ReactNode {
+  // Large text needs the pill's width for the email. The Subscription row also shows the plan.
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row items-center gap-3 px-4 pb-4 pt-[30px]">
       <Avatar name={account.displayName} size={52} />
@@ -17,7 +20,7 @@ export function ProfileHeader({ account }: { account: Account }): ReactNode {
           {account.email}
         </Text>
       </View>
-      {account.isPremium && <Pill label="Premium" tint="brand" />}
+      {account.isPremium && !isLargeText && <Pill label="Premium" tint="brand" />}
     </View>
   );
 }

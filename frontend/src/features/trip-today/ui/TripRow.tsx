@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useIsLargeText } from '@/shared/theme/largeText';
 import { classes } from '@/shared/ui/classes';
 import { CopyChip } from '@/shared/ui/CopyChip';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -16,6 +17,7 @@ interface TripRowProps extends Omit<ComponentProps<typeof ListRow>, 'className'>
 /** A row of the card. A code sits at its right where there is room, and else under its title. */
 export function TripRow({ marked, code, testID, ...row }: TripRowProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const hasRoom = width / fontScale >= ROOMY_FROM_PX && !row.endControl && !row.subtitle;
   const isBeside = hasRoom && !!code && code.text.length <= SHORT_CODE_LENGTH;
   return (
@@ -27,11 +29,11 @@ export function TripRow({ marked, code, testID, ...row }: TripRowProps): ReactNo
         marked && 'bg-brand-wash'
       )}
     >
-      <ListRow {...row} className={classes(isBeside && 'flex-1')} />
+      <ListRow {...row} stacksLeading className={classes(isBeside && 'flex-1')} />
       {!!code?.text && (
         <View
           className={classes('flex-row pr-3.5', !isBeside && '-mt-2 pb-1.5 pl-3.5')}
-          style={{ marginLeft: isBeside ? 0 : code.indent }}
+          style={{ marginLeft: isBeside || isLargeText ? 0 : code.indent }}
         >
           <CopyChip code={code.text} />
         </View>
