@@ -4,7 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { WEB_APP_DIR } from '../src/common/paths';
-import { exitWith } from '../src/common/process';
+import { exitWithError } from '../src/common/process';
 
 const COMPRESSIBLE_FILE = /\.(js|css|html|json|svg|ttf|ico)$/;
 
@@ -21,4 +21,4 @@ async function compressDirectory(directory: string): Promise<void> {
   await Promise.all(files.map((name) => compressFile(path.join(directory, name))));
 }
 
-compressDirectory(process.argv[2] ?? WEB_APP_DIR).catch(exitWith);
+compressDirectory(process.argv[2] ?? WEB_APP_DIR).catch(exitWithError);

@@ -1,6 +1,6 @@
 import { ADMIN_COMMANDS } from './adminCommands';
 import { createLogger } from './common/logger';
-import { exitWith } from './common/process';
+import { exitWithError } from './common/process';
 import { readSettings } from './common/settings';
 import { openProductionServices } from './productionServices';
 
@@ -8,14 +8,15 @@ const commands = new Map(Object.entries(ADMIN_COMMANDS));
 
 function usage(): string {
   const lines = [...commands].map(
-    ([name, { takes, summary }]) => `  ${[name, ...takes].join(' ').padEnd(24)}${summary}`
+    ([name, { argumentNames, summary }]) =>
+      `  ${[name, ...argumentNames].join(' ').padEnd(24)}${summary}`
   );
   return ['Usage: npm run admin -- COMMAND', ...lines].join('\n');
 }
 
 async function runCommand([name = '', ...values]: string[]): Promise<void> {
   const command = commands.get(name);
-  if (command?.takes.length !== values.length) throw new Error(usage());
+  if (command?.argumentNames.length !== values.length) throw new Error(usage());
 
   const services = await openProductionServices(readSettings(process.env), createLogger('error'));
   try {
@@ -25,4 +26,4 @@ async function runCommand([name = '', ...values]: string[]): Promise<void> {
   }
 }
 
-runCommand(process.argv.slice(2)).catch(exitWith);
+runCommand(process.argv.slice(2)).catch(exitWithError);

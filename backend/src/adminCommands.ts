@@ -6,7 +6,7 @@ import type { Services, Transaction } from './services';
 
 export interface AdminCommand {
   /** The names of its arguments, for the usage text. */
-  takes: string[];
+  argumentNames: string[];
   summary: string;
   /** Returns what to print. An error's message is printed instead, and the exit code is 1. */
   run(services: Services, ...values: string[]): Promise<string>;
@@ -14,17 +14,17 @@ export interface AdminCommand {
 
 export const ADMIN_COMMANDS: Record<string, AdminCommand> = {
   'grant-premium': {
-    takes: ['EMAIL'],
+    argumentNames: ['EMAIL'],
     summary: 'Gives an account Premium, with no end date.',
     run: (services, email) => changePlan(services, email, grantPremium),
   },
   'end-premium': {
-    takes: ['EMAIL'],
+    argumentNames: ['EMAIL'],
     summary: 'Ends the Premium that was granted to an account.',
     run: (services, email) => changePlan(services, email, endPremium),
   },
   'renew-epoch': {
-    takes: [],
+    argumentNames: [],
     summary: 'Invalidates all sync cursors. Run it after a restore, before any server starts.',
     async run({ stores, clock }) {
       await recordSessionGap(stores, clock());
@@ -41,7 +41,7 @@ function changePlan(
 ): Promise<string> {
   const email = emailSchema.safeParse(typedEmail).data;
   return services.transaction(async (tx) => {
-    const userId = email && (await tx.accounts.idOf(email));
+    const userId = email && (await tx.accounts.findIdByEmail(email));
     if (!userId) throw new Error(`No account has the address ${typedEmail}.`);
     await change(tx, userId, services.clock());
     const { isPremium, premiumSource, premiumUntil } = await readAccount(tx, userId);

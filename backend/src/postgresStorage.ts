@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Logger } from './common/logger';
 import { PostgresChangeFeed } from './common/postgres/changeFeed';
-import { databaseOn, inTransaction } from './common/postgres/database';
+import { createPooledDatabase, runInTransaction } from './common/postgres/database';
 import { countJobs, createPostgresJobQueue, type JobCount } from './common/postgres/jobQueue';
 import { migrate } from './common/postgres/migrate';
 import { createPool } from './common/postgres/pool';
@@ -17,7 +17,7 @@ export interface PostgresStorage extends Storage {
 /** Connects, and brings the schema up to date. */
 export async function openPostgresStorage(url: string, logger: Logger): Promise<PostgresStorage> {
   const pool = createPool(url, logger);
-  const db = databaseOn(pool);
+  const db = createPooledDatabase(pool);
   await migrate(url, db, logger);
   const changes = new PostgresChangeFeed(url, logger);
   await changes.listen();
@@ -27,11 +27,11 @@ export async function openPostgresStorage(url: string, logger: Logger): Promise<
     changes,
     async transaction(work) {
       const changedScopeIds = new Set<string>();
-      const result = await inTransaction(pool, (tx) =>
+      const result = await runInTransaction(pool, (tx) =>
         work({
           ...createPostgresStores(tx),
           jobs: createPostgresJobQueue(tx),
-          announce: (scopeId) => changedScopeIds.add(scopeId),
+          notifyScopeChanged: (scopeId) => changedScopeIds.add(scopeId),
         })
       );
       changes.publish(changedScopeIds);

@@ -6,7 +6,7 @@ import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Api } from './common/http';
 import { acceptEmptyBodies } from './common/http/emptyBodies';
-import { sendError, sendNotFound } from './common/http/errorAnswers';
+import { sendError, sendNotFound } from './common/http/errorResponses';
 import { serveOpenApi } from './common/http/openApi';
 import { addSecurityHeaders } from './common/http/securityHeaders';
 import { serveWebApp } from './common/http/webApp';

@@ -15,7 +15,7 @@ export type { Stores };
 export interface Transaction extends Stores {
   jobs: JobQueue<JobPayloads>;
   /** Wakes the devices that wait on a scope, once the transaction has committed. */
-  announce(scopeId: string): void;
+  notifyScopeChanged(scopeId: string): void;
 }
 
 export interface Storage {

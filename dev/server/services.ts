@@ -10,7 +10,7 @@ import type { ServerSettings, Services } from '../../backend/src/services';
 import { createLocalVerifier } from '../billing/localVerifier';
 import { openMemoryStorage } from './memory/storage';
 
-const LASTING_FILES_DIR = path.join(__dirname, '../.data/files');
+const PERSISTENT_FILES_DIR = path.join(__dirname, '../.data/files');
 
 interface DevOptions {
   /** Without it, everything is kept in memory. */
@@ -38,7 +38,7 @@ export async function openDevServices(options: DevOptions): Promise<Services> {
     clock: () => new Date(),
     logger,
     mailer,
-    files: await openFileStore({ folder: options.filesDir ?? LASTING_FILES_DIR }),
+    files: await openFileStore({ folder: options.filesDir ?? PERSISTENT_FILES_DIR }),
     ai: createAiTools(options.languageModel),
     receiptVerifier: createLocalVerifier(),
   };

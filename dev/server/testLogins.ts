@@ -2,7 +2,7 @@ import { sessionSchema } from '@dayfarer/core/api';
 import { timeZoneSchema } from '@dayfarer/core/records';
 import { z } from 'zod';
 import type { Routes } from '../../backend/src/common/http';
-import { openAccount, updateAccount } from '../../backend/src/modules/accounts';
+import { updateAccount, upsertAccount } from '../../backend/src/modules/accounts';
 import { startSession } from '../../backend/src/modules/auth';
 import { grantPremium } from '../../backend/src/modules/billing';
 import { push } from '../../backend/src/modules/sync';
@@ -19,10 +19,10 @@ export const TEST_LOGINS = [
 
 /** Gives the Premium login its sample plans, unless it exists. The free one needs nothing. */
 export async function seedTestLogins(services: Services, tz: string): Promise<void> {
-  if (await services.stores.accounts.idOf(PREMIUM_EMAIL)) return;
+  if (await services.stores.accounts.findIdByEmail(PREMIUM_EMAIL)) return;
   const now = services.clock();
   const userId = await services.transaction(async (tx) => {
-    const id = await openAccount(tx, PREMIUM_EMAIL, tz, now);
+    const id = await upsertAccount(tx, PREMIUM_EMAIL, tz, now);
     await updateAccount(tx, id, { displayName: 'Premium Tester' }, now);
     await grantPremium(tx, id, now);
     return id;

@@ -80,7 +80,7 @@ describeInMemory('the HTTP server', (server) => {
 
   test('logs requests and faults, but no token, code, address, query or text', async () => {
     const fault = new Error('Key (title)=(Secret plan) is wrong');
-    jest.spyOn(server.services.stores.accounts, 'ticks').mockRejectedValueOnce(fault);
+    jest.spyOn(server.services.stores.accounts, 'listTicks').mockRejectedValueOnce(fault);
     await user.save(newTask({ title: 'Secret plan' }));
     await user.request('GET', '/Secret');
 

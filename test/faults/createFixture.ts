@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { exitWith } from '../../backend/src/common/process';
+import { exitWithError } from '../../backend/src/common/process';
 import { writeReceipt } from '../../dev/billing/receipts';
 import { edit, newTask } from '../support/changes';
 import { createTestDatabase } from '../support/database';
@@ -70,4 +70,4 @@ async function createFixture(name: string | undefined) {
   await writeJson('expected.json', { createdAt: new Date(), session: user.session, records });
 }
 
-createFixture(process.argv[2]).catch(exitWith);
+createFixture(process.argv[2]).catch(exitWithError);

@@ -20,11 +20,11 @@ export class ApiError extends Error {
   }
 }
 
-export function invalidFields(fields: FieldErrors): Problem {
+export function createValidationProblem(fields: FieldErrors): Problem {
   const [message = 'This value is not allowed.'] = Object.values(fields);
   return { code: 'invalid', message, fields };
 }
 
-export function signedOut(): ApiError {
+export function createUnauthorizedError(): ApiError {
   return new ApiError('unauthorized', 'Sign in to go on.');
 }

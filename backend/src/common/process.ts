@@ -5,13 +5,13 @@ export function runUntilStopped(start: () => Promise<() => Promise<void>>): void
     let stopping: Promise<void> | undefined;
     for (const signal of ['SIGINT', 'SIGTERM']) {
       process.on(signal, () => {
-        stopping ??= stop().then(() => process.exit(0), exitWith);
+        stopping ??= stop().then(() => process.exit(0), exitWithError);
       });
     }
-  }, exitWith);
+  }, exitWithError);
 }
 
-export function exitWith(error: unknown): never {
+export function exitWithError(error: unknown): never {
   console.error(error instanceof Error ? error.message : error);
   process.exit(1);
 }

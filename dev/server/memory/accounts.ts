@@ -4,13 +4,13 @@ import { recordTable } from './records';
 
 export function createMemoryAccountStore(db: MemoryDatabase): AccountStore {
   return {
-    idOf: async (email) =>
+    findIdByEmail: async (email) =>
       recordTable(db, 'user').where(({ fields }) => fields.email === email)[0]?.id,
-    tripIdsNaming: async (userId) =>
+    listJoinedTripIds: async (userId) =>
       recordTable(db, 'traveller')
         .where(({ id, fields }) => id === userId && fields.role !== 'companion')
         .map(({ scopeId }) => scopeId),
-    ticks: async (kind, userId) =>
+    listTicks: async (kind, userId) =>
       recordTable(db, kind)
         .where(({ scopeId, fields }) => scopeId === userId && fields.done)
         .map(({ fields }) => fields),

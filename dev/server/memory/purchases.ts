@@ -6,7 +6,7 @@ export function createMemoryPurchaseStore(db: MemoryDatabase): PurchaseStore {
   const purchases = db.table<Purchase>('purchases', (purchase) => [purchase.userId]);
   return {
     find: async (id) => purchases.get(id),
-    longestOf: async (userId) =>
+    findLatestEnding: async (userId) =>
       purchases
         .where((purchase) => purchase.userId === userId)
         .sort((a, b) => compareText(b.endsAt, a.endsAt))[0],

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { KIND_NAMES, type Fields, type Kind } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
 import {
-  keyText,
+  serializeKey,
   syncRecordOf,
+  type PageLimit,
   type RecordStore,
-  type Room,
   type Scope,
   type ScopeHead,
   type ScopeStore,
@@ -29,15 +29,15 @@ export function createMemoryRecordStore(db: MemoryDatabase): RecordStore {
 
   return {
     find: async (kind, keys) =>
-      keys.flatMap((key) => recordTable(db, kind).get(keyText(key)) ?? []),
+      keys.flatMap((key) => recordTable(db, kind).get(serializeKey(key)) ?? []),
 
-    async since(kind, ranges, room) {
+    async listSince(kind, ranges, pageLimit) {
       const records = ranges.flatMap(({ scopeId, after }) =>
         recordTable(db, kind)
           .where((record) => record.scopeId === scopeId && record.version > after)
           .sort((a, b) => a.version - b.version)
       );
-      const page = room ? records.slice(0, countFitting(records, room) + 1) : records;
+      const page = pageLimit ? records.slice(0, countFitting(records, pageLimit) + 1) : records;
       return page.map(serializeRecord);
     },
 
@@ -52,7 +52,7 @@ export function createMemoryRecordStore(db: MemoryDatabase): RecordStore {
       for (const record of records) {
         const scope = scopes.get(record.scopeId);
         if (!scope) throw new Error('A record needs a scope.');
-        db.table<StoredRecord>(kind).set(keyText(record), record);
+        db.table<StoredRecord>(kind).set(serializeKey(record), record);
         scopes.update(scope.id, {
           version: Math.max(scope.version, record.version),
           kindVersions: { ...scope.kindVersions, [kind]: record.version },
@@ -87,7 +87,7 @@ export function createMemoryScopeStore(db: MemoryDatabase): ScopeStore {
       [...new Set(ids)].flatMap((id) => scopes.get(id) ?? []).filter((scope) => !scope.closed),
 
     async visibleTo(id) {
-      const user = recordTable(db, 'user').get(keyText({ kind: 'user', scopeId: id, id }));
+      const user = recordTable(db, 'user').get(serializeKey({ kind: 'user', scopeId: id, id }));
       if (!user) return undefined;
       const trips = recordTable(db, 'trip')
         .where((trip) => trip.fields.memberIds.includes(id))
@@ -113,11 +113,11 @@ function serializeRecord(record: StoredRecord): SerializedRecord {
   return { kind, scopeId, version, jsonBytes, updatedAt: String(fields.updatedAt), json };
 }
 
-function countFitting(records: readonly StoredRecord[], room: Room): number {
+function countFitting(records: readonly StoredRecord[], pageLimit: PageLimit): number {
   let bytes = 0;
   const firstTooMany = records.findIndex((record, index) => {
     bytes += record.jsonBytes;
-    return index >= room.count || bytes > room.bytes;
+    return index >= pageLimit.count || bytes > pageLimit.bytes;
   });
   return firstTooMany === -1 ? records.length : firstTooMany;
 }

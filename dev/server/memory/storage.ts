@@ -27,7 +27,7 @@ export function openMemoryStorage(): Storage {
               newJobs.push({ name, payload, ...options });
             },
           },
-          announce: (scopeId) => changedScopeIds.add(scopeId),
+          notifyScopeChanged: (scopeId) => changedScopeIds.add(scopeId),
         })
       );
       changes.publish(changedScopeIds);

@@ -3,7 +3,7 @@ import { momentOf, progressOf } from '@dayfarer/core/progress';
 import { isTripPart, KIND_NAMES, tripScopeOf } from '@dayfarer/core/records';
 import { discardScope } from '@/shared/sync/client/refusals';
 import { createLocalRecord, getRecordKey } from '@/shared/sync/localRecord';
-import { describeUser } from '../../../backend/src/modules/accounts';
+import { readUserWithProgress } from '../../../backend/src/modules/accounts';
 import { openMemoryStorage } from '../../../dev/server/memory/storage';
 import { describeOnPostgres } from '../../support/eachStore';
 import { pullAllRecords } from './serverCalls';
@@ -50,7 +50,7 @@ async function runSeed(services, seed) {
   const allRecords = [];
   for (const person of world.people) {
     const records = await pullAllRecords(services, person.user);
-    const account = await describeUser(services, person.user.id);
+    const account = await readUserWithProgress(services, person.user.id);
     allRecords.push(...records);
     expectValidTrips(records, account, world.people);
     for (const tab of world.tabs.filter(({ device }) => device.person === person)) {

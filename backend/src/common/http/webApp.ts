@@ -1,6 +1,6 @@
 import { fastifyStatic } from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { sendNotFound } from './errorAnswers';
+import { sendNotFound } from './errorResponses';
 
 const BASE = '/app';
 const CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
@@ -17,10 +17,10 @@ export function serveWebApp(server: FastifyInstance, root: string): void {
         preCompressed: true,
         cacheControl: false,
         setHeaders(reply, file) {
-          const lasting = CONTENT_HASH.test(file);
+          const isImmutable = CONTENT_HASH.test(file);
           reply.header(
             'cache-control',
-            lasting ? 'public, max-age=31536000, immutable' : 'no-cache'
+            isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache'
           );
         },
       });

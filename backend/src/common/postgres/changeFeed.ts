@@ -5,7 +5,7 @@ import { LocalChangeFeed } from '../changeFeed';
 import type { Logger } from '../logger';
 
 const CHANNEL = 'scope_changes';
-const GATHER_MS = 5;
+const BATCH_DELAY_MS = 5;
 const RECONNECT_MS = 500;
 // A notification's payload holds at most 8,000 bytes.
 const IDS_PER_NOTIFICATION = 200;
@@ -64,7 +64,7 @@ export class PostgresChangeFeed extends LocalChangeFeed {
 
   private async sendAll(): Promise<void> {
     while (this.unsent.size > 0) {
-      await pause(GATHER_MS);
+      await pause(BATCH_DELAY_MS);
       const scopeIds = [...this.unsent].slice(0, IDS_PER_NOTIFICATION);
       for (const id of scopeIds) this.unsent.delete(id);
       await this.client

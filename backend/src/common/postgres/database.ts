@@ -1,6 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import type { Pool, QueryResult } from 'pg';
-import { send, unavailable } from './statements';
+import { sendStatement, throwUnavailable } from './statements';
 
 interface Connection {
   query(text: string, values: unknown[]): Promise<QueryResult>;
@@ -31,35 +31,38 @@ export class Database extends Kysely<Record<never, never>> {
   }
 }
 
-export function databaseOn(pool: Pool): Database {
+export function createPooledDatabase(pool: Pool): Database {
   return new Database(async () => {
-    const client = await pool.connect().catch(unavailable);
-    return { query: (text, values) => send(client, text, values), release: client.release };
+    const client = await pool.connect().catch(throwUnavailable);
+    return {
+      query: (text, values) => sendStatement(client, text, values),
+      release: client.release,
+    };
   });
 }
 
 /** Unlike Kysely's own transactions, this sends each statement without waiting for the last. */
-export async function inTransaction<Result>(
+export async function runInTransaction<Result>(
   pool: Pool,
   work: (db: Database) => Promise<Result>
 ): Promise<Result> {
-  const client = await pool.connect().catch(unavailable);
+  const client = await pool.connect().catch(throwUnavailable);
   let isOpen = true;
   const connection: Connection = {
     query(text, values) {
       if (!isOpen) throw new Error('This transaction has ended.');
-      return send(client, text, values);
+      return sendStatement(client, text, values);
     },
     release: () => undefined,
   };
   const run = async (): Promise<Result> => work(new Database(async () => connection));
   const end = (statement: 'commit' | 'rollback'): Promise<QueryResult> => {
     isOpen = false;
-    return send(client, statement);
+    return sendStatement(client, statement);
   };
 
   try {
-    const [, result] = await Promise.all([send(client, 'begin'), run()]);
+    const [, result] = await Promise.all([sendStatement(client, 'begin'), run()]);
     const { command } = await end('commit');
     if (command !== 'COMMIT') throw new Error('A statement failed, so nothing was committed.');
     client.release();

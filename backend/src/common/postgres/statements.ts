@@ -3,12 +3,12 @@ import { ApiError } from '../errors';
 
 const MAX_PREPARED_STATEMENTS = 500;
 // Lost connections, deadlocks, exhausted resources and shutdowns.
-const PASSING_FAULT = /^(08|40|53|57)/;
+const TRANSIENT_ERROR_CODE = /^(08|40|53|57)/;
 
 const statementNames = new Map<string, string>();
 
 /** Sends a statement at once, without waiting for the answers to earlier ones. */
-export function send(
+export function sendStatement(
   client: PoolClient,
   text: string,
   values: unknown[] = []
@@ -22,7 +22,7 @@ export function send(
   return client.query({ text, values, name }).catch(rethrow);
 }
 
-export function unavailable(cause: unknown): never {
+export function throwUnavailable(cause: unknown): never {
   throw new ApiError('unavailable', 'The server is busy. Try again in a moment.', {
     retryAfterSeconds: 1,
     cause,
@@ -38,6 +38,6 @@ function statementName(text: string): string | undefined {
 }
 
 function rethrow(error: unknown): never {
-  if (error instanceof DatabaseError && !PASSING_FAULT.test(error.code ?? '')) throw error;
-  unavailable(error);
+  if (error instanceof DatabaseError && !TRANSIENT_ERROR_CODE.test(error.code ?? '')) throw error;
+  throwUnavailable(error);
 }

@@ -9,18 +9,18 @@ const FORMER_MEMBER = 'Former member';
 export async function deleteAccount(tx: Transaction, userId: string, now: Date): Promise<void> {
   // Joining a trip takes the user's lock, so the list is complete once that is held.
   await lockScopes(tx, { userId });
-  const tripIds = await tx.accounts.tripIdsNaming(userId);
+  const tripIds = await tx.accounts.listJoinedTripIds(userId);
   await lockScopes(tx, { tripIds });
-  for (const tripId of tripIds) await partFromTrip(tx, userId, tripId, now);
+  for (const tripId of tripIds) await deleteOrLeaveTrip(tx, userId, tripId, now);
 
   const { email } = await readAccount(tx, userId);
   await tx.invites.removeAllTo(email);
   await tx.codes.remove(sha256(email));
   await tx.scopes.close(userId);
-  tx.announce(userId);
+  tx.notifyScopeChanged(userId);
 }
 
-async function partFromTrip(
+async function deleteOrLeaveTrip(
   tx: Transaction,
   userId: string,
   tripId: string,

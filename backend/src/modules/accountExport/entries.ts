@@ -2,10 +2,10 @@ import { nameForType } from '@dayfarer/core/files';
 import { isTripPart, type Attachment, type Kind, type Trip } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
 import type { Services } from '../../services';
-import { describeUser } from '../accounts';
+import { readUserWithProgress } from '../accounts';
 import { readTripCalendar } from '../calendars';
-import { listRecords, listTrips, recordPages } from '../records';
-import { createNamer } from './entryNames';
+import { listRecords, listTrips, readRecordPages } from '../records';
+import { createUniqueNameGenerator } from './entryNames';
 import type { Entry } from './zip';
 
 const FORMAT_VERSION = 1;
@@ -30,13 +30,13 @@ const LISTS = Object.entries(LIST_NAMES) as [Kind, string][];
 /** All that a user has, in the trips that they joined too. */
 export async function* accountEntries(services: Services, userId: string): AsyncGenerator<Entry> {
   const about = { formatVersion: FORMAT_VERSION, exportedAt: services.clock().toISOString() };
-  const account = await describeUser(services, userId);
+  const account = await readUserWithProgress(services, userId);
   yield { path: 'account.json', content: jsonOf({ ...about, ...account }) };
   for (const [kind, name] of LISTS.filter(([each]) => !isTripPart(each))) {
     yield { path: `${name}.json`, content: jsonList(services, kind, userId) };
   }
 
-  const nameFolder = createNamer();
+  const nameFolder = createUniqueNameGenerator();
   const trips = await listTrips(services.stores, userId);
   for (const trip of trips.sort((a, b) => compareText(a.createdAt, b.createdAt))) {
     const folder = nameFolder(`${trip.startDate} ${trip.name}`);
@@ -56,7 +56,7 @@ async function* tripEntries(services: Services, trip: Trip): AsyncGenerator<Entr
 }
 
 async function* fileEntries({ stores, files }: Services, trip: Trip): AsyncGenerator<Entry> {
-  const nameFile = createNamer();
+  const nameFile = createUniqueNameGenerator();
   const listed: (Attachment & { file: string | null })[] = [];
   for (const attachment of await listRecords(stores, 'attachment', trip.id)) {
     const { remotePath, fileName, mime } = attachment;
@@ -74,7 +74,7 @@ async function* jsonList(
   scopeId: string
 ): AsyncGenerator<string> {
   let opening = '[\n';
-  for await (const page of recordPages(stores, kind, scopeId)) {
+  for await (const page of readRecordPages(stores, kind, scopeId)) {
     // A removed companion's name is still needed for the expenses that point to them.
     const kept = page.filter(({ deleted }) => !deleted || kind === 'traveller');
     if (kept.length === 0) continue;

@@ -7,7 +7,7 @@ const DIRECTION_MARKS = /[\u202a-\u202e\u2066-\u2069]/g;
 const WINDOWS_DEVICE = /^(?=(con|prn|aux|nul|com\d|lpt\d) *(\.|$))/i;
 
 /** Names the entries of one folder, each differently, in ways that every system can unpack. */
-export function createNamer(): (wanted: string) => string {
+export function createUniqueNameGenerator(): (wanted: string) => string {
   const uses = new Map<string, number>();
   return (wanted) => {
     const first = portableName(wanted);

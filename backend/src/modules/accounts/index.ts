@@ -1,4 +1,4 @@
 export { createPostgresAccountStore } from './postgresStore';
 export { accountRoutes } from './routes';
-export { describeUser, openAccount, updateAccount } from './service';
+export { readUserWithProgress, updateAccount, upsertAccount } from './service';
 export type { AccountStore } from './store';

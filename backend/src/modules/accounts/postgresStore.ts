@@ -10,7 +10,7 @@ type Tables = {
 export function createPostgresAccountStore(database: Database): AccountStore {
   const db = database.withTables<Tables>();
   return {
-    async idOf(email) {
+    async findIdByEmail(email) {
       const user = await db
         .selectFrom('users')
         .select('id')
@@ -18,7 +18,7 @@ export function createPostgresAccountStore(database: Database): AccountStore {
         .executeTakeFirst();
       return user?.id;
     },
-    async tripIdsNaming(userId) {
+    async listJoinedTripIds(userId) {
       const travellers = await db
         .selectFrom('travellers')
         .select('scopeId')
@@ -27,7 +27,7 @@ export function createPostgresAccountStore(database: Database): AccountStore {
         .execute();
       return travellers.map(({ scopeId }) => scopeId);
     },
-    ticks: (kind, userId) => database.rows<Tick>(buildDailyTicksQuery(`${kind}s`), [userId]),
+    listTicks: (kind, userId) => database.rows<Tick>(buildDailyTicksQuery(`${kind}s`), [userId]),
   };
 }
 

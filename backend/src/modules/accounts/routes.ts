@@ -1,11 +1,11 @@
 import { userSchema } from '@dayfarer/core/api';
 import type { Routes } from '../../common/http';
-import { describeUser } from './service';
+import { readUserWithProgress } from './service';
 
 export const accountRoutes: Routes = (api, services) => {
   api.get(
     '/me',
     { schema: { summary: 'The account, with its XP and streaks', response: { 200: userSchema } } },
-    ({ caller }) => describeUser(services, caller.id)
+    ({ caller }) => readUserWithProgress(services, caller.id)
   );
 };

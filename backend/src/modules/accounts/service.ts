@@ -5,17 +5,17 @@ import { progressOf, tallyTicks } from '@dayfarer/core/progress';
 import type { Fields } from '@dayfarer/core/records';
 import { utcOffsetIn } from '../../common/time';
 import type { Services, Transaction } from '../../services';
-import { lockAccount, readAccount, writeRecord } from '../records';
+import { lockUserAndTrips, readAccount, writeRecord } from '../records';
 import { alignTripsWithAccount } from '../trips';
 
 /** Finds or makes the account of an address, and notes the zone that it signs in from. */
-export async function openAccount(
+export async function upsertAccount(
   tx: Transaction,
   email: string,
   tz: string,
   now: Date
 ): Promise<string> {
-  const knownId = await tx.accounts.idOf(email);
+  const knownId = await tx.accounts.findIdByEmail(email);
   if (knownId) {
     await writeRecord(tx, 'user', { id: knownId }, { tz }, now);
     return knownId;
@@ -34,16 +34,19 @@ export async function updateAccount(
   fields: Partial<Fields<'user'>>,
   now: Date
 ): Promise<void> {
-  await lockAccount(tx, userId);
+  await lockUserAndTrips(tx, userId);
   await writeRecord(tx, 'user', { id: userId }, fields, now);
   await alignTripsWithAccount(tx, userId, now);
 }
 
-export async function describeUser({ stores, clock }: Services, userId: string): Promise<User> {
+export async function readUserWithProgress(
+  { stores, clock }: Services,
+  userId: string
+): Promise<User> {
   const [account, tasks, subtasks] = await Promise.all([
     readAccount(stores, userId),
-    stores.accounts.ticks('task', userId),
-    stores.accounts.ticks('subtask', userId),
+    stores.accounts.listTicks('task', userId),
+    stores.accounts.listTicks('subtask', userId),
   ]);
   const now = clock();
   const moment = { instant: now.toISOString(), utcOffsetMin: utcOffsetIn(account.tz, now) };

@@ -1,9 +1,9 @@
-export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
+export function sumBy<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + valueOf(item), 0);
 }
 
 /** A copy with the highest value first. Ties keep their order. */
-export function highestFirst<Item>(
+export function sortByDescending<Item>(
   items: readonly Item[],
   valueOf: (item: Item) => number
 ): Item[] {
@@ -13,7 +13,7 @@ export function highestFirst<Item>(
     .map(({ item }) => item);
 }
 
-export function lowest<Item>(
+export function minBy<Item>(
   items: readonly Item[],
   valueOf: (item: Item) => number
 ): Item | undefined {

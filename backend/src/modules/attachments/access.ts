@@ -16,7 +16,7 @@ export async function requireAttachment(
   throw new ApiError('not_found', 'This file is not in the trip.');
 }
 
-export function storeFailed(cause: unknown): never {
+export function throwStoreUnavailable(cause: unknown): never {
   throw new ApiError('unavailable', 'Files cannot be reached right now. Try again later.', {
     cause,
   });

@@ -17,7 +17,7 @@ import { ApiError } from '../../common/errors';
 import { MINUTE_MS } from '../../common/time';
 import type { FileContent } from '../files';
 
-const LONGEST_SILENCE_MS = 2 * MINUTE_MS;
+const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export interface ReceivedFile extends FileContent {
   mime: string;
@@ -39,21 +39,21 @@ export async function receiveFile(
   const spool = await open(path, 'wx+', 0o600);
   try {
     await unlink(path);
-    const sizeBytes = await fill(spool, body);
-    const mime = await realTypeOf(spool);
+    const sizeBytes = await spoolBody(spool, body);
+    const mime = await detectMimeType(spool);
     await keep({ mime, sizeBytes, stream: spool.createReadStream({ start: 0 }) });
   } finally {
     await spool.close();
   }
 }
 
-async function fill(spool: FileHandle, body: Readable): Promise<number> {
-  const silence = setTimeout(() => body.destroy(), LONGEST_SILENCE_MS);
+async function spoolBody(spool: FileHandle, body: Readable): Promise<number> {
+  const idleTimer = setTimeout(() => body.destroy(), IDLE_TIMEOUT_MS);
   let sizeBytes = 0;
   try {
     // The connection stays open after a refusal, or the sender would never read the reason.
     for await (const chunk of body.iterator({ destroyOnReturn: false })) {
-      silence.refresh();
+      idleTimer.refresh();
       sizeBytes += chunk.length;
       checkSize(sizeBytes);
       await spool.appendFile(chunk);
@@ -62,12 +62,12 @@ async function fill(spool: FileHandle, body: Readable): Promise<number> {
   } catch (cause) {
     throw body.readableAborted ? new ApiError('invalid', 'The upload was cut off.') : cause;
   } finally {
-    clearTimeout(silence);
+    clearTimeout(idleTimer);
     body.resume();
   }
 }
 
-async function realTypeOf(spool: FileHandle): Promise<string> {
+async function detectMimeType(spool: FileHandle): Promise<string> {
   const { buffer, bytesRead } = await spool.read(Buffer.alloc(HEAD_BYTES), 0, HEAD_BYTES, 0);
   const head = new Uint8Array(buffer.subarray(0, bytesRead));
   if (isPdf(head)) return PDF;

@@ -5,10 +5,10 @@ import type { Attachment, Ref } from '@dayfarer/core/records';
 import { ApiError } from '../../common/errors';
 import { MINUTE_MS } from '../../common/time';
 import type { Services, Stores } from '../../services';
-import { releaseFiles, type StoredFile } from '../files';
+import { scheduleFileRemoval, type StoredFile } from '../files';
 import { lockScopes, writeRecord } from '../records';
 import { READ_ONLY_TRIP } from '../trips';
-import { requireAttachment, storeFailed } from './access';
+import { requireAttachment, throwStoreUnavailable } from './access';
 import { checkSize, receiveFile, type ReceivedFile } from './receive';
 
 /** Far longer than it takes to move a received file into the store. */
@@ -28,12 +28,12 @@ export async function uploadContent(
   ref: Ref<'attachment'>,
   { body, declaredBytes }: Upload
 ): Promise<void> {
-  await admit(services.stores, userId, ref, declaredBytes);
+  await authorizeUpload(services.stores, userId, ref, declaredBytes);
   await receiveFile(body, (file) => attach(services, userId, ref, file));
 }
 
 /** The attachment, if this user may give it a file of this size. */
-async function admit(
+async function authorizeUpload(
   stores: Stores,
   userId: string,
   ref: Ref<'attachment'>,
@@ -61,18 +61,18 @@ async function attach(
   const remotePath = `${name.slice(0, 2)}/${name}`;
   const file: StoredFile = { ...ref, remotePath };
 
-  // Ordered before the file exists, so that it is cleared away even if the server dies below.
+  // Queued before the write, so that the file is removed even if the process crashes below.
   const runAt = new Date(services.clock().getTime() + ABANDONED_AFTER_MS);
   await services.transaction((tx) => tx.jobs.add('removeUnusedFile', file, { runAt }));
   try {
-    await services.files.put(remotePath, received).catch(storeFailed);
+    await services.files.put(remotePath, received).catch(throwStoreUnavailable);
     await services.transaction(async (tx) => {
       await lockScopes(tx, { tripIds: [ref.tripId] });
-      await releaseFiles(tx, [await admit(tx, userId, ref, sizeBytes)]);
+      await scheduleFileRemoval(tx, [await authorizeUpload(tx, userId, ref, sizeBytes)]);
       await writeRecord(tx, 'attachment', ref, { remotePath, mime, sizeBytes }, services.clock());
     });
   } catch (error) {
-    await services.transaction((tx) => releaseFiles(tx, [file]));
+    await services.transaction((tx) => scheduleFileRemoval(tx, [file]));
     throw error;
   }
 }

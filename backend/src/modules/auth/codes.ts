@@ -10,12 +10,12 @@ const CODE_LIFE_MIN = 10;
 const TRIES_PER_CODE = 5;
 
 /** Who is signing in, and from which network address. */
-interface Applicant {
+interface SignInAttempt {
   email: string;
   client: string;
 }
 
-type Quotas = Record<keyof Applicant, Quota>;
+type Quotas = Record<keyof SignInAttempt, Quota>;
 
 // A sign-in that succeeds is refunded, so many people can share one network address.
 const TOO_MANY_CODES = { windowMs: 10 * MINUTE_MS, message: 'Too many codes were asked for.' };
@@ -32,7 +32,7 @@ const TRY_QUOTAS: Quotas = {
 const WRONG = 'This code is not right. Check it and try again.';
 const SPENT = 'This code no longer works. Ask for a new one.';
 
-export async function sendCode(services: Services, applicant: Applicant): Promise<void> {
+export async function sendCode(services: Services, applicant: SignInAttempt): Promise<void> {
   const { email } = applicant;
   const now = services.clock();
   const code = String(randomInt(1_000_000)).padStart(6, '0');
@@ -54,7 +54,7 @@ export async function sendCode(services: Services, applicant: Applicant): Promis
 /** Uses the code up, or throws `wrong_code`. */
 export async function redeemCode(
   services: Services,
-  applicant: Applicant,
+  applicant: SignInAttempt,
   code: string
 ): Promise<void> {
   const now = services.clock();
@@ -77,12 +77,17 @@ export async function redeemCode(
   if (fault) throw new ApiError('wrong_code', fault, { fields: { code: fault } });
 }
 
-async function spend(tx: Transaction, quotas: Quotas, who: Applicant, now: Date): Promise<void> {
+async function spend(
+  tx: Transaction,
+  quotas: Quotas,
+  who: SignInAttempt,
+  now: Date
+): Promise<void> {
   await spendQuota(tx, quotas.client, who.client, now);
   await spendQuota(tx, quotas.email, who.email, now);
 }
 
-async function refund(tx: Transaction, quotas: Quotas, who: Applicant): Promise<void> {
+async function refund(tx: Transaction, quotas: Quotas, who: SignInAttempt): Promise<void> {
   await refundQuota(tx, quotas.client, who.client);
   await refundQuota(tx, quotas.email, who.email);
 }

@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import type { Session } from '@dayfarer/core/api';
-import { ApiError, signedOut } from '../../common/errors';
+import { ApiError, createUnauthorizedError } from '../../common/errors';
 import { sha256 } from '../../common/hash';
 import type { Caller } from '../../common/http';
 import { DAY_MS, instantAfter } from '../../common/time';
 import type { Services, Stores } from '../../services';
-import { describeUser, openAccount } from '../accounts';
+import { readUserWithProgress, upsertAccount } from '../accounts';
 
 const UNUSED_SESSION_LIFE_MS = 90 * DAY_MS;
 const BEARER = /^Bearer (\S+)$/i;
@@ -21,12 +21,12 @@ export async function startSession(
   const now = services.clock();
   const token = `${now.getTime()}.${randomBytes(32).toString('base64url')}`;
   const userId = await services.transaction(async (tx) => {
-    const id = await openAccount(tx, email, tz, now);
+    const id = await upsertAccount(tx, email, tz, now);
     const expiresAt = instantAfter(now, UNUSED_SESSION_LIFE_MS);
     await tx.sessions.add({ tokenHash: sha256(token), userId: id, expiresAt });
     return id;
   });
-  return { token, user: await describeUser(services, userId) };
+  return { token, user: await readUserWithProgress(services, userId) };
 }
 
 export async function authenticate(
@@ -40,7 +40,7 @@ export async function authenticate(
 
   const { userId, tokenHash, expiresAt } = session;
   const lifeLeftMs = Date.parse(expiresAt) - now.getTime();
-  if (lifeLeftMs <= 0) throw signedOut();
+  if (lifeLeftMs <= 0) throw createUnauthorizedError();
   // Extending once a day keeps nearly all requests from writing.
   if (lifeLeftMs < UNUSED_SESSION_LIFE_MS - DAY_MS) {
     await stores.sessions.extend(tokenHash, instantAfter(now, UNUSED_SESSION_LIFE_MS));
@@ -60,7 +60,7 @@ export async function recordSessionGap({ sessions }: Stores, now: Date): Promise
 async function explainUnknownToken({ sessions }: Stores, token = ''): Promise<ApiError> {
   const issuedAt = token.match(ISSUED_AT)?.[0];
   const isLost = issuedAt && (await sessions.isInGap(new Date(Number(issuedAt)).toISOString()));
-  if (!isLost) return signedOut();
+  if (!isLost) return createUnauthorizedError();
   return new ApiError('unauthorized', 'Dayfarer was restored from a backup. Sign in again.', {
     extra: { restored: true },
   });

@@ -7,7 +7,7 @@ export function createPostgresPurchaseStore(database: Database): PurchaseStore {
   return {
     find: (id) =>
       db.selectFrom('purchases').select(columns).where('id', '=', id).executeTakeFirst(),
-    longestOf: (userId) =>
+    findLatestEnding: (userId) =>
       db
         .selectFrom('purchases')
         .select(columns)

@@ -13,16 +13,21 @@ export function grantPremium(tx: Transaction, userId: string, now: Date): Promis
 /** Ends a grant. A subscription that is paid for runs on, as only its store can end it. */
 export async function endPremium(tx: Transaction, userId: string, now: Date): Promise<void> {
   await updateAccount(tx, userId, FREE, now);
-  await followPurchases(tx, userId, now);
+  await updatePlanFromPurchases(tx, userId, now);
 }
 
 /** Gives an account the plan that its purchases pay for. The caller has locked its scope. */
-export async function followPurchases(tx: Transaction, userId: string, now: Date): Promise<void> {
+export async function updatePlanFromPurchases(
+  tx: Transaction,
+  userId: string,
+  now: Date
+): Promise<void> {
   const account = await readAccount(tx, userId);
   if (account.premiumSource === OPERATOR) return;
 
-  const purchase = await tx.purchases.longestOf(userId);
-  if (!purchase || !isRunning(purchase, now)) return updateAccount(tx, userId, FREE, now);
+  const purchase = await tx.purchases.findLatestEnding(userId);
+  if (!purchase || !isSubscriptionActive(purchase, now))
+    return updateAccount(tx, userId, FREE, now);
   const paid = {
     isPremium: true,
     premiumSource: purchase.source,
@@ -32,6 +37,6 @@ export async function followPurchases(tx: Transaction, userId: string, now: Date
   await updateAccount(tx, userId, paid, now);
 }
 
-export function isRunning({ endsAt }: { endsAt: string }, now: Date): boolean {
+export function isSubscriptionActive({ endsAt }: { endsAt: string }, now: Date): boolean {
   return endsAt > now.toISOString();
 }

@@ -3,7 +3,7 @@ import type { JobAttempt } from '../../common/jobs';
 import { DAY_MS } from '../../common/time';
 import type { Services, Transaction } from '../../services';
 import { lockScopes } from '../records';
-import { followPurchases, isRunning } from './premium';
+import { isSubscriptionActive, updatePlanFromPurchases } from './premium';
 import type { Purchase } from './store';
 
 // With the queue's growing pauses, a subscriber keeps Premium for some hours while the store is down.
@@ -28,9 +28,9 @@ export async function recordReceipt(
     await lockScopes(tx, { userId });
     const known = await tx.purchases.find(purchase.id);
     if (!(await tx.purchases.save(purchase))) throw new ApiError('conflict', TAKEN);
-    await followPurchases(tx, userId, now);
-    const hasReview = known && mayStillChange(known, now);
-    if (!hasReview) await planReview(tx, purchase, now);
+    await updatePlanFromPurchases(tx, userId, now);
+    const hasReview = known && isWithinRenewalWindow(known, now);
+    if (!hasReview) await scheduleReview(tx, purchase, now);
   });
 }
 
@@ -52,25 +52,27 @@ export async function reviewPurchase(
     await lockScopes(tx, { userId: known.userId });
     const stored = (await tx.purchases.find(purchaseId)) ?? known;
     const wasReportedMeanwhile = stored.endsAt !== known.endsAt;
-    const purchase = wasReportedMeanwhile ? stored : (verified ?? ended(known, now));
+    const purchase = wasReportedMeanwhile ? stored : (verified ?? endPurchase(known, now));
     await tx.purchases.save(purchase);
-    await followPurchases(tx, known.userId, now);
-    await planReview(tx, purchase, now);
+    await updatePlanFromPurchases(tx, known.userId, now);
+    await scheduleReview(tx, purchase, now);
   });
 }
 
-function mayStillChange({ endsAt }: Purchase, now: Date): boolean {
+function isWithinRenewalWindow({ endsAt }: Purchase, now: Date): boolean {
   return now.getTime() < Date.parse(endsAt) + LATE_RENEWAL_MS;
 }
 
-function ended(purchase: Purchase, now: Date): Purchase {
-  return isRunning(purchase, now) ? { ...purchase, endsAt: now.toISOString() } : purchase;
+function endPurchase(purchase: Purchase, now: Date): Purchase {
+  return isSubscriptionActive(purchase, now)
+    ? { ...purchase, endsAt: now.toISOString() }
+    : purchase;
 }
 
 /** A purchase is reviewed daily, and at its end. */
-async function planReview(tx: Transaction, purchase: Purchase, now: Date): Promise<void> {
-  if (!mayStillChange(purchase, now)) return;
-  const end = isRunning(purchase, now) ? Date.parse(purchase.endsAt) : Infinity;
+async function scheduleReview(tx: Transaction, purchase: Purchase, now: Date): Promise<void> {
+  if (!isWithinRenewalWindow(purchase, now)) return;
+  const end = isSubscriptionActive(purchase, now) ? Date.parse(purchase.endsAt) : Infinity;
   const runAt = new Date(Math.min(end, now.getTime() + DAY_MS));
   const options = { runAt, maxAttempts: REVIEW_ATTEMPTS };
   await tx.jobs.add('reviewPurchase', { purchaseId: purchase.id }, options);

@@ -1,6 +1,6 @@
 import { purchaseRequestSchema, userSchema } from '@dayfarer/core/api';
 import type { Routes } from '../../common/http';
-import { describeUser } from '../accounts';
+import { readUserWithProgress } from '../accounts';
 import { recordReceipt } from './purchases';
 
 export const billingRoutes: Routes = (api, services) => {
@@ -16,7 +16,7 @@ export const billingRoutes: Routes = (api, services) => {
     },
     async ({ caller, body }) => {
       await recordReceipt(services, caller.id, body.receipt);
-      return describeUser(services, caller.id);
+      return readUserWithProgress(services, caller.id);
     }
   );
 };

@@ -12,7 +12,7 @@ export interface Purchase {
 export interface PurchaseStore {
   find(id: string): Promise<Purchase | undefined>;
   /** The one that ends last. */
-  longestOf(userId: string): Promise<Purchase | undefined>;
+  findLatestEnding(userId: string): Promise<Purchase | undefined>;
   /** Adds or replaces it. False, with nothing written, if another user has it. */
   save(purchase: Purchase): Promise<boolean>;
 }

@@ -2,7 +2,7 @@ import type { CalendarDate, ClockTime } from '@dayfarer/core/dates';
 import { memoize } from '../../common/memoize';
 import { DAY_MS, MINUTE_MS, utcOffsetIn } from '../../common/time';
 
-/** What a clock shows, counted in milliseconds as if it hung in UTC. */
+/** A local date and time without a zone, encoded as the epoch milliseconds of that time in UTC. */
 export type WallTime = number;
 
 export interface Zone {

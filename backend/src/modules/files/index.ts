@@ -1,3 +1,3 @@
 export type { FileContent, FileStore } from './fileStore';
 export { openFileStore } from './openFileStore';
-export { releaseFiles, removeUnusedFile, type StoredFile } from './removal';
+export { removeUnusedFile, scheduleFileRemoval, type StoredFile } from './removal';

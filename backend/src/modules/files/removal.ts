@@ -9,8 +9,8 @@ export interface StoredFile {
   remotePath: string;
 }
 
-/** Has the attachments' present files removed, once the transaction has let go of them. */
-export async function releaseFiles(
+/** Queues a `removeUnusedFile` job for each attachment's current `remotePath`. */
+export async function scheduleFileRemoval(
   tx: Transaction,
   attachments: readonly Pick<Attachment, keyof StoredFile>[]
 ): Promise<void> {

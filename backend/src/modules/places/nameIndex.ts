@@ -4,7 +4,7 @@ import { Table } from './table';
 
 const AFTER_EVERY_LETTER = '\uffff';
 const BEFORE_EVERY_LETTER = '\0';
-const ROWS_A_SIGNPOST = 16;
+const SPARSE_INDEX_INTERVAL = 16;
 const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
 /** Every spelling of every place, sorted so that those with one prefix lie together. */
@@ -13,19 +13,19 @@ class NameIndex {
   private readonly placeRow = this.table.integers('placeRow');
   private readonly role = this.table.integers('role');
   /** Some keys as ready strings, since decoding one costs far more than comparing it. */
-  private readonly signposts = Array.from(
-    { length: Math.ceil(this.table.size / ROWS_A_SIGNPOST) },
-    (_, index) => this.keyAt(index * ROWS_A_SIGNPOST)
+  private readonly sparseIndex = Array.from(
+    { length: Math.ceil(this.table.size / SPARSE_INDEX_INTERVAL) },
+    (_, index) => this.keyAt(index * SPARSE_INDEX_INTERVAL)
   );
 
   forEachStartingWith(
     prefix: string,
     visit: (placeRow: number, role: NameRole, isWhole: boolean) => void
   ): void {
-    const first = this.firstFrom(prefix);
+    const first = this.findLowerBound(prefix);
     if (!this.keyAt(first).startsWith(prefix)) return;
-    const wholeEnd = this.firstFrom(prefix + BEFORE_EVERY_LETTER);
-    const end = this.firstFrom(prefix + AFTER_EVERY_LETTER);
+    const wholeEnd = this.findLowerBound(prefix + BEFORE_EVERY_LETTER);
+    const end = this.findLowerBound(prefix + AFTER_EVERY_LETTER);
     for (let row = first; row < end; row++) {
       visit(this.placeRow(row), NAME_ROLES[this.role(row)] ?? 'other', row < wholeEnd);
     }
@@ -51,21 +51,21 @@ class NameIndex {
 
   private lettersAfter(prefix: string): string[] {
     const letters: string[] = [];
-    let key = this.keyAt(this.firstFrom(prefix + BEFORE_EVERY_LETTER));
+    let key = this.keyAt(this.findLowerBound(prefix + BEFORE_EVERY_LETTER));
     while (key.startsWith(prefix)) {
       const letter = key.charAt(prefix.length);
       letters.push(letter);
-      key = this.keyAt(this.firstFrom(prefix + letter + AFTER_EVERY_LETTER));
+      key = this.keyAt(this.findLowerBound(prefix + letter + AFTER_EVERY_LETTER));
     }
     return letters;
   }
 
-  private firstFrom(key: string): number {
-    const { signposts, table } = this;
-    const next = firstWhere(0, signposts.length, (index) => (signposts[index] ?? '') >= key);
-    const from = Math.max(0, (next - 1) * ROWS_A_SIGNPOST + 1);
-    const to = Math.min(table.size, next * ROWS_A_SIGNPOST);
-    return firstWhere(from, to, (row) => this.keyAt(row) >= key);
+  private findLowerBound(key: string): number {
+    const { sparseIndex, table } = this;
+    const next = binarySearch(0, sparseIndex.length, (index) => (sparseIndex[index] ?? '') >= key);
+    const from = Math.max(0, (next - 1) * SPARSE_INDEX_INTERVAL + 1);
+    const to = Math.min(table.size, next * SPARSE_INDEX_INTERVAL);
+    return binarySearch(from, to, (row) => this.keyAt(row) >= key);
   }
 
   private keyAt(row: number): string {
@@ -74,7 +74,7 @@ class NameIndex {
 }
 
 /** The first index from which `holds` is true, or `to` if there is none. */
-function firstWhere(from: number, to: number, holds: (index: number) => boolean): number {
+function binarySearch(from: number, to: number, holds: (index: number) => boolean): number {
   let low = from;
   let high = to;
   while (low < high) {

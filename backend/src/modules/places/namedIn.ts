@@ -1,7 +1,7 @@
 import { wordsOf } from '@dayfarer/core/text';
 import { gazetteer, type KnownPlace } from './gazetteer';
 import { nameIndex } from './nameIndex';
-import { readingsOf } from './readings';
+import { interpretQuery } from './interpretQuery';
 import { searchPlaces } from './search';
 
 /** The fame that a place needs to be believed, by how the text names it. */
@@ -76,7 +76,7 @@ function firstPlaceAmong(phrases: string[][], leastFame: number): KnownPlace | u
 
 function rowsNamed(phrase: string[]): number[] {
   const rows: number[] = [];
-  for (const { key, filters } of readingsOf(phrase)) {
+  for (const { key, filters } of interpretQuery(phrase)) {
     nameIndex().forEachStartingWith(key, (row, role, isWhole) => {
       const isName = isWhole && (role === 'own' || role === 'other');
       if (isName && filters.every((passes) => passes(row))) rows.push(row);

@@ -2,7 +2,7 @@ import { wordsOf } from '@dayfarer/core/text';
 import type { NameRole } from './format';
 import { gazetteer, type KnownPlace } from './gazetteer';
 import { nameIndex } from './nameIndex';
-import { readingsOf, type Reading } from './readings';
+import { interpretQuery, type Interpretation } from './interpretQuery';
 import { Shortlist } from './shortlist';
 
 const MAX_WORDS = 12;
@@ -48,7 +48,7 @@ function shorteningsOf(words: string[]): string[][] {
 
 function bestRows(words: string[], limit: number, { allowTypo }: { allowTypo: boolean }): number[] {
   const shortlist = new Shortlist(limit);
-  const readings = readingsOf(words);
+  const readings = interpretQuery(words);
   for (const reading of readings) addMatches(shortlist, reading);
   if (allowTypo && shortlist.bestScore < CONVINCING_SCORE) {
     for (const reading of readings.flatMap(correctionsOf)) addMatches(shortlist, reading);
@@ -56,13 +56,13 @@ function bestRows(words: string[], limit: number, { allowTypo }: { allowTypo: bo
   return shortlist.rows();
 }
 
-function correctionsOf(reading: Reading): Reading[] {
+function correctionsOf(reading: Interpretation): Interpretation[] {
   if (reading.key.length < MIN_LENGTH_FOR_TYPO) return [];
   const penalty = reading.penalty + TYPO_PENALTY;
   return [...nameIndex().correctionsOf(reading.key)].map((key) => ({ ...reading, key, penalty }));
 }
 
-function addMatches(shortlist: Shortlist, { key, filters, penalty }: Reading): void {
+function addMatches(shortlist: Shortlist, { key, filters, penalty }: Interpretation): void {
   const places = gazetteer();
   const bonus = Math.min(WHOLE_NAME_BONUS.most, WHOLE_NAME_BONUS.perLetter * key.length);
   nameIndex().forEachStartingWith(key, (row, role, isWhole) => {

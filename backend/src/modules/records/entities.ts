@@ -11,16 +11,16 @@ import {
   type Trip,
   type TripPartKind,
 } from '@dayfarer/core/records';
-import { ApiError, signedOut } from '../../common/errors';
+import { ApiError, createUnauthorizedError } from '../../common/errors';
 import type { Stores, Transaction } from '../../services';
 import { altersValues, saveRecords, syncRecordOf, tripKey } from './saving';
 import { restamp } from './stamps';
-import type { MergeableRecord, RecordKey, Room, SerializedRecord } from './store';
+import type { MergeableRecord, PageLimit, RecordKey, SerializedRecord } from './store';
 
 /** The kinds whose `Ref` tells their scope. */
 type LocatedKind = 'user' | 'trip' | TripPartKind;
 
-const PAGE: Room = { count: 1000, bytes: 1_000_000 };
+const PAGE: PageLimit = { count: 1000, bytes: 1_000_000 };
 
 /** A deleted record is returned too. */
 export async function readRecord<K extends LocatedKind>(
@@ -35,7 +35,7 @@ export async function readRecord<K extends LocatedKind>(
 /** The caller's account. Throws `unauthorized` if it has just been deleted. */
 export async function readAccount(stores: Stores, userId: string): Promise<Account> {
   const account = await readRecord(stores, 'user', { id: userId });
-  if (!account) throw signedOut();
+  if (!account) throw createUnauthorizedError();
   return account;
 }
 
@@ -45,12 +45,12 @@ export async function listRecords<K extends Kind>(
   kind: K,
   scopeId: string
 ): Promise<Entity<K>[]> {
-  const records = await stores.records.since(kind, [{ scopeId, after: 0 }]);
+  const records = await stores.records.listSince(kind, [{ scopeId, after: 0 }]);
   return records.map(parseEntity<K>).filter((entity: FieldValues) => !entity.deleted);
 }
 
 /** All of a scope's records of one kind, deleted ones too, for more than should be held at once. */
-export async function* recordPages<K extends Kind>(
+export async function* readRecordPages<K extends Kind>(
   stores: Stores,
   kind: K,
   scopeId: string
@@ -59,7 +59,11 @@ export async function* recordPages<K extends Kind>(
   const seen = new Set<string>();
   let after: number | undefined = 0;
   while (after !== undefined) {
-    const page: SerializedRecord[] = await stores.records.since(kind, [{ scopeId, after }], PAGE);
+    const page: SerializedRecord[] = await stores.records.listSince(
+      kind,
+      [{ scopeId, after }],
+      PAGE
+    );
     const entities = page.map(parseEntity<K>);
     yield entities.filter(({ id }) => !seen.has(id));
     for (const { id } of entities) seen.add(id);
@@ -97,19 +101,24 @@ export async function writeRecord<K extends LocatedKind>(
   const [stored] = await tx.records.find(kind, [key]);
   if (stored && !altersValues(stored.fields, fields)) return;
   const record = stored
-    ? overwritten(stored, fields, now)
-    : created(key, fields, scope.ownerId, now);
+    ? overwriteRecord(stored, fields, now)
+    : createServerRecord(key, fields, scope.ownerId, now);
   const errors = checkRecord(kind, record.fields);
   if (errors) throw new Error(`The server wrote a faulty ${kind}: ${JSON.stringify(errors)}`);
   await saveRecords(tx, [scope], [record]);
 }
 
-function created(key: RecordKey, given: FieldValues, userId: string, now: Date): MergeableRecord {
+function createServerRecord(
+  key: RecordKey,
+  given: FieldValues,
+  userId: string,
+  now: Date
+): MergeableRecord {
   const fields = newRecord(key.kind, given, { userId, stamp: now.toISOString() });
   return { ...key, fields, history: { stamps: [] } };
 }
 
-function overwritten(stored: MergeableRecord, given: FieldValues, now: Date): MergeableRecord {
+function overwriteRecord(stored: MergeableRecord, given: FieldValues, now: Date): MergeableRecord {
   const at = Math.max(now.getTime(), Date.parse(String(stored.fields.updatedAt)));
   return {
     ...stored,

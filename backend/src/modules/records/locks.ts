@@ -1,4 +1,4 @@
-import { signedOut } from '../../common/errors';
+import { createUnauthorizedError } from '../../common/errors';
 import type { Transaction } from '../../services';
 import { tripIdsOf } from './entities';
 import type { Scope } from './store';
@@ -18,12 +18,12 @@ export async function lockScopes(
     userId ? tx.scopes.lock('user', [userId]) : [],
     tripIds.length > 0 ? tx.scopes.lock('trip', tripIds) : [],
   ]);
-  if (userId && own.every((scope) => scope.closed)) throw signedOut();
+  if (userId && own.every((scope) => scope.closed)) throw createUnauthorizedError();
   return [...own, ...trips];
 }
 
 /** Locks a user's scope and all of their trips. Joining a trip takes the user's lock too. */
-export async function lockAccount(
+export async function lockUserAndTrips(
   tx: Transaction,
   userId: string,
   otherTripIds: readonly string[] = []

@@ -2,32 +2,32 @@ import type { Kind } from '@dayfarer/core/records';
 import { batchCalls } from '../../common/batching';
 import type { Database } from '../../common/postgres/database';
 import { RECORD_SQL } from './recordSql';
-import type { RecordStore, Room, SerializedRecord, VersionRange } from './store';
+import type { PageLimit, RecordStore, SerializedRecord, VersionRange } from './store';
 
-const UNLIMITED: Room = { count: Number.MAX_SAFE_INTEGER, bytes: Number.MAX_SAFE_INTEGER };
+const UNLIMITED: PageLimit = { count: Number.MAX_SAFE_INTEGER, bytes: Number.MAX_SAFE_INTEGER };
 /** A read that may be larger runs alone, so that it delays no other. */
 const MAX_BATCHED_RECORDS = 20;
 
 interface PageRequest {
   ranges: readonly VersionRange[];
-  room: Room;
+  pageLimit: PageLimit;
 }
 
 type PageReader = (request: PageRequest) => Promise<SerializedRecord[]>;
 type PageRow = Omit<SerializedRecord, 'kind'> & { requestIndex: number };
 
 /** Simultaneous small reads of one kind share a statement. */
-export function createPageReader(db: Database): RecordStore['since'] {
+export function createPageReader(db: Database): RecordStore['listSince'] {
   const batchedReaders: Partial<Record<Kind, PageReader>> = {};
-  return async (kind, ranges, room = UNLIMITED) => {
+  return async (kind, ranges, pageLimit = UNLIMITED) => {
     if (estimateRecordCount(ranges) > MAX_BATCHED_RECORDS) {
-      const [page = []] = await readPages(db, kind, [{ ranges, room }]);
+      const [page = []] = await readPages(db, kind, [{ ranges, pageLimit }]);
       return page;
     }
     const readInBatch = (batchedReaders[kind] ??= batchCalls((requests) =>
       readPages(db, kind, requests)
     ));
-    return readInBatch({ ranges, room });
+    return readInBatch({ ranges, pageLimit });
   };
 }
 
@@ -40,12 +40,12 @@ async function readPages(
   kind: Kind,
   requests: readonly PageRequest[]
 ): Promise<SerializedRecord[][]> {
-  const parameters = requests.map(({ ranges, room }, index) => ({
+  const parameters = requests.map(({ ranges, pageLimit }, index) => ({
     index,
     scope_ids: ranges.map((range) => range.scopeId),
     after_versions: ranges.map((range) => range.after),
-    max_count: room.count,
-    max_bytes: room.bytes,
+    max_count: pageLimit.count,
+    max_bytes: pageLimit.bytes,
   }));
   const rows = await db.rows<PageRow>(RECORD_SQL[kind].since, [JSON.stringify(parameters)]);
 

@@ -23,7 +23,7 @@ export function createPostgresRecordStore(db: Database): RecordStore {
       }));
     },
 
-    since: createPageReader(db),
+    listSince: createPageReader(db),
 
     async findErasable(kind, cutoff, limit) {
       const rows = await db.rows<Row<never>>(RECORD_SQL[kind].findErasable, [cutoff, limit]);

@@ -7,7 +7,7 @@ import type { MergeableRecord, RecordKey, Scope, StoredRecord } from './store';
 
 const RECORDS_PER_STATEMENT = 100;
 
-export function keyText({ kind, scopeId, id }: RecordKey): string {
+export function serializeKey({ kind, scopeId, id }: RecordKey): string {
   return `${kind}/${scopeId}/${id}`;
 }
 
@@ -40,7 +40,7 @@ export async function saveRecords(
     const last = versions.get(scopeId);
     if (last === undefined) throw new Error(`Scope ${scopeId} is written without being locked.`);
     versions.set(scopeId, last + 1);
-    tx.announce(scopeId);
+    tx.notifyScopeChanged(scopeId);
     const jsonBytes = Buffer.byteLength(JSON.stringify(syncRecordOf(record))) + ','.length;
     return { kind, scopeId, id, fields, history, version: last + 1, jsonBytes };
   }
@@ -56,7 +56,7 @@ export async function saveRecords(
 
 function splitIntoStatements(records: readonly MergeableRecord[]): [Kind, MergeableRecord[]][] {
   const batches: [Kind, MergeableRecord[]][] = [];
-  for (const [kind, ofKind] of byKind(records)) {
+  for (const [kind, ofKind] of groupByKind(records)) {
     for (let start = 0; start < ofKind.length; start += RECORDS_PER_STATEMENT) {
       batches.push([kind, ofKind.slice(start, start + RECORDS_PER_STATEMENT)]);
     }
@@ -65,7 +65,7 @@ function splitIntoStatements(records: readonly MergeableRecord[]): [Kind, Mergea
 }
 
 /** Each kind that occurs, after the kinds that it refers to. */
-export function byKind<Item extends RecordKey>(items: readonly Item[]): [Kind, Item[]][] {
+export function groupByKind<Item extends RecordKey>(items: readonly Item[]): [Kind, Item[]][] {
   return KIND_NAMES.flatMap((kind) => {
     const ofKind = items.filter((item) => item.kind === kind);
     return ofKind.length > 0 ? [[kind, ofKind]] : [];

@@ -45,7 +45,7 @@ export interface VersionRange {
   latest?: number;
 }
 
-export interface Room {
+export interface PageLimit {
   count: number;
   bytes: number;
 }
@@ -55,10 +55,14 @@ export interface RecordStore {
   /** Those of the records that exist. */
   find(kind: Kind, keys: readonly RecordKey[]): Promise<MergeableRecord[]>;
   /**
-   * Records in the order of `ranges`, then of version. Given `room`, it ends with the first record
+   * Records in the order of `ranges`, then of version. Given `pageLimit`, it ends with the first record
    * that does not fit, so that the caller can tell that there are more.
    */
-  since(kind: Kind, ranges: readonly VersionRange[], room?: Room): Promise<SerializedRecord[]>;
+  listSince(
+    kind: Kind,
+    ranges: readonly VersionRange[],
+    pageLimit?: PageLimit
+  ): Promise<SerializedRecord[]>;
   /** Deleted records that are not yet erased and whose `updatedAt` is before `cutoff`. */
   findErasable(kind: Kind, cutoff: string, limit: number): Promise<RecordKey[]>;
   /** Writes whole records, each at most once, and raises their scopes' versions to theirs. */

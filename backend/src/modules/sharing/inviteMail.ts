@@ -1,7 +1,7 @@
 import type { ReceivedInvite } from '@dayfarer/core/api';
 import { onOneLine, type Mail } from '../../common/mail';
 import type { Services } from '../../services';
-import { describeInvite } from './answering';
+import { describeInvite } from './receivedInvites';
 
 const DATES = new Intl.DateTimeFormat('en', { dateStyle: 'long', timeZone: 'UTC' });
 

@@ -2,8 +2,8 @@ import { inviteRequestSchema, inviteSchema, receivedInviteSchema } from '@dayfar
 import { idSchema } from '@dayfarer/core/records';
 import { z } from 'zod';
 import { NO_CONTENT, type Routes } from '../../common/http';
-import { acceptInvite, listReceivedInvites, withdrawInvite } from './answering';
-import { createInvite, listSentInvites } from './inviting';
+import { acceptInvite, listReceivedInvites, withdrawInvite } from './receivedInvites';
+import { createInvite, listSentInvites } from './sentInvites';
 import { endMembership } from './members';
 
 const tripParams = z.object({ tripId: idSchema });

@@ -1,8 +1,8 @@
 import type { Transaction } from '../../services';
 import {
-  byKind,
-  keyText,
+  groupByKind,
   saveRecords,
+  serializeKey,
   type MergeableRecord,
   type RecordKey,
   type Scope,
@@ -20,24 +20,26 @@ export class Draft {
 
   /** The locks have been asked for already, so the reads queue behind them in one round trip. */
   async load(locking: Scope[] | Promise<Scope[]>, keys: readonly RecordKey[]): Promise<void> {
-    const distinct = [...new Map(keys.map((key) => [keyText(key), key])).values()];
-    const reading = byKind(distinct).map(([kind, ofKind]) => this.tx.records.find(kind, ofKind));
+    const distinct = [...new Map(keys.map((key) => [serializeKey(key), key])).values()];
+    const reading = groupByKind(distinct).map(([kind, ofKind]) =>
+      this.tx.records.find(kind, ofKind)
+    );
     const [locked, ...found] = await Promise.all([locking, ...reading]);
     this.locked = locked;
     // A trip that was made between the locks and the reads is not locked, and must not be seen.
     for (const record of found.flat()) {
-      if (this.scope(record.scopeId)) this.stored.set(keyText(record), record);
+      if (this.scope(record.scopeId)) this.stored.set(serializeKey(record), record);
     }
   }
 
   get(key: RecordKey): MergeableRecord | undefined {
     if (this.deletedTripIds.has(key.scopeId)) return undefined;
-    const text = keyText(key);
+    const text = serializeKey(key);
     return this.changed.get(text) ?? this.stored.get(text);
   }
 
   put(record: MergeableRecord): void {
-    this.changed.set(keyText(record), record);
+    this.changed.set(serializeKey(record), record);
   }
 
   changedOf(kind: RecordKey['kind']): MergeableRecord[] {
@@ -54,7 +56,7 @@ export class Draft {
     this.locked.push({ id, ownerId, version: 0, closed: false });
     this.createdTripIds.add(id);
     // The owner's other devices are not yet waiting on the trip itself.
-    this.tx.announce(ownerId);
+    this.tx.notifyScopeChanged(ownerId);
     return true;
   }
 

@@ -1,11 +1,11 @@
 import { changeSchema, MAX_CLOCK_LEAD_MS, type Change, type Problem } from '@dayfarer/core/api';
 import { isTripPart, parseFields, tripScopeOf, type FieldValues } from '@dayfarer/core/records';
-import { ApiError, invalidFields } from '../../common/errors';
+import { ApiError, createValidationProblem } from '../../common/errors';
 import type { RecordKey } from '../records';
 
-/** A change that is sound by itself, before it is held against what is stored. */
+/** A change that passed schema validation, and is not yet checked against the stored record. */
 export interface Edit extends RecordKey {
-  /** Its place in the push. */
+  /** Its index in the push's `changes`. */
   index: number;
   /** The author. */
   userId: string;
@@ -25,7 +25,7 @@ export function readChange(
   const { data: change, error } = changeSchema.safeParse(given);
   if (error) {
     const faults = error.issues.map(({ path, message }) => [path[0] ?? 'change', message]);
-    return invalidFields(Object.fromEntries(faults));
+    return createValidationProblem(Object.fromEntries(faults));
   }
 
   const { kind, id, updatedAt: stamp } = change;
@@ -36,10 +36,10 @@ export function readChange(
     });
   }
 
-  const misplaced = checkPlace(change, userId);
-  if (misplaced) return misplaced;
+  const scopeProblem = checkScope(change, userId);
+  if (scopeProblem) return scopeProblem;
   const fields = parseFields(kind, change.fields);
-  if (!fields.ok) return invalidFields(fields.errors);
+  if (!fields.ok) return createValidationProblem(fields.errors);
   return {
     index,
     userId,
@@ -56,10 +56,11 @@ export function deletesTrip({ kind, fields }: Edit): boolean {
   return kind === 'trip' && fields.deleted === true;
 }
 
-function checkPlace({ kind, id, tripId }: Change, userId: string): Problem | null {
-  if (isTripPart(kind)) return tripId ? null : invalidFields({ tripId: 'This is required.' });
+function checkScope({ kind, id, tripId }: Change, userId: string): Problem | null {
+  if (isTripPart(kind))
+    return tripId ? null : createValidationProblem({ tripId: 'This is required.' });
   if (tripId && (kind !== 'trip' || tripId !== id)) {
-    return invalidFields({ tripId: 'This kind of record is not inside a trip.' });
+    return createValidationProblem({ tripId: 'This kind of record is not inside a trip.' });
   }
   if (kind === 'user' && id !== userId) {
     return { code: 'not_found', message: 'This is not your account.' };

@@ -24,7 +24,7 @@ export async function heldPull(
         wake = resolve;
       });
       const { answer, hasPriority } = await pull(services, userId, cursor);
-      if (isLastRead || !hasPriority || hasNews(answer)) return answer;
+      if (isLastRead || !hasPriority || hasChanges(answer)) return answer;
       await woken;
     }
   } finally {
@@ -32,6 +32,6 @@ export async function heldPull(
   }
 }
 
-function hasNews({ records, removedTripIds, more }: SerializedPullAnswer): boolean {
+function hasChanges({ records, removedTripIds, more }: SerializedPullAnswer): boolean {
   return records.length > 0 || removedTripIds.length > 0 || more;
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@dayfarer/core/limits';
 import { KIND_NAMES, type Kind } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
-import type { RecordStore, Room, ScopeHead, SerializedRecord, VersionRange } from '../records';
+import type { PageLimit, RecordStore, ScopeHead, SerializedRecord, VersionRange } from '../records';
 import type { Cursor } from './cursor';
 
 const RECORDS_PER_PAGE = 2500;
@@ -31,7 +31,7 @@ export async function readPage(
 ): Promise<Page> {
   const passes = passesFrom(from, heads);
   const records: SerializedRecord[] = [];
-  const room: Room = {
+  const remaining: PageLimit = {
     count: RECORDS_PER_PAGE,
     bytes:
       LIMITS.pullBytes - ENVELOPE_BYTES - BYTES_PER_SCOPE * (heads.length + from.scopes.length),
@@ -40,14 +40,14 @@ export async function readPage(
   for (const kind of KIND_NAMES.slice(from.last ? KIND_NAMES.indexOf(from.last.kind) : 0)) {
     const ranges = unreadRanges(kind, passes, from.last);
     if (ranges.length === 0) continue;
-    for (const record of await store.since(kind, ranges, room)) {
+    for (const record of await store.listSince(kind, ranges, remaining)) {
       const last = records.at(-1);
-      if (last && (room.count === 0 || record.jsonBytes > room.bytes)) {
+      if (last && (remaining.count === 0 || record.jsonBytes > remaining.bytes)) {
         return { records, next: pausedAt(last, passes), more: true };
       }
       records.push(record);
-      room.count -= 1;
-      room.bytes = Math.max(0, room.bytes - record.jsonBytes);
+      remaining.count -= 1;
+      remaining.bytes = Math.max(0, remaining.bytes - record.jsonBytes);
     }
   }
   return {

@@ -1,5 +1,5 @@
 import type { PullAnswer } from '@dayfarer/core/api';
-import { signedOut } from '../../common/errors';
+import { createUnauthorizedError } from '../../common/errors';
 import type { Services } from '../../services';
 import type { SerializedRecord, VisibleScopes } from '../records';
 import { encodeCursor, type Cursor } from './cursor';
@@ -21,10 +21,10 @@ export async function pull(
   cursor: Cursor | null
 ): Promise<Pulled> {
   const visible = await visibleScopes(services, userId);
-  const reset = cursor !== null && !fits(cursor, visible, userId);
+  const reset = cursor !== null && !isCursorValid(cursor, visible, userId);
   const from = cursor && !reset ? cursor : { scopes: [] };
   const { records, next, more } = await readPage(services.stores.records, visible.heads, from);
-  if (await reachesPastMembership(services, userId, visible, records)) {
+  if (await containsRevokedRecords(services, userId, visible, records)) {
     return pull(services, userId, cursor);
   }
 
@@ -52,12 +52,12 @@ export function hasPriority({ heads }: VisibleScopes): boolean {
 
 export async function visibleScopes({ stores }: Services, userId: string): Promise<VisibleScopes> {
   const visible = await stores.scopes.visibleTo(userId);
-  if (!visible) throw signedOut();
+  if (!visible) throw createUnauthorizedError();
   return visible;
 }
 
 /** A cursor ahead of the database shows a restore, even if nobody renewed the epoch. */
-function fits({ epoch, scopes }: Cursor, visible: VisibleScopes, userId: string): boolean {
+function isCursorValid({ epoch, scopes }: Cursor, visible: VisibleScopes, userId: string): boolean {
   const versions = versionsOf(visible);
   return (
     epoch === visible.epoch &&
@@ -73,7 +73,7 @@ async function selectDeletedTripIds({ stores }: Services, tripIds: string[]): Pr
 }
 
 /** Whether the page holds something that was written to a trip after the user had lost it. */
-async function reachesPastMembership(
+async function containsRevokedRecords(
   services: Services,
   userId: string,
   visible: VisibleScopes,

@@ -1,8 +1,8 @@
 import type { PushAnswer, Refusal } from '@dayfarer/core/api';
 import { definitionOf, type Attachment, type Fields } from '@dayfarer/core/records';
 import type { Services, Transaction } from '../../services';
-import { releaseFiles } from '../files';
-import { lockAccount, lockScopes, tripKey } from '../records';
+import { scheduleFileRemoval } from '../files';
+import { lockScopes, lockUserAndTrips, tripKey } from '../records';
 import { alignTripsWithAccount, deleteTrip } from '../trips';
 import { Draft } from './draft';
 import { deletesTrip, readChange, type Edit } from './edits';
@@ -52,9 +52,9 @@ async function applyEdits(
   }
 
   await draft.save();
-  await releaseFiles(tx, deletedAttachments(draft));
+  await scheduleFileRemoval(tx, deletedAttachments(draft));
   for (const tripId of draft.deletedTripIds) await deleteTrip(tx, tripId);
-  if (edits.some(reachesOtherTrips)) await alignTripsWithAccount(tx, userId, now);
+  if (edits.some(affectsAllTrips)) await alignTripsWithAccount(tx, userId, now);
   return refused.map(({ refusal }) => refusal);
 }
 
@@ -64,8 +64,8 @@ async function openDraft(tx: Transaction, userId: string, edits: readonly Edit[]
   const keys = [...tripIds.map(tripKey), ...edits.flatMap(listRequiredKeys)];
   // A new trip is counted against the free limit under its owner's lock.
   const needsOwnScope = edits.some((edit) => edit.kind === 'trip' || !isInTrip(edit));
-  const locking = edits.some(reachesOtherTrips)
-    ? await lockAccount(tx, userId, tripIds)
+  const locking = edits.some(affectsAllTrips)
+    ? await lockUserAndTrips(tx, userId, tripIds)
     : lockScopes(tx, { userId: needsOwnScope ? userId : undefined, tripIds });
 
   const draft = new Draft(tx);
@@ -88,6 +88,6 @@ function isInTrip({ kind }: Edit): boolean {
   return definitionOf(kind).scope === 'trip';
 }
 
-function reachesOtherTrips(edit: Edit): boolean {
+function affectsAllTrips(edit: Edit): boolean {
   return deletesTrip(edit) || (edit.kind === 'user' && 'displayName' in edit.fields);
 }

@@ -7,7 +7,7 @@ import {
   type FieldValues,
   type Kind,
 } from '@dayfarer/core/records';
-import { invalidFields } from '../../common/errors';
+import { createValidationProblem } from '../../common/errors';
 import {
   altersValues,
   DELETED_RECORD_RETENTION_DAYS,
@@ -50,7 +50,7 @@ export function editRecord(draft: Draft, given: Edit, trip?: Fields<'trip'>): Pr
     checkRecord(edit.kind, merged.fields) ??
     checkReferences(draft, merged, stored) ??
     (stored && checkUpdate?.(edit, stored, merged));
-  if (errors) return invalidFields(errors);
+  if (errors) return createValidationProblem(errors);
   if (merged.history.erased) return editErasedRecord(draft, merged, edit);
   draft.put(merged);
   return null;

@@ -9,7 +9,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import type { Api, Routes } from '../../common/http';
 import { authenticate } from '../auth';
-import { Backlog } from './backlog';
+import { LoadShedder } from './loadShedder';
 import { decodeCursor } from './cursor';
 import { createGroupCommit } from './groupCommit';
 import { heldPull } from './heldPull';
@@ -17,8 +17,8 @@ import { pull, stringifyPullAnswer, type SerializedPullAnswer } from './pull';
 import { push } from './push';
 
 export const syncRoutes: Routes = (api, services) => {
-  const holdLimit = limitHolds(api, services.settings.holdMs);
-  const backlog = new Backlog(services);
+  const createHoldSignal = createHoldSignalFactory(api, services.settings.holdMs);
+  const loadShedder = new LoadShedder(services);
   const tryGroupCommit = createGroupCommit(services);
   // Records were checked on their way in, so here the answers' schemas only describe.
   api.setSerializerCompiler(() => JSON.stringify);
@@ -33,7 +33,7 @@ export const syncRoutes: Routes = (api, services) => {
       },
     },
     ({ caller, body }) =>
-      backlog.run(caller.id, () => push(services, caller.id, body.changes, tryGroupCommit))
+      loadShedder.run(caller.id, () => push(services, caller.id, body.changes, tryGroupCommit))
   );
 
   api.post(
@@ -48,12 +48,14 @@ export const syncRoutes: Routes = (api, services) => {
     async ({ caller, body, headers }, reply) => {
       const cursor = body.cursor === null ? null : decodeCursor(body.cursor);
       if (!body.wait || !cursor) {
-        const { answer } = await backlog.run(caller.id, () => pull(services, caller.id, cursor));
+        const { answer } = await loadShedder.run(caller.id, () =>
+          pull(services, caller.id, cursor)
+        );
         return sendPullAnswer(reply, answer);
       }
 
-      await backlog.admit(caller.id);
-      const answer = await heldPull(services, caller.id, cursor, holdLimit(reply));
+      await loadShedder.admit(caller.id);
+      const answer = await heldPull(services, caller.id, cursor, createHoldSignal(reply));
       // The device may have signed out while it waited.
       if (answer.records.length > 0) await authenticate(services, headers.authorization);
       return sendPullAnswer(reply, answer);
@@ -66,7 +68,10 @@ function sendPullAnswer(reply: FastifyReply, answer: SerializedPullAnswer): Fast
 }
 
 /** Makes signals that abort when the time is up, the device hangs up or the server closes. */
-function limitHolds(api: Api, holdMs = MAX_WAIT_MS): (reply: FastifyReply) => AbortSignal {
+function createHoldSignalFactory(
+  api: Api,
+  holdMs = MAX_WAIT_MS
+): (reply: FastifyReply) => AbortSignal {
   const holds = new Set<AbortController>();
   let isClosing = false;
   api.addHook('preClose', async () => {

@@ -2,9 +2,9 @@ import type { Problem } from '@dayfarer/core/api';
 import { LIMITS } from '@dayfarer/core/limits';
 import { tripsOwnedBy } from '@dayfarer/core/premium';
 import { checkRecord, type Fields } from '@dayfarer/core/records';
-import { invalidFields } from '../../common/errors';
+import { createValidationProblem } from '../../common/errors';
 import { listTrips, readAccount, tripKey } from '../records';
-import { memberTraveller, TRIP_NOT_FOUND } from '../trips';
+import { toTravellerFields, TRIP_NOT_FOUND } from '../trips';
 import type { Draft } from './draft';
 import { deletesTrip, type Edit } from './edits';
 import { createRecord } from './merge';
@@ -40,7 +40,7 @@ async function createTrip(draft: Draft, edit: Edit): Promise<Problem | null> {
   const fields = { ...edit.fields, ownerIsPremium: owner.isPremium };
   const trip = createRecord({ ...edit, fields }, { userId });
   const errors = checkRecord('trip', trip.fields);
-  if (errors) return deletesTrip(edit) ? TRIP_NOT_FOUND : invalidFields(errors);
+  if (errors) return deletesTrip(edit) ? TRIP_NOT_FOUND : createValidationProblem(errors);
 
   const needsRoom = !owner.isPremium && !deletesTrip(edit);
   if (needsRoom && (await countOwnedTrips(draft, userId)) >= LIMITS.freeTrips) return TRIP_LIMIT;
@@ -50,7 +50,7 @@ async function createTrip(draft: Draft, edit: Edit): Promise<Problem | null> {
     ...edit,
     kind: 'traveller',
     id: userId,
-    fields: memberTraveller(owner),
+    fields: toTravellerFields(owner),
   };
   draft.put(trip);
   draft.put(createRecord(traveller, { userId }));

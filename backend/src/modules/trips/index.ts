@@ -3,6 +3,6 @@ export {
   addMember,
   alignTripsWithAccount,
   deleteTrip,
-  memberTraveller,
   removeMember,
+  toTravellerFields,
 } from './service';

@@ -2,12 +2,12 @@ import { tripsOwnedBy } from '@dayfarer/core/premium';
 import type { Account, Fields, Trip } from '@dayfarer/core/records';
 import { getLocalDate } from '../../common/time';
 import type { Transaction } from '../../services';
-import { releaseFiles } from '../files';
+import { scheduleFileRemoval } from '../files';
 import { listRecords, listTrips, readAccount, writeRecord } from '../records';
 import { tripsOverLimit } from './lapse';
 
 /** How an account appears among a trip's people. */
-export function memberTraveller({ displayName }: Account): Partial<Fields<'traveller'>> {
+export function toTravellerFields({ displayName }: Account): Partial<Fields<'traveller'>> {
   return { name: displayName, role: 'member', deleted: false };
 }
 
@@ -24,10 +24,10 @@ export async function addMember(
     tx,
     'traveller',
     { id: member.id, tripId: trip.id },
-    memberTraveller(member),
+    toTravellerFields(member),
     now
   );
-  tx.announce(member.id);
+  tx.notifyScopeChanged(member.id);
 }
 
 /** What they paid and owe stays, under their name. The caller has locked `trip` and read it since. */
@@ -45,14 +45,14 @@ export async function removeMember(
 
 /** Final: every trip that goes, goes through here. The caller has locked it. */
 export async function deleteTrip(tx: Transaction, tripId: string): Promise<void> {
-  await releaseFiles(tx, await listRecords(tx, 'attachment', tripId));
+  await scheduleFileRemoval(tx, await listRecords(tx, 'attachment', tripId));
   await tx.scopes.close(tripId);
-  tx.announce(tripId);
+  tx.notifyScopeChanged(tripId);
 }
 
 /**
- * Brings up to date all that a user's trips take from their account. It runs, under `lockAccount`,
- * after the account's name or plan has changed and after one of its trips was deleted.
+ * Updates the traveller name, `ownerIsPremium` and `readOnly` in a user's trips. Call it under
+ * `lockUserAndTrips`, after the account's name or plan changes or one of its trips is deleted.
  */
 export async function alignTripsWithAccount(
   tx: Transaction,
@@ -60,7 +60,7 @@ export async function alignTripsWithAccount(
   now: Date
 ): Promise<void> {
   const account = await readAccount(tx, userId);
-  const traveller = memberTraveller(account);
+  const traveller = toTravellerFields(account);
   const trips = await listTrips(tx, userId);
   for (const trip of trips) {
     await writeRecord(tx, 'traveller', { id: userId, tripId: trip.id }, traveller, now);

@@ -8,19 +8,19 @@ import { fundsOf, pricingFor } from './costs/funds';
 import { frameDays } from './days/frames';
 import { findAlternatives } from './output/alternatives';
 import { assembleBudget, assembleDays } from './output/assemble';
-import { faultsIn } from './output/checkPlan';
+import { findViolations } from './output/checkPlan';
 import { budgetNotices, getShortfallNotices, pricingNotices, stopNotices } from './output/notices';
 import { getSeasonNotices } from './output/seasonNotices';
-import { chooseCandidates } from './stops/candidates';
+import { generateCandidatePools } from './stops/candidates';
 import { groupIntoDays } from './stops/groupIntoDays';
 import type {
   Candidate,
   DayFrame,
   DayPlan,
   LocatedTown,
-  Noted,
   ProposedSight,
   Town,
+  WithNotices,
 } from './types';
 import { resolveDestinations } from './where/destinations';
 import { isLocated } from './where/towns';
@@ -32,7 +32,7 @@ interface PlannerHooks {
   /** Called between steps. Throwing from it stops the work. */
   onProgress?(share: number): Promise<void> | void;
   /** Suggests sights for towns that the guide does not cover. */
-  proposeSights?(towns: LocatedTown[]): Promise<Noted<Map<Town, ProposedSight[]>>>;
+  proposeSights?(towns: LocatedTown[]): Promise<WithNotices<Map<Town, ProposedSight[]>>>;
 }
 
 /** The same trip and parameters give the same plan. Other requests are served between its steps. */
@@ -55,7 +55,7 @@ export async function buildItinerary(
   );
   const sources = { days: route.value, items, parameters, proposals: proposed?.value ?? new Map() };
   const pools = new Map<Town, Candidate[]>();
-  for (const [town, candidates] of chooseCandidates(towns, sources)) {
+  for (const [town, candidates] of generateCandidatePools(towns, sources)) {
     pools.set(town, candidates);
     await pause(PROGRESS.daysBegun);
   }
@@ -83,7 +83,7 @@ export async function buildItinerary(
       ...pricingNotices(pricing, snapshot.trip.currency),
     ],
   };
-  const faults = faultsIn(plan, snapshot);
+  const faults = findViolations(plan, snapshot);
   if (faults.length > 0) throw new Error(`The plan failed its check: ${faults.join('; ')}`);
   return plan;
 }

@@ -1,4 +1,4 @@
 export { buildItinerary } from './buildItinerary';
-export type { LocatedTown, Noted, ProposedSight, Town } from './types';
+export type { LocatedTown, ProposedSight, Town, WithNotices } from './types';
 export { tourOf } from './where/tour';
 export { townsOfArea } from './where/towns';

@@ -3,7 +3,7 @@ import type { Span } from './types';
 
 export const DAY_MIN = 24 * 60;
 
-export function clock(hours: number, minutes = 0): number {
+export function toMinutes(hours: number, minutes = 0): number {
   return hours * 60 + minutes;
 }
 
@@ -11,7 +11,7 @@ export function roundUp(value: number, step: number): number {
   return Math.ceil(value / step) * step;
 }
 
-export function overlaps(a: Span, b: Span): boolean {
+export function spansOverlap(a: Span, b: Span): boolean {
   return a.start < b.end && b.start < a.end;
 }
 

@@ -143,7 +143,7 @@ export interface DayPlan {
 }
 
 /** A stage's outcome, with what the user should be told about it. */
-export interface Noted<Value> {
+export interface WithNotices<Value> {
   value: Value;
   notices: string[];
 }

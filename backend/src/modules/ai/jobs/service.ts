@@ -10,7 +10,7 @@ import { requireTrip } from '../../trips';
 import { isOverdue, TIMED_OUT } from './deadline';
 import { isFinished, type StoredAiJob } from './store';
 
-const JOBS_AN_ACCOUNT: Quota = {
+const AI_JOB_QUOTA: Quota = {
   name: 'ai-jobs',
   max: 60,
   windowMs: 60 * MINUTE_MS,
@@ -26,7 +26,7 @@ export function startAiJob(
   return services.transaction(async (tx) => {
     await lockScopes(tx, { userId, tripIds: [request.tripId] });
     await requireAiAccess(tx, userId, request.tripId);
-    await spendQuota(tx, JOBS_AN_ACCOUNT, userId, now);
+    await spendQuota(tx, AI_JOB_QUOTA, userId, now);
 
     const job: StoredAiJob = {
       ...request,
@@ -45,7 +45,7 @@ export function startAiJob(
       { aiJobId: job.id },
       { runAt: new Date(now.getTime() + DAY_MS) }
     );
-    return describe(job);
+    return toAiJob(job);
   });
 }
 
@@ -56,11 +56,11 @@ export async function readAiJob(
 ): Promise<AiJob> {
   const job = await requireJob(stores, id);
   await requireAiAccess(stores, userId, job.tripId);
-  if (isFinished(job) || !isOverdue(job, clock())) return describe(job);
+  if (isFinished(job) || !isOverdue(job, clock())) return toAiJob(job);
 
   // Its server may have died, so whoever asks first ends it.
   await stores.aiJobs.updateUnfinished(id, TIMED_OUT);
-  return describe(await requireJob(stores, id));
+  return toAiJob(await requireJob(stores, id));
 }
 
 async function requireJob(stores: Stores, id: string): Promise<StoredAiJob> {
@@ -80,6 +80,6 @@ async function requireAiAccess(stores: Stores, userId: string, tripId: string): 
   if (problem) throw new ApiError(problem.code, problem.message);
 }
 
-function describe({ id, tripId, kind, status, progress, result, error }: StoredAiJob): AiJob {
+function toAiJob({ id, tripId, kind, status, progress, result, error }: StoredAiJob): AiJob {
   return { id, tripId, kind, status, progress, result, error } as AiJob;
 }

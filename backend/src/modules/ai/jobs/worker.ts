@@ -5,7 +5,7 @@ import { isOverdue, TIMED_OUT } from './deadline';
 import { isFinished, type AiJobState, type StoredAiJob } from './store';
 
 const STORED_PROGRESS_STEP = 0.1;
-const BROKE: Partial<AiJobState> = {
+const FAILED: Partial<AiJobState> = {
   status: 'failed',
   error: 'Something went wrong, and nothing was added. Try again.',
 };
@@ -20,9 +20,9 @@ export async function runAiJob(services: Services, { aiJobId }: Payload): Promis
   if (!job || isFinished(job)) return;
 
   await aiJobs.updateUnfinished(job.id, { status: 'running' });
-  const outcome = await work(services, job).catch((err: unknown) => {
+  const outcome = await executeJob(services, job).catch((err: unknown) => {
     services.logger.error({ err, aiJobId, kind: job.kind }, 'an AI job failed');
-    return BROKE;
+    return FAILED;
   });
   await aiJobs.updateUnfinished(job.id, isOverdue(job, services.clock()) ? TIMED_OUT : outcome);
 }
@@ -31,14 +31,14 @@ export function removeAiJob({ stores }: Services, { aiJobId }: Payload): Promise
   return stores.aiJobs.remove(aiJobId);
 }
 
-async function work(services: Services, job: StoredAiJob): Promise<Partial<AiJobState>> {
-  const onProgress = progressKeeper(services, job);
+async function executeJob(services: Services, job: StoredAiJob): Promise<Partial<AiJobState>> {
+  const onProgress = createProgressReporter(services, job);
   await onProgress(0);
   const snapshot = await readTripSnapshot(services.stores, job, services.clock());
   return { status: 'done', progress: 1, result: await services.ai.run(job, snapshot, onProgress) };
 }
 
-function progressKeeper({ stores, clock }: Services, job: StoredAiJob): OnProgress {
+function createProgressReporter({ stores, clock }: Services, job: StoredAiJob): OnProgress {
   let stored = 0;
   return async (progress) => {
     if (isOverdue(job, clock())) throw new Error('The job ran out of time.');

@@ -2,7 +2,7 @@ import { distanceKm } from '@dayfarer/core/geo';
 import { LIMITS } from '@dayfarer/core/limits';
 import { labelSchema, latitudeSchema, longitudeSchema } from '@dayfarer/core/records';
 import { z } from 'zod';
-import type { LocatedTown, Noted, ProposedSight, Town } from '../itinerary';
+import type { LocatedTown, ProposedSight, Town, WithNotices } from '../itinerary';
 import { FAILURE_WORDS, type LanguageModel, type ModelAnswer } from './client';
 
 const MOST_TOWNS_ASKED_ABOUT = 5;
@@ -45,7 +45,7 @@ const answerSchema = z.object({
 export async function proposeSights(
   model: LanguageModel,
   towns: readonly LocatedTown[]
-): Promise<Noted<Map<Town, ProposedSight[]>>> {
+): Promise<WithNotices<Map<Town, ProposedSight[]>>> {
   const answers = await Promise.all(
     towns
       .slice(0, MOST_TOWNS_ASKED_ABOUT)

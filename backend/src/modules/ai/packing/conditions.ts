@@ -4,13 +4,13 @@ import { countryOfZone, type KnownPlace } from '../../places';
 import type { TripSnapshot } from '../tripSnapshot';
 import { activitiesIn, type Activities } from './activities';
 import { outlookOf, type Outlook } from './outlook';
-import { spellsOf, type Spell, type Visit } from './tripWeather';
+import { getMonthlyWeather, type MonthlyWeather, type Visit } from './tripWeather';
 
 /** All that the packing rules go by. */
 export interface Conditions {
   style: TripStyle;
   days: number;
-  spells: Spell[];
+  monthlyWeather: MonthlyWeather[];
   outlook: Outlook;
   activities: Activities;
   /** It is hot, and the trip goes to an island or plans a beach. */
@@ -33,14 +33,14 @@ export function conditionsOf(
   const places = visits.flatMap(({ place }) => place ?? []);
   const byCountry = new Map(places.map((place) => [place.countryCode, place]));
   const abroad = [...byCountry.values()].filter(({ countryCode }) => countryCode !== homeCountry);
-  const spells = spellsOf(visits);
-  const outlook = outlookOf(spells, temperatureUnit);
+  const monthlyWeather = getMonthlyWeather(visits);
+  const outlook = outlookOf(monthlyWeather, temperatureUnit);
   const activities = activitiesIn(snapshot);
   const isBySea = activities.beach !== undefined || places.some(({ kind }) => kind === 'island');
   return {
     style,
     days: dayCount(snapshot.trip),
-    spells,
+    monthlyWeather,
     outlook,
     activities,
     hasBeachDays: outlook.hot !== undefined && isBySea,

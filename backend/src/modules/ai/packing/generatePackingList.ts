@@ -6,17 +6,17 @@ import { conditionsOf } from './conditions';
 import { withoutCovered } from './equivalents';
 import { everydayClothes } from './rules/clothes';
 import { devices } from './rules/devices';
-import { papersAndMoney, washbag } from './rules/essentials';
+import { papersAndMoney, suggestToiletries } from './rules/essentials';
 import { forPlans } from './rules/plans';
 import { forStyle } from './rules/styles';
 import { againstCold, againstRain, againstSun } from './rules/weather';
-import { visitsOf, type Visit } from './tripWeather';
+import { resolveVisits, type Visit } from './tripWeather';
 
 /** Where two rules suggest one thing, the earlier gives its quantity and reason. */
 const RULES = [
   papersAndMoney,
   everydayClothes,
-  washbag,
+  suggestToiletries,
   devices,
   againstCold,
   againstRain,
@@ -30,14 +30,14 @@ export function generatePackingList(
   snapshot: TripSnapshot,
   parameters: PackingParameters
 ): PackingResult {
-  const visits = visitsOf(snapshot);
+  const visits = resolveVisits(snapshot);
   const conditions = conditionsOf(snapshot, visits, parameters);
   const suggestions = RULES.flatMap((rule) => rule(conditions)).flatMap((each) => each || []);
   const { packingItems } = snapshot;
   const needed = missingFrom(packingItems, withoutCovered(suggestions, packingItems));
   return {
     items: PACKING_CATEGORIES.flatMap((name) => needed.filter(({ category }) => category === name)),
-    climate: conditions.spells.map(({ lat, elevationM, ...weather }) => weather),
+    climate: conditions.monthlyWeather.map(({ lat, elevationM, ...weather }) => weather),
     notices: noticesFor(visits),
   };
 }

@@ -2,10 +2,10 @@ import { convertCelsius, type TemperatureUnit } from '@dayfarer/core/temperature
 import dayjs from 'dayjs';
 import { WET_MONTH_MM } from '../../climate';
 import { excerptOf } from '../excerpt';
-import { lowest } from '../lists';
-import type { Spell } from './tripWeather';
+import { minBy } from '../lists';
+import type { MonthlyWeather } from './tripWeather';
 
-type Because = { reason: string } | undefined;
+type Evidence = { reason: string } | undefined;
 
 /** The kinds of weather that some part of the trip usually has, each with the evidence for it. */
 export type Outlook = Record<
@@ -22,23 +22,23 @@ export type Outlook = Record<
   | 'monsoon'
   | 'mosquitoes'
   | 'thinAir',
-  Because
+  Evidence
 >;
 
 const NAME_LENGTH = 60;
 const MOSQUITO_LATITUDE = 30;
 
-export function outlookOf(spells: Spell[], unit: TemperatureUnit): Outlook {
-  const describeHigh = (spell: Spell): string =>
-    `Days reach about ${formatTemperature(spell.highC, unit)} ${where(spell)}`;
-  const describeLow = (spell: Spell): string =>
-    `Nights fall to about ${formatTemperature(spell.lowC, unit)} ${where(spell)}`;
-  const hottest = lowest(spells, ({ highC }) => -highC);
-  const coldestDay = lowest(spells, ({ highC }) => highC);
-  const coldestNight = lowest(spells, ({ lowC }) => lowC);
-  const wettest = lowest(spells, ({ monthlyRainMm }) => -monthlyRainMm);
-  const highest = lowest(spells, ({ elevationM }) => -elevationM);
-  const steamy = spells.find(breedsMosquitoes);
+export function outlookOf(monthlyWeather: MonthlyWeather[], unit: TemperatureUnit): Outlook {
+  const describeHigh = (weather: MonthlyWeather): string =>
+    `Days reach about ${formatTemperature(weather.highC, unit)} ${where(weather)}`;
+  const describeLow = (weather: MonthlyWeather): string =>
+    `Nights fall to about ${formatTemperature(weather.lowC, unit)} ${where(weather)}`;
+  const hottest = minBy(monthlyWeather, ({ highC }) => -highC);
+  const coldestDay = minBy(monthlyWeather, ({ highC }) => highC);
+  const coldestNight = minBy(monthlyWeather, ({ lowC }) => lowC);
+  const wettest = minBy(monthlyWeather, ({ monthlyRainMm }) => -monthlyRainMm);
+  const highest = minBy(monthlyWeather, ({ elevationM }) => -elevationM);
+  const steamy = monthlyWeather.find(breedsMosquitoes);
   return {
     scorching: when(hottest, ({ highC }) => highC >= 34, describeHigh),
     hot: when(hottest, ({ highC }) => highC >= 24, describeHigh),
@@ -63,36 +63,36 @@ export function outlookOf(spells: Spell[], unit: TemperatureUnit): Outlook {
 }
 
 function when(
-  spell: Spell | undefined,
-  holds: (spell: Spell) => boolean,
-  explain: (spell: Spell) => string
-): Because {
-  return spell && holds(spell) ? { reason: explain(spell) } : undefined;
+  weather: MonthlyWeather | undefined,
+  holds: (weather: MonthlyWeather) => boolean,
+  explain: (weather: MonthlyWeather) => string
+): Evidence {
+  return weather && holds(weather) ? { reason: explain(weather) } : undefined;
 }
 
-function breedsMosquitoes({ lat, lowC, monthlyRainMm }: Spell): boolean {
+function breedsMosquitoes({ lat, lowC, monthlyRainMm }: MonthlyWeather): boolean {
   const isTropical = Math.abs(lat) < 20;
   return lowC >= 17 && (isTropical || (Math.abs(lat) < MOSQUITO_LATITUDE && monthlyRainMm >= 40));
 }
 
-function showers(spell: Spell): string {
-  return `Expect some showers ${where(spell)}`;
+function showers(weather: MonthlyWeather): string {
+  return `Expect some showers ${where(weather)}`;
 }
 
-function rain(spell: Spell): string {
-  return `${spell.lowC < 0 ? 'Rain or snow' : 'Rain'} is common ${where(spell)}`;
+function rain(weather: MonthlyWeather): string {
+  return `${weather.lowC < 0 ? 'Rain or snow' : 'Rain'} is common ${where(weather)}`;
 }
 
-function downpours(spell: Spell): string {
-  return `Downpours are common ${where(spell)}`;
+function downpours(weather: MonthlyWeather): string {
+  return `Downpours are common ${where(weather)}`;
 }
 
-function height({ placeName, elevationM }: Spell): string {
+function height({ placeName, elevationM }: MonthlyWeather): string {
   const metres = (Math.round(elevationM / 100) * 100).toLocaleString('en');
   return `${excerptOf(placeName, NAME_LENGTH)} is at about ${metres} m: ask a doctor before you go`;
 }
 
-function where({ placeName, month }: Spell): string {
+function where({ placeName, month }: MonthlyWeather): string {
   const monthName = dayjs(new Date(2000, month - 1)).format('MMMM');
   return `in ${excerptOf(placeName, NAME_LENGTH)} in ${monthName}`;
 }

@@ -4,7 +4,7 @@ import { staysOf } from '@dayfarer/core/trips';
 import { usualWeather, type Weather } from '../../climate';
 import { locateDestination, nearestTown, placeNamedIn, type KnownPlace } from '../../places';
 import { tourOf, townsOfArea } from '../itinerary';
-import { highestFirst } from '../lists';
+import { sortByDescending } from '../lists';
 import type { TripSnapshot } from '../tripSnapshot';
 
 /** The dates spent at one destination. `place` is undefined for one that could not be found. */
@@ -14,7 +14,7 @@ export interface Visit extends DateRange {
 }
 
 /** The usual weather at one place in one month of the trip. */
-export interface Spell extends Weather {
+export interface MonthlyWeather extends Weather {
   placeName: string;
   month: number;
   lat: number;
@@ -30,7 +30,7 @@ const MAX_TOWNS_PER_AREA = 4;
 const DAYS_TO_COUNT_A_MONTH = 7;
 
 /** With no destination, the trip's name may say where it goes. */
-export function visitsOf({ trip, destinations }: TripSnapshot): Visit[] {
+export function resolveVisits({ trip, destinations }: TripSnapshot): Visit[] {
   if (destinations.length === 0) {
     const place = placeNamedIn(trip.name);
     return place
@@ -44,10 +44,10 @@ export function visitsOf({ trip, destinations }: TripSnapshot): Visit[] {
   });
 }
 
-export function spellsOf(visits: Visit[]): Spell[] {
-  const spells = visits.flatMap((visit) =>
+export function getMonthlyWeather(visits: Visit[]): MonthlyWeather[] {
+  const monthlyWeather = visits.flatMap((visit) =>
     spotsOf(visit).flatMap((spot) =>
-      monthsOf(visit).map((month): Spell => {
+      monthsOf(visit).map((month): MonthlyWeather => {
         const { name: placeName, lat, elevationM } = spot;
         return { placeName, month, lat, elevationM, ...usualWeather(spot, month) };
       })
@@ -55,7 +55,10 @@ export function spellsOf(visits: Visit[]): Spell[] {
   );
   return [
     ...new Map(
-      spells.map((spell) => [`${spell.month} ${spell.lat} ${spell.placeName}`, spell])
+      monthlyWeather.map((weather) => [
+        `${weather.month} ${weather.lat} ${weather.placeName}`,
+        weather,
+      ])
     ).values(),
   ];
 }
@@ -77,7 +80,7 @@ function spotsOf(visit: Visit): WeatherLocation[] {
 function getTourLocations(area: KnownPlace, range: DateRange): WeatherLocation[] {
   const townByDay = tourOf(townsOfArea(area), datesIn(range), []);
   const towns = [...new Set(townByDay)];
-  const mainTowns = highestFirst(
+  const mainTowns = sortByDescending(
     towns,
     (town) => townByDay.filter((other) => other === town).length
   ).slice(0, MAX_TOWNS_PER_AREA);

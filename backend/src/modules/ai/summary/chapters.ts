@@ -2,11 +2,11 @@ import { addDays, dayCount, daysBetween, isWithin, type DateRange } from '@dayfa
 import { compareText } from '@dayfarer/core/text';
 import { phaseOf, staysOf } from '@dayfarer/core/trips';
 import { excerptOf } from '../excerpt';
-import { highestFirst } from '../lists';
+import { sortByDescending } from '../lists';
 import { listOf } from '../words';
 import type { TripSnapshot } from '../tripSnapshot';
 import { describePlan } from './describePlan';
-import { dayText, spanText, spelled, type Sentences } from './wording';
+import { formatMonthDay, spanText, spellOutCount, type Sentences } from './wording';
 
 /** A stretch of the trip that gets a paragraph of its own. */
 interface Chapter extends DateRange {
@@ -99,7 +99,7 @@ function lodgingSentence(
     .sort((a, b) => compareText(a.checkIn, b.checkIn) || compareText(a.id, b.id))
     .map(
       ({ name, checkIn, checkOut }) =>
-        `${spelled(daysBetween(checkIn, checkOut), 'night')} at ${name}`
+        `${spellOutCount(daysBetween(checkIn, checkOut), 'night')} at ${name}`
     );
   if (bookings.length === 0) return null;
   return `The stay ${isOver ? 'included' : 'includes'} ${listOf(bookings, MOST.lodgings)}.`;
@@ -112,12 +112,14 @@ function quotes({ journalEntries }: TripSnapshot, chapter: Chapter): string[] {
       dayDate && isWithin(dayDate, chapter) && !isAiSummary && text.trim() ? { dayDate, text } : []
     )
     .sort((a, b) => compareText(a.dayDate, b.dayDate));
-  const longest = highestFirst(entries, ({ text }) => text.length).slice(0, MOST.quotes);
+  const longest = sortByDescending(entries, ({ text }) => text.length).slice(0, MOST.quotes);
   return entries
     .filter((entry) => longest.includes(entry))
     .map(({ dayDate, text }, index) => {
       const source =
-        index === 0 ? `From the journal on ${dayText(dayDate)}` : `And on ${dayText(dayDate)}`;
+        index === 0
+          ? `From the journal on ${formatMonthDay(dayDate)}`
+          : `And on ${formatMonthDay(dayDate)}`;
       const excerpt = excerptOf(text, QUOTE_LENGTH);
       return `${source}: “${excerpt}”${/[\p{Sentence_Terminal}…]$/u.test(excerpt) ? '' : '.'}`;
     });

@@ -5,8 +5,8 @@ import { guideTowns } from '../../guide';
 import { guideSightOf } from '../guideSight';
 import type { TripSnapshot } from '../tripSnapshot';
 import { listOf } from '../words';
-import { highlightsOf, type Highlight } from './highlights';
-import { dayText, spelled, type Sentences } from './wording';
+import { selectHighlights, type HighlightedStop } from './highlights';
+import { formatMonthDay, spellOutCount, type Sentences } from './wording';
 
 const MAX_HIGHLIGHTS = 5;
 
@@ -17,10 +17,10 @@ export function describePlan(
   isPast: boolean
 ): Sentences {
   const items = itineraryItems.filter(({ dayDate }) => isWithin(dayDate, range));
-  const { highlights, others } = highlightsOf(items, MAX_HIGHLIGHTS);
+  const { highlights, others } = selectHighlights(items, MAX_HIGHLIGHTS);
   if (highlights.length === 0) return [];
 
-  const stopCount = spelled(highlights.length + others, 'stop');
+  const stopCount = spellOutCount(highlights.length + others, 'stop');
   const townNames = findUnlistedTowns(items, destinations);
   const townClause = townNames.length > 0 ? `, taking in ${listOf(townNames)}` : '';
   return [
@@ -42,7 +42,7 @@ function findUnlistedTowns(items: ItineraryItem[], destinations: Destination[]):
 
 /** "May 15 was set aside for Pantheon and Trevi Fountain; May 16 for Colosseum." */
 function describeHighlightsByDay(
-  highlights: Highlight[],
+  highlights: HighlightedStop[],
   range: DateRange,
   isPast: boolean
 ): string {
@@ -50,7 +50,7 @@ function describeHighlightsByDay(
   const clauses = dates.map((date, index) => {
     const names = highlights.filter(({ dayDate }) => dayDate === date).map(({ name }) => name);
     const verb = index === 0 ? ` ${isPast ? 'was' : 'is'} set aside` : '';
-    return `${dayText(date)}${verb} for ${joinNames(names)}`;
+    return `${formatMonthDay(date)}${verb} for ${joinNames(names)}`;
   });
   return `${clauses.join('; ')}.`;
 }

@@ -3,7 +3,7 @@ import type { ItineraryItem } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
 import { excerptOf } from '../excerpt';
 import { guideSightOf } from '../guideSight';
-import { highestFirst } from '../lists';
+import { sortByDescending } from '../lists';
 
 const CHORE =
   /^(check[ -]?(in|out)|(un)?pack|laundry|buy|book|pick up|drop off|return|wake|rest|nap|free time|transfer|taxi|arrive|depart|leave|(travel|train|bus|drive|fly|flight) (to|home|back))\b|^(breakfast|lunch|dinner)$/i;
@@ -12,21 +12,21 @@ const NAME_LENGTH = 80;
 const OWN_ITEM_RANK = 2.5;
 const UNRANKED = 50;
 
-export interface Highlight {
+export interface HighlightedStop {
   name: string;
   dayDate: ItineraryItem['dayDate'];
 }
 
 /** The items most worth recalling, in the order that they were planned. */
-export function highlightsOf(
+export function selectHighlights(
   items: readonly ItineraryItem[],
   most: number
-): { highlights: Highlight[]; others: number } {
+): { highlights: HighlightedStop[]; others: number } {
   const inOrder = items
     .filter(isWorthRecalling)
     .sort((a, b) => compareText(a.dayDate ?? '', b.dayDate ?? '') || byOrder(a, b));
   const distinct = [...new Map(inOrder.map((item) => [nameOf(item), item])).values()];
-  const best = new Set(highestFirst(distinct, (item) => -rankOf(item)).slice(0, most));
+  const best = new Set(sortByDescending(distinct, (item) => -rankOf(item)).slice(0, most));
   return {
     highlights: distinct
       .filter((item) => best.has(item))

@@ -4,18 +4,18 @@ import { compareText } from '@dayfarer/core/text';
 import { dayNumberOf, phaseOf, staysOf } from '@dayfarer/core/trips';
 import { listOf } from '../words';
 import type { TripSnapshot } from '../tripSnapshot';
-import { spanTextWithYear, spelled, type Sentences } from './wording';
+import { spanTextWithYear, spellOutCount, type Sentences } from './wording';
 
 /** What the trip is: where, when and who. */
 export function opening(snapshot: TripSnapshot): Sentences {
   const { trip, today } = snapshot;
-  const outline = `${spelled(dayCount(trip), 'day')} ${whereText(snapshot)}, ${spanTextWithYear(trip)}`;
+  const outline = `${spellOutCount(dayCount(trip), 'day')} ${whereText(snapshot)}, ${spanTextWithYear(trip)}`;
   const people = peopleText(snapshot);
   const daysToGo = daysBetween(today, trip.startDate);
   switch (phaseOf(trip, today)) {
     case 'upcoming':
       return [
-        `“${trip.name}” begins ${daysToGo === 1 ? 'tomorrow' : `in ${spelled(daysToGo, 'day')}`}.`,
+        `“${trip.name}” begins ${daysToGo === 1 ? 'tomorrow' : `in ${spellOutCount(daysToGo, 'day')}`}.`,
         `It will be ${outline}${people}.`,
       ];
     case 'current':

@@ -5,7 +5,7 @@ import { phaseOf } from '@dayfarer/core/trips';
 import Big from 'big.js';
 import { listOf } from '../words';
 import type { TripSnapshot } from '../tripSnapshot';
-import { spelled, type Sentences } from './wording';
+import { spellOutCount, type Sentences } from './wording';
 
 const CATEGORY_WORDS: Record<Expense['category'], string> = {
   lodging: 'lodging',
@@ -33,7 +33,7 @@ export function spending({ trip, expenses, today }: TripSnapshot): Sentences {
   return [
     isOver ? `Spending came to ${amount}${aDay}.` : `Spending so far comes to ${amount}.`,
     needingRate.length > 0 &&
-      `That leaves out ${spelled(needingRate.length, 'expense')} with no exchange rate.`,
+      `That leaves out ${spellOutCount(needingRate.length, 'expense')} with no exchange rate.`,
     categoriesSentence(byCategory, trip.homeCurrency),
     budgetSentence(trip, total, isOver),
   ];

@@ -2,7 +2,7 @@ import type { JournalResult } from '@dayfarer/core/api';
 import { phaseOf, type TripPhase } from '@dayfarer/core/trips';
 import type { TripSnapshot } from '../tripSnapshot';
 import { chapters } from './chapters';
-import { keepsakes } from './keepsakes';
+import { describeExtras } from './describeExtras';
 import { opening } from './opening';
 import { spending } from './spending';
 import { type Sentences } from './wording';
@@ -18,7 +18,7 @@ const ADD_MORE =
 /** An account of the trip in which every statement comes from one of its records. */
 export function summarizeTrip(snapshot: TripSnapshot): JournalResult {
   const days = chapters(snapshot);
-  const kept = keepsakes(snapshot);
+  const kept = describeExtras(snapshot);
   const isThin = ![...days.flat(), ...kept].some(Boolean);
   const isBlank = isThin && snapshot.itineraryItems.length === 0;
   const paragraphs: Sentences[] = [

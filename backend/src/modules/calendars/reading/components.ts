@@ -2,7 +2,7 @@ import { LIMITS } from '@dayfarer/core/limits';
 import ICAL from 'ical.js';
 import { ApiError } from '../../../common/errors';
 import { EXTRAS_PROPERTY } from '../ownEvents';
-import type { Effort } from './effort';
+import type { WorkBudget } from './workBudget';
 
 /** A line of the file, as jCal (RFC 7265). */
 export type Property = [name: string, Record<string, string | undefined>, string, ...unknown[]];
@@ -35,7 +35,7 @@ const MAX_LINE_LENGTH = 50_000;
  */
 export async function parseCalendars(
   bytes: Buffer,
-  effort: Effort
+  budget: WorkBudget
 ): Promise<{ calendars: Component[]; isWhole: boolean }> {
   if (bytes.length === 0) throw new ApiError('invalid', EMPTY_FILE);
   const root = newComponent('');
@@ -49,7 +49,7 @@ export async function parseCalendars(
     if (open.length > LIMITS.calendarNesting || current.valueCount > LIMITS.calendarEventValues) {
       throw new ApiError('too_large', TOO_COMPLEX);
     }
-    await effort.giveWay();
+    await budget.yieldIfDue();
   }
 
   const calendars = childrenOf([root], 'vcalendar');
@@ -71,12 +71,12 @@ export function propertiesOf({ properties }: Component, name: string): Property[
   return properties.filter(([each]) => each === name);
 }
 
-export function valueOf({ properties }: Component, name: string): unknown {
+export function getPropertyValue({ properties }: Component, name: string): unknown {
   return properties.find(([each]) => each === name)?.[3];
 }
 
-export function textOf(component: Component, name: string): string {
-  return String(valueOf(component, name) ?? '').trim();
+export function getPropertyText(component: Component, name: string): string {
+  return String(getPropertyValue(component, name) ?? '').trim();
 }
 
 /** A fold can fall inside a letter's bytes, so lines are joined before they are decoded. */

@@ -3,7 +3,7 @@ import { latitudeSchema, longitudeSchema } from '@dayfarer/core/records';
 import { z } from 'zod';
 import { EXTRAS_PROPERTY, unpackExtras, type Extras } from '../ownEvents';
 import { bookingIn, type Booking } from './bookings';
-import { textOf, valueOf, type Component } from './components';
+import { getPropertyText, getPropertyValue, type Component } from './components';
 
 /** What an event says, apart from when it is, cut to what a trip can store. */
 export interface Contents {
@@ -25,10 +25,10 @@ const NO_BREAK_SPACE = /[\u00a0\u2007\u202f]/g;
 const pointSchema = z.tuple([latitudeSchema, longitudeSchema]).optional();
 
 export function contentsOf(source: Component): Contents {
-  const extras = unpackExtras(textOf(source, EXTRAS_PROPERTY));
-  const summary = oneLine(textOf(source, 'summary')) || 'Untitled event';
-  const location = oneLine(textOf(source, 'location').replace(/\n+/g, ', '));
-  const description = textOf(source, 'description')
+  const extras = unpackExtras(getPropertyText(source, EXTRAS_PROPERTY));
+  const summary = oneLine(getPropertyText(source, 'summary')) || 'Untitled event';
+  const location = oneLine(getPropertyText(source, 'location').replace(/\n+/g, ', '));
+  const description = getPropertyText(source, 'description')
     .replace(extras?.preface ?? '', '')
     .replaceAll('\0', '')
     .replace(NO_BREAK_SPACE, ' ')
@@ -38,7 +38,8 @@ export function contentsOf(source: Component): Contents {
   const place = shortened(location, LIMITS.titleLength);
   const address = shortened(location, LIMITS.addressLength);
   const note = shortened(description, LIMITS.noteLength);
-  const [lat = null, lng = null] = pointSchema.safeParse(valueOf(source, 'geo')).data ?? [];
+  const [lat = null, lng = null] =
+    pointSchema.safeParse(getPropertyValue(source, 'geo')).data ?? [];
   const { ride, fromName, toName, confirmationCode } =
     extras ?? bookingIn({ title, location: place, note });
   const keptLocation = extras?.kind === 'lodging' ? address : place;

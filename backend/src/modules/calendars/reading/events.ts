@@ -1,5 +1,5 @@
-import { childrenOf, textOf, valueOf, type Component } from './components';
-import type { Effort } from './effort';
+import { childrenOf, getPropertyText, getPropertyValue, type Component } from './components';
+import type { WorkBudget } from './workBudget';
 import { timeAfter, timesOf, type EventTime, type ZoneLookup } from './times';
 
 /** One VEVENT: a single event, a whole series, or one changed instance of a series. */
@@ -22,21 +22,21 @@ export interface CalendarEvent {
 export async function readEvents(
   calendars: readonly Component[],
   zoneNamed: ZoneLookup,
-  effort: Effort
-): Promise<{ families: CalendarEvent[][]; unreadable: number }> {
-  const families = new Map<string, CalendarEvent[]>();
+  budget: WorkBudget
+): Promise<{ eventGroups: CalendarEvent[][]; unreadable: number }> {
+  const eventGroups = new Map<string, CalendarEvent[]>();
   let unreadable = 0;
   for (const calendar of calendars) {
-    const cancelsAll = textOf(calendar, 'method').toUpperCase() === 'CANCEL';
+    const cancelsAll = getPropertyText(calendar, 'method').toUpperCase() === 'CANCEL';
     for (const source of childrenOf([calendar], 'vevent')) {
-      await effort.giveWay();
+      await budget.yieldIfDue();
       const event = readEvent(source, zoneNamed, cancelsAll);
       if (!event) unreadable += 1;
-      else if (families.has(event.uid)) families.get(event.uid)?.push(event);
-      else families.set(event.uid, [event]);
+      else if (eventGroups.has(event.uid)) eventGroups.get(event.uid)?.push(event);
+      else eventGroups.set(event.uid, [event]);
     }
   }
-  return { families: [...families.values()], unreadable };
+  return { eventGroups: [...eventGroups.values()], unreadable };
 }
 
 function readEvent(
@@ -50,12 +50,12 @@ function readEvent(
   if (!start || source.damaged.includes('end')) return undefined;
   return {
     source,
-    uid: textOf(source, 'uid') || madeUpUid(source, start),
-    sequence: Number(valueOf(source, 'sequence')) || 0,
-    isCancelled: cancelsAll || /^cancell?ed$/i.test(textOf(source, 'status')),
+    uid: getPropertyText(source, 'uid') || deriveUid(source, start),
+    sequence: Number(getPropertyValue(source, 'sequence')) || 0,
+    isCancelled: cancelsAll || /^cancell?ed$/i.test(getPropertyText(source, 'status')),
     start,
-    end: times('dtend')[0] ?? timeAfter(start, textOf(source, 'duration').toUpperCase()),
-    rule: valueOf(source, 'rrule'),
+    end: times('dtend')[0] ?? timeAfter(start, getPropertyText(source, 'duration').toUpperCase()),
+    rule: getPropertyValue(source, 'rrule'),
     added: times('rdate'),
     excepted: times('exdate'),
     replaces,
@@ -64,8 +64,8 @@ function readEvent(
 }
 
 /** From what stays the same each time that a calendar is exported. */
-function madeUpUid(source: Component, start: EventTime): string {
-  return [textOf(source, 'summary'), textOf(source, 'location'), start.wall]
+function deriveUid(source: Component, start: EventTime): string {
+  return [getPropertyText(source, 'summary'), getPropertyText(source, 'location'), start.wall]
     .join('/')
     .replace(/\s/g, ' ');
 }

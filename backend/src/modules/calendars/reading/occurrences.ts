@@ -1,8 +1,8 @@
 import { startOfDay, type WallTime } from '../zones';
-import type { Effort } from './effort';
+import type { WorkBudget } from './workBudget';
 import type { CalendarEvent } from './events';
 import { repeatsOf, type Span } from './repeats';
-import { onClockOf, type EventTime } from './times';
+import { convertToZoneOf, type EventTime } from './times';
 
 /** One time that an event takes place. */
 export interface Occurrence extends Pick<CalendarEvent, 'start' | 'end'> {
@@ -17,11 +17,15 @@ interface Expansion {
 }
 
 /** When the events of one UID take place, cancelled ones included. Repeats are kept to `span`. */
-export function occurrencesOf(family: CalendarEvent[], span: Span, effort: Effort): Expansion {
-  const originals = newestOriginals(family.filter(({ replaces }) => !replaces));
+export function occurrencesOf(
+  eventGroup: CalendarEvent[],
+  span: Span,
+  budget: WorkBudget
+): Expansion {
+  const originals = newestOriginals(eventGroup.filter(({ replaces }) => !replaces));
   const series = originals.find(({ rule, added }) => rule || added.length > 0);
-  const changes = changesByInstance(family, series ?? originals[0]);
-  const isCut = family.some(({ source }) => source.damaged.includes('rrule'));
+  const changes = changesByInstance(eventGroup, series ?? originals[0]);
+  const isCut = eventGroup.some(({ source }) => source.damaged.includes('rrule'));
 
   const singles = originals
     .filter((event) => event !== series && !changes.has(event.start.wall))
@@ -31,7 +35,7 @@ export function occurrencesOf(family: CalendarEvent[], span: Span, effort: Effor
   const changed = [...changes].map(([instance, event]) => once(event, instance));
   if (!series) return { occurrences: [...singles, ...changed], isCut };
 
-  const repeats = expand(series, changes, span, effort);
+  const repeats = expand(series, changes, span, budget);
   const inSpan = [...changed, ...repeats.occurrences].filter(
     (each) => distanceFrom(span, each) === 0
   );
@@ -51,12 +55,13 @@ function newestOriginals(events: CalendarEvent[]): CalendarEvent[] {
 }
 
 function changesByInstance(
-  family: CalendarEvent[],
+  eventGroup: CalendarEvent[],
   original: CalendarEvent | undefined
 ): Map<WallTime, CalendarEvent> {
   const changes = new Map<WallTime, CalendarEvent>();
-  for (const event of family.toSorted((a, b) => a.sequence - b.sequence)) {
-    if (event.replaces) changes.set(onClockOf((original ?? event).start, event.replaces), event);
+  for (const event of eventGroup.toSorted((a, b) => a.sequence - b.sequence)) {
+    if (event.replaces)
+      changes.set(convertToZoneOf((original ?? event).start, event.replaces), event);
   }
   return changes;
 }
@@ -65,7 +70,7 @@ function expand(
   series: CalendarEvent,
   changes: ReadonlyMap<WallTime, CalendarEvent>,
   span: Span,
-  effort: Effort
+  budget: WorkBudget
 ): Expansion {
   const { start, end = start, rule, added } = series;
   const turns = [...changes]
@@ -77,10 +82,10 @@ function expand(
     Math.max(0, end.wall - start.wall)
   );
   const { starts, isCut } = rule
-    ? repeatsOf(rule, start, { from: span.from - reach, to: span.to + reach }, effort)
+    ? repeatsOf(rule, start, { from: span.from - reach, to: span.to + reach }, budget)
     : { starts: [], isCut: false };
 
-  const listed = [start, ...added].map((time) => onClockOf(start, time));
+  const listed = [start, ...added].map((time) => convertToZoneOf(start, time));
   const isExcepted = exceptionsOf(series);
   const occurrences = [...new Set([...listed, ...(start.isDate ? starts.map(startOfDay) : starts)])]
     .filter((instance) => !changes.has(instance) && !isExcepted(instance))
@@ -96,7 +101,7 @@ function expand(
 }
 
 function exceptionsOf({ start, excepted }: CalendarEvent): (instance: WallTime) => boolean {
-  const times = new Set(excepted.map((time) => onClockOf(start, time)));
+  const times = new Set(excepted.map((time) => convertToZoneOf(start, time)));
   const days = new Set(excepted.filter(({ isDate }) => isDate).map(({ wall }) => wall));
   return (instance) => times.has(instance) || days.has(startOfDay(instance));
 }

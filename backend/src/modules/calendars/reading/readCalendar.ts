@@ -4,7 +4,7 @@ import { compareText } from '@dayfarer/core/text';
 import { memoize } from '../../../common/memoize';
 import { childrenOf, parseCalendars } from './components';
 import { contentsOf, type Contents } from './contents';
-import { Effort } from './effort';
+import { WorkBudget } from './workBudget';
 import { readEvents } from './events';
 import { extractLodgings } from './lodgings';
 import { noticesOf } from './notices';
@@ -23,11 +23,11 @@ export async function readCalendar(
   bytes: Buffer,
   { tz, otherZones = [], trip }: ReadingOptions
 ): Promise<CalendarImport> {
-  const effort = new Effort();
-  const { calendars, isWhole } = await parseCalendars(bytes, effort);
-  const zoneNamed = zoneLookupFor(childrenOf(calendars, 'vtimezone'), effort);
-  const { families, unreadable } = await readEvents(calendars, zoneNamed, effort);
-  const { shown, ...leftOut } = await selectOccurrences(families, trip, effort);
+  const budget = new WorkBudget();
+  const { calendars, isWhole } = await parseCalendars(bytes, budget);
+  const zoneNamed = zoneLookupFor(childrenOf(calendars, 'vtimezone'), budget);
+  const { eventGroups, unreadable } = await readEvents(calendars, zoneNamed, budget);
+  const { shown, ...leftOut } = await selectOccurrences(eventGroups, trip, budget);
 
   // Dayfarer's own exports declare each event's kind. For other producers it is inferred.
   const ownItems: ImportedItem[] = [];
@@ -37,7 +37,7 @@ export async function readCalendar(
   const read = new Set<Contents>();
   const contentsOnce = memoize(contentsOf);
   for (const occurrence of shown) {
-    await effort.giveWay();
+    await budget.yieldIfDue();
     const contents = contentsOnce(occurrence.event.source);
     const kind = contents.extras?.kind;
     if (kind === 'trip') continue;
@@ -47,7 +47,7 @@ export async function readCalendar(
     else externalItems.push(itemFor(occurrence, contents, clocks));
   }
   const extracted = extractLodgings(externalItems.sort(byStart));
-  const items = [...ownItems, ...extracted.items].map((item) => joiningLate(item, trip));
+  const items = [...ownItems, ...extracted.items].map((item) => clampToTripStart(item, trip));
   const lodgings = [...ownLodgings, ...extracted.lodgings];
 
   const omissions = {
@@ -62,7 +62,7 @@ export async function readCalendar(
 }
 
 /** An event of several days that is already on when the trip begins goes on its first day. */
-function joiningLate(item: ImportedItem, trip: DateRange | undefined): ImportedItem {
+function clampToTripStart(item: ImportedItem, trip: DateRange | undefined): ImportedItem {
   if (!trip || item.time || item.ride || !item.arrivalDate) return item;
   const isOn = item.dayDate < trip.startDate && item.arrivalDate >= trip.startDate;
   return isOn ? { ...item, dayDate: trip.startDate } : item;

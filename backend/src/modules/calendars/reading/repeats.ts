@@ -1,8 +1,8 @@
 import ICAL from 'ical.js';
 import { DAY_MS, MINUTE_MS } from '../../../common/time';
 import { dateOf, type WallTime } from '../zones';
-import type { Effort } from './effort';
-import { onClockOf, parseTime, type EventTime } from './times';
+import type { WorkBudget } from './workBudget';
+import { convertToZoneOf, parseTime, type EventTime } from './times';
 
 export interface Span {
   from: WallTime;
@@ -28,7 +28,12 @@ const PERIOD_MS: Record<string, number> = {
 };
 
 /** The times within `span` at which a jCal rule repeats `start`, on the clock of `start`. */
-export function repeatsOf(rule: unknown, start: EventTime, span: Span, effort: Effort): Repeats {
+export function repeatsOf(
+  rule: unknown,
+  start: EventTime,
+  span: Span,
+  budget: WorkBudget
+): Repeats {
   const starts: WallTime[] = [];
   if (JSON.stringify(rule).length > MAX_RULE_LENGTH) return { starts, isCut: true };
   // ical.js knows no zone that a file only names, so it gets clock times, and the end is kept here.
@@ -38,7 +43,7 @@ export function repeatsOf(rule: unknown, start: EventTime, span: Span, effort: E
 
   try {
     const recur = ICAL.Recur.fromData(parts);
-    const iterator = boundedIterator(recur, startNear(recur, start.wall, span.from), effort);
+    const iterator = boundedIterator(recur, startNear(recur, start.wall, span.from), budget);
     for (let next = iterator.next(); next; next = iterator.next()) {
       const wall = next.toUnixTime() * 1000;
       if (wall > last) break;
@@ -58,7 +63,7 @@ function isRolledOver({ freq }: ICAL.Recur, start: WallTime, repeat: WallTime): 
 
 function lastAllowed(until: EventTime | undefined, start: EventTime): WallTime {
   if (!until) return Infinity;
-  return until.isDate ? until.wall + DAY_MS - 1 : onClockOf(start, until);
+  return until.isDate ? until.wall + DAY_MS - 1 : convertToZoneOf(start, until);
 }
 
 /** Skips whole periods of a rule that began long before `from`. One that counts cannot skip. */
@@ -76,11 +81,11 @@ function startNear({ freq, interval, count }: ICAL.Recur, start: WallTime, from:
 }
 
 /** Throws when it runs out of steps: ical.js would search for ever for a daily 30 February. */
-function boundedIterator(rule: ICAL.Recur, start: Date, effort: Effort): ICAL.RecurIterator {
-  const floor = Math.max(0, effort.stepsLeft - STEPS_PER_RULE);
+function boundedIterator(rule: ICAL.Recur, start: Date, budget: WorkBudget): ICAL.RecurIterator {
+  const floor = Math.max(0, budget.stepsLeft - STEPS_PER_RULE);
   function spend(steps: number): void {
-    effort.stepsLeft = Math.max(floor, effort.stepsLeft - steps);
-    if (effort.stepsLeft === floor) throw new RangeError('The rule takes too many steps.');
+    budget.stepsLeft = Math.max(floor, budget.stepsLeft - steps);
+    if (budget.stepsLeft === floor) throw new RangeError('The rule takes too many steps.');
   }
 
   // Declared here, because the library's constructor searches before a field could be set.

@@ -2,7 +2,7 @@ import type { DateRange } from '@dayfarer/core/dates';
 import { LIMITS } from '@dayfarer/core/limits';
 import { DAY_MS } from '../../../common/time';
 import { UTC, wallTimeOf } from '../zones';
-import type { Effort } from './effort';
+import type { WorkBudget } from './workBudget';
 import type { CalendarEvent } from './events';
 import type { Omissions } from './notices';
 import { distanceFrom, occurrencesOf, type Occurrence } from './occurrences';
@@ -18,20 +18,22 @@ const MOST_OUTSIDE_TRIP = 200;
 
 /** What the preview lists: all within the trip, up to the limit, and the nearest of the rest. */
 export async function selectOccurrences(
-  families: readonly CalendarEvent[][],
+  eventGroups: readonly CalendarEvent[][],
   trip: DateRange | undefined,
-  effort: Effort
+  budget: WorkBudget
 ): Promise<Selection> {
   const counts: Counts = { cancelled: 0, cutSeries: 0, absentSeries: 0, unreadable: 0 };
   const inside: Occurrence[] = [];
   const outside: { occurrence: Occurrence; distance: number }[] = [];
 
   // Single events go first, so that a daily meeting never crowds out a flight.
-  for (const family of families.toSorted((a, b) => Number(repeats(a)) - Number(repeats(b)))) {
+  for (const eventGroup of eventGroups.toSorted(
+    (a, b) => Number(repeats(a)) - Number(repeats(b))
+  )) {
     if (inside.length > LIMITS.calendarEvents) break;
-    await effort.giveWay();
-    const span = trip ? spanOf(trip, family) : STORABLE;
-    const { occurrences, isCut } = occurrencesOf(family, span, effort);
+    await budget.yieldIfDue();
+    const span = trip ? spanOf(trip, eventGroup) : STORABLE;
+    const { occurrences, isCut } = occurrencesOf(eventGroup, span, budget);
     if (isCut) counts.cutSeries += 1;
     else if (occurrences.length === 0) counts.absentSeries += 1;
 
@@ -54,13 +56,13 @@ export async function selectOccurrences(
   };
 }
 
-function repeats(family: readonly CalendarEvent[]): boolean {
-  return family.some(({ rule }) => rule);
+function repeats(eventGroup: readonly CalendarEvent[]): boolean {
+  return eventGroup.some(({ rule }) => rule);
 }
 
 /** A UTC time can be on another date where it happens. */
-function spanOf({ startDate, endDate }: DateRange, family: readonly CalendarEvent[]): Span {
-  const margin = family.some(({ start }) => start.zone === UTC) ? (14 / 24) * DAY_MS : 0;
+function spanOf({ startDate, endDate }: DateRange, eventGroup: readonly CalendarEvent[]): Span {
+  const margin = eventGroup.some(({ start }) => start.zone === UTC) ? (14 / 24) * DAY_MS : 0;
   return { from: wallTimeOf(startDate) - margin, to: wallTimeOf(endDate, '23:59') + margin };
 }
 

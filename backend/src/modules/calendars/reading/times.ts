@@ -44,8 +44,8 @@ export function timeAfter(start: EventTime, duration: string): EventTime | undef
   return { ...start, wall: wallTimeAt(afterDays + exactMs, zone) };
 }
 
-/** `time` as the clock that `reference` goes by shows it. */
-export function onClockOf(reference: EventTime, time: EventTime): WallTime {
+/** The wall time of `time` in the zone of `reference`. */
+export function convertToZoneOf(reference: EventTime, time: EventTime): WallTime {
   if (reference.isDate) {
     // Outlook names a day by its local midnight, in UTC.
     const isMidnight = time.zone === UTC && time.wall % (15 * MINUTE_MS) === 0;

@@ -3,8 +3,8 @@ import { WINDOWS_TO_IANA_MAP } from 'windows-iana';
 import { memoize } from '../../../common/memoize';
 import { DAY_MS, MINUTE_MS } from '../../../common/time';
 import { ianaZone, UTC, type Zone } from '../zones';
-import { textOf, valueOf, type Component } from './components';
-import type { Effort } from './effort';
+import { getPropertyText, getPropertyValue, type Component } from './components';
+import type { WorkBudget } from './workBudget';
 import { repeatsOf } from './repeats';
 import { timesOf, type ZoneLookup } from './times';
 
@@ -26,14 +26,14 @@ const BY_TOWN = new Map(
 );
 
 /** Finds the zones that a file names: by any name in use, or else by the file's own definition. */
-export function zoneLookupFor(definitions: readonly Component[], effort: Effort): ZoneLookup {
-  const defined = new Map(definitions.map((each) => [textOf(each, 'tzid'), each]));
+export function zoneLookupFor(definitions: readonly Component[], budget: WorkBudget): ZoneLookup {
+  const defined = new Map(definitions.map((each) => [getPropertyText(each, 'tzid'), each]));
   return memoize((name: string) => {
     if (UTC_NAME.test(name)) return UTC;
     const tz = BY_WINDOWS_NAME.get(name.toLowerCase()) ?? ianaNameIn(name);
     if (tz) return ianaZone(tz);
     const definition = defined.get(name);
-    return definition ? definedZone(definition, effort) : labelledZone(name);
+    return definition ? definedZone(definition, budget) : labelledZone(name);
   });
 }
 
@@ -58,26 +58,26 @@ function labelledZone(label: string): Zone | null {
 }
 
 /** ical.js has this too, but follows the file's rules for clock changes with no bound. */
-function definedZone({ children }: Component, effort: Effort): Zone {
+function definedZone({ children }: Component, budget: WorkBudget): Zone {
   const changesUpTo = memoize((year: number) => {
     const span = { from: (year - 1) * YEAR_MS, to: (year + 1) * YEAR_MS + DAY_MS };
     const changes = children.flatMap((observance) => {
       const [first] = timesOf(observance, 'dtstart');
       if (!first) return [];
-      const rule = valueOf(observance, 'rrule');
+      const rule = getPropertyValue(observance, 'rrule');
       const listed = [first, ...timesOf(observance, 'rdate')].map(({ wall }) => wall);
-      const repeated = rule ? repeatsOf(rule, first, span, effort).starts : [];
-      const before = offsetMs(textOf(observance, 'tzoffsetfrom'));
-      const offset = offsetMs(textOf(observance, 'tzoffsetto'));
+      const repeated = rule ? repeatsOf(rule, first, span, budget).starts : [];
+      const before = offsetMs(getPropertyText(observance, 'tzoffsetfrom'));
+      const offset = offsetMs(getPropertyText(observance, 'tzoffsetto'));
       return [...listed, ...repeated].map((wall) => ({ at: wall - before, offset }));
     });
-    effort.stepsLeft -= changes.length + children.length;
+    budget.stepsLeft -= changes.length + children.length;
     return changes.sort((a, b) => b.at - a.at);
   });
   return {
     tz: null,
     offsetAt(instant) {
-      const changes = effort.stepsLeft > 0 ? changesUpTo(Math.floor(instant / YEAR_MS)) : [];
+      const changes = budget.stepsLeft > 0 ? changesUpTo(Math.floor(instant / YEAR_MS)) : [];
       return changes.find(({ at }) => at <= instant)?.offset ?? 0;
     },
   };

@@ -5,7 +5,14 @@ import { arrivalDayMark } from '@dayfarer/core/trips';
 import { MINUTE_MS } from '../../../common/time';
 import type { Property } from '../reading/components';
 import { wallTimeOf, type Zone } from '../zones';
-import { allDay, eventFor, momentOf, text, timed, type EventComponent } from './properties';
+import {
+  createAllDayProperties,
+  createTextProperty,
+  createTimeProperties,
+  eventFor,
+  momentOf,
+  type EventComponent,
+} from './properties';
 
 export type DatedItem = ItineraryItem & { dayDate: CalendarDate };
 type ZoneOf = (tz: string | null) => Zone | null;
@@ -14,9 +21,12 @@ type ZoneOf = (tz: string | null) => Zone | null;
 export function tripEvent(trip: Trip, undated: readonly ItineraryItem[]): EventComponent {
   const titles = undated.map(({ title }) => `• ${title}`);
   const properties = [
-    ...allDay(trip.startDate, trip.endDate),
-    ...text('summary', trip.name),
-    ...text('description', titles.length > 0 ? lines(['Unscheduled:', ...titles]) : null),
+    ...createAllDayProperties(trip.startDate, trip.endDate),
+    ...createTextProperty('summary', trip.name),
+    ...createTextProperty(
+      'description',
+      titles.length > 0 ? lines(['Unscheduled:', ...titles]) : null
+    ),
   ];
   return eventFor(trip, properties, { kind: 'trip' });
 }
@@ -24,10 +34,10 @@ export function tripEvent(trip: Trip, undated: readonly ItineraryItem[]): EventC
 export function lodgingEvent(lodging: Lodging): EventComponent {
   const { name, address, checkIn, checkOut, confirmationCode } = lodging;
   const properties = [
-    ...allDay(checkIn, checkOut),
-    ...text('summary', name),
-    ...text('location', address),
-    ...text('description', codeLine(confirmationCode)),
+    ...createAllDayProperties(checkIn, checkOut),
+    ...createTextProperty('summary', name),
+    ...createTextProperty('location', address),
+    ...createTextProperty('description', codeLine(confirmationCode)),
   ];
   return eventFor(lodging, properties, { kind: 'lodging', confirmationCode });
 }
@@ -37,9 +47,9 @@ export function itemEvent(item: DatedItem, zoneOf: ZoneOf): EventComponent {
   const preface = lines([...(ride ? rideLines(item) : []), codeLine(confirmationCode)]);
   const properties = [
     ...timesOf(item, zoneOf),
-    ...text('summary', item.title),
-    ...text('location', item.placeName ?? fromName),
-    ...text('description', [preface, item.note].filter(Boolean).join('\n\n')),
+    ...createTextProperty('summary', item.title),
+    ...createTextProperty('location', item.placeName ?? fromName),
+    ...createTextProperty('description', [preface, item.note].filter(Boolean).join('\n\n')),
   ];
   if (hasCoordinates(item)) properties.push(['geo', {}, 'float', [item.lat, item.lng]]);
 
@@ -63,13 +73,13 @@ export function itemEvent(item: DatedItem, zoneOf: ZoneOf): EventComponent {
 function timesOf(item: DatedItem, zoneOf: ZoneOf): Property[] {
   const { dayDate, time, arrivalTime, durationMin } = item;
   const lastDate = item.arrivalDate ?? dayDate;
-  if (!time) return allDay(dayDate, lastDate);
+  if (!time) return createAllDayProperties(dayDate, lastDate);
 
   const start = momentOf(wallTimeOf(dayDate, time), zoneOf(item.tz));
   const end = arrivalTime
     ? momentOf(wallTimeOf(lastDate, arrivalTime), zoneOf(item.arrivalTz))
     : { ...start, ms: start.ms + (durationMin ?? 0) * MINUTE_MS };
-  return timed(start, end);
+  return createTimeProperties(start, end);
 }
 
 /** A calendar app shows times in the reader's zone, and a ticket shows local ones. */

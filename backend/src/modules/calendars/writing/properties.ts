@@ -18,7 +18,7 @@ export function eventFor(
   return [
     'vevent',
     [
-      ...text('uid', uidFor(record.id)),
+      ...createTextProperty('uid', uidFor(record.id)),
       ['dtstamp', {}, 'date-time', `${dateTimeText(updatedAt)}Z`],
       ['sequence', {}, 'integer', sequence],
       ...properties,
@@ -29,17 +29,17 @@ export function eventFor(
 }
 
 /** ical.js escapes a line feed, but would let a carriage return end the line. */
-export function text(name: string, value: string | null): Property[] {
+export function createTextProperty(name: string, value: string | null): Property[] {
   if (!value) return [];
   return [[name, {}, 'text', value.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n\t]/gu, '')]];
 }
 
 /** Both dates included. It leaves the days free for other plans. */
-export function allDay(first: CalendarDate, last: CalendarDate): Property[] {
+export function createAllDayProperties(first: CalendarDate, last: CalendarDate): Property[] {
   return [
     ['dtstart', {}, 'date', first],
     ['dtend', {}, 'date', addDays(last > first ? last : first, 1)],
-    ...text('transp', 'TRANSPARENT'),
+    ...createTextProperty('transp', 'TRANSPARENT'),
   ];
 }
 
@@ -54,7 +54,7 @@ export function momentOf(wall: WallTime, zone: Zone | null): Moment {
 }
 
 /** An end is left out unless it is of the start's kind and later, as the format demands. */
-export function timed(start: Moment, end: Moment): Property[] {
+export function createTimeProperties(start: Moment, end: Moment): Property[] {
   const property = (name: string, { ms, isUtc }: Moment): Property => [
     name,
     {},

@@ -8,7 +8,7 @@ import { listRecords } from '../../records';
 import { ianaZone } from '../zones';
 import { itemEvent, lodgingEvent, tripEvent, type DatedItem } from './events';
 import { zoneFinderFor } from './itemZones';
-import { text } from './properties';
+import { createTextProperty } from './properties';
 
 // A line may have 75 bytes, and ical.js does not count the space that begins a folded one.
 ICAL.foldLength = 74;
@@ -25,7 +25,10 @@ export async function readTripCalendar(stores: Stores, trip: Trip): Promise<stri
   const zonesOf = zoneFinderFor(trip, destinations);
   const zoneOf = memoize((tz: string | null) => (tz ? ianaZone(tz) : null));
 
-  const header = [...text('version', '2.0'), ...text('prodid', '-//Dayfarer//Trips//EN')];
+  const header = [
+    ...createTextProperty('version', '2.0'),
+    ...createTextProperty('prodid', '-//Dayfarer//Trips//EN'),
+  ];
   const events = [
     tripEvent(trip, items.slice(dated.length)),
     ...lodgings.map(lodgingEvent),

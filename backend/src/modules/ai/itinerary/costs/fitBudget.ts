@@ -1,5 +1,5 @@
 import type Big from 'big.js';
-import { highestFirst, sumOf } from '../../lists';
+import { sortByDescending, sumBy } from '../../lists';
 import { isSight } from '../stops/candidates';
 import { fillGaps, unusedOf, withoutStops } from '../stops/fillGaps';
 import { growNearby } from '../stops/growDay';
@@ -8,18 +8,18 @@ import type { Candidate, DayPlan, Town } from '../types';
 import type { Funds } from './funds';
 import { dayCost, nightCost, sumMoney, type Comfort, type Pricing } from './prices';
 
-/** Sights that are better value than this are kept for as long as picnics can pay for them. */
-const WORTH_A_PICNIC = 70;
+/** A sight with a lower `getCostPerAppeal` is dropped only at the `shoestring` comfort level. */
+const MAX_THRIFTY_COST_PER_APPEAL = 70;
 const OUTING_USD_PER_KM = 0.4;
 
 type Pools = ReadonlyMap<Town, Candidate[]>;
 
-interface Economy {
+interface PlanVariant {
   days: DayPlan[];
   comfort: Comfort;
 }
 
-export interface BudgetFit extends Economy {
+export interface BudgetFit extends PlanVariant {
   forLodging: Big;
   /** What the plan and the nights leave of the funds; negative when they do not fit. */
   spare: Big;
@@ -34,30 +34,30 @@ export async function fitBudget(
   { pools, funds, pricing }: { pools: Pools; funds: Funds; pricing: Pricing },
   pause: () => Promise<void>
 ): Promise<BudgetFit> {
-  const costOf = planCoster(pricing);
-  const priced = (economy: Economy): BudgetFit => {
-    const { comfort } = economy;
+  const costOf = createCostCalculator(pricing);
+  const priced = (variant: PlanVariant): BudgetFit => {
+    const { comfort } = variant;
     const forLodging = sumMoney(
       funds.unpaidNights.map((town) => nightCost(town, { ...pricing, comfort }))
     );
     return {
-      ...economy,
+      ...variant,
       forLodging,
-      spare: funds.available.minus(forLodging).minus(costOf(economy)),
+      spare: funds.available.minus(forLodging).minus(costOf(variant)),
     };
   };
 
   let cheapest = priced({ days, comfort: 'generous' });
-  for (const economy of economies(days, pools, costOf)) {
+  for (const variant of generateCheaperVariants(days, pools, costOf)) {
     if (cheapest.spare.gte(0)) break;
-    cheapest = priced(economy);
+    cheapest = priced(variant);
     await pause();
   }
   return cheapest;
 }
 
-/** Most days are the same from one economy to the next, so their costs are remembered. */
-function planCoster(pricing: Pricing): (economy: Economy) => Big {
+/** Most days are the same from one variant to the next, so their costs are cached. */
+function createCostCalculator(pricing: Pricing): (variant: PlanVariant) => Big {
   const known = new Map<DayPlan, Partial<Record<Comfort, Big>>>();
   return ({ days, comfort }) =>
     sumMoney(
@@ -69,15 +69,15 @@ function planCoster(pricing: Pricing): (economy: Economy) => Big {
     );
 }
 
-function* economies(
+function* generateCheaperVariants(
   fullPlan: DayPlan[],
   pools: Pools,
-  costOf: (economy: Economy) => Big
-): Generator<Economy> {
-  const cuts = highestFirst(fullPlan.flatMap(possibleCuts), dearness);
+  costOf: (variant: PlanVariant) => Big
+): Generator<PlanVariant> {
+  const cuts = sortByDescending(fullPlan.flatMap(possibleCuts), getCostPerAppeal);
   const stages: [Comfort, Candidate[][]][] = [
     ['standard', []],
-    ['thrifty', cuts.filter((cut) => dearness(cut) > WORTH_A_PICNIC)],
+    ['thrifty', cuts.filter((cut) => getCostPerAppeal(cut) > MAX_THRIFTY_COST_PER_APPEAL)],
     ['shoestring', cuts],
   ];
   let days = fullPlan;
@@ -101,11 +101,11 @@ function possibleCuts({ stops }: DayPlan): Candidate[][] {
 }
 
 /** Dollars a head, weighed so that a famous sight may cost much more than a minor one. */
-function dearness(cut: Candidate[]): number {
+function getCostPerAppeal(cut: Candidate[]): number {
   const faresUsd =
     Math.max(...cut.map((stop) => (isOutOfTown(stop) ? stop.kmFromTown : 0))) * OUTING_USD_PER_KM;
   return (
-    (sumOf(cut, ({ ticketUsd }) => ticketUsd) + faresUsd) / sumOf(cut, ({ appeal }) => appeal ** 2)
+    (sumBy(cut, ({ ticketUsd }) => ticketUsd) + faresUsd) / sumBy(cut, ({ appeal }) => appeal ** 2)
   );
 }
 

@@ -1,6 +1,6 @@
 import { decimalsOf } from '@dayfarer/core/currencies';
 import Big from 'big.js';
-import { lowest } from '../../lists';
+import { minBy } from '../../lists';
 import type { DayPlan, Hop, Meal, Town, Transfer, Visit } from '../types';
 
 export type Comfort = 'generous' | 'standard' | 'thrifty' | 'shoestring';
@@ -64,7 +64,7 @@ export function nightCost(town: Town, pricing: Pricing): Big {
 
 /** The fares back to town are counted with the stop that takes the longest ride to reach. */
 function hopsBackFrom(visit: Visit, { visits, wayBack }: DayPlan): Hop[] {
-  const furthest = lowest(
+  const furthest = minBy(
     visits.filter(({ type }) => type === 'stop'),
     ({ hop }) => -hop.km
   );

@@ -2,15 +2,15 @@ import type { CalendarDate } from '@dayfarer/core/dates';
 import dayjs from 'dayjs';
 import { getTimes } from 'suncalc';
 import { utcOffsetIn } from '../../../../common/time';
-import { clock, DAY_MIN } from '../numbers';
+import { DAY_MIN, toMinutes } from '../numbers';
 import type { Daylight, Town } from '../types';
 
-const SHORT_DAY_MIN = clock(7);
+const SHORT_DAY_MIN = toMinutes(7);
 const ANYWHERE: Daylight = {
-  start: clock(7),
-  end: clock(18, 30),
+  start: toMinutes(7),
+  end: toMinutes(18, 30),
   sunset: null,
-  darkFrom: clock(20),
+  darkFrom: toMinutes(20),
   isShort: false,
 };
 const MIDNIGHT_SUN: Daylight = {
@@ -40,7 +40,7 @@ export function daylightOn(town: Town, date: CalendarDate): Daylight {
   const isShort = 2 * sunAfterNoon < SHORT_DAY_MIN;
   // Far from the equator twilight lasts for hours, and its brighter half is good for sightseeing.
   const duskAfterNoon = sun.dusk ? timeOf(sun.dusk) - noon : 0;
-  const withTwilight = Math.max(clock(2), Math.round((sunAfterNoon + duskAfterNoon) / 2));
+  const withTwilight = Math.max(toMinutes(2), Math.round((sunAfterNoon + duskAfterNoon) / 2));
   const lightAfterNoon = isShort ? withTwilight : sunAfterNoon;
   return {
     start: noon - lightAfterNoon,

@@ -2,17 +2,17 @@ import type { ItineraryParameters, Pace } from '@dayfarer/core/api';
 import { getMonthNumber, weekdayOf } from '@dayfarer/core/dates';
 import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
-import { sumOf } from '../../lists';
-import { clock, DAY_MIN } from '../numbers';
+import { sumBy } from '../../lists';
+import { DAY_MIN, toMinutes } from '../numbers';
 import type { Commitment, DayFrame, Daylight, Meal, Town, TownDay } from '../types';
 import { daylightOn } from './daylight';
 import { ASSUMED_DURATION_MIN, coversMeal, isRide, mealOf, positionOf } from './ownItems';
 import { addTravel, type TravelDay } from './transfers';
 
 const PACES: Record<Pace, Pick<DayFrame, 'firstStopAt' | 'effortMin' | 'maxStops'>> = {
-  relaxed: { firstStopAt: clock(10), effortMin: 410, maxStops: 4 },
-  balanced: { firstStopAt: clock(9), effortMin: 560, maxStops: 6 },
-  packed: { firstStopAt: clock(8, 30), effortMin: 690, maxStops: 7 },
+  relaxed: { firstStopAt: toMinutes(10), effortMin: 410, maxStops: 4 },
+  balanced: { firstStopAt: toMinutes(9), effortMin: 560, maxStops: 6 },
+  packed: { firstStopAt: toMinutes(8, 30), effortMin: 690, maxStops: 7 },
 };
 export const SIGHTS_ON_A_FULL_DAY = 3;
 export const LIGHT_DAY_SHARE = 0.6;
@@ -58,7 +58,7 @@ export function frameDays(
         end: isLast ? homeTime(day, isShortTrip) : inTown.end,
       },
       firstStopAt,
-      bedtime: parameters.withChildren || endsEarly ? clock(21) : clock(23),
+      bedtime: parameters.withChildren || endsEarly ? toMinutes(21) : toMinutes(23),
       transfer,
       commitments: commitmentsOf(day),
       anchors: ownItems.flatMap((item) => inReach(positionOf(item), town) ?? []),
@@ -78,14 +78,14 @@ function isSpentInTown({ inTown, ownSpans }: TravelDay): boolean {
 /** With no booked ride, the last afternoon is left free for going home. */
 function homeTime({ inTown }: TravelDay, isShortTrip: boolean): number {
   if (inTown.end < DAY_MIN) return inTown.end;
-  const usual = isShortTrip ? clock(18) : clock(15, 30);
-  return Math.min(DAY_MIN, Math.max(usual, inTown.start + clock(5)));
+  const usual = isShortTrip ? toMinutes(18) : toMinutes(15, 30);
+  return Math.min(DAY_MIN, Math.max(usual, inTown.start + toMinutes(5)));
 }
 
 function lightShareOf({ inTown }: TravelDay, isShortTrip: boolean): number {
-  const minutesInTown = Math.min(inTown.end, clock(21)) - Math.max(inTown.start, clock(9));
+  const minutesInTown = Math.min(inTown.end, toMinutes(21)) - Math.max(inTown.start, toMinutes(9));
   const usual = isShortTrip ? SHORT_TRIP_SHARE : LIGHT_DAY_SHARE;
-  return Math.max(0, Math.min(usual, minutesInTown / clock(10)));
+  return Math.max(0, Math.min(usual, minutesInTown / toMinutes(10)));
 }
 
 function fewestSights(dayShare: number): number {
@@ -100,7 +100,7 @@ function loadOf(
 ): Pick<DayFrame, 'effortMin' | 'minSights' | 'maxStops'> {
   const share = dayShare * (withChildren ? CHILDREN_SHARE : 1);
   const activities = ownItems.filter((item) => !isRide(item) && !mealOf(item));
-  const takenMin = sumOf(activities, (item) => (item.durationMin ?? ASSUMED_DURATION_MIN) + 25);
+  const takenMin = sumBy(activities, (item) => (item.durationMin ?? ASSUMED_DURATION_MIN) + 25);
   const ownSights = activities.filter((item) => item.placeName !== null).length;
   return {
     effortMin: PACES[pace].effortMin * share - takenMin,
@@ -134,16 +134,16 @@ function mealsIn(town: Town, daylight: Daylight, { withChildren }: ItineraryPara
   return [
     {
       name: 'Lunch',
-      earliest: clock(11, 45) + delay / 2,
-      ideal: clock(12, 30) + delay / 2,
-      latest: clock(14, 15),
+      earliest: toMinutes(11, 45) + delay / 2,
+      ideal: toMinutes(12, 30) + delay / 2,
+      latest: toMinutes(14, 15),
       durationMin: daylight.isShort ? 40 : 60,
     },
     {
       name: 'Dinner',
-      earliest: clock(18) + delay,
-      ideal: withChildren ? clock(18) : clock(19) + delay,
-      latest: clock(20, 45) + delay,
+      earliest: toMinutes(18) + delay,
+      ideal: withChildren ? toMinutes(18) : toMinutes(19) + delay,
+      latest: toMinutes(20, 45) + delay,
       durationMin: 75,
     },
   ];

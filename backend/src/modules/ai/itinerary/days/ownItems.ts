@@ -1,7 +1,7 @@
 import { daysBetween, minutesOfDay, type CalendarDate } from '@dayfarer/core/dates';
 import { hasCoordinates, type Coordinates } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
-import { clock, DAY_MIN } from '../numbers';
+import { DAY_MIN, toMinutes } from '../numbers';
 import type { Meal, Span } from '../types';
 
 export const ASSUMED_DURATION_MIN = 60;
@@ -39,7 +39,7 @@ export function mealOf({ title, time }: ItineraryItem): Meal['name'] | null {
   if (/\b(dinner|supper)\b/i.test(title)) return 'Dinner';
   if (time === null || !/\b(restaurant|ristorante|trattoria|bistro|table)\b/i.test(title))
     return null;
-  return minutesOfDay(time) < clock(16) ? 'Lunch' : 'Dinner';
+  return minutesOfDay(time) < toMinutes(16) ? 'Lunch' : 'Dinner';
 }
 
 export function positionOf(item: ItineraryItem): Coordinates | null {

@@ -1,8 +1,8 @@
 import { distanceKm } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
 import { containsPhrase } from '@dayfarer/core/text';
-import { lowest } from '../../lists';
-import { clock, DAY_MIN, overlaps, roundUp } from '../numbers';
+import { minBy } from '../../lists';
+import { DAY_MIN, roundUp, spansOverlap, toMinutes } from '../numbers';
 import type { Journey, Span, Town, TownDay, Transfer } from '../types';
 import { isLocated } from '../where/towns';
 import { durationText } from '../../words';
@@ -10,13 +10,13 @@ import { utcOffsetMin } from './daylight';
 import { journeyBetween } from './journeys';
 import { isRide, ownSpansOn, type OwnSpan } from './ownItems';
 
-const USUAL_DEPARTURE = clock(9);
-const EARLIEST_DEPARTURE = clock(5);
-const LATEST_DEPARTURE = clock(23);
+const USUAL_DEPARTURE = toMinutes(9);
+const EARLIEST_DEPARTURE = toMinutes(5);
+const LATEST_DEPARTURE = toMinutes(23);
 const UNKNOWN_JOURNEY_MIN = 180;
 const DROP_BAGS_MIN = 30;
 /** However long the flight, the day after it keeps its evening. */
-const LATEST_LANDING = clock(18);
+const LATEST_LANDING = toMinutes(18);
 
 /** A day, with the part of it that is left between getting to its town and leaving. */
 export interface TravelDay extends TownDay {
@@ -78,7 +78,7 @@ function outboundRide(
     next ? goesTo(item, next.town) : /\bhome\b/i.test(item.title)
   );
   // On a day of both arriving and leaving, a morning ride is taken to be the one that arrives.
-  const notBefore = previous?.town === day.town ? 0 : clock(13);
+  const notBefore = previous?.town === day.town ? 0 : toMinutes(13);
   return named ?? onward.find(({ item, start }) => item.ride && start >= notBefore);
 }
 
@@ -98,7 +98,7 @@ function firstArrival(
     };
   }
   // People set out early for a trip of a day or two.
-  const start = tripDays <= 2 ? clock(9, 30) : clock(13);
+  const start = tripDays <= 2 ? toMinutes(9, 30) : toMinutes(13);
   const slot = { start, end: start + (tripDays <= 2 ? 30 : 45) };
   if (spans.some((span) => span.start < slot.end)) return { at: slot.end, transfer: null };
   const title = town.name ? `Arrive in ${town.name}` : 'Arrive and settle in';
@@ -120,10 +120,10 @@ function arrivalAfter(
   const journey = isLocated(from) && isLocated(to) ? journeyBetween(from, to) : null;
   const durationMin = journey?.durationMin ?? UNKNOWN_JOURNEY_MIN;
   // Hours gained by flying west go to rest, and are not planned.
-  const hoursLost = journey
+  const minutesLost = journey
     ? Math.max(0, utcOffsetMin(to, day.date) - utcOffsetMin(from, day.date))
     : 0;
-  const settledAfter = (start: number): number => start + durationMin + hoursLost + DROP_BAGS_MIN;
+  const settledAfter = (start: number): number => start + durationMin + minutesLost + DROP_BAGS_MIN;
 
   if (ride) return { at: ride.item.ride ? ride.end : settledAfter(ride.start), transfer: null };
   if (previous.inTown.end < DAY_MIN) return { at: 0, transfer: null };
@@ -136,7 +136,9 @@ function arrivalAfter(
   if (hasUntimedRide) return { at: settledAfter(USUAL_DEPARTURE), transfer: null };
 
   const taken = [{ start: 0, end: landsAt }, ...spans];
-  const slot = freeSlot(durationMin, taken, (option) => strandedBy(option, spans, from, to));
+  const slot = freeSlot(durationMin, taken, (option) =>
+    countUnreachableItems(option, spans, from, to)
+  );
   if (!slot) return { at: DAY_MIN, transfer: null };
   const transfer = {
     ...slot,
@@ -147,25 +149,27 @@ function arrivalAfter(
   return { at: settledAfter(slot.start), transfer };
 }
 
-/** The slot nearest the usual departure among those with the fewest `faultsOf`. */
+/** The slot nearest the usual departure among those with the fewest conflicts. */
 function freeSlot(
   durationMin: number,
   taken: Span[],
-  faultsOf: (slot: Span) => number
+  countConflicts: (slot: Span) => number
 ): Span | null {
   const starts = taken.flatMap(({ start, end }) => [start - durationMin - 45, end + 15]);
   const slots = [USUAL_DEPARTURE, ...starts.map((start) => roundUp(start, 15))]
     .filter((start) => start >= EARLIEST_DEPARTURE && start <= LATEST_DEPARTURE)
     .map((start) => ({ start, end: Math.min(DAY_MIN - 1, start + durationMin) }))
-    .filter((slot) => !taken.some((span) => overlaps(slot, span)));
+    .filter((slot) => !taken.some((span) => spansOverlap(slot, span)));
   return (
-    lowest(slots, (slot) => faultsOf(slot) * DAY_MIN + Math.abs(slot.start - USUAL_DEPARTURE)) ??
-    null
+    minBy(
+      slots,
+      (slot) => countConflicts(slot) * DAY_MIN + Math.abs(slot.start - USUAL_DEPARTURE)
+    ) ?? null
   );
 }
 
 /** How many of the day's own items would be in one town while the traveller is in the other. */
-function strandedBy(slot: Span, spans: OwnSpan[], from: Town, to: Town): number {
+function countUnreachableItems(slot: Span, spans: OwnSpan[], from: Town, to: Town): number {
   return spans.filter(({ position, start }) => {
     if (!position || !from.position || !to.position) return false;
     const isAtOrigin = distanceKm(position, from.position) < distanceKm(position, to.position);

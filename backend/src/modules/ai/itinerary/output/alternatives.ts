@@ -1,7 +1,7 @@
 import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
 import type Big from 'big.js';
 import { visitCost, type Pricing } from '../costs/prices';
-import { highestFirst } from '../../lists';
+import { sortByDescending } from '../../lists';
 import { unusedOf } from '../stops/fillGaps';
 import { hopBetween } from '../stops/hops';
 import { startWindowOf } from '../stops/openingHours';
@@ -81,7 +81,7 @@ function swapsFor(visit: StopVisit, day: DayPlan, candidates: Candidate[]): Stop
       end - visit.start >= stop.durationMin * SHORTEST_SHARE;
     return fits ? [{ ...visit, stop, hop, end }] : [];
   });
-  return highestFirst(
+  return sortByDescending(
     swaps,
     ({ stop }) => Number(stop.origin !== 'idea') + stop.appeal / (1 + kmAway(stop))
   );

@@ -4,17 +4,17 @@ import Big from 'big.js';
 import type { TripSnapshot } from '../../tripSnapshot';
 import { sumMoney } from '../costs/prices';
 import { ownSpansOn } from '../days/ownItems';
-import { DAY_MIN, overlaps } from '../numbers';
+import { DAY_MIN, spansOverlap } from '../numbers';
 import type { Span } from '../types';
 
-/** The promises that a finished plan breaks. One that breaks any is never shown. */
-export function faultsIn(plan: ItineraryResult, snapshot: TripSnapshot): string[] {
+/** The invariants that `plan` violates. A plan with a violation fails its job. */
+export function findViolations(plan: ItineraryResult, snapshot: TripSnapshot): string[] {
   const outside = plan.items.filter(({ dayDate }) => !isWithin(dayDate, snapshot.trip));
   return [
     ...outside.map(({ dayDate }) => `${dayDate} is outside the trip`),
-    ...clashes(plan, snapshot),
-    ...repeats(plan, snapshot),
-    ...moneyFaults(plan),
+    ...findOverlaps(plan, snapshot),
+    ...findRepeats(plan, snapshot),
+    ...findCostErrors(plan),
   ];
 }
 
@@ -22,7 +22,10 @@ function spanOf({ time, durationMin }: SuggestedStop): Span {
   return { start: minutesOfDay(time), end: minutesOfDay(time) + durationMin };
 }
 
-function clashes({ days, items }: ItineraryResult, { itineraryItems }: TripSnapshot): string[] {
+function findOverlaps(
+  { days, items }: ItineraryResult,
+  { itineraryItems }: TripSnapshot
+): string[] {
   return days.flatMap(({ dayDate }) => {
     const own = ownSpansOn(dayDate, itineraryItems);
     const suggested = items.filter((item) => item.dayDate === dayDate);
@@ -30,13 +33,13 @@ function clashes({ days, items }: ItineraryResult, { itineraryItems }: TripSnaps
       const others = [...own, ...suggested.filter((other) => other !== item).map(spanOf)];
       const hasClash = [item, ...item.alternatives]
         .map(spanOf)
-        .some((span) => span.end > DAY_MIN || others.some((other) => overlaps(span, other)));
+        .some((span) => span.end > DAY_MIN || others.some((other) => spansOverlap(span, other)));
       return hasClash ? [`the stop on ${dayDate} at ${item.time} overlaps another`] : [];
     });
   });
 }
 
-function repeats({ items }: ItineraryResult, { itineraryItems, trip }: TripSnapshot): string[] {
+function findRepeats({ items }: ItineraryResult, { itineraryItems, trip }: TripSnapshot): string[] {
   const seen = new Set(
     itineraryItems.filter(({ dayDate }) => isWithin(dayDate, trip)).map(({ title }) => title)
   );
@@ -50,7 +53,7 @@ function repeats({ items }: ItineraryResult, { itineraryItems, trip }: TripSnaps
     });
 }
 
-function moneyFaults({ items, estimatedTotal, budget }: ItineraryResult): string[] {
+function findCostErrors({ items, estimatedTotal, budget }: ItineraryResult): string[] {
   const total = sumMoney(items.map(({ estimatedCost }) => estimatedCost));
   if (!total.eq(estimatedTotal)) return ['the total is not the sum of the items'];
   const isSilentlyOver =

@@ -3,7 +3,7 @@ import { countOf } from '@dayfarer/core/text';
 import type { BudgetFit } from '../costs/fitBudget';
 import type { Funds } from '../costs/funds';
 import type { Pricing } from '../costs/prices';
-import { highestFirst } from '../../lists';
+import { sortByDescending } from '../../lists';
 import { MUST_SEE_APPEAL } from '../stops/appeal';
 import { isSight } from '../stops/candidates';
 import { unusedOf } from '../stops/fillGaps';
@@ -82,7 +82,7 @@ export function budgetNotices(
     notices.push('To fit the budget, meals are kept simple.');
   }
   if (dropped.length > 0) {
-    const titles = highestFirst(dropped, ({ appeal }) => appeal).map(({ title }) => title);
+    const titles = sortByDescending(dropped, ({ appeal }) => appeal).map(({ title }) => title);
     notices.push(`Left out to save money: ${listOf(titles, 3)}.`);
   }
   if (fit.forLodging.gt(0) && fit.comfort === 'shoestring') {

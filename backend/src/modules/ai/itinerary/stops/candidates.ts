@@ -5,7 +5,7 @@ import { foldText } from '@dayfarer/core/text';
 import * as guide from '../../../guide';
 import { townsNear } from '../../../places';
 import { mayLieOn } from '../days/journeys';
-import { highestFirst } from '../../lists';
+import { sortByDescending } from '../../lists';
 import type { Candidate, LocatedTown, ProposedSight, Town, TownDay } from '../types';
 import { inTown, isLocated } from '../where/towns';
 import { NAMESAKE_KM, plannedAmong } from './alreadyPlanned';
@@ -16,7 +16,7 @@ import { ideasFor } from './ideas';
 /** Guide towns this far away may list a sight that is close by. */
 const GUIDE_SEARCH_KM = 220;
 const DAY_TRIP_KM = 80;
-const DOORSTEP_KM = 8;
+const LOCAL_RADIUS_KM = 8;
 /** A neighbouring town's sights wait until the better part of the town's own have been seen. */
 const NEIGHBOUR_APPEAL = 0.45;
 const IDEA_APPEAL = 0.2;
@@ -33,7 +33,7 @@ interface Sources {
 }
 
 /** Yields each town with the closed set that its stops come from, best first. None is shared. */
-export function* chooseCandidates(
+export function* generateCandidatePools(
   towns: readonly Town[],
   sources: Sources
 ): Generator<[Town, Candidate[]]> {
@@ -52,7 +52,7 @@ export function* chooseCandidates(
       .map((candidate) => (isCold ? inColdWeather(candidate) : candidate))
       .map((candidate) => ({ ...candidate, appeal: appealTo(sources.parameters, candidate) }))
       .filter(({ appeal }) => appeal > 0);
-    yield [town, highestFirst(candidates, ({ appeal }) => appeal)];
+    yield [town, sortByDescending(candidates, ({ appeal }) => appeal)];
   }
 }
 
@@ -98,7 +98,7 @@ function guideSights(town: LocatedTown): NamedCandidate[] {
     .flatMap((other) => other.sights.map((sight) => fromSight(sight, 'guide', town)))
     .filter(({ kmFromTown }) => kmFromTown <= DAY_TRIP_KM)
     .map((sight) => {
-      const isLocalHighlight = !town.guide && sight.kmFromTown <= DOORSTEP_KM;
+      const isLocalHighlight = !town.guide && sight.kmFromTown <= LOCAL_RADIUS_KM;
       return {
         ...sight,
         appeal: isLocalHighlight ? MUST_SEE_APPEAL : sight.appeal * NEIGHBOUR_APPEAL,
@@ -145,7 +145,7 @@ function nearbyTowns(town: LocatedTown, sights: NamedCandidate[]): NamedCandidat
     if (population < minPopulation) continue;
     const position = { lat, lng };
     const kmFromTown = distanceKm(town.position, position);
-    const isCovered = covered.some((other) => distanceKm(other, position) < DOORSTEP_KM);
+    const isCovered = covered.some((other) => distanceKm(other, position) < LOCAL_RADIUS_KM);
     if (isCovered || kmFromTown < suburbsKm || countryCode !== town.countryCode) continue;
     covered.push(position);
     outings.push({

@@ -1,5 +1,5 @@
-import { highestFirst } from '../../lists';
-import { clock, overlaps } from '../numbers';
+import { sortByDescending } from '../../lists';
+import { spansOverlap, toMinutes } from '../numbers';
 import type { Candidate, DayPlan } from '../types';
 import { isSight } from './candidates';
 import {
@@ -19,9 +19,9 @@ const THIN_DAY_SHARE = { withSights: 0.5, withoutEnough: 0.6 };
 const MOST_IDEAS_A_DAY = { full: 4, light: 2 };
 const SMALL_EXTRA_MIN = 90;
 const EXTRAS_TRIED = 30;
-const AFTERNOON = { start: clock(14), end: clock(17) };
+const AFTERNOON = { start: toMinutes(14), end: toMinutes(17) };
 /** In order of preference. The second still allows a stop that must start in the morning. */
-const LATE_START_TIMES = [clock(10, 45), clock(10, 15)];
+const LATE_START_TIMES = [toMinutes(10, 45), toMinutes(10, 15)];
 
 export function unusedOf(candidates: readonly Candidate[], days: readonly DayPlan[]): Candidate[] {
   const used = new Set(days.flatMap(({ stops }) => stops));
@@ -53,7 +53,7 @@ export function fillGaps(
   for (const [turn, index] of indexes.entries()) {
     const day = days[index];
     const thinDays = days.filter((each, at) => indexes.includes(at, turn) && isThin(each)).length;
-    if (day) days[index] = withLieIn(withFallbacks(day, unusedOf(candidates, days), thinDays));
+    if (day) days[index] = delayStart(withFallbacks(day, unusedOf(candidates, days), thinDays));
   }
   return days;
 }
@@ -86,7 +86,7 @@ function spareSightOf(day: DayPlan): Candidate[] {
   if (sights.length <= Math.max(1, day.frame.minSights)) return [];
   const looseness = (sight: Candidate): number =>
     sight.appeal / affinity({ ...day, stops: day.stops.filter((stop) => stop !== sight) }, sight);
-  return highestFirst(
+  return sortByDescending(
     sights.filter((sight) => !isOutOfTown(sight)),
     looseness
   ).slice(0, 1);
@@ -118,7 +118,7 @@ function withFallbacks(start: DayPlan, unused: Candidate[], thinDays: number): D
 /** A day that its own items already fill still gets one small suggestion, if the clock allows. */
 function withSmallExtra(day: DayPlan, unused: Candidate[]): DayPlan {
   const small = unused.filter((stop) => stop.durationMin <= SMALL_EXTRA_MIN && !isOutOfTown(stop));
-  const ranked = highestFirst(small, (each) => affinity(day, each));
+  const ranked = sortByDescending(small, (each) => affinity(day, each));
   const nearbySights = ranked.filter((stop) => isSight(stop) && liesTogether(day, stop));
   for (const stop of [nearbySights, ranked].flatMap((stops) => stops.slice(0, EXTRAS_TRIED))) {
     const solved = solveDay(day.frame, [stop]);
@@ -128,9 +128,11 @@ function withSmallExtra(day: DayPlan, unused: Candidate[]): DayPlan {
 }
 
 /** A full day that would be over by lunch starts later instead, unless that lengthens its route. */
-function withLieIn(day: DayPlan): DayPlan {
+function delayStart(day: DayPlan): DayPlan {
   const { frame, visits, stops } = day;
-  const usesAfternoon = visits.some((visit) => visit.type === 'stop' && overlaps(visit, AFTERNOON));
+  const usesAfternoon = visits.some(
+    (visit) => visit.type === 'stop' && spansOverlap(visit, AFTERNOON)
+  );
   if (!frame.isFull || usesAfternoon) return day;
   for (const firstStopAt of LATE_START_TIMES) {
     const delayedDay = solveDay({ ...frame, firstStopAt }, stops);

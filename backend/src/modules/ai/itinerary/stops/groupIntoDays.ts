@@ -1,5 +1,5 @@
 import { LIGHT_DAY_SHARE, SIGHTS_ON_A_FULL_DAY } from '../days/frames';
-import { highestFirst, sumOf } from '../../lists';
+import { sortByDescending, sumBy } from '../../lists';
 import type { Candidate, DayFrame, DayPlan } from '../types';
 import { MUST_SEE_APPEAL } from './appeal';
 import { isSight } from './candidates';
@@ -15,7 +15,7 @@ import {
   withSeed,
 } from './growDay';
 import { regroup, type Choice } from './regroup';
-import { emptyDay } from './solver';
+import { createEmptyDayPlan } from './solver';
 
 const SEEDS_TRIED = 8;
 const TYPICAL_HOP_MIN = 15;
@@ -31,7 +31,7 @@ export async function groupIntoDays(
   candidates: readonly Candidate[],
   pause: (daysPlanned: number) => Promise<void>
 ): Promise<DayPlan[]> {
-  let days = frames.map(emptyDay);
+  let days = frames.map(createEmptyDayPlan);
   const choice = choiceFor(days, candidates);
   for (const [turn, day] of inPlanningOrder(days).entries()) {
     days = days.with(days.indexOf(day), startDay(day, days, choice));
@@ -49,7 +49,7 @@ function choiceFor(days: DayPlan[], candidates: readonly Candidate[]): Choice {
   const sights = candidates.filter(
     (stop) => isSight(stop) && days.some((day) => maySeed(day, stop))
   );
-  let minutesLeft = sumOf(days, ({ frame }) => Math.max(0, frame.effortMin));
+  let minutesLeft = sumBy(days, ({ frame }) => Math.max(0, frame.effortMin));
   const shortlist = sights.filter((sight) => {
     const isInTime = minutesLeft > 0;
     minutesLeft -= effortOfStop(sight) + TYPICAL_HOP_MIN;
@@ -60,7 +60,7 @@ function choiceFor(days: DayPlan[], candidates: readonly Candidate[]): Choice {
   const shareOf = ({ frame }: DayPlan): number => (frame.isFull ? 1 : LIGHT_DAY_SHARE);
   const stopsADay = Math.max(
     SIGHTS_ON_A_FULL_DAY,
-    Math.floor(sights.length / sumOf(days, shareOf))
+    Math.floor(sights.length / sumBy(days, shareOf))
   );
   return { sights, shortlist, stopsOn: (day) => Math.round(stopsADay * shareOf(day)) };
 }
@@ -76,7 +76,7 @@ function startDay(day: DayPlan, days: DayPlan[], choice: Choice): DayPlan {
   // An evening out can follow any day, so it is a poor reason to spend the day in its area.
   const worthOf = (sight: Candidate): number =>
     affinity(day, sight) * (isEveningOut(sight) ? 0.5 : 1);
-  const seeds = highestFirst(
+  const seeds = sortByDescending(
     sights.filter((sight) => maySeed(day, sight)),
     worthOf
   );

@@ -1,5 +1,5 @@
 import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
-import { lowest, sumOf } from '../../lists';
+import { minBy, sumBy } from '../../lists';
 import type { Candidate, DayFrame, DayPlan } from '../types';
 import { MUST_SEE_APPEAL } from './appeal';
 import { isSight } from './candidates';
@@ -23,7 +23,7 @@ const SMALL_TOWN_POPULATION = 30_000;
 
 /** What a day takes out of its travellers, in minutes. */
 export function effortOf(day: DayPlan): number {
-  return sumOf(day.stops, effortOfStop) + travelMinOf(day);
+  return sumBy(day.stops, effortOfStop) + travelMinOf(day);
 }
 
 /** An evening out comes after a rest, and so counts for half. */
@@ -36,7 +36,7 @@ export function isEveningOut({ timeOfDay, kind }: Candidate): boolean {
 }
 
 export function travelMinOf({ visits, wayBack }: DayPlan): number {
-  return sumOf(visits, ({ hop }) => hop.minutes) + wayBack.minutes;
+  return sumBy(visits, ({ hop }) => hop.minutes) + wayBack.minutes;
 }
 
 /** A theme park, a long hike or a distant sight, at a minute a kilometre there and back. */
@@ -142,7 +142,7 @@ function grow(start: DayPlan, candidates: readonly Candidate[], growth: Growth):
   while (growth.wantsMore(day) && failed.size < MOST_FAILED_TRIES) {
     const current = day;
     open = open.filter((stop) => !failed.has(stop) && mayJoin(current, stop, growth.stretch));
-    const best = lowest(open, (stop) => -growth.valueOf(current, stop));
+    const best = minBy(open, (stop) => -growth.valueOf(current, stop));
     if (!best || growth.valueOf(day, best) === 0) break;
     day = withStop(day, best, growth.stretch) ?? day;
     if (day === current) failed.add(best);

@@ -1,13 +1,13 @@
-import { clock, DAY_MIN } from '../numbers';
+import { DAY_MIN, toMinutes } from '../numbers';
 import type { Candidate, DayFrame, Span, StartWindow } from '../types';
 import { KIND_RULES } from './kinds';
 
-const LATEST_MORNING_START = clock(10, 15);
+const LATEST_MORNING_START = toMinutes(10, 15);
 const MORNING_REACH_KM = 120;
 /** An outing this long begins and ends on the road, which needs no daylight. */
-const TOUR_WITH_ROAD_MIN = clock(9);
+const TOUR_WITH_ROAD_MIN = toMinutes(9);
 /** Squares, parks and streets have no closing time, but a day's sightseeing has. */
-const OPEN_AIR_CLOSES = clock(19, 30);
+const OPEN_AIR_CLOSES = toMinutes(19, 30);
 
 export function isOpenOn({ months, closedWeekdays }: Candidate, frame: DayFrame): boolean {
   return !closedWeekdays.includes(frame.weekday) && (months?.includes(frame.month) ?? true);
@@ -29,11 +29,13 @@ export function startWindowOf(stop: Candidate, frame: DayFrame): StartWindow | n
 function visitingHours(stop: Candidate, frame: DayFrame): Span | null {
   const { sunset, darkFrom } = frame.daylight;
   if (stop.timeOfDay === 'dark') {
-    return darkFrom === null ? null : { start: Math.max(darkFrom, clock(20)), end: DAY_MIN - 1 };
+    return darkFrom === null
+      ? null
+      : { start: Math.max(darkFrom, toMinutes(20)), end: DAY_MIN - 1 };
   }
   if (stop.timeOfDay === 'evening' || stop.kind === 'nightlife') {
-    const evening = stop.kind === 'show' ? clock(19) : clock(17, 30);
-    return { start: Math.max(evening, clock(KIND_RULES[stop.kind].opens)), end: frame.bedtime };
+    const evening = stop.kind === 'show' ? toMinutes(19) : toMinutes(17, 30);
+    return { start: Math.max(evening, toMinutes(KIND_RULES[stop.kind].opens)), end: frame.bedtime };
   }
   // When the sun sets too late to wait for, a sunset spot is visited by day like any other.
   const lastSunset = Math.min(frame.hours.end, frame.bedtime) - 90;
@@ -45,9 +47,9 @@ function visitingHours(stop: Candidate, frame: DayFrame): Span | null {
 
 function daytimeHours(stop: Candidate, { daylight }: DayFrame): Span {
   const { opens, closes } = KIND_RULES[stop.kind];
-  const start = clock(stop.timeOfDay === 'morning' ? Math.min(opens, 9) : opens);
+  const start = toMinutes(stop.timeOfDay === 'morning' ? Math.min(opens, 9) : opens);
   // A place that takes all day, such as a theme park, stays open for that long.
-  const end = Math.max(clock(closes), start + stop.durationMin + 60);
+  const end = Math.max(toMinutes(closes), start + stop.durationMin + 60);
   if (stop.indoors || stop.durationMin >= TOUR_WITH_ROAD_MIN) return { start, end };
   const isOpenAir = stop.ticketUsd === 0 && stop.kind !== 'history' && stop.kind !== 'food';
   return {

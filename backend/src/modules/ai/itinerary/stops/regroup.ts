@@ -1,4 +1,4 @@
-import { highestFirst, sumOf } from '../../lists';
+import { sortByDescending, sumBy } from '../../lists';
 import { seededFraction } from '../numbers';
 import type { Candidate, DayPlan } from '../types';
 import { MUST_SEE_APPEAL } from './appeal';
@@ -9,15 +9,15 @@ import { scoreOf } from './score';
 
 const MOST_ROUNDS = 36;
 /** How many rounds in a row may bring nothing before the search gives up. */
-const PATIENCE = { base: 6, perDay: 2 };
+const MAX_STALLED_ROUNDS = { base: 6, perDay: 2 };
 const LEFTOVERS_TRIED = 8;
 /** A sight starts a day of its own when every other is further away than about this. */
 const OWN_DAY_MIN = 18;
 const STRETCH = 1.06;
-const HEAD_START = 1.8;
+const MISSED_SIGHT_BOOST = 1.8;
 
 /** From 0 to 1, and the same for one key throughout a round. */
-type Chance = (key: string | number) => number;
+type SeededRandom = (key: string | number) => number;
 
 /** What a town's days choose from, best first. */
 export interface Choice {
@@ -38,14 +38,15 @@ export async function regroup(
 ): Promise<DayPlan[]> {
   let days = start;
   const open = [...days.keys()].filter((index) => days[index]?.stops.length);
-  const patience = open.length > 0 ? PATIENCE.base + open.length * PATIENCE.perDay : 0;
+  const maxStalledRounds =
+    open.length > 0 ? MAX_STALLED_ROUNDS.base + open.length * MAX_STALLED_ROUNDS.perDay : 0;
   let lastGain = 0;
-  for (let round = 0; round < Math.min(MOST_ROUNDS, lastGain + patience); round++) {
-    const chance: Chance = (key) => seededFraction(`${round} ${key}`);
-    const indexes = highestFirst(open, chance).slice(0, round % 3 === 0 ? 3 : 2);
+  for (let round = 0; round < Math.min(MOST_ROUNDS, lastGain + maxStalledRounds); round++) {
+    const random: SeededRandom = (key) => seededFraction(`${round} ${key}`);
+    const indexes = sortByDescending(open, random).slice(0, round % 3 === 0 ? 3 : 2);
     const before = indexes.flatMap((index) => days[index] ?? []);
-    const after = refill(before, days, choice, chance);
-    if (sumOf(after, scoreOf) > sumOf(before, scoreOf)) {
+    const after = refill(before, days, choice, random);
+    if (sumBy(after, scoreOf) > sumBy(before, scoreOf)) {
       days = days.map((day) => after[before.indexOf(day)] ?? day);
       lastGain = round;
     }
@@ -54,7 +55,12 @@ export async function regroup(
   return days;
 }
 
-function refill(emptied: DayPlan[], all: DayPlan[], choice: Choice, chance: Chance): DayPlan[] {
+function refill(
+  emptied: DayPlan[],
+  all: DayPlan[],
+  choice: Choice,
+  random: SeededRandom
+): DayPlan[] {
   const leftovers = unusedOf(choice.shortlist, all).slice(0, LEFTOVERS_TRIED);
   const waiting = [...emptied.flatMap(({ stops }) => stops), ...leftovers];
   const days = emptied.map((day) => withoutStops(day, day.stops));
@@ -62,10 +68,10 @@ function refill(emptied: DayPlan[], all: DayPlan[], choice: Choice, chance: Chan
   // A famous sight that was left out needs a head start, or the days fill up without it again.
   const missed = leftovers.filter(({ appeal }) => appeal >= MUST_SEE_APPEAL);
   const urgencyOf = (sight: Candidate): number =>
-    sight.appeal * (0.5 + chance(sight.title)) * (missed.includes(sight) ? HEAD_START : 1);
+    sight.appeal * (0.5 + random(sight.title)) * (missed.includes(sight) ? MISSED_SIGHT_BOOST : 1);
 
-  for (const sight of highestFirst(waiting, urgencyOf)) {
-    const nearestFirst = highestFirst(days, (day) => -minutesFrom(day, sight, chance));
+  for (const sight of sortByDescending(waiting, urgencyOf)) {
+    const nearestFirst = sortByDescending(days, (day) => -minutesFrom(day, sight, random));
     for (const day of nearestFirst.filter((each) => each.stops.length < choice.stopsOn(each))) {
       const grown = joined(day, sight);
       if (!grown) continue;
@@ -81,9 +87,9 @@ function refill(emptied: DayPlan[], all: DayPlan[], choice: Choice, chance: Chan
   return days;
 }
 
-function minutesFrom(day: DayPlan, sight: Candidate, chance: Chance): number {
+function minutesFrom(day: DayPlan, sight: Candidate, random: SeededRandom): number {
   const hops = placesOf(day).map((place) => hopBetween(place, sight.position, day.frame.town));
-  if (hops.length === 0) return OWN_DAY_MIN * (0.5 + chance(day.frame.date));
+  if (hops.length === 0) return OWN_DAY_MIN * (0.5 + random(day.frame.date));
   return Math.min(...hops.map(({ minutes }) => minutes));
 }
 

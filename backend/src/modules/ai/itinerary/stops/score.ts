@@ -1,5 +1,5 @@
 import { distanceKm } from '@dayfarer/core/geo';
-import { sumOf } from '../../lists';
+import { sumBy } from '../../lists';
 import type { Candidate, DayPlan } from '../types';
 import { MUST_SEE_APPEAL } from './appeal';
 import { effortOf, effortOfStop, hasBigOuting, travelMinOf } from './growDay';
@@ -26,9 +26,9 @@ export function scoreOf(day: DayPlan): number {
     : PENALTIES.missingSight;
   const unusedShare = Math.max(0, 1 - effortOf(day) / frame.effortMin);
   return (
-    sumOf(stops, (stop) => worthOf(stop) + nextDoorBonus(stop, stops)) -
+    sumBy(stops, (stop) => worthOf(stop) + nextDoorBonus(stop, stops)) -
     PENALTIES.travelMin * travelMinOf(day) -
-    PENALTIES.betweenStopsMin * sumOf(laterStops, ({ hop }) => hop.minutes) -
+    PENALTIES.betweenStopsMin * sumBy(laterStops, ({ hop }) => hop.minutes) -
     perMissingSight * Math.max(0, frame.minSights - stops.length) -
     PENALTIES.sameKind * (stops.length - new Set(stops.map(({ kind }) => kind)).size) -
     PENALTIES.emptyDay * unusedShare ** 2

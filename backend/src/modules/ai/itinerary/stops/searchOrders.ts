@@ -1,5 +1,5 @@
 import type { Coordinates } from '@dayfarer/core/geo';
-import { clock, roundUp } from '../numbers';
+import { roundUp, toMinutes } from '../numbers';
 import type { Candidate, DayFrame, DayPlan, Hop, Meal, StartWindow, Visit } from '../types';
 import { hopBetween, NO_HOP } from './hops';
 import { startWindowOf } from './openingHours';
@@ -11,7 +11,7 @@ const NEGLIGIBLE_KM = 0.05;
 
 const VISIT_WITH_LUNCH_MIN = 210;
 const DINNER_BACK_IN_TOWN_KM = 7;
-const FREE_TIME_FROM = clock(15);
+const FREE_TIME_FROM = toMinutes(15);
 /** The index in `Search.places` of the town's centre, which stands in for the lodging. */
 const TOWN = 0;
 
@@ -84,10 +84,10 @@ function explore(search: Search, state: State): void {
   const open = search.tasks.filter((task) => state.todo & task.bit);
   if (
     search.best &&
-    state.cost + fewestKmLeft(search, state, open) + NEGLIGIBLE_KM >= search.best.cost
+    state.cost + getLowerBoundKm(search, state, open) + NEGLIGIBLE_KM >= search.best.cost
   )
     return;
-  if (isTooLate(state, open) || !isNewWay(search, state)) return;
+  if (isTooLate(state, open) || !recordIfNotDominated(search, state)) return;
 
   for (const task of open) {
     if (isTooEarly(task, open)) continue;
@@ -100,7 +100,7 @@ function explore(search: Search, state: State): void {
 }
 
 /** No order can do better than to reach each stop from the nearest place still in play. */
-function fewestKmLeft(search: Search, state: State, open: Task[]): number {
+function getLowerBoundKm(search: Search, state: State, open: Task[]): number {
   if (!state.hasSetOut || state.commitmentsKept < search.frame.commitments.length) return 0;
   let km = 0;
   for (const task of open) {
@@ -135,7 +135,7 @@ function deadlineOf(task: Task): number {
 }
 
 /** False when the same tasks were already done, ending in the same place, sooner and for less. */
-function isNewWay({ reached, places }: Search, state: State): boolean {
+function recordIfNotDominated({ reached, places }: Search, state: State): boolean {
   const key = (state.todo * places.length + state.place) * places.length + state.commitmentsKept;
   const rivals = reached.get(key) ?? [];
   const isBeaten = rivals.some(
@@ -151,7 +151,7 @@ function isNewWay({ reached, places }: Search, state: State): boolean {
 function afterStop(search: Search, state: State, task: StopTask): State | null {
   const { stop, place } = task;
   const hop = hopOf(search, state.place, place);
-  const start = tidyTime(search, Math.max(state.now + hop.minutes, task.earliest));
+  const start = roundStartTime(search, Math.max(state.now + hop.minutes, task.earliest));
   if (start > task.latest) return null;
 
   const end = start + stop.durationMin;
@@ -192,7 +192,7 @@ function afterMeal(search: Search, state: State, { meal, bit }: MealTask): State
   const hop = goesBack ? wayBack : NO_HOP;
   const endsDay = state.todo === bit && state.commitmentsKept === search.frame.commitments.length;
   const unhurried = Math.min(meal.ideal, search.frame.hours.end - meal.durationMin - 60);
-  const start = tidyTime(
+  const start = roundStartTime(
     search,
     Math.max(state.now + hop.minutes, meal.earliest, endsDay ? unhurried : 0)
   );
@@ -266,6 +266,6 @@ function legCost(hop: Hop, isBetweenStops: boolean): number {
 }
 
 /** Quarter hours read well and leave some slack, which a short winter day cannot spare. */
-function tidyTime({ frame }: Search, time: number): number {
+function roundStartTime({ frame }: Search, time: number): number {
   return roundUp(time, frame.daylight.isShort ? 5 : 15);
 }

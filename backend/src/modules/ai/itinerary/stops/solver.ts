@@ -18,7 +18,7 @@ export function solveDay(frame: DayFrame, stops: Candidate[]): DayPlan | null {
 }
 
 /** A day with no stops yet, without the meals that its commitments leave no time for. */
-export function emptyDay(frame: DayFrame): DayPlan {
+export function createEmptyDayPlan(frame: DayFrame): DayPlan {
   let day: DayPlan = { frame: { ...frame, meals: [] }, stops: [], visits: [], wayBack: NO_HOP };
   for (const meal of frame.meals) {
     day = solveDay({ ...frame, meals: [...day.frame.meals, meal] }, []) ?? day;

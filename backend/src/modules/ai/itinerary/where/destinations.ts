@@ -7,7 +7,7 @@ import { staysOf, type Stay } from '@dayfarer/core/trips';
 import { guideTowns } from '../../../guide';
 import { locateDestination, placeNamedIn, type KnownPlace } from '../../../places';
 import type { TripSnapshot } from '../../tripSnapshot';
-import type { LocatedTown, Noted, Town, TownDay } from '../types';
+import type { LocatedTown, Town, TownDay, WithNotices } from '../types';
 import { durationText, listOf } from '../../words';
 import { journeyBetween } from '../days/journeys';
 import { tourOf } from './tour';
@@ -16,7 +16,7 @@ import { SAME_TOWN_KM, townAt, townsOfArea, unknownTown } from './towns';
 const LATE_RIDE = '14:30';
 
 /** Settles which town each date of the trip is spent in. */
-export function resolveDestinations(snapshot: TripSnapshot): Noted<TownDay[]> {
+export function resolveDestinations(snapshot: TripSnapshot): WithNotices<TownDay[]> {
   const stays = staysAroundRides(snapshot);
   const resolved = stays.map((stay) => resolveStay(stay, snapshot));
   const days = resolved.flatMap(({ value }) => value);
@@ -58,7 +58,7 @@ function firstDateAfter({ dayDate, time, arrivalDate }: ItineraryItem): Calendar
   return leavesLate && arrivesSameDay ? addDays(dayDate, 1) : (arrivalDate ?? dayDate);
 }
 
-function resolveStay(stay: Stay, { itineraryItems }: TripSnapshot): Noted<TownDay[]> {
+function resolveStay(stay: Stay, { itineraryItems }: TripSnapshot): WithNotices<TownDay[]> {
   const { name, arrivalDate } = stay.destination;
   const dates = datesIn(stay);
   const tour = tourOf(townsOfDestination(stay.destination), dates, itineraryItems);
@@ -108,7 +108,7 @@ function describeReturnJourney(tour: LocatedTown[]): string {
   return `If you go home from ${firstTown.name}, allow about ${duration} to get back there.`;
 }
 
-function resolveTripName({ trip, itineraryItems }: TripSnapshot): Noted<TownDay[]> | null {
+function resolveTripName({ trip, itineraryItems }: TripSnapshot): WithNotices<TownDay[]> | null {
   const place = placeNamedIn(trip.name);
   if (!place) return null;
   const dates = datesIn(trip);
@@ -125,7 +125,7 @@ function resolveTripName({ trip, itineraryItems }: TripSnapshot): Noted<TownDay[
   };
 }
 
-function withoutDestination({ trip }: TripSnapshot): Noted<TownDay[]> {
+function withoutDestination({ trip }: TripSnapshot): WithNotices<TownDay[]> {
   const town = unknownTown(null);
   return {
     value: datesIn(trip).map((date) => ({ date, town, isOnTheWay: false })),

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import { distanceKm, hasCoordinates } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
-import { lowest, sumOf } from '../../lists';
+import { minBy, sumBy } from '../../lists';
 import type { LocatedTown } from '../types';
 
 const DAYS_OUTSIDE_GUIDE = 3;
@@ -31,13 +31,13 @@ export function tourOf(
     .map((route) => route.flatMap((town) => days.filter((each) => each === town)));
 
   const kmFromOwnItems = (tour: LocatedTown[]): number =>
-    sumOf(pins, (pin) => {
+    sumBy(pins, (pin) => {
       const town = tour[dates.indexOf(pin.dayDate ?? '')];
       return town ? 2 * distanceKm(town.position, pin) : 0;
     });
   const burdenOf = (tour: LocatedTown[]): number =>
     lengthKm(tour) * (tour[0] === chosen[0] ? 1 : GATEWAY_ALLOWANCE) + kmFromOwnItems(tour);
-  return lowest(tours, burdenOf) ?? [];
+  return minBy(tours, burdenOf) ?? [];
 }
 
 function daysWorth(town: LocatedTown): number {
@@ -49,11 +49,11 @@ function chooseTowns(towns: readonly LocatedTown[], dayCount: number): LocatedTo
   for (;;) {
     const others = towns.filter((town) => !chosen.includes(town));
     const inGuide = others.filter((town) => town.guide);
-    const next = lowest(inGuide.length > 0 ? inGuide : others, (town) => {
+    const next = minBy(inGuide.length > 0 ? inGuide : others, (town) => {
       const km = Math.min(...chosen.map((other) => distanceKm(town.position, other.position)));
       return towns.indexOf(town) + km / KM_PER_RANK;
     });
-    const spareDays = dayCount - TOURING_SHARE * sumOf(chosen, daysWorth);
+    const spareDays = dayCount - TOURING_SHARE * sumBy(chosen, daysWorth);
     // A day longer in each town of the guide beats a town about which nothing is known.
     const needed =
       FEWEST_DAYS_IN_TOWN + (next?.guide ? 0 : 2 * chosen.filter((town) => town.guide).length);
@@ -68,7 +68,7 @@ function shareDays(towns: LocatedTown[], dayCount: number): LocatedTown[] {
   while (days.length < dayCount) {
     const shareOf = (town: LocatedTown): number =>
       (days.filter((each) => each === town).length + 0.5) / daysWorth(town);
-    const neediest = lowest(towns, shareOf);
+    const neediest = minBy(towns, shareOf);
     if (!neediest) break;
     days.push(neediest);
   }
@@ -77,7 +77,7 @@ function shareDays(towns: LocatedTown[], dayCount: number): LocatedTown[] {
 
 function nearestFirst(first: LocatedTown, towns: LocatedTown[]): LocatedTown[] {
   const others = towns.filter((town) => town !== first);
-  const next = lowest(others, (town) => distanceKm(first.position, town.position));
+  const next = minBy(others, (town) => distanceKm(first.position, town.position));
   return next ? [first, ...nearestFirst(next, others)] : [first];
 }
 

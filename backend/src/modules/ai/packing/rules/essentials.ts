@@ -20,7 +20,7 @@ export function papersAndMoney(conditions: Conditions): Suggestions {
   ];
 }
 
-export function washbag({ days, style }: Conditions): Suggestions {
+export function suggestToiletries({ days, style }: Conditions): Suggestions {
   if (days === 1) return [health('Medication', { reason: 'Any that you take' })];
   const isRugged = style === 'outdoors' || style === 'backpacking' || style === 'family';
   return [

@@ -1,9 +1,9 @@
 import type { Conditions } from '../conditions';
 import { clothing, gear, health, toiletry, type Suggestions } from '../suggestion';
 
-export function againstCold({ outlook, spells, days, style }: Conditions): Suggestions {
+export function againstCold({ outlook, monthlyWeather, days, style }: Conditions): Suggestions {
   const { mildNights, coolNights, chilly, cold, freezing, wet } = outlook;
-  if (spells.length === 0) return [clothing('Sweater'), clothing('Light jacket')];
+  if (monthlyWeather.length === 0) return [clothing('Sweater'), clothing('Light jacket')];
   return [
     coolNights && clothing('Sweater', { qty: cold && days > 3 ? 2 : 1, ...(!cold && coolNights) }),
     !coolNights && clothing('Light layer', mildNights ?? { reason: 'For air conditioning' }),

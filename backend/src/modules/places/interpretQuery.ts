@@ -2,7 +2,7 @@ import { gazetteer, type RowFilter } from './gazetteer';
 import { nameIndex } from './nameIndex';
 
 /** One way to understand a query: "paris tx" is a place of that name, or a Paris in Texas. */
-export interface Reading {
+export interface Interpretation {
   key: string;
   filters: RowFilter[];
   /** In points of fame. */
@@ -15,8 +15,11 @@ const MAX_QUALIFIER_WORDS = 4;
 const MIN_NAME_LENGTH = 2;
 const PENALTY = { wholeQualifier: 8, begunQualifier: 28 };
 
-export function readingsOf(words: readonly string[], qualifiersLeft = MAX_QUALIFIERS): Reading[] {
-  const readings: Reading[] = [{ key: words.join(''), filters: [], penalty: 0 }];
+export function interpretQuery(
+  words: readonly string[],
+  qualifiersLeft = MAX_QUALIFIERS
+): Interpretation[] {
+  const readings: Interpretation[] = [{ key: words.join(''), filters: [], penalty: 0 }];
   if (qualifiersLeft === 0) return readings;
 
   for (let split = Math.max(1, words.length - MAX_QUALIFIER_WORDS); split < words.length; split++) {
@@ -24,7 +27,7 @@ export function readingsOf(words: readonly string[], qualifiersLeft = MAX_QUALIF
     if (name.join('').length < MIN_NAME_LENGTH) continue;
     const qualifiers = qualifiersFor(words.slice(split).join(''));
     if (qualifiers.length === 0) continue;
-    for (const { key, filters, penalty } of readingsOf(name, qualifiersLeft - 1)) {
+    for (const { key, filters, penalty } of interpretQuery(name, qualifiersLeft - 1)) {
       for (const qualifier of qualifiers) {
         readings.push({
           key,

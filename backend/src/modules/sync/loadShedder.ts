@@ -8,7 +8,7 @@ const LATE_CALLS = 64;
 const LATE_AFTER_MS = { free: 2000, priority: 8000 };
 
 /** The sync calls that this server is working on. When it falls behind, free accounts wait first. */
-export class Backlog {
+export class LoadShedder {
   /** The oldest first. */
   private readonly calls = new Set<{ startedAt: number }>();
 

@@ -5,11 +5,11 @@ const SLICE_MS = 8;
 const STEPS_PER_FILE = 300_000;
 
 /** Bounds the work that one file can cause, and lets other requests through while it is done. */
-export class Effort {
+export class WorkBudget {
   stepsLeft = STEPS_PER_FILE;
   private sliceStart = performance.now();
 
-  async giveWay(): Promise<void> {
+  async yieldIfDue(): Promise<void> {
     if (performance.now() - this.sliceStart < SLICE_MS) return;
     await setImmediate();
     this.sliceStart = performance.now();

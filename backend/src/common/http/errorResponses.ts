@@ -1,7 +1,7 @@
 import { ERROR_STATUS } from '@dayfarer/core/api';
 import type { FieldErrors } from '@dayfarer/core/records';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ApiError, invalidFields } from '../errors';
+import { ApiError, createValidationProblem } from '../errors';
 
 const MAX_NAMED_FIELDS = 20;
 
@@ -28,7 +28,7 @@ function asApiError(error: Error & Partial<FastifyError>): ApiError {
     for (const { instancePath, message = '' } of error.validation.slice(0, MAX_NAMED_FIELDS)) {
       fields[instancePath.slice(1).replaceAll('/', '.') || 'body'] ??= message;
     }
-    return new ApiError('invalid', invalidFields(fields).message, { fields });
+    return new ApiError('invalid', createValidationProblem(fields).message, { fields });
   }
   const { statusCode = 500 } = error;
   if (statusCode === 413) return new ApiError('too_large', 'This is too large to send.');

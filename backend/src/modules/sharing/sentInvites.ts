@@ -26,7 +26,7 @@ export function createInvite(
     await lockScopes(tx, { tripIds: [tripId] });
     const trip = await requireOwnTrip(tx, userId, tripId);
     requirePremiumOwner(trip, await readAccount(tx, userId));
-    await requireRoomFor(tx, trip, email);
+    await requireInvitable(tx, trip, email);
     await spendQuota(tx, INVITE_QUOTA, userId, now);
 
     const createdAt = now.toISOString();
@@ -46,21 +46,21 @@ export async function listSentInvites(
   return stores.invites.pending('tripId', tripId);
 }
 
-async function requireRoomFor(tx: Transaction, trip: Trip, email: string): Promise<void> {
-  const inviteeId = await tx.accounts.idOf(email);
+async function requireInvitable(tx: Transaction, trip: Trip, email: string): Promise<void> {
+  const inviteeId = await tx.accounts.findIdByEmail(email);
   if (inviteeId && trip.memberIds.includes(inviteeId)) {
-    throw addressFault('already_member', 'This person is already on the trip.');
+    throw createEmailError('already_member', 'This person is already on the trip.');
   }
   const pending = await tx.invites.pending('tripId', trip.id);
   if (pending.some((invite) => invite.email === email)) {
-    throw addressFault('already_invited', 'This person is already invited.');
+    throw createEmailError('already_invited', 'This person is already invited.');
   }
   if (trip.memberIds.length + pending.length >= LIMITS.tripMembers) {
     const message = `A trip holds ${LIMITS.tripMembers} people. Remove someone, or revoke an invite.`;
-    throw addressFault('conflict', message);
+    throw createEmailError('conflict', message);
   }
 }
 
-function addressFault(code: ErrorCode, message: string): ApiError {
+function createEmailError(code: ErrorCode, message: string): ApiError {
   return new ApiError(code, message, { fields: { email: message } });
 }
