@@ -13,7 +13,7 @@ import {
   trip,
 } from './tripKinds';
 
-/** Every synced kind, each after those it refers to. A new one takes a line here and a migration. */
+/** Every synced kind, each after those it refers to. See docs/sync.md to add one. */
 export const KINDS = {
   user,
   routine,
