@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { holdInterruptedAction, takeInterruptedAction } from '@/shared/premium/interruptedAction';
 import { createLocalBilling } from '../../dev/app/localBilling';
 import { newTrip } from '../support/changes';
 import { createMemoryDevice } from '../support/memoryDevice';
@@ -44,6 +45,22 @@ test('the Paywall sells the chosen plan, and keeps a purchase that cannot be sen
   await press('Purchase');
   await screen.findByText(/Your purchase is safe/);
   expect(await billing.status()).toEqual(paid);
+});
+
+test('closing the Paywall discards the interrupted action', async () => {
+  const { fields } = newTrip();
+  await renderApp({
+    services: { billing: newStore() },
+    arrange: ({ write }) => ({ path: `trips/${write.create('trip', fields)}` }),
+  });
+  await press('Share');
+  await screen.findByRole('button', { name: 'Purchase' });
+  // The second tap of a double tap arrives after the Paywall has mounted.
+  holdInterruptedAction(jest.fn());
+
+  await press('Back');
+
+  expect(takeInterruptedAction()).toBeUndefined();
 });
 
 test("someone else's purchase on this device is sent only by Restore", async () => {

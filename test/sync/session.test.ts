@@ -108,4 +108,34 @@ describeInMemory('a session on a device', (server) => {
     );
     expect(app.stored()).toBe('2');
   });
+
+  test("survives another tab's late 401 for the previous session", async () => {
+    const previousUser = await server.signIn();
+    const device = createMemoryDevice(server.url);
+    // With its own coordinator, this tab receives no broadcasts, like a suspended one.
+    const staleTab = await signedInApp(previousUser, { ...device, tabs: createBrowserTabs()() });
+    const currentUser = await server.signIn();
+    await signedInApp(currentUser, device);
+    await previousUser.request('DELETE', '/auth/sessions/current');
+
+    await expect(staleTab.state().workspace.syncNow()).rejects.toMatchObject({
+      code: 'unauthorized',
+    });
+    await staleTab.session.reopen();
+
+    expect(await device.token.read()).toBe(currentUser.token);
+    expect(staleTab.state().workspace.plans().account.id).toBe(currentUser.id);
+  });
+
+  test.each([
+    ['token', 'clear'],
+    ['storage', 'removeMany'],
+  ])('reports a storage error when %s.%s fails during sign-out', async (service, method) => {
+    const app = await signedInApp(await server.signIn());
+    jest.spyOn(app.services[service], method).mockRejectedValue(new Error('I/O error'));
+
+    await app.session.signOut();
+
+    expect(app.state()).toEqual({ status: 'unreadable', cause: 'storage' });
+  });
 });

@@ -187,4 +187,29 @@ describeInMemory("a device's storage", (server) => {
     await syncAll(second, first);
     expect([titlesOn(second), keysOf(second, '/outbox/')]).toEqual([['A', 'B'], []]);
   });
+
+  test("keeps its records visible while it loads another tab's chunks", async () => {
+    const user = await server.signIn();
+    const [storage, openTab] = [createMemoryStorage(), createBrowserTabs()];
+    const first = await openEngine(server, user, { storage, tabs: openTab() });
+    const second = await openEngine(server, user, { storage, tabs: openTab() });
+    first.write.create('task', { title: 'A' });
+    await syncAll(first, second);
+    await user.save(newTask({ title: 'B' }));
+    await first.sync();
+
+    let titlesDuringLoad;
+    const { getMany } = storage;
+    storage.getMany = (keys) => {
+      if (keys.some((key) => key.includes('/chunks/'))) {
+        second.write.create('task', { title: 'C' });
+        titlesDuringLoad = titlesOn(second);
+      }
+      return getMany(keys);
+    };
+    await second.local.refresh();
+
+    expect(titlesDuringLoad).toEqual(['A', 'C']);
+    expect(titlesOn(second)).toEqual(['A', 'B', 'C']);
+  });
 });

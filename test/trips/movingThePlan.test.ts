@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '@dayfarer/core/dates';
 import { journalDayId } from '@dayfarer/core/records';
 import fc from 'fast-check';
+import { EntryDraft } from '@/features/journal/model/EntryDraft';
 import { datedPlanOf, hasMovableParts, movePlan, planShift } from '@/features/trips/model/movePlan';
 import { describeInMemory } from '../support/eachStore';
 import { syncAll } from '../sync/support/engine';
@@ -131,5 +132,26 @@ describeInMemory('moving a plan', (server) => {
     await syncAll(phone, tablet);
 
     expect(textsByDay(scene)).toEqual({ '2027-06-08': ['Tiles\n\nTrams', 'Written offline'] });
+  });
+
+  test.each([
+    ['merge', 'Tiles\n\nTrams'],
+    ['dismiss', 'Tiles'],
+  ])('an unsynced %s of a journal text survives the move', async (action, expectedText) => {
+    const scene = await openTrip(server);
+    const { phone, tripId } = scene;
+    const tablet = await scene.openTablet();
+    await syncAll(phone, tablet);
+    writeDay(tablet, tripId, '2027-06-07', 'Trams');
+    server.advanceClock(1000);
+    writeDay(phone, tripId, '2027-06-07', 'Tiles');
+    await syncAll(phone, tablet);
+    const [entry] = scene.all('journalEntry');
+
+    new EntryDraft(phone, entry, randomUUID, entry)[action](entry.otherTexts[0]);
+    move(scene, 1);
+    await phone.sync();
+
+    expect(textsByDay(scene)).toEqual({ '2027-06-08': [expectedText] });
   });
 });

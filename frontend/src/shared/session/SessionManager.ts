@@ -28,6 +28,8 @@ export type SessionState =
   | { status: 'signedOut'; cause: SignOutCause }
   | { status: 'signedIn'; workspace: Workspace };
 
+const STORAGE_ERROR: SessionState = { status: 'unreadable', cause: 'storage' };
+
 /** What stays on the device when a session ends. */
 interface Retention {
   keepUnsent: boolean;
@@ -66,13 +68,7 @@ export class SessionManager {
 
   /** Reloads the stored session, which another tab may have started or ended. */
   reopen(): Promise<void> {
-    return this.runExclusive(async () => {
-      try {
-        await this.loadStoredSession();
-      } catch {
-        await this.close({ status: 'unreadable', cause: 'storage' });
-      }
-    });
+    return this.runStorageTask(() => this.loadStoredSession());
   }
 
   signIn(session: Session): Promise<void> {
@@ -94,16 +90,31 @@ export class SessionManager {
     this.active?.workspace.api
       .send({ method: 'DELETE', url: '/auth/sessions/current' })
       .catch(() => undefined);
-    return this.runExclusive(() => this.endSession('user', { keepUnsent: false }));
+    return this.runStorageTask(() => this.endSession('user', { keepUnsent: false }));
   }
 
-  /**
-   * Holds the mutex throughout: a sync's 401 must not end the session first and keep unsent work.
-   */
+  /** Holds the mutex throughout, or a sync's 401 could end the session and keep unsent work. */
   deleteAccount(): Promise<void> {
     return this.runExclusive(async () => {
       await this.active?.workspace.api.send({ method: 'DELETE', url: '/me' });
-      await this.endSession('accountDeleted', { keepUnsent: false });
+      await this.endSession('accountDeleted', { keepUnsent: false }).catch(() =>
+        this.close(STORAGE_ERROR)
+      );
+    });
+  }
+
+  /** Runs `task` under the mutex, and sets the `unreadable` status if it fails. */
+  private runStorageTask(task: () => Promise<void>): Promise<void> {
+    return this.runExclusive(() => task().catch(() => this.close(STORAGE_ERROR)));
+  }
+
+  private handleExpiry(expiredToken: string, { body }: ApiError): Promise<void> {
+    return this.runStorageTask(async () => {
+      if (this.active?.token !== expiredToken) return;
+      // Another tab may have started a new session, which this one must not end.
+      if ((await this.services.token.read()) !== expiredToken) return this.loadStoredSession();
+      const keepCache = sessionLostSchema.safeParse(body).success;
+      await this.endSession('sessionExpired', { keepUnsent: true, keepCache });
     });
   }
 
@@ -123,12 +134,7 @@ export class SessionManager {
   private async open({ user, token }: Session): Promise<void> {
     if (this.active) await this.close({ status: 'opening' });
     const { apiUrl, storage, tabs, deviceStatus, newId } = this.services;
-    const onExpired = ({ body }: ApiError): void =>
-      void this.runExclusive(async () => {
-        const keepCache = sessionLostSchema.safeParse(body).success;
-        if (this.active?.token !== token) return;
-        await this.endSession('sessionExpired', { keepUnsent: true, keepCache });
-      });
+    const onExpired = (error: ApiError): void => void this.handleExpiry(token, error);
     const workspace = await openWorkspace({
       ...getAccountStorage(storage, user.id),
       account: { ...user, deleted: false },
@@ -170,7 +176,7 @@ export class SessionManager {
     } finally {
       await services.token.clear();
       services.tabs.broadcastStorageChange();
-      this.store.setState({ status: 'signedOut', cause }, true);
     }
+    this.store.setState({ status: 'signedOut', cause }, true);
   }
 }

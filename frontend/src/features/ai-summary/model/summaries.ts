@@ -1,4 +1,5 @@
 import type { JournalEntry } from '@dayfarer/core/records';
+import { getResolvedTextIds } from '@/shared/journal/resolvedTexts';
 import type { Workspace } from '@/shared/sync';
 
 interface Editor extends Pick<Workspace, 'write'> {
@@ -38,13 +39,10 @@ function rewrite(
   { isGenerated }: { isGenerated: boolean }
 ): JournalEntry {
   const textId = newId();
-  const settledOffline = entry.replacesTextIds.filter((id) =>
-    entry.otherTexts.some((other) => other.textId === id)
-  );
   const fields = {
     text,
     textId,
-    replacesTextIds: settledOffline.concat(entry.textId ?? []),
+    replacesTextIds: getResolvedTextIds(entry).concat(entry.textId ?? []),
     generatedTextId: isGenerated ? textId : entry.generatedTextId,
   };
   write.update('journalEntry', entry, fields);

@@ -1,6 +1,7 @@
 import { LIMITS } from '@dayfarer/core/limits';
 import type { JournalEntry } from '@dayfarer/core/records';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getResolvedTextIds } from '@/shared/journal/resolvedTexts';
 import type { Workspace } from '@/shared/sync';
 import { mergeTexts, type Version } from './versions';
 
@@ -43,15 +44,12 @@ export class EntryDraft {
     this.write(this.seen.getState().text, version);
   }
 
-  private write(text: string, settled?: Version): void {
+  private write(text: string, resolvedVersion?: Version): void {
     const { write, plans } = this.workspace;
     const entry = plans().findEvenIfDeleted('journalEntry', this.place);
-    // What was settled offline stays in `otherTexts` until the next sync, so each save repeats it.
-    const settledBefore = (entry?.otherTexts ?? []).filter(({ textId }) =>
-      entry?.replacesTextIds.includes(textId)
-    );
-    const replaced = [this.seen.getState(), settled, ...settledBefore];
-    const replacesTextIds = replaced.flatMap((each) => each?.textId ?? []);
+    const replacesTextIds = [this.seen.getState().textId, resolvedVersion?.textId]
+      .filter((textId) => typeof textId === 'string')
+      .concat(entry ? getResolvedTextIds(entry) : []);
     const written = { text, textId: this.newId() };
     const fields = { ...written, replacesTextIds, deleted: false };
     if (entry) write.update('journalEntry', entry, fields);

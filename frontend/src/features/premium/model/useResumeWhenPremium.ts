@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { takeInterruptedAction } from '@/shared/premium/interruptedAction';
+import { useEffect, useEffectEvent } from 'react';
+import { holdInterruptedAction, takeInterruptedAction } from '@/shared/premium/interruptedAction';
 import { useWorkspace } from '@/shared/sync';
 import { useToast } from '@/shared/ui/useToast';
 
@@ -7,17 +7,21 @@ import { useToast } from '@/shared/ui/useToast';
 export function useResumeWhenPremium(leave: () => void): void {
   const workspace = useWorkspace();
   const toast = useToast();
-  const interrupted = useRef<() => void>(undefined);
   const resume = useEffectEvent(() => {
+    const interruptedAction = takeInterruptedAction();
     leave();
     toast('Premium is on. Enjoy!');
-    interrupted.current?.();
+    interruptedAction?.();
   });
 
-  useEffect(() => {
-    interrupted.current ??= takeInterruptedAction();
-    return workspace.local.subscribe((now, before) => {
-      if (now.plans.account.isPremium && !before.plans.account.isPremium) resume();
-    });
-  }, [workspace]);
+  useEffect(
+    () =>
+      workspace.local.subscribe((now, before) => {
+        if (now.plans.account.isPremium && !before.plans.account.isPremium) resume();
+      }),
+    [workspace]
+  );
+
+  // Otherwise a later purchase, even by another account, would run the abandoned action.
+  useEffect(() => () => holdInterruptedAction(undefined), []);
 }

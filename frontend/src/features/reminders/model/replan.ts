@@ -3,20 +3,20 @@ import type { AccountCleanup } from '@/shared/session';
 import type { Plans } from '@/shared/sync';
 import { planReminders } from './planReminders';
 
-// In turn, so that a slow replanning cannot bring back what a later one, or a sign-out, removed.
+// Prevents a slow `replan` from rescheduling what a later one, or a sign-out, has removed.
 const runExclusive = createMutex();
 
 /** Makes the device's pending reminders match the plans, touching only those that differ. */
 export function replan(notifications: NotificationService, plans: Plans, now: Date): Promise<void> {
   return runExclusive(async () => {
-    const wanted = planReminders(plans, now);
+    const expected = planReminders(plans, now);
     const pending = await notifications.pending();
-    // One that has just come due is no longer wanted, yet the system may be about to ring it.
+    // A reminder that has just become due is not cancelled, as the system may be about to show it.
     const outdated = pending.filter(
       ({ taskId, fireAt }) =>
-        fireAt > now.getTime() && !wanted.some((each) => each.taskId === taskId)
+        fireAt > now.getTime() && !expected.some((each) => each.taskId === taskId)
     );
-    const missing = wanted.filter((reminder) => !pending.some((each) => isSame(each, reminder)));
+    const missing = expected.filter((reminder) => !pending.some((each) => isSame(each, reminder)));
 
     // Whatever fails still differs at the next replanning, and is tried again then.
     await Promise.allSettled(outdated.map(({ taskId }) => notifications.cancel(taskId)));

@@ -17,7 +17,10 @@ export function useReminderPlanning(): void {
 
   useEffect(() => {
     if (status !== 'granted') return;
-    const timer = setTimeout(() => void replan(notifications, plans, new Date()), REPLAN_AFTER_MS);
+    const timer = setTimeout(() => {
+      // This effect runs every minute, which retries a failure.
+      replan(notifications, plans, new Date()).catch(() => undefined);
+    }, REPLAN_AFTER_MS);
     return () => clearTimeout(timer);
   }, [notifications, status, plans, minute]);
 }

@@ -1,20 +1,21 @@
 import { addDays, type CalendarDate } from '@dayfarer/core/dates';
 import { LIMITS } from '@dayfarer/core/limits';
 import { journalDayId, type JournalEntry } from '@dayfarer/core/records';
+import { getResolvedTextIds } from '@/shared/journal/resolvedTexts';
 import type { Writer } from '@/shared/sync';
 
 type DayEntry = JournalEntry & { dayDate: CalendarDate };
 
-interface Carried {
+interface CombinedText {
   text: string;
-  /** The unmerged texts that went into `text`. */
-  mergedIds: string[];
+  /** The ids of the other texts that are in `text`, or were dismissed. */
+  resolvedIds: string[];
 }
 
 export function writtenDays(entries: readonly JournalEntry[]): DayEntry[] {
   return entries.filter(
     (entry): entry is DayEntry =>
-      entry.dayDate !== null && !entry.isAiSummary && carriedFrom(entry).text !== ''
+      entry.dayDate !== null && !entry.isAiSummary && combineTexts(entry).text !== ''
   );
 }
 
@@ -29,14 +30,14 @@ export function moveJournal(
   newId: () => string
 ): void {
   function rewrite(entry: JournalEntry, text: string): void {
-    const seenIds = [...(entry.textId ? [entry.textId] : []), ...carriedFrom(entry).mergedIds];
+    const seenIds = [...(entry.textId ? [entry.textId] : []), ...combineTexts(entry).resolvedIds];
     write.update('journalEntry', entry, { text, textId: newId(), replacesTextIds: seenIds });
   }
 
   const vacated = new Set<JournalEntry>(writtenDays(entries));
   for (const source of writtenDays(entries)) {
     const { tripId } = source;
-    const { text } = carriedFrom(source);
+    const { text } = combineTexts(source);
     const dayDate = addDays(source.dayDate, days);
     const id = journalDayId(tripId, dayDate);
     const target = entries.find((entry) => entry.id === id);
@@ -50,14 +51,15 @@ export function moveJournal(
   for (const entry of vacated) rewrite(entry, '');
 }
 
-/** Unmerged texts travel under the day's own. One that does not fit stays readable where it is. */
-function carriedFrom(entry: JournalEntry): Carried {
-  const carried: Carried = { text: entry.text, mergedIds: [] };
+/** Appends the unresolved other texts. One that exceeds the length limit stays on its old date. */
+function combineTexts(entry: JournalEntry): CombinedText {
+  const combined: CombinedText = { text: entry.text, resolvedIds: getResolvedTextIds(entry) };
   for (const other of entry.otherTexts) {
-    const joined = [carried.text, other.text].filter(Boolean).join('\n\n');
+    if (combined.resolvedIds.includes(other.textId)) continue;
+    const joined = [combined.text, other.text].filter(Boolean).join('\n\n');
     if (joined.length > LIMITS.journalLength) continue;
-    carried.text = joined;
-    carried.mergedIds.push(other.textId);
+    combined.text = joined;
+    combined.resolvedIds.push(other.textId);
   }
-  return carried;
+  return combined;
 }

@@ -52,6 +52,8 @@ export class Replica {
   private manifest = EMPTY;
   private manifestText: string | null = null;
   private unloadedNames = new Set<string>();
+  /** Chunks that the manifest no longer lists. They stay readable until `load` replaces them. */
+  private staleChunks: Chunk[] = [];
   private readonly chunks = new ChunkSet();
   private readonly files: ChunkStore;
 
@@ -80,16 +82,19 @@ export class Replica {
     return [...this.unloadedNames];
   }
 
-  /** Loads the stored manifest, and returns whether it differed from the one in memory. */
+  /**
+   * Returns whether the stored manifest differed from the one in memory. If so, call `load` next.
+   */
   async reloadManifest(): Promise<boolean> {
     const text = await readText(this.storage, MANIFEST);
     if (text === this.manifestText) return false;
     this.manifestText = text;
     this.manifest = parseStoredJson(text, manifestSchema) ?? EMPTY;
     this.unloadedNames = new Set(this.manifest.chunks);
+    this.staleChunks = [];
     for (const chunk of this.chunks.all()) {
       const isListed = chunk.storedAs !== null && this.unloadedNames.delete(chunk.storedAs);
-      if (!isListed) this.drop(chunk);
+      if (!isListed) this.staleChunks.push(chunk);
     }
     return true;
   }
@@ -99,6 +104,7 @@ export class Replica {
       .filter((name) => shouldLoad(parseChunkName(name).partition))
       .slice(0, limit);
     const chunks = await this.files.read(names);
+    for (const chunk of this.staleChunks.splice(0)) this.drop(chunk);
     for (const name of names) this.unloadedNames.delete(name);
     for (const chunk of chunks) {
       if (chunk) this.chunks.add(chunk).records.forEach((_, key) => this.onChange(key));
