@@ -4,20 +4,18 @@ import { CalendarImporter } from '@/features/calendar-import/ui/CalendarImporter
 import { IMPORT_TITLE } from '@/features/calendar-import/ui/entryText';
 import { ReadOnlyBanner } from '@/features/premium/ui/ReadOnlyBanner';
 import { useTrip } from '@/features/trips/model/useTrip';
-import { TripUnavailable } from '@/features/trips/ui/TripUnavailable';
 import type { PageProps } from '@/shared/navigation/routes';
-import { useShowTrips } from '@/shared/navigation/useShowTrips';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { StackScreen } from '@/shared/ui/StackScreen';
+import { TripUnavailable } from '../trip/TripUnavailable';
 
 export function CalendarImportPage({ route, navigation }: PageProps<'CalendarImport'>): ReactNode {
   const { tripId } = route.params;
   const state = useTrip(tripId);
-  const showTrips = useShowTrips();
   const showItinerary = (date?: CalendarDate): void =>
     navigation.popTo('Trip', { tripId, tab: 'itinerary', date });
   if (state.status !== 'ready') {
-    return <TripUnavailable status={state.status} onShowTrips={showTrips} />;
+    return <TripUnavailable status={state.status} />;
   }
   if (!state.canEdit) {
     return (

@@ -4,12 +4,11 @@ import { InviteForm } from '@/features/sharing/ui/InviteForm';
 import { MemberList } from '@/features/sharing/ui/MemberList';
 import { PendingInvites } from '@/features/sharing/ui/PendingInvites';
 import { useTrip } from '@/features/trips/model/useTrip';
-import { TripUnavailable } from '@/features/trips/ui/TripUnavailable';
 import type { PageProps } from '@/shared/navigation/routes';
-import { useShowTrips } from '@/shared/navigation/useShowTrips';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import { StackScreen } from '@/shared/ui/StackScreen';
+import { TripUnavailable } from '../trip/TripUnavailable';
 import { useLeaving } from './useLeaving';
 
 const WHO_DOES_WHAT =
@@ -17,9 +16,8 @@ const WHO_DOES_WHAT =
 
 export function SharePage({ route }: PageProps<'Share'>): ReactNode {
   const state = useTrip(route.params.tripId);
-  const showTrips = useShowTrips();
   if (state.status !== 'ready') {
-    return <TripUnavailable status={state.status} onShowTrips={showTrips} />;
+    return <TripUnavailable status={state.status} />;
   }
 
   const { trip, isOwner } = state;

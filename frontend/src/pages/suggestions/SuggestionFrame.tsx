@@ -1,12 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
 import { useTrip } from '@/features/trips/model/useTrip';
-import { TripUnavailable } from '@/features/trips/ui/TripUnavailable';
 import type { PreviewProps } from '@/shared/ai/previewProps';
 import type { TripTab } from '@/shared/navigation/routes';
-import { useShowTrips } from '@/shared/navigation/useShowTrips';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { StackScreen } from '@/shared/ui/StackScreen';
+import { TripUnavailable } from '../trip/TripUnavailable';
 
 interface SuggestionFrameProps {
   tripId: string;
@@ -19,12 +18,11 @@ interface SuggestionFrameProps {
 export function SuggestionFrame({ tripId, tab, children }: SuggestionFrameProps): ReactNode {
   const navigation = useNavigation();
   const state = useTrip(tripId);
-  const showTrips = useShowTrips();
   const onLeave = (): void =>
     navigation.dispatch(StackActions.popTo('Trip', { tripId, tab }, { merge: true }));
 
   if (state.status !== 'ready') {
-    return <TripUnavailable status={state.status} onShowTrips={showTrips} />;
+    return <TripUnavailable status={state.status} />;
   }
   const { trip, canEdit } = state;
   if (!canEdit) {

@@ -4,7 +4,7 @@ import { RoutineSheet } from '@/features/routines/ui/RoutineSheet';
 import { useTaskActions } from '@/features/tasks/model/useTaskActions';
 import { TaskEditor } from '@/features/tasks/ui/TaskEditor';
 import type { PageProps } from '@/shared/navigation/routes';
-import { usePlans } from '@/shared/sync';
+import { isFullyLoaded, usePlans } from '@/shared/sync';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Spinner } from '@/shared/ui/Spinner';
@@ -18,7 +18,7 @@ export function TaskPage({ route, navigation }: PageProps<'Task'>): ReactNode {
     routineId ? plans.find('routine', { id: routineId }) : undefined
   );
   const [editedRoutine, setEditedRoutine] = useState<Routine | null>(null);
-  const isLoading = usePlans((plans) => !plans.hasPulled || !plans.hasHistory);
+  const isLoading = usePlans((plans) => !isFullyLoaded(plans));
   const { remove } = useTaskActions();
   const [wasDeletedHere, setWasDeletedHere] = useState(false);
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTrip } from '@/features/trips/model/useTrip';
-import { TripUnavailable } from '@/features/trips/ui/TripUnavailable';
 import type { PageProps } from '@/shared/navigation/routes';
-import { useShowTrips } from '@/shared/navigation/useShowTrips';
+import { TripUnavailable } from '../trip/TripUnavailable';
 import { TripDetails } from './TripDetails';
 import { TripEditor } from './TripEditor';
 
@@ -13,9 +12,8 @@ export function TripEditorPage({ route }: PageProps<'TripEditor'>): ReactNode {
 
 function SavedTrip({ tripId }: { tripId: string }): ReactNode {
   const state = useTrip(tripId);
-  const showTrips = useShowTrips();
   if (state.status !== 'ready') {
-    return <TripUnavailable status={state.status} onShowTrips={showTrips} />;
+    return <TripUnavailable status={state.status} />;
   }
   return state.isOwner && state.canEdit ? (
     <TripEditor trip={state.trip} />

@@ -3,18 +3,16 @@ import { CalendarExportRow } from '@/features/export/ui/CalendarExportRow';
 import { ExpenseExportRow } from '@/features/export/ui/ExpenseExportRow';
 import { PrintOptions } from '@/features/export/ui/PrintOptions';
 import { useTrip } from '@/features/trips/model/useTrip';
-import { TripUnavailable } from '@/features/trips/ui/TripUnavailable';
 import type { PageProps } from '@/shared/navigation/routes';
-import { useShowTrips } from '@/shared/navigation/useShowTrips';
 import { Card } from '@/shared/ui/Card';
 import { SectionHeading } from '@/shared/ui/SectionHeading';
 import { StackScreen } from '@/shared/ui/StackScreen';
+import { TripUnavailable } from '../trip/TripUnavailable';
 
 export function TripExportPage({ route }: PageProps<'TripExport'>): ReactNode {
   const state = useTrip(route.params.tripId);
-  const showTrips = useShowTrips();
   if (state.status !== 'ready') {
-    return <TripUnavailable status={state.status} onShowTrips={showTrips} />;
+    return <TripUnavailable status={state.status} />;
   }
   return (
     <StackScreen title="Print or export" testID="export-trip-screen">

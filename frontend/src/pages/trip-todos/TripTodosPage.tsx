@@ -3,24 +3,22 @@ import { datesAround } from '@/features/tasks/model/tripTodos';
 import { NewTaskSheet } from '@/features/tasks/ui/NewTaskSheet';
 import { TripTodos } from '@/features/tasks/ui/TripTodos';
 import { useTrip } from '@/features/trips/model/useTrip';
-import { TripUnavailable } from '@/features/trips/ui/TripUnavailable';
 import type { PageProps } from '@/shared/navigation/routes';
-import { useShowTrips } from '@/shared/navigation/useShowTrips';
 import { useToday } from '@/shared/time/useToday';
 import { AddButton } from '@/shared/ui/AddButton';
 import { StackScreen } from '@/shared/ui/StackScreen';
 import { useOpenTask } from '../task/useOpenTask';
+import { TripUnavailable } from '../trip/TripUnavailable';
 
 export function TripTodosPage({ route }: PageProps<'TripTodos'>): ReactNode {
   const state = useTrip(route.params.tripId);
-  const showTrips = useShowTrips();
   const today = useToday();
   const openTask = useOpenTask();
   const [adding, setAdding] = useState(false);
   const add = (): void => setAdding(true);
 
   if (state.status !== 'ready') {
-    return <TripUnavailable status={state.status} onShowTrips={showTrips} />;
+    return <TripUnavailable status={state.status} />;
   }
 
   const { trip } = state;

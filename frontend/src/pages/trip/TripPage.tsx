@@ -1,22 +1,20 @@
 import { dateSchema } from '@dayfarer/core/records';
 import type { ReactNode } from 'react';
 import { useTrip } from '@/features/trips/model/useTrip';
-import { TripUnavailable } from '@/features/trips/ui/TripUnavailable';
 import type { PageProps } from '@/shared/navigation/routes';
-import { useShowTrips } from '@/shared/navigation/useShowTrips';
 import { Screen } from '@/shared/ui/Screen';
 import { Segments } from '@/shared/ui/Segments';
 import { TabContent } from './TabContent';
 import { TRIP_TABS } from './tabs';
 import { TripHeader } from './TripHeader';
 import { TripNotices } from './TripNotices';
+import { TripUnavailable } from './TripUnavailable';
 
 export function TripPage({ route, navigation }: PageProps<'Trip'>): ReactNode {
   const { tripId, tab: chosenTab, date: linkedDate } = route.params;
   const state = useTrip(tripId);
-  const showTrips = useShowTrips();
   if (state.status !== 'ready') {
-    return <TripUnavailable status={state.status} onShowTrips={showTrips} />;
+    return <TripUnavailable status={state.status} />;
   }
 
   const tab = TRIP_TABS.find(({ value }) => value === chosenTab) ?? TRIP_TABS[0];

@@ -4,11 +4,11 @@ import { orderAfter } from '@dayfarer/core/order';
 import type { Attachment } from '@dayfarer/core/records';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { AppServices, FileSharing, Unsubscribe } from '@/shared/services';
-import type { Workspace } from '@/shared/sync';
+import { isFullyLoaded, type Workspace } from '@/shared/sync';
 import { runWithSystemSheet } from '@/shared/ui/systemSheet';
 import { Downloader } from './Downloader';
 import { LocalFiles } from './LocalFiles';
-import { isFullyLoaded, isUploadObsolete, listOfflineDocuments } from './rules';
+import { isUploadObsolete, listOfflineDocuments } from './rules';
 import { Uploader } from './Uploader';
 import {
   getLocalPath,

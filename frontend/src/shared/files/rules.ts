@@ -2,7 +2,7 @@ import type { CalendarDate } from '@dayfarer/core/dates';
 import type { Attachment } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
 import { phaseOf } from '@dayfarer/core/trips';
-import type { Plans } from '@/shared/sync';
+import { isFullyLoaded, type Plans } from '@/shared/sync';
 import type { FilesState } from './LocalFiles';
 import { getLocalPath, type Upload } from './UploadStore';
 
@@ -47,9 +47,4 @@ export function isUploadObsolete({ record, uploadState }: Upload, plans: Plans):
   const trip = plans.findEvenIfDeleted('trip', { id: record.tripId });
   if (!trip) return uploadState === 'uploaded' && isFullyLoaded(plans);
   return Boolean(attachment?.remotePath || attachment?.deleted || trip.deleted);
-}
-
-/** Until then, a record that is missing may only not have been read yet. */
-export function isFullyLoaded(plans: Plans): boolean {
-  return plans.hasPulled && plans.hasHistory;
 }

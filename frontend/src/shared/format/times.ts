@@ -2,7 +2,7 @@ import { minutesOfDay, type ClockTime } from '@dayfarer/core/dates';
 import { countOf } from '@dayfarer/core/text';
 import { deviceLocale } from './deviceLocale';
 
-const DAY_MIN = 24 * 60;
+export const MINUTES_PER_DAY = 24 * 60;
 
 const timeFormatter = new Intl.DateTimeFormat(deviceLocale.languageTag, {
   hour: deviceLocale.uses24HourClock ? '2-digit' : 'numeric',
@@ -19,8 +19,8 @@ export function formatTime(time: ClockTime): string {
 /** "45 min", "1 h 30 min", "2 days". */
 export function formatDuration(totalMinutes: number): string {
   const whole = Math.round(totalMinutes);
-  const days = Math.floor(whole / DAY_MIN);
-  const hours = Math.floor((whole % DAY_MIN) / 60);
+  const days = Math.floor(whole / MINUTES_PER_DAY);
+  const hours = Math.floor((whole % MINUTES_PER_DAY) / 60);
   const minutes = whole % 60;
   const parts = [days && countOf(days, 'day'), hours && `${hours} h`, minutes && `${minutes} min`];
   return parts.filter(Boolean).join(' ') || '0 min';

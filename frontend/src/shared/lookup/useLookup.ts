@@ -32,8 +32,6 @@ export function useLookup<Match>(
     enabled: params !== null,
     placeholderData: keepPreviousData,
     staleTime: Infinity,
-    networkMode: 'always',
-    retry: false,
   });
 
   useEffect(() => {

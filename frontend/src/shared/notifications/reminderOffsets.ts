@@ -1,15 +1,18 @@
 import type { ClockTime } from '@dayfarer/core/dates';
 import type { Task } from '@dayfarer/core/records';
 import dayjs from 'dayjs';
-import { formatDuration, formatTime } from '../format/times';
-
-const DAY_MIN = 24 * 60;
+import { MINUTES_PER_DAY, formatDuration, formatTime } from '../format/times';
 
 /** The reminder of a task with no time counts from here. */
 const UNTIMED_REMINDER_BASE: ClockTime = '09:00';
 
 export const SAME_DAY_OFFSETS = [0, 5, 10, 15, 30, 60, 120];
-export const ALL_OFFSETS = [...SAME_DAY_OFFSETS, DAY_MIN, 2 * DAY_MIN, 7 * DAY_MIN];
+export const ALL_OFFSETS = [
+  ...SAME_DAY_OFFSETS,
+  MINUTES_PER_DAY,
+  2 * MINUTES_PER_DAY,
+  7 * MINUTES_PER_DAY,
+];
 
 export type ReminderTiming = Pick<Task, 'dueDate' | 'dueTime' | 'reminderOffsetMin'>;
 
@@ -29,5 +32,5 @@ export function getFireTime({
 export function describeOffset(offsetMin: number, time: ClockTime | null): string {
   const base = time ? '' : ` ${formatTime(UNTIMED_REMINDER_BASE)}`;
   if (offsetMin === 0) return time ? 'On time' : `At${base}`;
-  return `${formatDuration(offsetMin)} before${offsetMin < DAY_MIN ? base : ''}`;
+  return `${formatDuration(offsetMin)} before${offsetMin < MINUTES_PER_DAY ? base : ''}`;
 }

@@ -2,6 +2,6 @@ export { backoffMs, sleep } from './client/delays';
 export * from './hooks';
 export type { NotSyncedGroup, RefusedChange } from './notSynced';
 export { useSyncOnOpen } from './useSyncOnOpen';
-export type { Plans } from './view/plans';
-export { openWorkspace, type Workspace } from './workspace';
+export { isFullyLoaded, type Plans } from './view/plans';
+export { openWorkspace, type RecordEditor, type Workspace } from './workspace';
 export { InvalidRecordError, type Writer } from './writer';

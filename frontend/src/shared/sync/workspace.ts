@@ -30,6 +30,9 @@ export interface Workspace {
   close(): Promise<void>;
 }
 
+/** The part of a workspace that a function needs to read and write records. */
+export type RecordEditor = Pick<Workspace, 'plans' | 'write'>;
+
 interface WorkspaceOptions extends LocalOptions {
   api: Api;
   deviceStatus: DeviceStatus;

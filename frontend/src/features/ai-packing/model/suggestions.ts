@@ -2,9 +2,8 @@ import type { PackingResult } from '@dayfarer/core/api';
 import { orderAfter } from '@dayfarer/core/order';
 import { missingFrom, PACKING_CATEGORIES } from '@dayfarer/core/packing';
 import { derivedId, type ClimateNote } from '@dayfarer/core/records';
-import type { Workspace } from '@/shared/sync';
+import type { RecordEditor } from '@/shared/sync';
 
-type Editor = Pick<Workspace, 'plans' | 'write'>;
 export type SuggestedThing = PackingResult['items'][number];
 export type Climate = PackingResult['climate'][number] & Pick<ClimateNote, 'id' | 'order'>;
 
@@ -29,7 +28,7 @@ export function climateNotesOf(tripId: string, { climate }: PackingResult): Clim
 
 /** Adds what the list lacks and replaces the climate notes, as one edit. Returns the way back. */
 export function mergeSuggestions(
-  editor: Editor,
+  editor: RecordEditor,
   tripId: string,
   things: readonly SuggestedThing[],
   climate: readonly Climate[]
@@ -55,7 +54,11 @@ export function mergeSuggestions(
     });
 }
 
-function replaceClimate({ plans, write }: Editor, tripId: string, notes: readonly Climate[]): void {
+function replaceClimate(
+  { plans, write }: RecordEditor,
+  tripId: string,
+  notes: readonly Climate[]
+): void {
   for (const old of plans().inTrip('climateNote', tripId)) {
     if (!notes.some(({ id }) => id === old.id)) write.remove('climateNote', old);
   }

@@ -3,6 +3,7 @@ import { countOf } from '@dayfarer/core/text';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatDate } from '@/shared/format/dates';
+import { joinFacts } from '@/shared/format/joinFacts';
 import { formatRoughAmount } from '@/shared/format/money';
 import { DayHeading } from '@/shared/ui/DayHeading';
 import { Leg } from '@/shared/ui/Leg';
@@ -61,7 +62,7 @@ function Heading({ row: { day, dayNumber }, currency }: RowProps<'heading'>): Re
     <View className="-mb-2">
       <DayHeading
         title={`Day ${dayNumber}`}
-        subtitle={[formatDate(day.date), day.placeName].filter(Boolean).join(' · ')}
+        subtitle={joinFacts([formatDate(day.date), day.placeName])}
         detail={signOf(day.cost) > 0 ? `about ${formatRoughAmount(day.cost, currency)}` : undefined}
       />
     </View>

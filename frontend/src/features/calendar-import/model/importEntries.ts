@@ -8,10 +8,9 @@ import {
   type WritableFields,
 } from '@dayfarer/core/records';
 import { placeByTime, stopsOn } from '@dayfarer/core/trips';
-import type { Workspace } from '@/shared/sync';
+import type { RecordEditor } from '@/shared/sync';
 import type { ImportEntry, ItemEntry, ItemFields } from './entries';
 
-type Editor = Pick<Workspace, 'plans' | 'write'>;
 type OrderedStop = Pick<ItineraryItem, 'id' | 'order' | 'time'>;
 type StayDates = Pick<Lodging, 'checkIn' | 'checkOut'>;
 type Schedule = Pick<
@@ -21,7 +20,7 @@ type Schedule = Pick<
 
 /** Creates the new `entries` and updates the rescheduled ones in one batch. Returns an undo function. */
 export function importEntries(
-  editor: Editor,
+  editor: RecordEditor,
   tripId: string,
   entries: readonly ImportEntry[]
 ): () => void {
@@ -51,7 +50,11 @@ export function importEntries(
   return () => undoImport(editor, tripId, entries);
 }
 
-function undoImport({ write }: Editor, tripId: string, entries: readonly ImportEntry[]): void {
+function undoImport(
+  { write }: RecordEditor,
+  tripId: string,
+  entries: readonly ImportEntry[]
+): void {
   write.batch(() => {
     for (const entry of entries) {
       if (entry.kind === 'itineraryItem' && entry.existingItem) {
@@ -68,7 +71,7 @@ function undoImport({ write }: Editor, tripId: string, entries: readonly ImportE
 
 /** Uses `generate`, so that the same import on an offline device overwrites no edit when it syncs. */
 function upsertRecord<K extends ImportEntry['kind']>(
-  { plans, write }: Editor,
+  { plans, write }: RecordEditor,
   kind: K,
   ref: Ref<K>,
   fields: NewFields<K> & Partial<WritableFields<K>>

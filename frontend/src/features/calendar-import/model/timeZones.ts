@@ -6,7 +6,7 @@ import { destinationNamedIn, destinationOn, type Stay } from '@dayfarer/core/tri
 export type Endpoint = 'start' | 'arrival';
 
 /** A UTC time converted to the time zone `tz`. */
-export type LocalTime = UtcTime['readings'][number] & { label: string };
+type LocalTime = UtcTime['readings'][number] & { label: string };
 
 /** The candidate time zones for one endpoint of an event that the file gives in UTC. */
 export interface ZoneChoice {

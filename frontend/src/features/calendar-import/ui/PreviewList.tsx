@@ -1,6 +1,7 @@
 import { dayNumberOf, destinationOn } from '@dayfarer/core/trips';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { formatDate } from '@/shared/format/dates';
+import { joinFacts } from '@/shared/format/joinFacts';
 import { formatTime } from '@/shared/format/times';
 import { CardRow } from '@/shared/ui/CardRow';
 import { DayHeading } from '@/shared/ui/DayHeading';
@@ -38,7 +39,7 @@ export function PreviewList({ preview, context, header }: PreviewListProps): Rea
     if (row.type === 'day') {
       const subtitleParts = [formatDate(row.date), destinationOn(context.stays, row.date)?.name];
       const title = `Day ${dayNumberOf(context.trip, row.date)}`;
-      return <DayHeading title={title} subtitle={subtitleParts.filter(Boolean).join(' · ')} />;
+      return <DayHeading title={title} subtitle={joinFacts(subtitleParts)} />;
     }
     return (
       <CardRow first={row.isFirst} last={row.isLast}>

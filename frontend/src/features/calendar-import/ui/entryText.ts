@@ -3,6 +3,7 @@ import type { ItineraryItem, Lodging } from '@dayfarer/core/records';
 import { countOf } from '@dayfarer/core/text';
 import { arrivalDayMark } from '@dayfarer/core/trips';
 import { formatDate, formatDateRange } from '@/shared/format/dates';
+import { joinFacts } from '@/shared/format/joinFacts';
 import { formatDuration, formatTime } from '@/shared/format/times';
 import { routeOf } from '@/shared/stops/rides';
 import type { ImportEntry, ItemEntry, ItemFields } from '../model/entries';
@@ -23,10 +24,10 @@ export function getEndpointLabel({ fields }: ItemEntry, endpoint: Endpoint): str
 export function formatSchedule(entry: ImportEntry, tripStart: CalendarDate): string {
   if (entry.kind === 'lodging') {
     const nightCount = daysBetween(entry.fields.checkIn, entry.fields.checkOut);
-    return joinParts([formatStayDates(entry.fields, tripStart), countOf(nightCount, 'night')]);
+    return joinFacts([formatStayDates(entry.fields, tripStart), countOf(nightCount, 'night')]);
   }
   const { durationMin } = entry.fields;
-  return joinParts([
+  return joinFacts([
     entry.isOutsideTrip && formatDate(entry.date, 'shortWithYear'),
     formatTimes(entry.fields),
     !!durationMin && formatDuration(durationMin),
@@ -35,7 +36,7 @@ export function formatSchedule(entry: ImportEntry, tripStart: CalendarDate): str
 
 export function formatDetails({ kind, fields }: ImportEntry): string {
   const location = kind === 'lodging' ? fields.address : (routeOf(fields) ?? fields.placeName);
-  return joinParts([location, fields.confirmationCode && `Code ${fields.confirmationCode}`]);
+  return joinFacts([location, fields.confirmationCode && `Code ${fields.confirmationCode}`]);
 }
 
 /** Null for an event that the trip does not have yet. */
@@ -68,7 +69,7 @@ function formatItemHint({ dayDate, time }: ItineraryItem, fields: ItemFields): s
 export function formatSummary(entries: readonly ImportEntry[]): string {
   const existingCount = entries.filter(({ status }) => status !== 'new').length;
   const quantity = existingCount === entries.length && existingCount > 1 ? 'all' : existingCount;
-  return joinParts([
+  return joinFacts([
     countOf(entries.length, 'event'),
     existingCount > 0 && `${quantity} already in the trip`,
   ]);
@@ -81,8 +82,4 @@ function formatTimes(fields: ItemFields): string {
   }
   const range = arrivalTime ? `${formatTime(time)} – ${formatTime(arrivalTime)}` : formatTime(time);
   return [range, arrivalDayMark(fields)].filter(Boolean).join(' ');
-}
-
-function joinParts(parts: readonly (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }

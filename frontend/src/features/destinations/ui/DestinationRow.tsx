@@ -2,6 +2,7 @@ import { hasCoordinates } from '@dayfarer/core/geo';
 import type { Stay } from '@dayfarer/core/trips';
 import type { ReactNode } from 'react';
 import { formatDateRange } from '@/shared/format/dates';
+import { joinFacts } from '@/shared/format/joinFacts';
 import { DragHandle } from '@/shared/ui/DragHandle';
 import { IconTile } from '@/shared/ui/IconTile';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -30,7 +31,7 @@ export function DestinationRow(props: DestinationRowProps): ReactNode {
       className="bg-panel"
       leading={<IconTile icon="map-marker-outline" />}
       title={name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinFacts(facts)}
       onPress={onPress}
       endControl={draggable && <DragHandle testID="destinations-editor-handle" />}
     />

@@ -1,5 +1,6 @@
 import { LIMITS } from '@dayfarer/core/limits';
 import type { Expense } from '@dayfarer/core/records';
+import type { Writer } from '@/shared/sync';
 import { sharerIds, type Person } from './people';
 
 interface Latecomer {
@@ -22,4 +23,21 @@ export function latecomerOf(
     return hasRoom && earlier.every(({ id }) => ids.includes(id));
   });
   return missed.length > 0 ? { person, missed } : null;
+}
+
+/** Adds `travellerId` to the split of each of `expenses` in one batch. Returns an undo function. */
+export function addToEqualSplits(
+  write: Writer,
+  expenses: readonly Expense[],
+  travellerId: string
+): () => void {
+  function writeSplits(getSplit: (expense: Expense) => Expense['split']): void {
+    write.batch(() => {
+      for (const expense of expenses)
+        write.update('expense', expense, { split: getSplit(expense) });
+    });
+  }
+
+  writeSplits((expense) => ({ mode: 'equal', travellerIds: [...sharerIds(expense), travellerId] }));
+  return () => writeSplits(({ split }) => split);
 }

@@ -6,6 +6,7 @@ import { formatAmount } from '@/shared/format/money';
 import { useWorkspace } from '@/shared/sync';
 import { useToday } from '@/shared/time/useToday';
 import { useToast } from '@/shared/ui/useToast';
+import { useRemoveWithUndo } from '@/shared/undo/useRemoveWithUndo';
 import {
   editedExpense,
   expenseFormSchema,
@@ -36,6 +37,7 @@ export function useExpenseForm(
 ): ExpenseForm {
   const { write, plans } = useWorkspace();
   const toast = useToast();
+  const removeWithUndo = useRemoveWithUndo();
   const today = useToday();
   const people = usePeople(trip.id);
   const [defaultValues] = useState(() =>
@@ -60,8 +62,7 @@ export function useExpenseForm(
 
   function remove(): void {
     if (!expense) return;
-    write.remove('expense', expense);
-    toast('Expense deleted', { undo: () => write.restore('expense', expense) });
+    removeWithUndo('expense', expense, 'Expense deleted');
     onDone();
   }
 

@@ -8,6 +8,7 @@ import { FormTextField } from '@/shared/ui/form/FormTextField';
 import { Sheet } from '@/shared/ui/Sheet';
 import { useSheet } from '@/shared/ui/useSheet';
 import { useToast } from '@/shared/ui/useToast';
+import { useRemoveWithUndo } from '@/shared/undo/useRemoveWithUndo';
 import { companionFormSchema } from '../model/companionForm';
 import type { Person } from '../model/people';
 import { usePeople } from '../model/useTripCosts';
@@ -23,6 +24,7 @@ export function CompanionSheet({ tripId, companion, onClose }: CompanionSheetPro
   const sheet = useSheet(onClose);
   const { write } = useWorkspace();
   const toast = useToast();
+  const removeWithUndo = useRemoveWithUndo();
   const others = usePeople(tripId).filter(({ id }) => id !== companion?.id);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { name: companion?.name ?? '' },
@@ -41,8 +43,7 @@ export function CompanionSheet({ tripId, companion, onClose }: CompanionSheetPro
   });
 
   function remove({ id, name }: Person): void {
-    write.remove('traveller', { tripId, id });
-    toast(`${name} removed`, { undo: () => write.restore('traveller', { tripId, id }) });
+    removeWithUndo('traveller', { tripId, id }, `${name} removed`);
     sheet.close();
   }
 

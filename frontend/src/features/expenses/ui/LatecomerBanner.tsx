@@ -1,11 +1,10 @@
-import type { Expense } from '@dayfarer/core/records';
 import { countOf } from '@dayfarer/core/text';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '@/shared/sync';
 import { Banner } from '@/shared/ui/Banner';
 import { useToast } from '@/shared/ui/useToast';
-import { latecomerOf } from '../model/latecomers';
-import { nameOf, sharerIds } from '../model/people';
+import { addToEqualSplits, latecomerOf } from '../model/latecomers';
+import { nameOf } from '../model/people';
 import type { TripCosts } from '../model/useTripCosts';
 
 export function LatecomerBanner({ costs }: { costs: TripCosts }): ReactNode {
@@ -18,15 +17,9 @@ export function LatecomerBanner({ costs }: { costs: TripCosts }): ReactNode {
   const name = nameOf(costs.people, person.id, 'you');
   const earlier = countOf(missed.length, 'earlier expense');
 
-  function setSplits(splitFor: (expense: Expense) => Expense['split']): void {
-    write.batch(() => {
-      for (const expense of missed) write.update('expense', expense, { split: splitFor(expense) });
-    });
-  }
-
   function include(): void {
-    setSplits((expense) => ({ mode: 'equal', travellerIds: [...sharerIds(expense), person.id] }));
-    toast(`${earlier} shared with ${name}`, { undo: () => setSplits(({ split }) => split) });
+    const undo = addToEqualSplits(write, missed, person.id);
+    toast(`${earlier} shared with ${name}`, { undo });
   }
 
   return (

@@ -13,6 +13,7 @@ import { SaveOrDelete } from '@/shared/ui/form/SaveOrDelete';
 import { Sheet } from '@/shared/ui/Sheet';
 import { useSheet } from '@/shared/ui/useSheet';
 import { useToast } from '@/shared/ui/useToast';
+import { useRemoveWithUndo } from '@/shared/undo/useRemoveWithUndo';
 import { paymentFormSchema, paymentValues, type PaymentDraft } from '../model/paymentForm';
 import { personOptions } from '../model/people';
 import { useRecheck } from '../model/useRecheck';
@@ -32,6 +33,7 @@ export function PaymentSheet({ trip, payment, onClose }: PaymentSheetProps): Rea
   const sheet = useSheet(onClose);
   const { write } = useWorkspace();
   const toast = useToast();
+  const removeWithUndo = useRemoveWithUndo();
   const form = useForm({
     defaultValues: paymentValues(payment, trip.homeCurrency, useToday()),
     resolver: zodResolver(paymentFormSchema),
@@ -58,8 +60,7 @@ export function PaymentSheet({ trip, payment, onClose }: PaymentSheetProps): Rea
   });
 
   function remove(settlement: Settlement): void {
-    write.remove('settlement', settlement);
-    toast('Payment deleted', { undo: () => write.restore('settlement', settlement) });
+    removeWithUndo('settlement', settlement, 'Payment deleted');
     sheet.close();
   }
 

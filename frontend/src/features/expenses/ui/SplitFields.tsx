@@ -2,6 +2,7 @@ import { splitEqually } from '@dayfarer/core/money';
 import type { ReactNode } from 'react';
 import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { joinFacts } from '@/shared/format/joinFacts';
 import { formatAmount } from '@/shared/format/money';
 import { readTypedAmount } from '@/shared/money/typedMoney';
 import { Chip } from '@/shared/ui/Chip';
@@ -79,7 +80,7 @@ function EqualShares({ people, disabled }: SplitFieldsProps): ReactNode {
     onChange(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
 
   return (
-    <Field label="Split equally" hideLabel={!disabled} hint={parts.join(' · ')}>
+    <Field label="Split equally" hideLabel={!disabled} hint={joinFacts(parts)}>
       <ChipRow>
         {people.map(({ id }) => (
           <Chip

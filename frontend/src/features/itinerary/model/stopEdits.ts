@@ -2,9 +2,8 @@ import { addDays, daysBetween, type CalendarDate } from '@dayfarer/core/dates';
 import { byOrder, placeAt, type Ordered } from '@dayfarer/core/order';
 import type { ItineraryItem, NewFields, WritableFields } from '@dayfarer/core/records';
 import { placeByTime } from '@dayfarer/core/trips';
-import type { Workspace } from '@/shared/sync';
+import type { RecordEditor } from '@/shared/sync';
 
-type Editor = Pick<Workspace, 'plans' | 'write'>;
 type Dated = Pick<ItineraryItem, 'dayDate' | 'arrivalDate'>;
 export type StopChanges = Partial<WritableFields<'itineraryItem'>>;
 
@@ -20,7 +19,11 @@ export function arrivalAfterMove(ride: Dated, dayDate: CalendarDate | null): Cal
   return addDays(ride.arrivalDate, daysBetween(ride.dayDate, dayDate));
 }
 
-export function addStop(editor: Editor, tripId: string, fields: NewFields<'itineraryItem'>): void {
+export function addStop(
+  editor: RecordEditor,
+  tripId: string,
+  fields: NewFields<'itineraryItem'>
+): void {
   const others = neighboursOn(editor, { tripId }, fields.dayDate ?? null);
   // The new stop has no id yet, so it is placed under an empty one.
   const { own, pushedAside } = splitWrites(placeByTime(others, '', fields.time ?? null), '');
@@ -31,7 +34,7 @@ export function addStop(editor: Editor, tripId: string, fields: NewFields<'itine
 }
 
 /** A stop that gets another day or time moves to where that time says. */
-export function editStop(editor: Editor, opened: ItineraryItem, changes: StopChanges): void {
+export function editStop(editor: RecordEditor, opened: ItineraryItem, changes: StopChanges): void {
   const item = editor.plans().find('itineraryItem', opened) ?? opened;
   const { dayDate, time, ride } = { ...item, ...changes };
   const moves = dayDate !== item.dayDate || (time !== null && time !== item.time);
@@ -42,7 +45,11 @@ export function editStop(editor: Editor, opened: ItineraryItem, changes: StopCha
 }
 
 /** Returns the way back. */
-export function moveStop(editor: Editor, item: ItineraryItem, target: StopTarget): () => void {
+export function moveStop(
+  editor: RecordEditor,
+  item: ItineraryItem,
+  target: StopTarget
+): () => void {
   const { dayDate, beforeId } = target;
   const follower = neighboursOn(editor, item, item.dayDate).find((next) => byOrder(item, next) < 0);
   place(editor, item, { dayDate, arrivalDate: arrivalAfterMove(item, dayDate) }, beforeId);
@@ -50,7 +57,7 @@ export function moveStop(editor: Editor, item: ItineraryItem, target: StopTarget
 }
 
 function place(
-  editor: Editor,
+  editor: RecordEditor,
   item: ItineraryItem,
   { dayDate, arrivalDate }: Dated,
   beforeId: StopTarget['beforeId']
@@ -65,7 +72,7 @@ function place(
 }
 
 function writeStop(
-  editor: Editor,
+  editor: RecordEditor,
   item: ItineraryItem,
   changes: StopChanges,
   writes: Ordered[]
@@ -78,7 +85,7 @@ function writeStop(
 }
 
 function neighboursOn(
-  editor: Editor,
+  editor: RecordEditor,
   stop: { id?: string; tripId: string },
   dayDate: CalendarDate | null
 ): ItineraryItem[] {
@@ -96,6 +103,6 @@ function splitWrites(writes: Ordered[], id: string): { own?: Ordered; pushedAsid
   };
 }
 
-function reorder({ write }: Editor, tripId: string, writes: Ordered[]): void {
+function reorder({ write }: RecordEditor, tripId: string, writes: Ordered[]): void {
   for (const { id, order } of writes) write.update('itineraryItem', { id, tripId }, { order });
 }

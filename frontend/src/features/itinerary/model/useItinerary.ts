@@ -2,11 +2,12 @@ import type { ItineraryItem, Trip } from '@dayfarer/core/records';
 import { useMemo } from 'react';
 import { usePlans, useWorkspace } from '@/shared/sync';
 import { useToast } from '@/shared/ui/useToast';
+import { useRemoveWithUndo } from '@/shared/undo/useRemoveWithUndo';
 import { daysOf, itineraryRows, sectionOf, type Day, type ItineraryRow } from './rows';
 import { addStop, editStop, moveStop, type StopChanges, type StopTarget } from './stopEdits';
 import type { StopValues } from './stopForm';
 
-export interface StopActions {
+interface StopActions {
   add(values: StopValues): void;
   edit(item: ItineraryItem, changes: StopChanges): void;
   move(item: ItineraryItem, target: StopTarget): void;
@@ -22,6 +23,7 @@ export interface Itinerary {
 export function useItinerary(trip: Trip): Itinerary {
   const workspace = useWorkspace();
   const toast = useToast();
+  const removeWithUndo = useRemoveWithUndo();
   const items = usePlans((plans) => plans.inTrip('itineraryItem', trip.id));
   const destinations = usePlans((plans) => plans.inTrip('destination', trip.id));
   const days = useMemo(() => daysOf(trip, destinations), [trip, destinations]);
@@ -38,13 +40,10 @@ export function useItinerary(trip: Trip): Itinerary {
         toast(`Moved to ${day?.title}`, { undo });
       },
       remove(item) {
-        workspace.write.remove('itineraryItem', item);
-        toast(`Deleted “${item.title}”`, {
-          undo: () => workspace.write.restore('itineraryItem', item),
-        });
+        removeWithUndo('itineraryItem', item, `Deleted “${item.title}”`);
       },
     }),
-    [workspace, toast, trip, days]
+    [workspace, toast, removeWithUndo, trip, days]
   );
 
   return useMemo(() => ({ days, rows, actions }), [days, rows, actions]);

@@ -3,6 +3,7 @@ import { arrivalDayMark } from '@dayfarer/core/trips';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatDate } from '@/shared/format/dates';
+import { joinFacts } from '@/shared/format/joinFacts';
 import { formatRoughAmount } from '@/shared/format/money';
 import { formatDuration, formatTime } from '@/shared/format/times';
 import { RIDE_ICONS, routeOf } from '@/shared/stops/rides';
@@ -79,7 +80,7 @@ type StopTextProps = Pick<StopCardProps, 'item' | 'timing' | 'showsDate'> & {
 
 function StopText({ item, timing, showsDate, lines }: StopTextProps): ReactNode {
   const date = showsDate && item.dayDate && formatDate(item.dayDate);
-  const facts = [date, ...factsOf(item)].filter(Boolean).join(' · ');
+  const facts = joinFacts([date, ...factsOf(item)]);
   const dayMark = arrivalDayMark(item);
   return (
     <View className="shrink grow">

@@ -1,10 +1,11 @@
 import { formatDate } from '@/shared/format/dates';
+import { joinFacts } from '@/shared/format/joinFacts';
 import type { Option } from '@/shared/ui/option';
 import type { Day } from '../model/rows';
 
 /** "Fri, Apr 16 · Kyoto". */
 export function subtitleOf({ date, destination }: Day): string {
-  return [date && formatDate(date), destination?.name].filter(Boolean).join(' · ');
+  return joinFacts([date && formatDate(date), destination?.name]);
 }
 
 export function dayOptions(days: readonly Day[]): Option<Day['date']>[] {

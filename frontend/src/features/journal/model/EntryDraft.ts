@@ -2,7 +2,7 @@ import { LIMITS } from '@dayfarer/core/limits';
 import type { JournalEntry } from '@dayfarer/core/records';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getResolvedTextIds } from '@/shared/journal/resolvedTexts';
-import type { Workspace } from '@/shared/sync';
+import type { RecordEditor } from '@/shared/sync';
 import { mergeTexts, type Version } from './versions';
 
 /** An entry, which may not exist yet. */
@@ -17,7 +17,7 @@ export class EntryDraft {
   readonly seen: StoreApi<Seen>;
 
   constructor(
-    private readonly workspace: Pick<Workspace, 'plans' | 'write'>,
+    private readonly workspace: RecordEditor,
     private readonly place: EntryPlace,
     private readonly newId: () => string,
     shown: Seen | undefined

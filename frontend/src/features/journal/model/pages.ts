@@ -8,6 +8,7 @@ import {
 import { compareText } from '@dayfarer/core/text';
 import { dayNumberOf, destinationOn, staysOf } from '@dayfarer/core/trips';
 import { formatDate } from '@/shared/format/dates';
+import { joinFacts } from '@/shared/format/joinFacts';
 import type { EntryPlace } from './EntryDraft';
 import { otherVersions } from './versions';
 
@@ -25,9 +26,7 @@ export function dayPages(trip: Trip, destinations: readonly Destination[]): Jour
     section: 'day',
     place: { id: journalDayId(trip.id, dayDate), tripId: trip.id, dayDate },
     title: `Day ${dayNumberOf(trip, dayDate)}`,
-    subtitle: [formatDate(dayDate), destinationOn(stays, dayDate)?.name]
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: joinFacts([formatDate(dayDate), destinationOn(stays, dayDate)?.name]),
   }));
 }
 

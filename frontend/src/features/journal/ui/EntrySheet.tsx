@@ -2,6 +2,7 @@ import { KINDS } from '@dayfarer/core/records';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { joinFacts } from '@/shared/format/joinFacts';
 import { useServices } from '@/shared/services';
 import { usePlans, useWorkspace } from '@/shared/sync';
 import { Button } from '@/shared/ui/Button';
@@ -10,7 +11,7 @@ import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
 import { useDraft } from '@/shared/ui/useDraft';
 import { useSheet } from '@/shared/ui/useSheet';
-import { useToast } from '@/shared/ui/useToast';
+import { useRemoveWithUndo } from '@/shared/undo/useRemoveWithUndo';
 import { EntryDraft } from '../model/EntryDraft';
 import type { JournalPage } from '../model/pages';
 import { otherVersions } from '../model/versions';
@@ -31,7 +32,7 @@ export function EntrySheet({ page, canEdit, photos, onClose }: EntrySheetProps):
   const sheet = useSheet(onClose);
   const workspace = useWorkspace();
   const { newId } = useServices();
-  const toast = useToast();
+  const removeWithUndo = useRemoveWithUndo();
   const entry = usePlans((plans) => plans.find('journalEntry', page.place));
   const [draft] = useState(() => new EntryDraft(workspace, page.place, newId, entry));
   const seen = useStore(draft.seen);
@@ -50,8 +51,7 @@ export function EntrySheet({ page, canEdit, photos, onClose }: EntrySheetProps):
 
   function deleteSummary(): void {
     savedDraft();
-    workspace.write.remove('journalEntry', page.place);
-    toast('Summary deleted', { undo: () => workspace.write.restore('journalEntry', page.place) });
+    removeWithUndo('journalEntry', page.place, 'Summary deleted');
     sheet.close();
   }
 
@@ -67,7 +67,7 @@ export function EntrySheet({ page, canEdit, photos, onClose }: EntrySheetProps):
   return (
     <Sheet
       control={sheet}
-      title={[page.title, page.subtitle].filter(Boolean).join(' · ')}
+      title={joinFacts([page.title, page.subtitle])}
       dirty={!!field.error}
       footer={footer}
       testID="journal-entry-sheet"

@@ -1,16 +1,15 @@
 import { useWorkspace } from '@/shared/sync';
-import { useToast } from '@/shared/ui/useToast';
+import { useRemoveWithUndo } from '@/shared/undo/useRemoveWithUndo';
 import type { LodgingActions } from './lodgingForm';
 
 export function useLodgingActions(tripId: string): LodgingActions {
   const { write } = useWorkspace();
-  const toast = useToast();
+  const removeWithUndo = useRemoveWithUndo();
   return {
     add: (values) => write.create('lodging', { ...values, tripId }),
     edit: ({ id }, changes) => write.update('lodging', { id, tripId }, changes),
     remove({ id, name }) {
-      write.remove('lodging', { id, tripId });
-      toast(`Deleted “${name}”`, { undo: () => write.restore('lodging', { id, tripId }) });
+      removeWithUndo('lodging', { id, tripId }, `Deleted “${name}”`);
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinFacts } from '@/shared/format/joinFacts';
 import { CopyChip } from '@/shared/ui/CopyChip';
 import { IconTile } from '@/shared/ui/IconTile';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -21,7 +22,7 @@ export function LodgingRow(props: LodgingRowProps): ReactNode {
       <ListRow
         leading={<IconTile icon="bed-outline" />}
         title={lodging.name}
-        subtitle={[when, lodging.address].filter(Boolean).join(' · ')}
+        subtitle={joinFacts([when, lodging.address])}
         onPress={onPress}
         endControl={endControl}
       />

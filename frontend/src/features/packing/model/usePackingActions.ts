@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useServices } from '@/shared/services';
 import { useWorkspace } from '@/shared/sync';
 import { useToast } from '@/shared/ui/useToast';
+import { useRemoveWithUndo } from '@/shared/undo/useRemoveWithUndo';
 import { copiesFor } from './copying';
 import type { ItemFields } from './itemForm';
 
@@ -22,6 +23,7 @@ export function usePackingActions(tripId: string): PackingActions {
   const { write, plans } = useWorkspace();
   const { haptics } = useServices();
   const toast = useToast();
+  const removeWithUndo = useRemoveWithUndo();
 
   return useMemo(() => {
     const list = (): readonly PackingItem[] => plans().inTrip('packingItem', tripId);
@@ -37,8 +39,7 @@ export function usePackingActions(tripId: string): PackingActions {
         if (packed) haptics.light();
       },
       remove(id) {
-        write.remove('packingItem', { tripId, id });
-        toast('Item deleted', { undo: () => write.restore('packingItem', { tripId, id }) });
+        removeWithUndo('packingItem', { tripId, id }, 'Item deleted');
       },
       untickAll() {
         const ids = list().flatMap(({ id, packed }) => (packed ? id : []));
@@ -58,5 +59,5 @@ export function usePackingActions(tripId: string): PackingActions {
         });
       },
     };
-  }, [write, plans, haptics, toast, tripId]);
+  }, [write, plans, haptics, toast, removeWithUndo, tripId]);
 }

@@ -14,7 +14,7 @@ import { FormTimeField } from '@/shared/ui/form/FormTimeField';
 import { SaveOrDelete } from '@/shared/ui/form/SaveOrDelete';
 import { Sheet } from '@/shared/ui/Sheet';
 import { useSheet } from '@/shared/ui/useSheet';
-import { useToast } from '@/shared/ui/useToast';
+import { useRemoveWithUndo } from '@/shared/undo/useRemoveWithUndo';
 import { RUNS_LABELS } from '../model/describeRoutines';
 import {
   editRoutine,
@@ -38,7 +38,7 @@ interface RoutineSheetProps {
 export function RoutineSheet({ routine, onClose }: RoutineSheetProps): ReactNode {
   const workspace = useWorkspace();
   const today = useToday();
-  const toast = useToast();
+  const removeWithUndo = useRemoveWithUndo();
   const sheet = useSheet(onClose);
   const { control, handleSubmit, formState } = useForm<RoutineForm>({
     resolver: zodResolver(routineFormSchema),
@@ -52,8 +52,7 @@ export function RoutineSheet({ routine, onClose }: RoutineSheetProps): ReactNode
   });
 
   function remove(removed: Routine): void {
-    workspace.write.remove('routine', removed);
-    toast('Routine deleted', { undo: () => workspace.write.restore('routine', removed) });
+    removeWithUndo('routine', removed, 'Routine deleted');
     sheet.close();
   }
 

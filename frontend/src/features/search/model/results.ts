@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import { formatDateRange, formatRelativeDate } from '@/shared/format/dates';
+import { joinFacts } from '@/shared/format/joinFacts';
 import { formatAmount } from '@/shared/format/money';
 import type { StackRoutes } from '@/shared/navigation/routes';
 import type { Plans } from '@/shared/sync';
@@ -104,10 +105,8 @@ function describe<K extends SearchKind>(
     return {
       key: `${'tripId' in item ? item.tripId : kind}/${item.id}`,
       title: heading ? highlight(heading, []) : highlight(title, words),
-      excerpt: matching.length > 0 ? highlight(matching.join(' · '), elsewhere) : null,
-      context: [within, date && formatRelativeDate(date, today), detail]
-        .filter(Boolean)
-        .join(' · '),
+      excerpt: matching.length > 0 ? highlight(joinFacts(matching), elsewhere) : null,
+      context: joinFacts([within, date && formatRelativeDate(date, today), detail]),
       isDone: 'done' in item && item.done,
       target,
     };

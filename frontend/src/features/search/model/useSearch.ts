@@ -1,5 +1,5 @@
 import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { usePlans } from '@/shared/sync';
+import { isFullyLoaded, usePlans } from '@/shared/sync';
 import { useToday } from '@/shared/time/useToday';
 import { wordsOf } from './matching';
 import { resultsFor, type ResultGroup } from './results';
@@ -41,7 +41,7 @@ export function useSearch(): SearchControl {
     const limitFor = (kind: SearchKind): number => limits[kind] ?? FIRST_RESULTS;
     const groups = resultsFor(index, { words, limitFor });
     if (groups.length > 0) return { status: 'found', query, groups };
-    return { status: plans.hasPulled && plans.hasHistory ? 'nothing' : 'loading' };
+    return { status: isFullyLoaded(plans) ? 'nothing' : 'loading' };
   }, [plans, index, query, limits]);
 
   const showMore = useCallback((kind: SearchKind) => {

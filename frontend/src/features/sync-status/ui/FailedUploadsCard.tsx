@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTripFiles, type Upload } from '@/shared/files';
+import { joinFacts } from '@/shared/format/joinFacts';
 import { Card } from '@/shared/ui/Card';
 import { ListRow } from '@/shared/ui/ListRow';
 import { Pill } from '@/shared/ui/Pill';
@@ -13,7 +14,7 @@ export function FailedUploadsCard({ uploads }: { uploads: readonly Upload[] }): 
         <ListRow
           key={localPath}
           title={record.fileName}
-          subtitle={[tripName, reason].filter(Boolean).join(' · ')}
+          subtitle={joinFacts([tripName, reason])}
           trailing={<Pill tint="brand" label="Retry" />}
           onPress={() => files.retry(record)}
         />

@@ -6,6 +6,7 @@ import { formatDate } from '@/shared/format/dates';
 import { useServices } from '@/shared/services';
 import { useWorkspace } from '@/shared/sync';
 import { useToast } from '@/shared/ui/useToast';
+import { useRemoveWithUndo } from '@/shared/undo/useRemoveWithUndo';
 import { holdInPlace } from './justTicked';
 import { moveTasks, moveTasksBack, setDone } from './taskEdits';
 
@@ -22,6 +23,7 @@ export function useTaskActions(): TaskActions {
   const workspace = useWorkspace();
   const { haptics } = useServices();
   const toast = useToast();
+  const removeWithUndo = useRemoveWithUndo();
 
   return useMemo(
     () => ({
@@ -31,8 +33,7 @@ export function useTaskActions(): TaskActions {
         setDone(workspace, kind, id, done, new Date());
       },
       remove(kind, id) {
-        workspace.write.remove(kind, { id });
-        toast(DELETED[kind], { undo: () => workspace.write.restore(kind, { id }) });
+        removeWithUndo(kind, { id }, DELETED[kind]);
       },
       move(tasks, date) {
         moveTasks(workspace, tasks, date);
@@ -41,6 +42,6 @@ export function useTaskActions(): TaskActions {
         });
       },
     }),
-    [workspace, haptics, toast]
+    [workspace, haptics, toast, removeWithUndo]
   );
 }

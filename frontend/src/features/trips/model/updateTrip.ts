@@ -1,13 +1,11 @@
 import { rateAfterChange } from '@dayfarer/core/money';
 import type { Trip } from '@dayfarer/core/records';
-import type { Workspace } from '@/shared/sync';
+import type { RecordEditor } from '@/shared/sync';
 import { changedValues } from '@/shared/ui/form/changedValues';
 import { tripFormSchema, tripValuesOf, type CheckedTrip } from './tripForm';
 
-type Editor = Pick<Workspace, 'plans' | 'write'>;
-
 /** Writes what the editor changed, and converts the spending to a new home currency. */
-export function updateTrip(editor: Editor, opened: Trip, checked: CheckedTrip): void {
+export function updateTrip(editor: RecordEditor, opened: Trip, checked: CheckedTrip): void {
   const { homeChange, name, colorIndex, startDate, endDate, ...money } = checked;
   // As the form reads it, so that 1000 becoming 1000.00 is no change.
   const before = tripFormSchema(null).safeParse(tripValuesOf(opened)).data ?? opened;
@@ -19,7 +17,11 @@ export function updateTrip(editor: Editor, opened: Trip, checked: CheckedTrip): 
   if (money.homeCurrency !== opened.homeCurrency) convertSpending(editor, opened.id, checked);
 }
 
-function convertSpending({ plans, write }: Editor, tripId: string, checked: CheckedTrip): void {
+function convertSpending(
+  { plans, write }: RecordEditor,
+  tripId: string,
+  checked: CheckedTrip
+): void {
   const { homeChange, homeCurrency } = checked;
   for (const kind of ['expense', 'settlement'] as const) {
     for (const price of plans().inTrip(kind, tripId)) {

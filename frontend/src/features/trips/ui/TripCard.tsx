@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
-import { budgetAtHome, type Spending } from '@dayfarer/core/money';
+import { budgetAtHome, remainingBudget, signOf, type Spending } from '@dayfarer/core/money';
 import type { Trip } from '@dayfarer/core/records';
 import { countOf } from '@dayfarer/core/text';
 import { countdownOf, phaseOf } from '@dayfarer/core/trips';
@@ -28,7 +28,8 @@ export function TripCard(props: TripCardProps): ReactNode {
   const { trip, today, spending, photoUri, isRefused, onPress } = props;
   const others = trip.memberIds.length - 1;
   const budget = budgetAtHome(trip);
-  const isOver = !!spending && budget !== null && Number(spending.total) > Number(budget);
+  const remaining = spending && remainingBudget(trip, spending.total);
+  const isOver = remaining !== null && signOf(remaining) < 0;
   const isPast = phaseOf(trip, today) === 'past';
 
   return (

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatDateRange } from '@/shared/format/dates';
+import { joinFacts } from '@/shared/format/joinFacts';
 import { BackButton } from '@/shared/ui/BackButton';
 import { classes } from '@/shared/ui/classes';
 import { Cover } from '@/shared/ui/Cover';
@@ -52,7 +53,7 @@ export function TripCover(props: TripCoverProps): ReactNode {
             {trip.name}
           </Text>
           <Text variant="secondary" tone="white" numberOfLines={1} className="py-0.5">
-            {facts.filter(Boolean).join(' · ')}
+            {joinFacts(facts)}
           </Text>
         </View>
       </View>

@@ -51,6 +51,11 @@ interface Sources extends Pick<Plans, 'account' | 'hasPulled' | 'hasHistory'> {
   isOnServer(address: Address): boolean;
 }
 
+/** While this is false, a missing record may only be one that has not been pulled or loaded yet. */
+export function isFullyLoaded({ hasPulled, hasHistory }: Plans): boolean {
+  return hasPulled && hasHistory;
+}
+
 export function createAddress<K extends Kind>(
   kind: K,
   ref: { id: string; tripId?: string }

@@ -1,6 +1,7 @@
 import { isWithin, type CalendarDate, type DateRange } from '@dayfarer/core/dates';
 import { dayNumberOf } from '@dayfarer/core/trips';
 import { formatDate } from '@/shared/format/dates';
+import { joinFacts } from '@/shared/format/joinFacts';
 import { safeHtml, type HtmlContent, type SafeHtml } from './html';
 
 export function renderRow(lead: HtmlContent, main: HtmlContent, end?: HtmlContent): SafeHtml {
@@ -11,7 +12,7 @@ export function renderRow(lead: HtmlContent, main: HtmlContent, end?: HtmlConten
 
 /** A line of secondary text from the non-empty `parts`. */
 export function renderDetails(...parts: (string | false | null | undefined)[]): HtmlContent {
-  const line = parts.filter(Boolean).join(' · ');
+  const line = joinFacts(parts);
   return line && safeHtml`<p class="quiet multiline" dir="auto">${line}</p>`;
 }
 
@@ -21,6 +22,6 @@ export function renderDayHeading(
   placeName?: string
 ): SafeHtml {
   if (!isWithin(date, trip)) return safeHtml`<h3>${formatDate(date, 'longWithYear')}</h3>`;
-  const subtitle = [formatDate(date, 'long'), placeName].filter(Boolean).join(' · ');
+  const subtitle = joinFacts([formatDate(date, 'long'), placeName]);
   return safeHtml`<h3>Day ${dayNumberOf(trip, date)} <span class="quiet">${subtitle}</span></h3>`;
 }

@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useShowTrips } from '@/shared/navigation/useShowTrips';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Spinner } from '@/shared/ui/Spinner';
 import { StackScreen } from '@/shared/ui/StackScreen';
 
-interface TripUnavailableProps {
-  status: 'loading' | 'missing';
-  onShowTrips: () => void;
-}
-
-/** Stands in for any screen of a trip that this device does not have. */
-export function TripUnavailable({ status, onShowTrips }: TripUnavailableProps): ReactNode {
+/** Replaces any screen of a trip that is loading or missing on this device. */
+export function TripUnavailable({ status }: { status: 'loading' | 'missing' }): ReactNode {
+  const showTrips = useShowTrips();
   return (
     <StackScreen title="Trip">
       {status === 'loading' ? (
@@ -23,7 +20,7 @@ export function TripUnavailable({ status, onShowTrips }: TripUnavailableProps): 
           tint="neutral"
           title="This trip isn’t here"
           message="It was deleted, or it is not shared with you."
-          action={{ label: 'See your trips', onPress: onShowTrips }}
+          action={{ label: 'See your trips', onPress: showTrips }}
         />
       )}
     </StackScreen>
