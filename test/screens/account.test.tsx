@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { holdInterruptedAction, takeInterruptedAction } from '@/shared/premium/interruptedAction';
+import { setInterruptedAction, takeInterruptedAction } from '@/shared/premium/interruptedAction';
 import { createLocalBilling } from '../../dev/app/localBilling';
 import { newTrip } from '../support/changes';
 import { createMemoryDevice } from '../support/memoryDevice';
@@ -56,7 +56,7 @@ test('closing the Paywall discards the interrupted action', async () => {
   await press('Share');
   await screen.findByRole('button', { name: 'Purchase' });
   // The second tap of a double tap arrives after the Paywall has mounted.
-  holdInterruptedAction(jest.fn());
+  setInterruptedAction(jest.fn());
 
   await press('Back');
 

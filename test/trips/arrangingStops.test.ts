@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { daysOf, itineraryRows } from '@/features/itinerary/model/rows';
+import { buildItineraryDays, itineraryRows } from '@/features/itinerary/model/rows';
 import { adjacentSlot, nearestSlot, targetOf } from '@/features/itinerary/model/slots';
 import { addStop, editStop, moveStop } from '@/features/itinerary/model/stopEdits';
 import { describeInMemory } from '../support/eachStore';
@@ -21,7 +21,7 @@ describeInMemory('arranging stops', (server) => {
     }
     await scene.phone.sync();
     const rows = () =>
-      itineraryRows(scene.trip(), daysOf(scene.trip(), []), scene.all('itineraryItem'));
+      itineraryRows(scene.trip(), buildItineraryDays(scene.trip(), []), scene.all('itineraryItem'));
     return { ...scene, rows };
   }
 

@@ -1,8 +1,8 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ConfirmProvider } from '@/shared/ui/ConfirmProvider';
-import { ToastHost } from '@/shared/ui/ToastHost';
-import { hideToast } from '@/shared/ui/toastStore';
+import { ToastOutlet } from '@/shared/ui/ToastOutlet';
+import { closeToast } from '@/shared/ui/toastStore';
 
 // A call made offline fails at once, so that its screen can say so and offer Retry.
 const FAIL_FAST_OPTIONS = { networkMode: 'always', retry: false } as const;
@@ -15,13 +15,13 @@ export function SessionScope({ children }: { children: ReactNode }): ReactNode {
         defaultOptions: { queries: FAIL_FAST_OPTIONS, mutations: FAIL_FAST_OPTIONS },
       })
   );
-  useEffect(() => hideToast, []);
+  useEffect(() => closeToast, []);
 
   return (
     <QueryClientProvider client={queries}>
       <ConfirmProvider>
         {children}
-        <ToastHost edge="bottom" />
+        <ToastOutlet edge="bottom" />
       </ConfirmProvider>
     </QueryClientProvider>
   );

@@ -1,4 +1,4 @@
-import { showToast } from '@/shared/ui/toastStore';
+import { openToast } from '@/shared/ui/toastStore';
 
 /** Registers the worker that precaches the app for offline starts, and checks it for updates. */
 export function registerServiceWorker(): void {
@@ -24,7 +24,7 @@ export function registerServiceWorker(): void {
 
 /** An automatic reload would discard unsaved form input. */
 function offerReload(): void {
-  showToast('A new version of Dayfarer is ready.', {
+  openToast('A new version of Dayfarer is ready.', {
     action: { label: 'Reload', onPress: () => window.location.reload() },
   });
 }

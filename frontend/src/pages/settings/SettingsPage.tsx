@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AccountExportRow } from '@/features/export/ui/AccountExportRow';
-import { AccountSettings } from '@/features/profile/ui/AccountSettings';
+import { ProfileFields } from '@/features/profile/ui/ProfileFields';
 import { ReminderSettings } from '@/features/reminders/ui/ReminderSettings';
 import type { PageProps } from '@/shared/navigation/routes';
 import { Card } from '@/shared/ui/Card';
@@ -12,7 +12,7 @@ export function SettingsPage({ navigation }: PageProps<'Settings'>): ReactNode {
   return (
     <StackScreen title="Settings" testID="profile-settings-screen">
       <View className="gap-6 pt-2">
-        <AccountSettings />
+        <ProfileFields />
         <ReminderSettings />
         <Field label="Your data">
           <Card divided>

@@ -10,5 +10,5 @@ export function TripShareButton({ trip }: { trip: Trip }): ReactNode {
   const gate = usePremiumGate('sharing', trip);
   const open = (): void => navigation.navigate('Share', { tripId: trip.id });
   const isShared = trip.memberIds.length > 1;
-  return <ShareControls trip={trip} onPress={isShared ? open : () => gate.pass(open)} />;
+  return <ShareControls trip={trip} onPress={isShared ? open : () => gate.runIfPremium(open)} />;
 }

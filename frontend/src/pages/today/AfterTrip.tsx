@@ -3,17 +3,17 @@ import { signOf, withoutSign } from '@dayfarer/core/money';
 import { countOf } from '@dayfarer/core/text';
 import type { ReactNode } from 'react';
 import { useTripCosts } from '@/features/expenses/model/useTripCosts';
-import { YOUR_BALANCE } from '@/features/expenses/model/wording';
+import { YOUR_BALANCE } from '@/features/expenses/model/labels';
 import { unwrittenDays } from '@/features/trip-today/model/unwrittenDays';
 import { useDismissal } from '@/features/trip-today/model/useDismissal';
 import { TripFrame } from '@/features/trip-today/ui/TripFrame';
 import { TripRow } from '@/features/trip-today/ui/TripRow';
 import { formatAmount } from '@/shared/format/money';
 import { usePlans } from '@/shared/sync';
-import type { TripCardProps } from './tripCardProps';
+import type { TripPhaseProps } from './tripPhaseProps';
 
 /** What is left to do after a trip. It goes by itself once that is done. */
-export function AfterTrip({ trip, cover, links }: TripCardProps): ReactNode {
+export function AfterTrip({ trip, cover, links }: TripPhaseProps): ReactNode {
   const { isShown, dismiss } = useDismissal(trip);
   const balance = useTripCosts(trip).yourBalance ?? '0';
   const entries = usePlans((plans) => plans.inTrip('journalEntry', trip.id));

@@ -5,9 +5,9 @@ import { Preparations } from '@/features/trip-today/ui/Preparations';
 import { TripFrame } from '@/features/trip-today/ui/TripFrame';
 import { listNightsToBook } from '@/shared/lodging/nightsToBook';
 import { usePlans } from '@/shared/sync';
-import type { TripCardProps } from './tripCardProps';
+import type { TripPhaseProps } from './tripPhaseProps';
 
-export function BeforeTrip({ trip, today, cover, links }: TripCardProps): ReactNode {
+export function BeforeTrip({ trip, today, cover, links }: TripPhaseProps): ReactNode {
   const packingList = usePlans((plans) => plans.inTrip('packingItem', trip.id));
   const nights = usePlans((plans) => listNightsToBook(plans, trip));
   return (

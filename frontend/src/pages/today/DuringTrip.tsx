@@ -8,9 +8,9 @@ import { SpendingRow } from '@/features/trip-today/ui/SpendingRow';
 import { Tonight } from '@/features/trip-today/ui/Tonight';
 import { TripFrame } from '@/features/trip-today/ui/TripFrame';
 import { ChipRow } from '@/shared/ui/ChipRow';
-import type { TripCardProps } from './tripCardProps';
+import type { TripPhaseProps } from './tripPhaseProps';
 
-export function DuringTrip({ cover, links, ...day }: TripCardProps): ReactNode {
+export function DuringTrip({ cover, links, ...day }: TripPhaseProps): ReactNode {
   const { trip, today } = day;
   const hasDocuments = useDayFiles(trip, today, 'document').length > 0;
   return (

@@ -6,7 +6,7 @@ import { RestingNote } from '@/features/routines/ui/RestingNote';
 import { NewTaskSheet } from '@/features/tasks/ui/NewTaskSheet';
 import { TodayTasks } from '@/features/tasks/ui/TodayTasks';
 import { formatDate } from '@/shared/format/dates';
-import { PermissionBanner } from '@/shared/notifications/PermissionBanner';
+import { NotificationsOffBanner } from '@/shared/notifications/NotificationsOffBanner';
 import { useToday } from '@/shared/time/useToday';
 import { AddButton } from '@/shared/ui/AddButton';
 import { TabScreen } from '@/shared/ui/TabScreen';
@@ -30,7 +30,7 @@ export function TodayPage(): ReactNode {
 
   const aboveTasks = (
     <View className="gap-3">
-      {hasReminders && <PermissionBanner />}
+      {hasReminders && <NotificationsOffBanner />}
       <TodayTrips today={today} />
     </View>
   );

@@ -16,11 +16,11 @@ const CARDS = { upcoming: BeforeTrip, current: DuringTrip, past: AfterTrip };
 export const TodayTrips = memo(function TodayTrips({ today }: { today: CalendarDate }): ReactNode {
   const trips = usePlans((plans) => nearTrips(plans.trips(), today));
   return trips.map((trip, index) => (
-    <TripCard key={trip.id} trip={trip} today={today} slim={index > 0} />
+    <TodayTripCard key={trip.id} trip={trip} today={today} slim={index > 0} />
   ));
 });
 
-function TripCard({ trip, today, slim }: TripDayProps & { slim: boolean }): ReactNode {
+function TodayTripCard({ trip, today, slim }: TripDayProps & { slim: boolean }): ReactNode {
   // Half-loaded contents would show as nights to book, or as a debt.
   const isReady = useTrip(trip.id).status === 'ready';
   // The sheets live here, so that a half-typed expense outlasts the trip's last midnight.

@@ -12,7 +12,7 @@ import { useLodgingActions } from '@/features/lodging/model/useLodgingActions';
 import { LodgingSheet } from '@/features/lodging/ui/LodgingSheet';
 import { TripTodosRow } from '@/features/tasks/ui/TripTodosRow';
 import { useToday } from '@/shared/time/useToday';
-import { DayFoot } from './DayFoot';
+import { DayFooter } from './DayFooter';
 import { TabFrame } from './TabFrame';
 import type { TripTabProps } from './tripTabProps';
 import { useVisibleItinerary } from './useVisibleItinerary';
@@ -45,9 +45,9 @@ export function ItineraryTab({ trip, canEdit, date }: TripTabProps): ReactNode {
     [navigation, trip]
   );
 
-  const renderFoot = useCallback(
+  const renderDayFooter = useCallback(
     (day: Day) => (
-      <DayFoot
+      <DayFooter
         trip={trip}
         canEdit={canEdit}
         day={day}
@@ -67,7 +67,7 @@ export function ItineraryTab({ trip, canEdit, date }: TripTabProps): ReactNode {
         firstDate={sectionOf(date ?? usualDate, trip)}
         controls={canEdit ? controls : null}
         header={todos}
-        renderFoot={renderFoot}
+        renderDayFooter={renderDayFooter}
       />
       {stopSheet && <StopSheets open={stopSheet} itinerary={itinerary} onChange={setStopSheet} />}
       {lodging && (

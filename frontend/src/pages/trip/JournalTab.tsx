@@ -17,11 +17,11 @@ export function JournalTab({ trip, canEdit, date }: TripTabProps): ReactNode {
   const { controls: files, sheets } = useFileSheets(trip, { photosOnly: true });
 
   const renderPhotos = useCallback(
-    ({ place }: JournalPage) =>
-      place.dayDate && (
+    ({ entryKey }: JournalPage) =>
+      entryKey.dayDate && (
         <PhotoStrip
           trip={trip}
-          date={place.dayDate}
+          date={entryKey.dayDate}
           onOpen={files.open}
           className="pb-3.5 pl-3.5"
         />
@@ -29,7 +29,7 @@ export function JournalTab({ trip, canEdit, date }: TripTabProps): ReactNode {
     [trip, files]
   );
 
-  const openDate = page?.place.dayDate;
+  const openDate = page?.entryKey.dayDate;
   const photos = openDate && (
     <>
       <PhotoStrip trip={trip} date={openDate} onOpen={files.open} />

@@ -1,22 +1,22 @@
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Footer } from '@/shared/ui/Footer';
-import { CoveredEdgeContext } from '@/shared/ui/layout';
+import { BottomInsetContext } from '@/shared/ui/layout';
 import type { ScreenProps } from '@/shared/ui/Screen';
 
 type TabFrameProps = Pick<ScreenProps, 'footer' | 'floating' | 'children'>;
 
 /** Gives a tab of the trip a footer or an add button of its own. The tab brings its scroller. */
 export function TabFrame({ footer, floating, children }: TabFrameProps): ReactNode {
-  const coveredEdge = use(CoveredEdgeContext);
+  const bottomInset = use(BottomInsetContext);
   return (
     <>
-      <CoveredEdgeContext value={footer ? 0 : coveredEdge}>
+      <BottomInsetContext value={footer ? 0 : bottomInset}>
         <View className="flex-1">
           {children}
           {floating}
         </View>
-      </CoveredEdgeContext>
+      </BottomInsetContext>
       {footer && <Footer>{footer}</Footer>}
     </>
   );

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, type ReactNode } from 'react';
 import { useCoverPhoto } from '@/features/attachments/model/dayFiles';
 import { useIsTripRefused, useTrip } from '@/features/trips/model/useTrip';
-import { TripCard } from '@/features/trips/ui/TripCard';
+import { TripOverviewCard } from '@/features/trips/ui/TripOverviewCard';
 import { usePlans } from '@/shared/sync';
 import { useToday } from '@/shared/time/useToday';
 
@@ -18,7 +18,7 @@ export const TripListCard = memo(function TripListCard({ trip }: { trip: Trip })
   const expenses = usePlans((plans) => plans.inTrip('expense', id));
   const spending = useMemo(() => spendingOf(expenses, homeCurrency), [expenses, homeCurrency]);
   return (
-    <TripCard
+    <TripOverviewCard
       trip={trip}
       today={today}
       photoUri={photoUri}

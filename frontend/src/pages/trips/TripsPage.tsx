@@ -31,7 +31,7 @@ export function TripsPage(): ReactNode {
   const hasRoom = usePlans((plans) => hasRoomForTrip(plans.account, plans.trips()));
   const gate = usePremiumGate('trips');
   const openEditor = (): void => navigation.navigate('TripEditor');
-  const addTrip = hasRoom ? openEditor : (): void => gate.pass(openEditor);
+  const addTrip = hasRoom ? openEditor : (): void => gate.runIfPremium(openEditor);
 
   return (
     <TabScreen

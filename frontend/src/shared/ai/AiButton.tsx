@@ -24,7 +24,7 @@ export function AiButton({ label, trip, onStart }: AiButtonProps): ReactNode {
         label={label}
         icon="creation"
         disabled={!isOnline}
-        onPress={() => gate.pass(onStart)}
+        onPress={() => gate.runIfPremium(onStart)}
       />
       {!isOnline && (
         <Text role="status" variant="secondary" className="text-center">

@@ -4,13 +4,13 @@ import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { StackScreen } from '@/shared/ui/StackScreen';
 import { Text } from '@/shared/ui/Text';
-import { WorkSteps } from '@/shared/ui/WorkSteps';
+import { ProgressSteps } from '@/shared/ui/ProgressSteps';
 import type { JobProgress } from './runJob';
 import type { UnfinishedJob } from './useAiJob';
 
 const STAGES: JobProgress['stage'][] = ['sending', 'queued', 'running'];
 
-export interface JobWording {
+export interface JobLabels {
   /** Of the screen: "Suggested plan". */
   title: string;
   /** "Building your plan". */
@@ -23,22 +23,22 @@ export interface JobWording {
 
 interface JobStatusScreenProps {
   job: UnfinishedJob;
-  wording: JobWording;
+  labels: JobLabels;
   onCancel: () => void;
 }
 
 /** Stands where a preview will be, while its job runs or after it has failed. */
-export function JobStatusScreen({ job, wording, onCancel }: JobStatusScreenProps): ReactNode {
+export function JobStatusScreen({ job, labels, onCancel }: JobStatusScreenProps): ReactNode {
   if (job.status === 'failed') {
     return (
       <StackScreen
-        title={wording.title}
+        title={labels.title}
         footer={<Button variant="outlined" label="Cancel" onPress={onCancel} />}
       >
         <EmptyState
           icon={job.isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
           tint="bad"
-          title={wording.failed}
+          title={labels.failed}
           message={job.message}
           action={{ label: 'Retry', onPress: job.retry }}
         />
@@ -46,11 +46,11 @@ export function JobStatusScreen({ job, wording, onCancel }: JobStatusScreenProps
     );
   }
   return (
-    <StackScreen title={wording.title}>
+    <StackScreen title={labels.title}>
       <View className="gap-3 pt-1">
-        <WorkSteps
-          title={wording.working}
-          steps={['Sending your latest changes', 'Waiting for a turn', wording.step]}
+        <ProgressSteps
+          title={labels.working}
+          steps={['Sending your latest changes', 'Waiting for a turn', labels.step]}
           current={STAGES.indexOf(job.progress.stage)}
           share={job.progress.share}
           onCancel={onCancel}

@@ -4,10 +4,10 @@ import { sleep, type Workspace } from '@/shared/sync';
 
 // Most jobs take under a second, and one that asks a language model can take a minute.
 const FIRST_POLL_MS = 100;
-const SLOWEST_POLL_MS = 1500;
-const POLL_SLOWDOWN = 1.3;
-/** A short tunnel should not lose a job that is nearly done. */
-const MISSED_POLLS_ALLOWED = 3;
+const MAX_POLL_MS = 1500;
+const POLL_BACKOFF_FACTOR = 1.3;
+/** A brief loss of connection must not abandon a running job. */
+const MAX_FAILED_POLLS = 3;
 
 export interface JobProgress {
   stage: 'sending' | 'queued' | 'running';
@@ -15,7 +15,7 @@ export interface JobProgress {
   share: number;
 }
 
-interface JobWatch {
+interface RunJobOptions {
   signal: AbortSignal;
   onProgress: (progress: JobProgress) => void;
 }
@@ -24,24 +24,24 @@ interface JobWatch {
 export async function runJob(
   { api, syncNow }: Pick<Workspace, 'api' | 'syncNow'>,
   input: AiJobInput,
-  { signal, onProgress }: JobWatch
+  { signal, onProgress }: RunJobOptions
 ): Promise<AiJob> {
   onProgress({ stage: 'sending', share: 0 });
   // The job reads the server's copy of the trip.
   await syncNow();
   let job = await api.fetch(aiJobSchema, { method: 'POST', url: '/ai-jobs', data: input, signal });
 
-  let missedPolls = 0;
+  let failedPolls = 0;
   for (let polls = 0; job.status === 'queued' || job.status === 'running'; polls++) {
     onProgress({ stage: job.status, share: job.progress });
-    await sleep(Math.min(FIRST_POLL_MS * POLL_SLOWDOWN ** polls, SLOWEST_POLL_MS), signal);
+    await sleep(Math.min(FIRST_POLL_MS * POLL_BACKOFF_FACTOR ** polls, MAX_POLL_MS), signal);
     try {
       job = await api.fetch(aiJobSchema, { url: `/ai-jobs/${job.id}`, signal });
-      missedPolls = 0;
+      failedPolls = 0;
     } catch (error) {
-      const mayPass = hasCode(error, 'unreachable', 'unavailable');
-      if (!mayPass || ++missedPolls > MISSED_POLLS_ALLOWED) throw error;
-      await sleep(SLOWEST_POLL_MS, signal);
+      const isTransient = hasCode(error, 'unreachable', 'unavailable');
+      if (!isTransient || ++failedPolls > MAX_FAILED_POLLS) throw error;
+      await sleep(MAX_POLL_MS, signal);
     }
   }
   return job;

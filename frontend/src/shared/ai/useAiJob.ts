@@ -34,7 +34,9 @@ export function useAiJob<Kind extends AiJobKind>(
   });
 
   const retry = (): void => void refetch();
-  const offerPremium = useEffectEvent((refusal: unknown) => gate.recover(refusal, retry));
+  const offerPremium = useEffectEvent((refusal: unknown) =>
+    gate.handlePremiumError(refusal, retry)
+  );
   useEffect(() => void offerPremium(error), [error]);
 
   if (isFetching) return { status: 'working', progress };

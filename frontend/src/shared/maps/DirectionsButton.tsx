@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { IconButton } from '@/shared/ui/IconButton';
-import type { Whereto } from './directionsLink';
+import type { DirectionsTarget } from './directionsLink';
 import { useDirections } from './useDirections';
 
-export function DirectionsButton({ to }: { to: Whereto }): ReactNode {
+export function DirectionsButton({ to }: { to: DirectionsTarget }): ReactNode {
   const openDirections = useDirections();
   return (
     <IconButton

@@ -1,13 +1,16 @@
 export type MapsApp = 'apple' | 'android' | 'browser';
 
-export interface Whereto {
+export interface DirectionsTarget {
   /** A name or an address, which is searched for when there are no coordinates. */
   text: string;
   lat?: number | null;
   lng?: number | null;
 }
 
-export function directionsLink(app: MapsApp, { text, lat = null, lng = null }: Whereto): string {
+export function directionsLink(
+  app: MapsApp,
+  { text, lat = null, lng = null }: DirectionsTarget
+): string {
   const point = lat !== null && lng !== null ? `${lat},${lng}` : null;
   const query = point ?? encodeURIComponent(text);
   switch (app) {

@@ -1,9 +1,9 @@
 import { Linking, Platform } from 'react-native';
 import { useToast } from '@/shared/ui/useToast';
-import { directionsLink, type MapsApp, type Whereto } from './directionsLink';
+import { directionsLink, type MapsApp, type DirectionsTarget } from './directionsLink';
 
 /** Hands a place to the device's own maps app. */
-export function useDirections(): (place: Whereto) => void {
+export function useDirections(): (place: DirectionsTarget) => void {
   const toast = useToast();
   return (place) =>
     void Linking.openURL(directionsLink(mapsApp(), place)).catch(() =>

@@ -1,7 +1,7 @@
 // A route's parameters travel in links, so a function has to reach the Paywall beside them.
 let interrupted: (() => void) | undefined;
 
-export function holdInterruptedAction(action: (() => void) | undefined): void {
+export function setInterruptedAction(action: (() => void) | undefined): void {
   interrupted = action;
 }
 

@@ -5,16 +5,16 @@ import { hasCode } from '../api';
 import type { Perk } from '../navigation/routes';
 import { useWorkspace } from '../sync';
 import { useToast } from '../ui/useToast';
-import { holdInterruptedAction } from './interruptedAction';
+import { setInterruptedAction } from './interruptedAction';
 
 interface PremiumGate {
   /** Runs `action` now for a Premium user, and for anyone else once they have bought it. */
-  pass(action: () => void): void;
+  runIfPremium(action: () => void): void;
   /**
    * For a call that the user just made. If the server asked for Premium, this opens the Paywall,
    * runs `retry` after a purchase, and returns true. Any other error is the caller's to show.
    */
-  recover(error: unknown, retry: () => void): boolean;
+  handlePremiumError(error: unknown, retry: () => void): boolean;
 }
 
 /** Given a trip, its owner must be Premium too. */
@@ -24,12 +24,12 @@ export function usePremiumGate(perk: Perk, trip?: Trip): PremiumGate {
   const toast = useToast();
 
   function openPaywall(action: () => void): void {
-    holdInterruptedAction(action);
+    setInterruptedAction(action);
     navigation.navigate('Paywall', { perk });
   }
 
   return {
-    pass(action) {
+    runIfPremium(action) {
       const { account } = workspace.plans();
       const problem = trip && checkOwnerIsPremium(trip, account);
       // This comes first, so that nobody is sold a plan that would not help them.
@@ -37,7 +37,7 @@ export function usePremiumGate(perk: Perk, trip?: Trip): PremiumGate {
       else if (account.isPremium) action();
       else openPaywall(action);
     },
-    recover(error, retry) {
+    handlePremiumError(error, retry) {
       if (!hasCode(error, 'premium_required')) return false;
       openPaywall(retry);
       return true;

@@ -54,7 +54,7 @@ export const PALETTES: Record<Scheme, Palette> = { light, dark };
 export const SUN_COLOR = '#FBD7B0';
 
 /** `base` carries white text. The rest paint the trip's drawn cover. */
-export const TRIP_COLORS = [
+export const TRIP_PALETTES = [
   { base: '#B8324B', glow: '#EE8559', farHill: '#9A2A3F', nearHill: '#782131' },
   { base: '#0F6E6A', glow: '#55B39B', farHill: '#0D5C59', nearHill: '#0A4845' },
   { base: '#3551A8', glow: '#8688DA', farHill: '#2D448D', nearHill: '#23356E' },

@@ -1,6 +1,6 @@
-import { TRIP_COLORS } from './tokens';
+import { TRIP_PALETTES } from './tokens';
 
 /** The colours for a trip's `colorIndex`. */
-export function tripColor(colorIndex: number): (typeof TRIP_COLORS)[number] {
-  return TRIP_COLORS[colorIndex] ?? TRIP_COLORS[0];
+export function tripColor(colorIndex: number): (typeof TRIP_PALETTES)[number] {
+  return TRIP_PALETTES[colorIndex] ?? TRIP_PALETTES[0];
 }

@@ -3,14 +3,14 @@ import { use, useCallback, type ReactNode } from 'react';
 import { SHADOWS } from '../theme/tokens';
 import type { Action } from './action';
 import { Icon } from './Icon';
-import { ADD_BUTTON_SIZE, CoveredEdgeContext, GUTTER } from './layout';
-import { keepToastsAbove } from './toastStore';
+import { ADD_BUTTON_SIZE, BottomInsetContext, GUTTER } from './layout';
+import { reserveToastClearance } from './toastStore';
 import { Touchable } from './Touchable';
 
 /** Floats at the lower right of a screen's body. `label` is read out, not shown. */
 export function AddButton({ label, ...props }: Action & { testID?: string }): ReactNode {
-  const bottom = use(CoveredEdgeContext) + GUTTER;
-  useFocusEffect(useCallback(() => keepToastsAbove(bottom + ADD_BUTTON_SIZE), [bottom]));
+  const bottom = use(BottomInsetContext) + GUTTER;
+  useFocusEffect(useCallback(() => reserveToastClearance(bottom + ADD_BUTTON_SIZE), [bottom]));
   return (
     <Touchable
       {...props}

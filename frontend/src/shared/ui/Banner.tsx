@@ -25,7 +25,7 @@ export function Banner({
   className,
   testID,
 }: BannerProps): ReactNode {
-  const { ground, tone } = TINTS[tint];
+  const { background, tone } = TINTS[tint];
   const isUrgent = tint === 'bad' || tint === 'warn';
   const isLargeText = useIsLargeText();
   return (
@@ -34,7 +34,7 @@ export function Banner({
       testID={testID}
       className={classes(
         'min-h-11 flex-row items-center gap-2 rounded-control p-3',
-        ground,
+        background,
         className
       )}
     >

@@ -26,7 +26,7 @@ export const ChipFace = memo(function ChipFace({
     <View
       className={classes(
         'my-1 min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border pl-3.5',
-        tint ? `border-transparent ${TINTS[tint].ground}` : 'border-line bg-panel',
+        tint ? `border-transparent ${TINTS[tint].background}` : 'border-line bg-panel',
         removable ? 'pr-9' : 'pr-3.5'
       )}
     >

@@ -25,11 +25,14 @@ export function EmptyState({
   tint = 'brand',
   testID,
 }: EmptyStateProps): ReactNode {
-  const { ground, tone } = TINTS[tint];
+  const { background, tone } = TINTS[tint];
   return (
     <View testID={testID} className="grow items-center justify-center px-4 py-8">
       <View
-        className={classes('h-[72px] w-[72px] items-center justify-center rounded-full', ground)}
+        className={classes(
+          'h-[72px] w-[72px] items-center justify-center rounded-full',
+          background
+        )}
       >
         <Icon name={icon} size={32} tone={tone} />
       </View>

@@ -39,7 +39,7 @@ export const IconButton = memoizeControl(function IconButton({
       )}
     >
       {tint ? (
-        <View className={classes('rounded-full p-[5px]', TINTS[tint].ground)}>
+        <View className={classes('rounded-full p-[5px]', TINTS[tint].background)}>
           <Icon name={icon} size={size ?? 18} tone={TINTS[tint].tone} />
         </View>
       ) : (

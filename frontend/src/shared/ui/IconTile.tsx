@@ -12,9 +12,9 @@ export const IconTile = memo(function IconTile({
   icon: IconName;
   tint?: Tint;
 }): ReactNode {
-  const { ground, tone } = TINTS[tint];
+  const { background, tone } = TINTS[tint];
   return (
-    <View className={classes('h-9 w-9 items-center justify-center rounded-control', ground)}>
+    <View className={classes('h-9 w-9 items-center justify-center rounded-control', background)}>
       <Icon name={icon} size={20} tone={tone} />
     </View>
   );

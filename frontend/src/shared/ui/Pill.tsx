@@ -21,12 +21,12 @@ export const Pill = memo(function Pill({
   className,
   testID,
 }: PillProps): ReactNode {
-  const { ground, tone } = TINTS[tint];
+  const { background, tone } = TINTS[tint];
   return (
     <View
       className={classes(
         'max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-[5px]',
-        ground,
+        background,
         className
       )}
     >

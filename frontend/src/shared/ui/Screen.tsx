@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from './classes';
 import { Footer } from './Footer';
-import { CoveredEdgeContext, TAB_BAR_HEIGHT, useIsWide, useTabBarGap } from './layout';
+import { BottomInsetContext, TAB_BAR_HEIGHT, useIsWide, useTabBarGap } from './layout';
 import { ScreenScroll } from './ScreenScroll';
 
 export interface ScreenProps {
@@ -35,7 +35,7 @@ export function Screen({
   testID,
 }: FrameProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
-  const coveredEdge = useCoveredEdge();
+  const bottomInset = useBottomInset();
   const hasInsetCover = useIsWide() && underStatusBar;
   return (
     <View
@@ -48,19 +48,19 @@ export function Screen({
         <View className={classes(hasInsetCover && 'mx-4 overflow-hidden rounded-b-sheet')}>
           {header}
         </View>
-        <CoveredEdgeContext value={footer ? 0 : coveredEdge}>
+        <BottomInsetContext value={footer ? 0 : bottomInset}>
           <View className="flex-1">
             {scroll ? <ScreenScroll>{children}</ScreenScroll> : children}
             {floating}
           </View>
-        </CoveredEdgeContext>
+        </BottomInsetContext>
         {footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
     </View>
   );
 }
 
-function useCoveredEdge(): number {
+function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
   const tabBarGap = useTabBarGap();
   const isWide = useIsWide();

@@ -4,9 +4,9 @@ import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Footer } from './Footer';
 import { Overlay } from './Overlay';
-import { SheetHeaderContext } from './SheetHeader';
+import { SheetTitleBarContext } from './SheetTitleBar';
 import { SheetSlider } from './SheetSlider';
-import { ToastHost } from './ToastHost';
+import { ToastOutlet } from './ToastOutlet';
 import { DISCARD_QUESTION, useConfirm } from './useConfirm';
 import type { SheetControl } from './useSheet';
 
@@ -52,7 +52,7 @@ export function Sheet({ control, title, dirty, ...body }: SheetProps): ReactNode
           className="flex-1"
           onLayout={({ nativeEvent }) => setHeightAboveKeyboard(nativeEvent.layout.height)}
         >
-          <SheetHeaderContext value={{ title, onClose: requestClose }}>
+          <SheetTitleBarContext value={{ title, onClose: requestClose }}>
             <SheetSlider
               control={control}
               canDragAway={!dirty}
@@ -61,14 +61,14 @@ export function Sheet({ control, title, dirty, ...body }: SheetProps): ReactNode
             >
               <SheetBody {...body} maxHeight={heightAboveKeyboard - top - ROOM_ABOVE_BODY} />
             </SheetSlider>
-          </SheetHeaderContext>
+          </SheetTitleBarContext>
         </View>
       </KeyboardAvoidingView>
       {/* While it slides away, a second tap must not save twice. */}
       {control.closing ? (
         <View collapsable={false} className="absolute inset-0" />
       ) : (
-        <ToastHost edge="top" />
+        <ToastOutlet edge="top" />
       )}
     </Overlay>
   );

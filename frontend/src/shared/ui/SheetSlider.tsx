@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { MOTION_MS } from '../theme/tokens';
 import { Scrim } from './Scrim';
-import { SheetHeader } from './SheetHeader';
+import { SheetTitleBar } from './SheetTitleBar';
 import type { SheetControl } from './useSheet';
 
 const SLIDE = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
@@ -62,7 +62,7 @@ export function SheetSlider({
         animatedIndex={position}
         animationConfigs={SLIDE}
         backgroundComponent={null}
-        handleComponent={SheetHeader}
+        handleComponent={SheetTitleBar}
         enableContentPanningGesture={false}
         enableOverDrag={false}
         enablePanDownToClose={canDragAway}

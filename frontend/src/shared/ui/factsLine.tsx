@@ -22,16 +22,16 @@ export function factsLine(facts: readonly (Fact | false)[]): ReactNode {
       {icon && '\u00a0'}
       {tone ? (
         <Text variant="secondary" tone={tone}>
-          {keptWhole(text)}
+          {preventLineBreaks(text)}
         </Text>
       ) : (
-        keptWhole(text)
+        preventLineBreaks(text)
       )}
     </Fragment>
   ));
 }
 
 /** A line breaks between short facts, not inside "7:00 AM". */
-function keptWhole(text: string): string {
+function preventLineBreaks(text: string): string {
   return text.length > UNBROKEN_LENGTH ? text : text.replaceAll(' ', '\u00a0');
 }

@@ -19,7 +19,7 @@ export function useTabBarGap(): number {
 }
 
 /** How much of a screen's lower edge lies under the tab bar or the home bar. */
-export const CoveredEdgeContext = createContext(0);
+export const BottomInsetContext = createContext(0);
 
 interface ScrollPadding {
   paddingHorizontal: number;
@@ -28,7 +28,7 @@ interface ScrollPadding {
 
 /** For a scroller inside a screen: the gutters, and room to scroll clear of what floats over it. */
 export function useScrollPadding(): ScrollPadding {
-  const covered = use(CoveredEdgeContext);
+  const covered = use(BottomInsetContext);
   return useMemo(
     () => ({ paddingHorizontal: GUTTER, paddingBottom: covered + ADD_BUTTON_SIZE + 2 * GUTTER }),
     [covered]

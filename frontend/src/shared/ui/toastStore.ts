@@ -15,18 +15,18 @@ export interface ToastOptions {
 interface ToastState {
   toast: Toast | null;
   /** The app and each open sheet has a host. The last one is on top, and shows the toast. */
-  hostIds: string[];
+  outletIds: string[];
   /** How far up the screen the add button reaches. */
   clearance: { height: number } | null;
 }
 
 export const useToastStore = create<ToastState>(() => ({
   toast: null,
-  hostIds: [],
+  outletIds: [],
   clearance: null,
 }));
 
-export function showToast(message: string, { undo, action }: ToastOptions = {}): void {
+export function openToast(message: string, { undo, action }: ToastOptions = {}): void {
   useToastStore.setState({
     toast: { message, action: undo ? { label: 'Undo', onPress: undo } : action },
   });
@@ -34,17 +34,19 @@ export function showToast(message: string, { undo, action }: ToastOptions = {}):
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function hideToast(): void {
+export function closeToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-export function addToastHost(id: string): () => void {
-  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, id] }));
+export function registerToastOutlet(id: string): () => void {
+  useToastStore.setState(({ outletIds }) => ({ outletIds: [...outletIds, id] }));
   return () =>
-    useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((other) => other !== id) }));
+    useToastStore.setState(({ outletIds }) => ({
+      outletIds: outletIds.filter((other) => other !== id),
+    }));
 }
 
-export function keepToastsAbove(height: number): () => void {
+export function reserveToastClearance(height: number): () => void {
   const clearance = { height };
   useToastStore.setState({ clearance });
   // The next screen may have asked for room of its own by the time this one leaves.

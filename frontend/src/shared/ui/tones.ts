@@ -17,14 +17,14 @@ export const TEXT_TONES = {
 export type Tone = keyof typeof TEXT_TONES;
 
 export const TINTS = {
-  neutral: { ground: 'bg-well', tone: 'text' },
-  brand: { ground: 'bg-brand-wash', tone: 'brandText' },
-  good: { ground: 'bg-good-wash', tone: 'good' },
-  warn: { ground: 'bg-warn-wash', tone: 'warn' },
-  bad: { ground: 'bg-bad-wash', tone: 'bad' },
+  neutral: { background: 'bg-well', tone: 'text' },
+  brand: { background: 'bg-brand-wash', tone: 'brandText' },
+  good: { background: 'bg-good-wash', tone: 'good' },
+  warn: { background: 'bg-warn-wash', tone: 'warn' },
+  bad: { background: 'bg-bad-wash', tone: 'bad' },
   /** For use on a cover, in either scheme. */
-  white: { ground: 'bg-white', tone: 'onWhite' },
-} satisfies Record<string, { ground: string; tone: Tone }>;
+  white: { background: 'bg-white', tone: 'onWhite' },
+} satisfies Record<string, { background: string; tone: Tone }>;
 
 /** A ground, with the tone that reads well on it. */
 export type Tint = keyof typeof TINTS;

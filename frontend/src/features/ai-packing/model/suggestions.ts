@@ -4,17 +4,23 @@ import { missingFrom, PACKING_CATEGORIES } from '@dayfarer/core/packing';
 import { derivedId, type ClimateNote } from '@dayfarer/core/records';
 import type { RecordEditor } from '@/shared/sync';
 
-export type SuggestedThing = PackingResult['items'][number];
+export type PackingSuggestion = PackingResult['items'][number];
 export type Climate = PackingResult['climate'][number] & Pick<ClimateNote, 'id' | 'order'>;
 
 /** In the order in which the packing list shows its categories. */
 export function byCategory(
-  things: readonly SuggestedThing[]
-): { category: string; things: SuggestedThing[] }[] {
-  const categories = new Set([...PACKING_CATEGORIES, ...things.map(({ category }) => category)]);
+  suggestions: readonly PackingSuggestion[]
+): { category: string; suggestions: PackingSuggestion[] }[] {
+  const categories = new Set([
+    ...PACKING_CATEGORIES,
+    ...suggestions.map(({ category }) => category),
+  ]);
   return [...categories]
-    .map((category) => ({ category, things: things.filter((each) => each.category === category) }))
-    .filter((group) => group.things.length > 0);
+    .map((category) => ({
+      category,
+      suggestions: suggestions.filter((each) => each.category === category),
+    }))
+    .filter((group) => group.suggestions.length > 0);
 }
 
 /** Ids follow the position, so that two members who both generate a list leave one set of notes. */
@@ -26,11 +32,11 @@ export function climateNotesOf(tripId: string, { climate }: PackingResult): Clim
   }));
 }
 
-/** Adds what the list lacks and replaces the climate notes, as one edit. Returns the way back. */
+/** Adds what the list lacks and replaces the climate notes, as one edit. Returns an undo function. */
 export function mergeSuggestions(
   editor: RecordEditor,
   tripId: string,
-  things: readonly SuggestedThing[],
+  suggestions: readonly PackingSuggestion[],
   climate: readonly Climate[]
 ): () => void {
   const { plans, write } = editor;
@@ -38,9 +44,9 @@ export function mergeSuggestions(
   const earlierClimate = plans().inTrip('climateNote', tripId);
   const addedIds = write.batch(() => {
     replaceClimate(editor, tripId, climate);
-    return missingFrom(list, things).map((thing, index) =>
+    return missingFrom(list, suggestions).map((suggestion, index) =>
       write.create('packingItem', {
-        ...thing,
+        ...suggestion,
         tripId,
         source: 'ai',
         order: orderAfter(list, index),

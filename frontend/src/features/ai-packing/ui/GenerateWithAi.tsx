@@ -9,7 +9,7 @@ import type { IconName } from '@/shared/ui/Icon';
 import { Sheet } from '@/shared/ui/Sheet';
 import { useSheet } from '@/shared/ui/useSheet';
 
-const STYLE_LOOKS: Record<TripStyle, { label: string; icon: IconName }> = {
+const STYLE_LABELS: Record<TripStyle, { label: string; icon: IconName }> = {
   city: { label: 'City', icon: 'city-variant-outline' },
   beach: { label: 'Beach', icon: 'beach' },
   outdoors: { label: 'Outdoors', icon: 'hiking' },
@@ -18,7 +18,7 @@ const STYLE_LOOKS: Record<TripStyle, { label: string; icon: IconName }> = {
   family: { label: 'Family', icon: 'human-male-child' },
   snow: { label: 'Snow', icon: 'snowflake' },
 };
-const STYLE_OPTIONS = TRIP_STYLES.map((value) => ({ value, ...STYLE_LOOKS[value] }));
+const STYLE_OPTIONS = TRIP_STYLES.map((value) => ({ value, ...STYLE_LABELS[value] }));
 
 export function GenerateWithAi({ trip }: { trip: Trip }): ReactNode {
   const navigation = useNavigation();

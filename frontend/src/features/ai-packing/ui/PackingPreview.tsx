@@ -4,7 +4,7 @@ import { getTemperatureUnit } from '@dayfarer/core/temperature';
 import { countOf } from '@dayfarer/core/text';
 import { useCallback, useState, type ComponentType, type ReactNode } from 'react';
 import { AcceptOrDiscard } from '@/shared/ai/AcceptOrDiscard';
-import { JobStatusScreen, type JobWording } from '@/shared/ai/JobStatusScreen';
+import { JobStatusScreen, type JobLabels } from '@/shared/ai/JobStatusScreen';
 import { Notices } from '@/shared/ai/Notices';
 import type { PreviewProps } from '@/shared/ai/previewProps';
 import { ResultCard } from '@/shared/ai/ResultCard';
@@ -15,9 +15,9 @@ import { StackScreen } from '@/shared/ui/StackScreen';
 import { Text } from '@/shared/ui/Text';
 import { useToast } from '@/shared/ui/useToast';
 import { climateNotesOf, mergeSuggestions, type Climate } from '../model/suggestions';
-import { SuggestedThings } from './SuggestedThings';
+import { SuggestedItems } from './SuggestedItems';
 
-const WORDING: JobWording = {
+const JOB_LABELS: JobLabels = {
   title: 'Suggested packing',
   working: 'Making your list',
   step: 'Checking the weather and your plans',
@@ -39,7 +39,7 @@ export function PackingPreview({
     parameters: { style: tripStyle, temperatureUnit: getTemperatureUnit(deviceLocale.regionCode) },
   });
   if (job.status === 'done') return <Suggestions {...props} result={job.result} />;
-  return <JobStatusScreen job={job} wording={WORDING} onCancel={props.onLeave} />;
+  return <JobStatusScreen job={job} labels={JOB_LABELS} onCancel={props.onLeave} />;
 }
 
 function Suggestions(props: PackingPreviewProps & { result: PackingResult }): ReactNode {
@@ -47,28 +47,30 @@ function Suggestions(props: PackingPreviewProps & { result: PackingResult }): Re
   const workspace = useWorkspace();
   const toast = useToast();
   const list = usePlans((plans) => plans.inTrip('packingItem', trip.id));
-  const [unwanted, setUnwanted] = useState<readonly string[]>([]);
-  const choose = useCallback((name: string, isWanted: boolean) => {
-    setUnwanted((names) => (isWanted ? names.filter((other) => other !== name) : [...names, name]));
+  const [deselectedNames, setDeselectedNames] = useState<readonly string[]>([]);
+  const choose = useCallback((name: string, isSelected: boolean) => {
+    setDeselectedNames((names) =>
+      isSelected ? names.filter((other) => other !== name) : [...names, name]
+    );
   }, []);
 
   const climate = climateNotesOf(trip.id, result);
   const missing = missingFrom(list, result.items);
-  const wanted = missing.filter(({ name }) => !unwanted.includes(name));
-  const count = countOf(wanted.length, 'item');
+  const selected = missing.filter(({ name }) => !deselectedNames.includes(name));
+  const count = countOf(selected.length, 'item');
 
   function accept(): void {
-    const undo = mergeSuggestions(workspace, trip.id, wanted, climate);
+    const undo = mergeSuggestions(workspace, trip.id, selected, climate);
     onLeave();
-    if (wanted.length > 0) toast(`${count} added`, { undo });
+    if (selected.length > 0) toast(`${count} added`, { undo });
   }
 
   return (
     <StackScreen
-      title={WORDING.title}
+      title={JOB_LABELS.title}
       footer={
         <AcceptOrDiscard
-          label={wanted.length > 0 ? `Add ${count}` : 'Done'}
+          label={selected.length > 0 ? `Add ${count}` : 'Done'}
           onAccept={accept}
           onDiscard={onLeave}
         />
@@ -81,7 +83,7 @@ function Suggestions(props: PackingPreviewProps & { result: PackingResult }): Re
       </ResultCard>
       <ClimateNotes notes={climate} />
       <Notices notices={result.notices} />
-      <SuggestedThings things={missing} unwanted={unwanted} onChoose={choose} />
+      <SuggestedItems suggestions={missing} deselectedNames={deselectedNames} onChoose={choose} />
     </StackScreen>
   );
 }

@@ -3,7 +3,7 @@ import type { NewFields } from '@dayfarer/core/records';
 import type { Writer } from '@/shared/sync';
 import type { Draft } from './draft';
 
-/** Adds the draft's suggestions as one edit. Returns the way back. */
+/** Adds the draft's suggestions as one edit. Returns an undo function. */
 export function acceptDraft(
   write: Writer,
   tripId: string,

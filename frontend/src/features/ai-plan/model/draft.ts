@@ -40,7 +40,7 @@ export function draftOf(
     return {
       date,
       placeName,
-      slots: added.reduce(slotIn, kept.map(keptSlot)),
+      slots: added.reduce(insertSuggestion, kept.map(keptSlot)),
       cost: sumOf(costs, plan.currency),
       removedPositions: offered.flatMap(({ isRemoved, position }) => (isRemoved ? position : [])),
     };
@@ -59,7 +59,7 @@ function keptSlot(stop: ItineraryItem): Slot {
   return { type: 'kept', id: stop.id, time: stop.time, order: stop.order, stop };
 }
 
-function slotIn(day: Slot[], suggestion: Suggestion): Slot[] {
+function insertSuggestion(day: Slot[], suggestion: Suggestion): Slot[] {
   const { position, stop } = suggestion;
   const id = `suggestion-${position}`;
   const added: Slot = { type: 'suggested', id, time: stop.time, order: 0, ...suggestion };

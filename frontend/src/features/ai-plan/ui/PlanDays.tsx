@@ -6,7 +6,7 @@ import { formatDate } from '@/shared/format/dates';
 import { joinFacts } from '@/shared/format/joinFacts';
 import { formatRoughAmount } from '@/shared/format/money';
 import { DayHeading } from '@/shared/ui/DayHeading';
-import { Leg } from '@/shared/ui/Leg';
+import { StopConnector } from '@/shared/ui/StopConnector';
 import { ScreenList } from '@/shared/ui/ScreenList';
 import { Text } from '@/shared/ui/Text';
 import { TextLink } from '@/shared/ui/TextLink';
@@ -72,7 +72,7 @@ function Heading({ row: { day, dayNumber }, currency }: RowProps<'heading'>): Re
 function Stop({ row: { slot, marker, kmFromLast }, ...context }: RowProps<'stop'>): ReactNode {
   return (
     <>
-      {kmFromLast === null ? <View className="h-2" /> : <Leg km={kmFromLast} />}
+      {kmFromLast === null ? <View className="h-2" /> : <StopConnector km={kmFromLast} />}
       {slot.type === 'kept' ? (
         <KeptCard stop={slot.stop} marker={marker} />
       ) : (

@@ -2,7 +2,7 @@ import type { ItineraryParameters, ItineraryResult } from '@dayfarer/core/api';
 import { countOf } from '@dayfarer/core/text';
 import { useMemo, type ReactNode } from 'react';
 import { AcceptOrDiscard } from '@/shared/ai/AcceptOrDiscard';
-import { JobStatusScreen, type JobWording } from '@/shared/ai/JobStatusScreen';
+import { JobStatusScreen, type JobLabels } from '@/shared/ai/JobStatusScreen';
 import { Notices } from '@/shared/ai/Notices';
 import type { PreviewProps } from '@/shared/ai/previewProps';
 import { useAiJob } from '@/shared/ai/useAiJob';
@@ -16,7 +16,7 @@ import { useAttempts, type Attempts } from '../model/useAttempts';
 import { PlanDays } from './PlanDays';
 import { PlanSummary } from './PlanSummary';
 
-const WORDING: JobWording = {
+const JOB_LABELS: JobLabels = {
   title: 'Suggested plan',
   working: 'Building your plan',
   step: 'Choosing stops, routes and times',
@@ -35,7 +35,7 @@ export function PlanPreview({
   return (
     <JobStatusScreen
       job={job}
-      wording={WORDING}
+      labels={JOB_LABELS}
       onCancel={variation > 0 ? stepBack : props.onLeave}
     />
   );
@@ -61,7 +61,7 @@ function Plan({ trip, plan, attempts, onLeave }: PlanProps): ReactNode {
 
   return (
     <StackScreen
-      title={variation === 0 ? WORDING.title : `${WORDING.title} ${variation + 1}`}
+      title={variation === 0 ? JOB_LABELS.title : `${JOB_LABELS.title} ${variation + 1}`}
       action={<TextLink label="Try another" onPress={tryAnother} />}
       scroll={false}
       footer={

@@ -22,14 +22,14 @@ import { Sheet } from '@/shared/ui/Sheet';
 import { Stepper } from '@/shared/ui/Stepper';
 import { useSheet } from '@/shared/ui/useSheet';
 
-const PACE_WORDS: Record<Pace, { label: string; hint: string }> = {
+const PACE_LABELS: Record<Pace, { label: string; hint: string }> = {
   relaxed: { label: 'Relaxed', hint: 'Later starts and a few stops a day.' },
   balanced: { label: 'Balanced', hint: 'The main sights, with time to linger.' },
   packed: { label: 'Packed', hint: 'Early starts and as much as fits.' },
 };
-const PACE_OPTIONS = PACES.map((value) => ({ value, label: PACE_WORDS[value].label }));
+const PACE_OPTIONS = PACES.map((value) => ({ value, label: PACE_LABELS[value].label }));
 
-const INTEREST_LOOKS: Record<Interest, { label: string; icon: IconName }> = {
+const INTEREST_LABELS: Record<Interest, { label: string; icon: IconName }> = {
   history: { label: 'History', icon: 'pillar' },
   art: { label: 'Art', icon: 'palette-outline' },
   nature: { label: 'Nature', icon: 'leaf' },
@@ -50,12 +50,12 @@ interface PlanQuestionsSheetProps {
 export function PlanQuestionsSheet(props: PlanQuestionsSheetProps): ReactNode {
   const { tripId, earlier, onBuild, onClose } = props;
   const sheet = useSheet(onClose);
-  const going = usePlans(
+  const travellerCount = usePlans(
     (plans) => plans.inTrip('traveller', tripId).filter(({ role }) => role !== 'former').length
   );
   const { control, setValue, handleSubmit } = useForm({
     resolver: zodResolver(itineraryParametersSchema),
-    defaultValues: earlier ?? { partySize: Math.min(Math.max(going, 1), MAX_PARTY_SIZE) },
+    defaultValues: earlier ?? { partySize: Math.min(Math.max(travellerCount, 1), MAX_PARTY_SIZE) },
   });
   const { pace, interests, partySize, withChildren } = itineraryParametersSchema.parse(
     useWatch({ control })
@@ -74,7 +74,7 @@ export function PlanQuestionsSheet(props: PlanQuestionsSheetProps): ReactNode {
         <Button label="Build my plan" onPress={handleSubmit((answers) => onBuild(answers))} />
       }
     >
-      <Field label="Pace" hint={PACE_WORDS[pace].hint}>
+      <Field label="Pace" hint={PACE_LABELS[pace].hint}>
         <Segments
           label="Pace"
           role="radio"
@@ -88,7 +88,7 @@ export function PlanQuestionsSheet(props: PlanQuestionsSheetProps): ReactNode {
           {INTERESTS.map((interest) => (
             <Chip
               key={interest}
-              {...INTEREST_LOOKS[interest]}
+              {...INTEREST_LABELS[interest]}
               selected={interests.includes(interest)}
               onPress={() => toggle(interest)}
             />

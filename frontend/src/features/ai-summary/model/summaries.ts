@@ -17,7 +17,7 @@ export function earlierSummary(entries: readonly JournalEntry[]): JournalEntry |
   return summaries.find((summary) => !isEdited(summary)) ?? summaries[0];
 }
 
-/** Returns the way back. */
+/** Returns an undo function. */
 export function addSummary({ write, newId }: Editor, tripId: string, text: string): () => void {
   const textId = newId();
   const fields = { text, textId, generatedTextId: textId, isAiSummary: true };
@@ -25,7 +25,7 @@ export function addSummary({ write, newId }: Editor, tripId: string, text: strin
   return () => write.remove('journalEntry', { tripId, id });
 }
 
-/** Returns the way back. */
+/** Returns an undo function. */
 export function replaceSummary(editor: Editor, earlier: JournalEntry, text: string): () => void {
   const replaced = rewrite(editor, earlier, text, { isGenerated: true });
   return () => void rewrite(editor, replaced, earlier.text, { isGenerated: !isEdited(earlier) });

@@ -2,7 +2,7 @@ import type { JournalResult } from '@dayfarer/core/api';
 import type { JournalEntry } from '@dayfarer/core/records';
 import { useState, type ReactNode } from 'react';
 import { AcceptOrDiscard } from '@/shared/ai/AcceptOrDiscard';
-import { JobStatusScreen, type JobWording } from '@/shared/ai/JobStatusScreen';
+import { JobStatusScreen, type JobLabels } from '@/shared/ai/JobStatusScreen';
 import { Notices } from '@/shared/ai/Notices';
 import type { PreviewProps } from '@/shared/ai/previewProps';
 import { ResultCard } from '@/shared/ai/ResultCard';
@@ -16,7 +16,7 @@ import { Text } from '@/shared/ui/Text';
 import { useToast } from '@/shared/ui/useToast';
 import { addSummary, earlierSummary, isEdited, replaceSummary } from '../model/summaries';
 
-const WORDING: JobWording = {
+const JOB_LABELS: JobLabels = {
   title: 'Suggested summary',
   working: 'Writing your summary',
   step: 'Reading your plans and entries',
@@ -26,7 +26,7 @@ const WORDING: JobWording = {
 export function SummaryPreview(props: PreviewProps): ReactNode {
   const job = useAiJob({ kind: 'journal', tripId: props.trip.id });
   if (job.status === 'done') return <Summary {...props} result={job.result} />;
-  return <JobStatusScreen job={job} wording={WORDING} onCancel={props.onLeave} />;
+  return <JobStatusScreen job={job} labels={JOB_LABELS} onCancel={props.onLeave} />;
 }
 
 function Summary({ trip, result, onLeave }: PreviewProps & { result: JournalResult }): ReactNode {
@@ -47,7 +47,7 @@ function Summary({ trip, result, onLeave }: PreviewProps & { result: JournalResu
 
   return (
     <StackScreen
-      title={WORDING.title}
+      title={JOB_LABELS.title}
       footer={
         <AcceptOrDiscard
           onAccept={() => (mustAsk ? setIsAsking(true) : save(earlier))}

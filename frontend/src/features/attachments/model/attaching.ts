@@ -15,7 +15,7 @@ import { STORAGE_FULL, type NewFile, type TripFiles } from '@/shared/files';
 import type { PickedFile, TemporaryFiles } from '@/shared/services';
 
 /** Every phone and browser shows these, so a document of such a type keeps its own bytes. */
-const SHOWN_EVERYWHERE = [JPEG, 'image/png', 'image/webp', 'image/gif'];
+const DISPLAYABLE_MIME_TYPES = [JPEG, 'image/png', 'image/webp', 'image/gif'];
 /** Keeps small print readable, in a scan that has to be converted. */
 const SCAN_EDGE_PX = 4096;
 
@@ -81,15 +81,15 @@ async function prepare(
   const mime = file.mime ?? '';
   if (sizeBytes === 0) refuse(EMPTY);
   if (isPdf(head)) return { ...file, mime: PDF };
-  if (kind === 'document' && SHOWN_EVERYWHERE.includes(mime)) return { ...file, mime };
+  if (kind === 'document' && DISPLAYABLE_MIME_TYPES.includes(mime)) return { ...file, mime };
 
   const uri = await temporary
     .toJpeg(file.uri, kind === 'photo' ? LIMITS.photoEdgePx : SCAN_EDGE_PX)
-    .catch(() => refuse(whyUndecodable(file.name, mime)));
+    .catch(() => refuse(getDecodeErrorMessage(file.name, mime)));
   return { uri, mime: JPEG, name: `${splitFileName(file.name).stem}.jpg` };
 }
 
-function whyUndecodable(name: string, mime: string): string {
+function getDecodeErrorMessage(name: string, mime: string): string {
   if (/\.hei[cf]$/i.test(name) || mime.startsWith('image/hei')) return NO_HEIC;
   return isAttachable(mime) ? UNREADABLE : WRONG_FILE_TYPE;
 }

@@ -19,11 +19,11 @@ export function useFileActions(attachment: Attachment): FileActions {
   const files = useTripFiles();
   const confirm = useConfirm();
   const toast = useToast();
-  const tellOfFailure = (): void => toast('This file could not be opened. Try again.');
+  const showOpenError = (): void => toast('This file could not be opened. Try again.');
 
   return {
-    open: () => files.openFile(attachment).catch(tellOfFailure),
-    saveCopy: () => files.shareFile(attachment).catch(tellOfFailure),
+    open: () => files.openFile(attachment).catch(showOpenError),
+    saveCopy: () => files.shareFile(attachment).catch(showOpenError),
     retry: () => files.retry(attachment),
     moveTo: (dayDate) => write.update('attachment', attachment, { dayDate }),
     async remove() {

@@ -16,8 +16,8 @@ import { Text } from '@/shared/ui/Text';
 import { useSheet } from '@/shared/ui/useSheet';
 import { useFileActions } from '../model/useFileActions';
 import { FilePreview } from './FilePreview';
-import { PhotoSteps } from './PhotoSteps';
-import { STATUS_LOOKS } from './statusLooks';
+import { PhotoPager } from './PhotoPager';
+import { STATUS_STYLES } from './statusStyles';
 
 const PREVIEW_SHARE_OF_SCREEN = 0.42;
 const LEAST_PREVIEW_HEIGHT = 130;
@@ -69,10 +69,10 @@ export function AttachmentSheet({
         style={{ minHeight: isPhoto ? height : LEAST_PREVIEW_HEIGHT }}
       >
         <FilePreview attachment={attachment} uri={uri} status={status} height={height} />
-        {isPhoto && <PhotoSteps trip={trip} photo={attachment} onOpen={onOpen} />}
+        {isPhoto && <PhotoPager trip={trip} photo={attachment} onOpen={onOpen} />}
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Pill {...STATUS_LOOKS[status.type]} />
+        <Pill {...STATUS_STYLES[status.type]} />
         <Text variant="secondary">{formatFileSize(attachment.sizeBytes)}</Text>
       </View>
       {status.type === 'uploading' && <ProgressBar thin label="Uploading" share={status.share} />}

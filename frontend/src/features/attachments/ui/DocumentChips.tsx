@@ -9,7 +9,7 @@ import { TINTS } from '@/shared/ui/tones';
 import { Touchable } from '@/shared/ui/Touchable';
 import { useDayFiles } from '../model/dayFiles';
 import type { DayFilesProps } from './dayFilesProps';
-import { STATUS_LOOKS } from './statusLooks';
+import { STATUS_STYLES } from './statusStyles';
 
 /** A day's documents, to go inside a `ChipRow`. */
 export function DocumentChips({ trip, date, onOpen }: DayFilesProps): ReactNode {
@@ -26,7 +26,7 @@ function DocumentChip({
   onPress: () => void;
 }): ReactNode {
   const status = useFileStatus(document);
-  const { label, tint } = STATUS_LOOKS[status.type];
+  const { label, tint } = STATUS_STYLES[status.type];
   return (
     <Touchable
       aria-label={`${document.fileName}, ${label}`}

@@ -6,7 +6,7 @@ import type { FileStatus } from '@/shared/files';
 import { Spinner } from '@/shared/ui/Spinner';
 import { FilePlaceholder } from './FilePlaceholder';
 import { PdfPreview } from './PdfPreview';
-import { STATUS_LOOKS } from './statusLooks';
+import { STATUS_STYLES } from './statusStyles';
 
 interface FilePreviewProps {
   attachment: Attachment;
@@ -23,7 +23,7 @@ export function FilePreview({ attachment, uri, status, height }: FilePreviewProp
       status.type === 'notUploaded'
         ? 'It arrives when the device that added it has uploaded it.'
         : 'This file is not on this device yet.';
-    return <FilePlaceholder icon={STATUS_LOOKS[status.type].icon} message={message} />;
+    return <FilePlaceholder icon={STATUS_STYLES[status.type].icon} message={message} />;
   }
   if (attachment.mime === PDF) {
     const fallback = <FilePlaceholder icon="file-document-outline" message="PDF document" />;

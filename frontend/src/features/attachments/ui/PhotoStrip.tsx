@@ -9,7 +9,7 @@ import { TINTS } from '@/shared/ui/tones';
 import { Touchable } from '@/shared/ui/Touchable';
 import { useDayFiles } from '../model/dayFiles';
 import type { DayFilesProps } from './dayFilesProps';
-import { STATUS_LOOKS } from './statusLooks';
+import { STATUS_STYLES } from './statusStyles';
 
 const TILE = { width: 76, height: 76, marginRight: 8 };
 const PITCH = TILE.width + TILE.marginRight;
@@ -41,7 +41,7 @@ interface ThumbnailProps extends Pick<DayFilesProps, 'onOpen'> {
 const Thumbnail = memo(function Thumbnail({ photo, onOpen }: ThumbnailProps): ReactNode {
   const uri = useFileUri(photo);
   const status = useFileStatus(photo);
-  const { label, icon, tint } = STATUS_LOOKS[status.type];
+  const { label, icon, tint } = STATUS_STYLES[status.type];
   const isReady = status.type === 'ready';
   return (
     <Touchable
@@ -56,7 +56,9 @@ const Thumbnail = memo(function Thumbnail({ photo, onOpen }: ThumbnailProps): Re
         <Icon name="image-outline" tone="quiet" />
       )}
       {!isReady && (
-        <View className={classes('absolute right-1 top-1 rounded-full p-1', TINTS[tint].ground)}>
+        <View
+          className={classes('absolute right-1 top-1 rounded-full p-1', TINTS[tint].background)}
+        >
           <Icon name={icon} size={15} tone={TINTS[tint].tone} />
         </View>
       )}

@@ -26,7 +26,7 @@ export function typedDestination(name: string): z.ZodSafeParseResult<Destination
 }
 
 /** "Kansai, Japan", without repeating the place's own name. */
-export function whereabouts({ name, region, country, kind }: Place): string {
+export function formatPlaceRegion({ name, region, country, kind }: Place): string {
   if (kind === 'country') return 'Country';
   const where = [region === name ? null : region, country].filter(Boolean).join(', ');
   return KIND_PREFIXES[kind] + where;

@@ -14,7 +14,7 @@ import { useSheet } from '@/shared/ui/useSheet';
 import {
   destinationAt,
   typedDestination,
-  whereabouts,
+  formatPlaceRegion,
   type DestinationValues,
 } from '../model/destinations';
 
@@ -25,7 +25,7 @@ const PLACE_ICONS: Record<Place['kind'], IconName> = {
   country: 'flag-outline',
 };
 
-const TROUBLES = {
+const LOOKUP_ERROR_MESSAGES = {
   slow: 'The search is slow. Retry, or add the name as you typed it.',
   failed: 'Couldn’t search places. Retry, or add the name as you typed it.',
 };
@@ -78,7 +78,7 @@ export function PlaceSearchSheet({ onAdd, onClose }: PlaceSearchSheetProps): Rea
         {(status === 'slow' || status === 'failed') && (
           <Banner
             tint="warn"
-            message={TROUBLES[status]}
+            message={LOOKUP_ERROR_MESSAGES[status]}
             action={{ label: 'Retry', onPress: retry }}
           />
         )}
@@ -89,7 +89,7 @@ export function PlaceSearchSheet({ onAdd, onClose }: PlaceSearchSheetProps): Rea
             key={place.placeId}
             leading={<IconTile icon={PLACE_ICONS[place.kind]} />}
             title={place.name}
-            subtitle={whereabouts(place)}
+            subtitle={formatPlaceRegion(place)}
             onPress={() => add(destinationAt(place))}
           />
         ))}

@@ -4,7 +4,7 @@ import { foldText } from '@dayfarer/core/text';
 type Category = Expense['category'];
 
 // The first that matches wins, so "taxi to the hotel" is transport and "hotel bar" is food.
-const CLUES: [Category, string][] = [
+const CATEGORY_KEYWORDS: [Category, string][] = [
   [
     'transport',
     'flight train bus taxi cab metro subway tram ferry rail car fuel petrol parking toll',
@@ -20,6 +20,8 @@ const CLUES: [Category, string][] = [
 /** The category that a note suggests. */
 export function guessCategory(note: string): Category {
   const words = new Set(foldText(note).split(/\W+/));
-  const isInNote = (clue: string): boolean => words.has(clue) || words.has(`${clue}s`);
-  return CLUES.find(([, clues]) => clues.split(' ').some(isInNote))?.[0] ?? 'other';
+  const isInNote = (keyword: string): boolean => words.has(keyword) || words.has(`${keyword}s`);
+  return (
+    CATEGORY_KEYWORDS.find(([, keywords]) => keywords.split(' ').some(isInNote))?.[0] ?? 'other'
+  );
 }

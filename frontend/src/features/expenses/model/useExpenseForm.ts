@@ -17,7 +17,7 @@ import {
 } from './expenseForm';
 import { guessCategory } from './guessCategory';
 import type { Person } from './people';
-import { useRecheck } from './useRecheck';
+import { useRevalidateOnChange } from './useRevalidateOnChange';
 import { usePeople } from './useTripCosts';
 
 interface ExpenseForm {
@@ -27,7 +27,7 @@ interface ExpenseForm {
   save: () => void;
   remove: () => void;
   /** Lets a new expense's category follow its note, until the user picks one. */
-  followNote: (note: string) => void;
+  suggestCategory: (note: string) => void;
 }
 
 export function useExpenseForm(
@@ -48,7 +48,7 @@ export function useExpenseForm(
   const form = useForm({ defaultValues, resolver: zodResolver(expenseFormSchema) });
   const { isDirty, dirtyFields } = form.formState;
   const guessed = useRef(defaultValues.category);
-  useRecheck(form);
+  useRevalidateOnChange(form);
 
   const save = form.handleSubmit((fields) => {
     if (expense) {
@@ -66,11 +66,11 @@ export function useExpenseForm(
     onDone();
   }
 
-  function followNote(note: string): void {
+  function suggestCategory(note: string): void {
     if (expense || form.getValues('category') !== guessed.current) return;
     guessed.current = guessCategory(note);
     form.setValue('category', guessed.current);
   }
 
-  return { form, people, isDirty, save: () => void save(), remove, followNote };
+  return { form, people, isDirty, save: () => void save(), remove, suggestCategory };
 }

@@ -6,7 +6,7 @@ import { CATEGORY_LABELS } from '@/shared/money/expenseLabels';
 import { useScheme } from '@/shared/theme/usePalette';
 import { classes } from '@/shared/ui/classes';
 import { Text } from '@/shared/ui/Text';
-import { categoryColor } from './categoryLooks';
+import { categoryColor } from './categoryStyles';
 
 /** What a legend's column takes beside its text, and what each letter takes. */
 const COLUMN_PX = 64;

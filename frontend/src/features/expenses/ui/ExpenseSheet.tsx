@@ -13,7 +13,7 @@ import { Sheet } from '@/shared/ui/Sheet';
 import { useSheet } from '@/shared/ui/useSheet';
 import { personOptions } from '../model/people';
 import { useExpenseForm } from '../model/useExpenseForm';
-import { CATEGORY_ICONS } from './categoryLooks';
+import { CATEGORY_ICONS } from './categoryStyles';
 import { HomeValue } from './HomeValue';
 import { PriceFields } from './PriceFields';
 import { SplitFields, SplitStatus } from './SplitFields';
@@ -34,7 +34,7 @@ interface ExpenseSheetProps {
 /** Needs only the trip, so any screen can open it. */
 export function ExpenseSheet({ trip, expense, onClose }: ExpenseSheetProps): ReactNode {
   const sheet = useSheet(onClose);
-  const { form, people, isDirty, save, remove, followNote } = useExpenseForm(
+  const { form, people, isDirty, save, remove, suggestCategory } = useExpenseForm(
     trip,
     expense,
     sheet.close
@@ -74,7 +74,7 @@ export function ExpenseSheet({ trip, expense, onClose }: ExpenseSheetProps): Rea
           name="note"
           label="Note"
           placeholder="What was it for?"
-          onChangeText={followNote}
+          onChangeText={suggestCategory}
           onSubmitEditing={trip.readOnly ? undefined : save}
         />
         <FormChipsField {...field} name="category" label="Category" options={CATEGORY_OPTIONS} />

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { formatAmount } from '@/shared/format/money';
 import { Text } from '@/shared/ui/Text';
 import { typedPriceSchema } from '../model/priceForm';
-import { formatHomeValue } from '../model/wording';
+import { formatHomeValue } from '../model/labels';
 
 /** "¥3,200 is €19.20": what a form with a foreign price is about to save. */
 export function HomeValue(): ReactNode {

@@ -12,8 +12,8 @@ import { ScreenList } from '@/shared/ui/ScreenList';
 import { SectionHeading } from '@/shared/ui/SectionHeading';
 import { ledgerRows, type LedgerRow } from '../model/ledger';
 import { nameOf, type Person } from '../model/people';
-import { expenseSubtitle } from '../model/wording';
-import { CATEGORY_ICONS } from './categoryLooks';
+import { expenseSubtitle } from '../model/labels';
+import { CATEGORY_ICONS } from './categoryStyles';
 import { PriceTag } from './PriceTag';
 
 interface LedgerProps {

@@ -16,7 +16,7 @@ import { useToast } from '@/shared/ui/useToast';
 import { useRemoveWithUndo } from '@/shared/undo/useRemoveWithUndo';
 import { paymentFormSchema, paymentValues, type PaymentDraft } from '../model/paymentForm';
 import { personOptions } from '../model/people';
-import { useRecheck } from '../model/useRecheck';
+import { useRevalidateOnChange } from '../model/useRevalidateOnChange';
 import { useSuggestedAmount } from '../model/useSuggestedAmount';
 import { usePeople } from '../model/useTripCosts';
 import { HomeValue } from './HomeValue';
@@ -41,7 +41,7 @@ export function PaymentSheet({ trip, payment, onClose }: PaymentSheetProps): Rea
   const { isDirty } = form.formState;
   const person = { control: form.control, options: personOptions(usePeople(trip.id)) };
   const isRecorded = 'id' in payment;
-  useRecheck(form);
+  useRevalidateOnChange(form);
   useSuggestedAmount(form, isRecorded ? null : payment.amount);
 
   const save = form.handleSubmit((fields) => {

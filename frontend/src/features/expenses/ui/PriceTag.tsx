@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatAmount } from '@/shared/format/money';
 import { Text } from '@/shared/ui/Text';
-import { formatHomeValue } from '../model/wording';
+import { formatHomeValue } from '../model/labels';
 
 /** An amount at the end of a row, with its home value under it when it is foreign. */
 export function PriceTag({

@@ -9,7 +9,7 @@ import { ListRow } from '@/shared/ui/ListRow';
 import { Text } from '@/shared/ui/Text';
 import { TextLink } from '@/shared/ui/TextLink';
 import type { TripCosts } from '../model/useTripCosts';
-import { YOUR_BALANCE } from '../model/wording';
+import { YOUR_BALANCE } from '../model/labels';
 import { CategoryChart } from './CategoryChart';
 
 interface SpendingCardProps {

@@ -7,7 +7,7 @@ import { Card } from '@/shared/ui/Card';
 import { IconTile } from '@/shared/ui/IconTile';
 import { Text } from '@/shared/ui/Text';
 import type { TripCosts } from '../model/useTripCosts';
-import { YOUR_BALANCE } from '../model/wording';
+import { YOUR_BALANCE } from '../model/labels';
 
 const TILES = {
   1: { icon: 'arrow-bottom-left', tint: 'good' },

@@ -5,7 +5,7 @@ import { useUnsentFiles } from '@/shared/files';
 import { useIsOnline, useLocalState } from '@/shared/sync';
 import { Banner } from '@/shared/ui/Banner';
 import { useAccountExport } from '../model/useExports';
-import { ExportRow } from './ExportRow';
+import { ExportActionRow } from './ExportActionRow';
 
 export function AccountExportRow({ onOpenSync }: { onOpenSync: () => void }): ReactNode {
   const isOnline = useIsOnline();
@@ -14,7 +14,7 @@ export function AccountExportRow({ onOpenSync }: { onOpenSync: () => void }): Re
   const hasUnsentFiles = useUnsentFiles().length > 0;
   return (
     <View>
-      <ExportRow
+      <ExportActionRow
         icon="folder-zip-outline"
         title="Export all your data"
         subtitle="Tasks, trips and files in one zip archive"

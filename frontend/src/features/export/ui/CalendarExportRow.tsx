@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { NEEDS_CONNECTION } from '@/shared/api';
 import { useIsOnline, usePlans } from '@/shared/sync';
 import { useCalendarExport } from '../model/useExports';
-import { ExportRow } from './ExportRow';
+import { ExportActionRow } from './ExportActionRow';
 
 export function CalendarExportRow({ trip }: { trip: Trip }): ReactNode {
   const mutation = useCalendarExport(trip);
@@ -16,7 +16,7 @@ export function CalendarExportRow({ trip }: { trip: Trip }): ReactNode {
   }
 
   return (
-    <ExportRow
+    <ExportActionRow
       icon="calendar-export"
       title="Calendar file"
       subtitle="An .ics file for any calendar app"

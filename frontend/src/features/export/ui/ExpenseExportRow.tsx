@@ -2,13 +2,13 @@ import type { Trip } from '@dayfarer/core/records';
 import type { ReactNode } from 'react';
 import { usePlans } from '@/shared/sync';
 import { useExpenseExport } from '../model/useExports';
-import { ExportRow } from './ExportRow';
+import { ExportActionRow } from './ExportActionRow';
 
 export function ExpenseExportRow({ trip }: { trip: Trip }): ReactNode {
   const mutation = useExpenseExport(trip);
   const hasExpenses = usePlans((plans) => plans.inTrip('expense', trip.id).length > 0);
   return (
-    <ExportRow
+    <ExportActionRow
       icon="table-large"
       title="Expenses spreadsheet"
       subtitle="A CSV file for Excel, Numbers or Sheets"

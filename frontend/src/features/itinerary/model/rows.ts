@@ -20,7 +20,7 @@ export type ItineraryRow = { key: string; day: Day } & (
   | { type: 'foot' }
 );
 
-export function daysOf(trip: DateRange, destinations: readonly Destination[]): Day[] {
+export function buildItineraryDays(trip: DateRange, destinations: readonly Destination[]): Day[] {
   const stays = staysOf(trip, destinations);
   const dated = datesIn(trip).map((date, index) => ({
     date,

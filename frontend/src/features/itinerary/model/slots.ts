@@ -3,8 +3,8 @@ import type { StopTarget } from './stopEdits';
 
 // A slot is the gap above a stop or a day's foot, and is known by that row's index.
 
-export interface Lift {
-  /** The index of the lifted row. */
+export interface DragPosition {
+  /** The index of the dragged row. */
   from: number;
   height: number;
   slot: number;
@@ -13,10 +13,10 @@ export interface Lift {
 const EDGE_PX = 56;
 const TOP_SPEED_PX_PER_MS = 0.9;
 
-/** The slot in which the lifted row would lie nearest to `top`, where it is being held. */
+/** The slot that would put the dragged row's top nearest to `top`. */
 export function nearestSlot(
   rows: readonly ItineraryRow[],
-  { from, height }: Omit<Lift, 'slot'>,
+  { from, height }: Omit<DragPosition, 'slot'>,
   top: number,
   topOfRow: (index: number) => number
 ): number {
@@ -41,30 +41,34 @@ export function targetOf(
   from: number,
   slot: number
 ): StopTarget | null {
-  const [lifted, below] = [rows[from], rows[slot]];
-  if (lifted?.type !== 'stop' || !below) return null;
+  const [dragged, below] = [rows[from], rows[slot]];
+  if (dragged?.type !== 'stop' || !below) return null;
   // Within Unscheduled a stop keeps its date, so it moves only among those that share it.
-  const dayDate = below.day === lifted.day ? lifted.item.dayDate : below.day.date;
+  const dayDate = below.day === dragged.day ? dragged.item.dayDate : below.day.date;
   const nextStopFrom = (index: number): string | null =>
     rows
       .slice(index)
-      .find((row) => row.type === 'stop' && row !== lifted && row.item.dayDate === dayDate)?.key ??
+      .find((row) => row.type === 'stop' && row !== dragged && row.item.dayDate === dayDate)?.key ??
     null;
 
   const beforeId = nextStopFrom(slot);
-  const stays = dayDate === lifted.item.dayDate && beforeId === nextStopFrom(from);
+  const stays = dayDate === dragged.item.dayDate && beforeId === nextStopFrom(from);
   return stays ? null : { dayDate, beforeId };
 }
 
 /** How far a row steps aside to open the slot. */
-export function shiftOf({ from, height, slot }: Lift, index: number): number {
+export function shiftOf({ from, height, slot }: DragPosition, index: number): number {
   if (index > from && index < slot) return -height;
   return index >= slot && index < from ? height : 0;
 }
 
-/** Points a millisecond, negative upwards, for a row carried `travel` points towards an edge. */
-export function edgeScrollSpeed(middle: number, travel: number, viewportHeight: number): number {
-  const depth = travel < 0 ? EDGE_PX - middle : middle - (viewportHeight - EDGE_PX);
-  const reach = Math.min(Math.max(0, depth), Math.abs(travel), EDGE_PX) / EDGE_PX;
-  return Math.sign(travel) * reach ** 2 * TOP_SPEED_PX_PER_MS;
+/** The auto-scroll speed in px/ms, negative upwards, for a row dragged by `translationY`. */
+export function edgeScrollSpeed(
+  middle: number,
+  translationY: number,
+  viewportHeight: number
+): number {
+  const depth = translationY < 0 ? EDGE_PX - middle : middle - (viewportHeight - EDGE_PX);
+  const reach = Math.min(Math.max(0, depth), Math.abs(translationY), EDGE_PX) / EDGE_PX;
+  return Math.sign(translationY) * reach ** 2 * TOP_SPEED_PX_PER_MS;
 }

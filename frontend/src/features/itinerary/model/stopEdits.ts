@@ -26,10 +26,10 @@ export function addStop(
 ): void {
   const others = neighboursOn(editor, { tripId }, fields.dayDate ?? null);
   // The new stop has no id yet, so it is placed under an empty one.
-  const { own, pushedAside } = splitWrites(placeByTime(others, '', fields.time ?? null), '');
+  const { own, renumbered } = splitWrites(placeByTime(others, '', fields.time ?? null), '');
   editor.write.batch(() => {
     editor.write.create('itineraryItem', { ...fields, tripId, order: own?.order });
-    reorder(editor, tripId, pushedAside);
+    reorder(editor, tripId, renumbered);
   });
 }
 
@@ -44,7 +44,7 @@ export function editStop(editor: RecordEditor, opened: ItineraryItem, changes: S
   writeStop(editor, item, { ...end, ...changes }, writes);
 }
 
-/** Returns the way back. */
+/** Returns an undo function. */
 export function moveStop(
   editor: RecordEditor,
   item: ItineraryItem,
@@ -77,10 +77,10 @@ function writeStop(
   changes: StopChanges,
   writes: Ordered[]
 ): void {
-  const { own, pushedAside } = splitWrites(writes, item.id);
+  const { own, renumbered } = splitWrites(writes, item.id);
   editor.write.batch(() => {
     editor.write.update('itineraryItem', item, { ...changes, order: own?.order });
-    reorder(editor, item.tripId, pushedAside);
+    reorder(editor, item.tripId, renumbered);
   });
 }
 
@@ -96,10 +96,10 @@ function neighboursOn(
     .sort(byOrder);
 }
 
-function splitWrites(writes: Ordered[], id: string): { own?: Ordered; pushedAside: Ordered[] } {
+function splitWrites(writes: Ordered[], id: string): { own?: Ordered; renumbered: Ordered[] } {
   return {
     own: writes.find((each) => each.id === id),
-    pushedAside: writes.filter((each) => each.id !== id),
+    renumbered: writes.filter((each) => each.id !== id),
   };
 }
 

@@ -41,7 +41,7 @@ export type StopValues = z.output<typeof typedSchema>;
 
 export const stopFormSchema = z
   .custom<StopValues>()
-  .transform((values): z.input<typeof typedSchema> => tidied(values))
+  .transform((values): z.input<typeof typedSchema> => normalizeValues(values))
   .pipe(typedSchema.extend({ title: fields.title }))
   .refine(arrivesAfterLeaving, {
     path: ['arrivalDate'],
@@ -71,7 +71,7 @@ export function impliedTitle(values: Pick<StopValues, 'ride' | 'placeName' | 'to
   return to ? `${RIDE_NAMES[values.ride]} to ${to}` : '';
 }
 
-function tidied(values: StopValues): StopValues {
+function normalizeValues(values: StopValues): StopValues {
   return {
     ...values,
     title: values.title.trim() || impliedTitle(values),

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { usePlans, useWorkspace } from '@/shared/sync';
 import { useToast } from '@/shared/ui/useToast';
 import { useRemoveWithUndo } from '@/shared/undo/useRemoveWithUndo';
-import { daysOf, itineraryRows, sectionOf, type Day, type ItineraryRow } from './rows';
+import { buildItineraryDays, itineraryRows, sectionOf, type Day, type ItineraryRow } from './rows';
 import { addStop, editStop, moveStop, type StopChanges, type StopTarget } from './stopEdits';
 import type { StopValues } from './stopForm';
 
@@ -26,7 +26,7 @@ export function useItinerary(trip: Trip): Itinerary {
   const removeWithUndo = useRemoveWithUndo();
   const items = usePlans((plans) => plans.inTrip('itineraryItem', trip.id));
   const destinations = usePlans((plans) => plans.inTrip('destination', trip.id));
-  const days = useMemo(() => daysOf(trip, destinations), [trip, destinations]);
+  const days = useMemo(() => buildItineraryDays(trip, destinations), [trip, destinations]);
   const rows = useMemo(() => itineraryRows(trip, days, items), [trip, days, items]);
 
   const actions = useMemo<StopActions>(

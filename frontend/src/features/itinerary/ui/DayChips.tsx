@@ -39,7 +39,7 @@ export function DayChips({ days, today, chosen, onChoose }: DayChipsProps): Reac
       <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
         <View ref={row} collapsable={false} className="flex-row gap-2 px-4">
           {shownDays.map(({ date, title }) => (
-            <DayChip
+            <JumpToDayChip
               key={`${title} ${date}`}
               date={date}
               label={date ? chipLabel(date, today) : title}
@@ -59,14 +59,14 @@ function chipLabel(date: CalendarDate, today: CalendarDate): string {
   return `${formatDate(date, 'weekdayShort')} ${formatNumber(Number(date.slice(8)))}`;
 }
 
-interface DayChipProps extends Pick<DayChipsProps, 'onChoose'> {
+interface JumpToDayChipProps extends Pick<DayChipsProps, 'onChoose'> {
   date: Day['date'];
   label: string;
   isChosen: boolean;
   onReveal: (chip: View) => void;
 }
 
-const DayChip = memo(function DayChip(props: DayChipProps): ReactNode {
+const JumpToDayChip = memo(function JumpToDayChip(props: JumpToDayChipProps): ReactNode {
   const { date, label, isChosen, onChoose, onReveal } = props;
   const chip = useRef<View>(null);
 

@@ -16,7 +16,7 @@ import { StopCard } from './StopCard';
 export const DragContext = createContext<Drag | null>(null);
 
 /** Slides a row out of the way of the stop that is being dragged. */
-export function StepAside({ index, children }: { index: number; children: ReactNode }): ReactNode {
+export function ShiftedRow({ index, children }: { index: number; children: ReactNode }): ReactNode {
   const drag = use(DragContext);
   const isMotionReduced = useReducedMotion();
   return (
@@ -36,17 +36,20 @@ export function StepAside({ index, children }: { index: number; children: ReactN
   );
 }
 
-interface CarriedStopProps {
+interface DragPreviewProps {
   drag: Drag;
-  travel: SharedValue<number>;
+  translationY: SharedValue<number>;
 }
 
-/** A copy of the lifted card follows the finger, because the list may recycle the card itself. */
-export function CarriedStop({ drag, travel }: CarriedStopProps): ReactNode {
+/** A copy of the dragged card follows the pointer, because the list may recycle the card itself. */
+export function DragPreview({ drag, translationY }: DragPreviewProps): ReactNode {
   const { startTop, lowestTop } = drag;
   const row = drag.rows[drag.from];
   const position = useAnimatedStyle(() => ({
-    transform: [{ translateY: clamp(startTop + travel.get(), 0, lowestTop) }, { scale: 1.02 }],
+    transform: [
+      { translateY: clamp(startTop + translationY.get(), 0, lowestTop) },
+      { scale: 1.02 },
+    ],
   }));
   if (row?.type !== 'stop') return null;
 
@@ -56,7 +59,7 @@ export function CarriedStop({ drag, travel }: CarriedStopProps): ReactNode {
     </View>
   );
   return (
-    <Animated.View aria-hidden testID="itinerary-drag-card" style={[styles.carried, position]}>
+    <Animated.View aria-hidden testID="itinerary-drag-card" style={[styles.preview, position]}>
       <StopCard
         item={row.item}
         timing={row.timing}
@@ -68,7 +71,7 @@ export function CarriedStop({ drag, travel }: CarriedStopProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  carried: {
+  preview: {
     ...SHADOWS.floating,
     position: 'absolute',
     top: 0,

@@ -11,7 +11,7 @@ import type { Itinerary } from '../model/useItinerary';
 import { useStopDrag } from '../model/useStopDrag';
 import { DayChips } from './DayChips';
 import { subtitleOf } from './dayLabels';
-import { CarriedStop, DragContext, StepAside } from './DragLayers';
+import { DragPreview, DragContext, ShiftedRow } from './DragLayers';
 import { StopRow, type StopControls } from './StopRow';
 
 interface ItineraryListProps {
@@ -23,7 +23,7 @@ interface ItineraryListProps {
   controls: StopControls | null;
   /** Scrolls away above the first day. */
   header?: ReactElement | null;
-  renderFoot: (day: Day) => ReactNode;
+  renderDayFooter: (day: Day) => ReactNode;
 }
 
 const DRAW_AHEAD_PX = 200;
@@ -32,7 +32,7 @@ const keyOf = (row: ItineraryRow): string => row.key;
 const typeOf = (row: ItineraryRow): string => row.type;
 
 export const ItineraryList = memo(function ItineraryList(props: ItineraryListProps): ReactNode {
-  const { itinerary, today, firstDate, controls, header, renderFoot } = props;
+  const { itinerary, today, firstDate, controls, header, renderDayFooter } = props;
   const { days, rows, actions } = itinerary;
   const listRef = useRef<FlashListRef<ItineraryRow>>(null);
   const [firstIndex] = useState(() => rows.findIndex((row) => row.day.date === firstDate));
@@ -41,11 +41,11 @@ export const ItineraryList = memo(function ItineraryList(props: ItineraryListPro
   const selectedDate = days.some(({ date }) => date === dayInView.date)
     ? dayInView.date
     : firstDate;
-  const { drag, grip, travel } = useStopDrag({ rows, listRef, onDrop: actions.move });
+  const { drag, dragHandlers, translationY } = useStopDrag({ rows, listRef, onDrop: actions.move });
 
   const renderRow = useCallback<ListRenderItem<ItineraryRow>>(
     ({ item: row, index }) => (
-      <StepAside index={index}>
+      <ShiftedRow index={index}>
         {row.type === 'heading' && (
           <DayHeading
             title={row.day.title}
@@ -59,14 +59,14 @@ export const ItineraryList = memo(function ItineraryList(props: ItineraryListPro
             timing={row.timing}
             kmToNext={row.kmToNext}
             isUnscheduled={row.day.date === null}
-            grip={grip}
+            dragHandlers={dragHandlers}
             controls={controls}
           />
         )}
-        {row.type === 'foot' && renderFoot(row.day)}
-      </StepAside>
+        {row.type === 'foot' && renderDayFooter(row.day)}
+      </ShiftedRow>
     ),
-    [controls, grip, renderFoot]
+    [controls, dragHandlers, renderDayFooter]
   );
 
   return (
@@ -87,7 +87,7 @@ export const ItineraryList = memo(function ItineraryList(props: ItineraryListPro
             onScroll={dayInView.onScroll}
           />
         </DragContext>
-        {drag && <CarriedStop drag={drag} travel={travel} />}
+        {drag && <DragPreview drag={drag} translationY={translationY} />}
       </View>
     </>
   );

@@ -4,20 +4,20 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { Icon } from '@/shared/ui/Icon';
 import { Touchable } from '@/shared/ui/Touchable';
-import type { Grip } from '../model/useStopDrag';
+import type { DragHandlers } from '../model/useStopDrag';
 
 /** Less than a list needs to start scrolling, so that the handle wins. */
-const LIFT_AFTER_PX = 4;
+const DRAG_ACTIVATION_PX = 4;
 
 interface StopHandleProps {
   item: ItineraryItem;
-  grip: Grip;
+  dragHandlers: DragHandlers;
   onPress: () => void;
 }
 
 /** Drags its stop. A tap opens a menu that makes the same moves. */
-export function StopHandle({ item, grip, onPress }: StopHandleProps): ReactNode {
-  const pan = useMemo(() => dragGesture(grip, item.id), [grip, item.id]);
+export function StopHandle({ item, dragHandlers, onPress }: StopHandleProps): ReactNode {
+  const pan = useMemo(() => dragGesture(dragHandlers, item.id), [dragHandlers, item.id]);
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false}>
@@ -25,7 +25,7 @@ export function StopHandle({ item, grip, onPress }: StopHandleProps): ReactNode 
           aria-label={`Move ${item.title}`}
           testID="itinerary-stop-handle"
           onPress={() => {
-            if (!grip.isHeld()) onPress();
+            if (!dragHandlers.isDragging()) onPress();
           }}
           className="w-12 flex-1 items-center justify-center rounded-card web:cursor-grab"
         >
@@ -36,13 +36,13 @@ export function StopHandle({ item, grip, onPress }: StopHandleProps): ReactNode 
   );
 }
 
-function dragGesture(grip: Grip, itemId: string): PanGesture {
+function dragGesture(dragHandlers: DragHandlers, itemId: string): PanGesture {
   return Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
-    .minDistance(LIFT_AFTER_PX)
-    .onBegin(({ absoluteY }) => grip.touch(absoluteY))
-    .onStart(() => grip.lift(itemId))
-    .onUpdate(({ absoluteY }) => grip.carry(absoluteY))
-    .onEnd(({ absoluteY }, isDropped) => grip.release(isDropped ? absoluteY : null));
+    .minDistance(DRAG_ACTIVATION_PX)
+    .onBegin(({ absoluteY }) => dragHandlers.onTouchDown(absoluteY))
+    .onStart(() => dragHandlers.onDragStart(itemId))
+    .onUpdate(({ absoluteY }) => dragHandlers.onDragMove(absoluteY))
+    .onEnd(({ absoluteY }, isDropped) => dragHandlers.onDragEnd(isDropped ? absoluteY : null));
 }

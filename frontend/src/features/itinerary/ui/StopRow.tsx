@@ -1,9 +1,9 @@
 import type { ItineraryItem } from '@dayfarer/core/records';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Leg } from '@/shared/ui/Leg';
+import { StopConnector } from '@/shared/ui/StopConnector';
 import type { Timing } from '../model/rows';
-import type { Grip } from '../model/useStopDrag';
+import type { DragHandlers } from '../model/useStopDrag';
 import { StopCard } from './StopCard';
 import { StopHandle } from './StopHandle';
 
@@ -17,13 +17,13 @@ interface StopRowProps {
   timing: Timing;
   kmToNext: number | null;
   isUnscheduled: boolean;
-  grip: Grip;
+  dragHandlers: DragHandlers;
   /** Null on a trip that cannot be edited. */
   controls: StopControls | null;
 }
 
 export const StopRow = memo(function StopRow(props: StopRowProps): ReactNode {
-  const { item, timing, kmToNext, isUnscheduled, grip, controls } = props;
+  const { item, timing, kmToNext, isUnscheduled, dragHandlers, controls } = props;
   return (
     <View testID="itinerary-day-stop" className={kmToNext === null ? 'pb-2' : undefined}>
       <StopCard
@@ -32,10 +32,16 @@ export const StopRow = memo(function StopRow(props: StopRowProps): ReactNode {
         showsDate={isUnscheduled}
         onPress={controls ? () => controls.onEdit(item) : undefined}
         handle={
-          controls && <StopHandle item={item} grip={grip} onPress={() => controls.onMenu(item)} />
+          controls && (
+            <StopHandle
+              item={item}
+              dragHandlers={dragHandlers}
+              onPress={() => controls.onMenu(item)}
+            />
+          )
         }
       />
-      {kmToNext !== null && <Leg km={kmToNext} />}
+      {kmToNext !== null && <StopConnector km={kmToNext} />}
     </View>
   );
 });

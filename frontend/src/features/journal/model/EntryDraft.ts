@@ -6,7 +6,7 @@ import type { RecordEditor } from '@/shared/sync';
 import { mergeTexts, type Version } from './versions';
 
 /** An entry, which may not exist yet. */
-export type EntryPlace = Pick<JournalEntry, 'id' | 'tripId' | 'dayDate'>;
+export type EntryKey = Pick<JournalEntry, 'id' | 'tripId' | 'dayDate'>;
 type Seen = Pick<JournalEntry, 'text' | 'textId'>;
 
 /**
@@ -18,7 +18,7 @@ export class EntryDraft {
 
   constructor(
     private readonly workspace: RecordEditor,
-    private readonly place: EntryPlace,
+    private readonly entryKey: EntryKey,
     private readonly newId: () => string,
     shown: Seen | undefined
   ) {
@@ -46,14 +46,14 @@ export class EntryDraft {
 
   private write(text: string, resolvedVersion?: Version): void {
     const { write, plans } = this.workspace;
-    const entry = plans().findEvenIfDeleted('journalEntry', this.place);
+    const entry = plans().findEvenIfDeleted('journalEntry', this.entryKey);
     const replacesTextIds = [this.seen.getState().textId, resolvedVersion?.textId]
       .filter((textId) => typeof textId === 'string')
       .concat(entry ? getResolvedTextIds(entry) : []);
     const written = { text, textId: this.newId() };
     const fields = { ...written, replacesTextIds, deleted: false };
     if (entry) write.update('journalEntry', entry, fields);
-    else write.create('journalEntry', { ...this.place, ...fields });
+    else write.create('journalEntry', { ...this.entryKey, ...fields });
     this.seen.setState(written);
   }
 }

@@ -9,13 +9,13 @@ import { compareText } from '@dayfarer/core/text';
 import { dayNumberOf, destinationOn, staysOf } from '@dayfarer/core/trips';
 import { formatDate } from '@/shared/format/dates';
 import { joinFacts } from '@/shared/format/joinFacts';
-import type { EntryPlace } from './EntryDraft';
+import type { EntryKey } from './EntryDraft';
 import { otherVersions } from './versions';
 
 /** A place to write: a summary, a day of the trip, or an entry outside its dates. */
 export interface JournalPage {
   section: 'summary' | 'day' | 'unscheduled';
-  place: EntryPlace;
+  entryKey: EntryKey;
   title: string;
   subtitle: string;
 }
@@ -24,7 +24,7 @@ export function dayPages(trip: Trip, destinations: readonly Destination[]): Jour
   const stays = staysOf(trip, destinations);
   return datesIn(trip).map((dayDate) => ({
     section: 'day',
-    place: { id: journalDayId(trip.id, dayDate), tripId: trip.id, dayDate },
+    entryKey: { id: journalDayId(trip.id, dayDate), tripId: trip.id, dayDate },
     title: `Day ${dayNumberOf(trip, dayDate)}`,
     subtitle: joinFacts([formatDate(dayDate), destinationOn(stays, dayDate)?.name]),
   }));
@@ -55,10 +55,10 @@ export function journalPages(
 
 /** The API lets another client give a day's entry any id, and its text must show all the same. */
 function pagesOn(day: JournalPage, written: readonly JournalEntry[]): JournalPage[] {
-  const entries = written.filter(({ dayDate }) => dayDate === day.place.dayDate);
+  const entries = written.filter(({ dayDate }) => dayDate === day.entryKey.dayDate);
   if (entries.length === 0) return [day];
   return entries.map(({ id }) =>
-    id === day.place.id ? day : { ...day, place: { ...day.place, id } }
+    id === day.entryKey.id ? day : { ...day, entryKey: { ...day.entryKey, id } }
   );
 }
 
@@ -69,12 +69,12 @@ function pageOf(
 ): JournalPage {
   return {
     section,
-    place: { id, tripId, dayDate },
+    entryKey: { id, tripId, dayDate },
     title,
     subtitle: dayDate ? formatDate(dayDate) : '',
   };
 }
 
 export function indexOfDate(pages: readonly JournalPage[], date: CalendarDate | undefined): number {
-  return pages.findIndex(({ place }) => place.dayDate === date);
+  return pages.findIndex(({ entryKey }) => entryKey.dayDate === date);
 }

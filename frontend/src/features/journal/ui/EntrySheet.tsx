@@ -33,8 +33,8 @@ export function EntrySheet({ page, canEdit, photos, onClose }: EntrySheetProps):
   const workspace = useWorkspace();
   const { newId } = useServices();
   const removeWithUndo = useRemoveWithUndo();
-  const entry = usePlans((plans) => plans.find('journalEntry', page.place));
-  const [draft] = useState(() => new EntryDraft(workspace, page.place, newId, entry));
+  const entry = usePlans((plans) => plans.find('journalEntry', page.entryKey));
+  const [draft] = useState(() => new EntryDraft(workspace, page.entryKey, newId, entry));
   const seen = useStore(draft.seen);
   const field = useDraft({
     value: seen.text,
@@ -51,7 +51,7 @@ export function EntrySheet({ page, canEdit, photos, onClose }: EntrySheetProps):
 
   function deleteSummary(): void {
     savedDraft();
-    removeWithUndo('journalEntry', page.place, 'Summary deleted');
+    removeWithUndo('journalEntry', page.entryKey, 'Summary deleted');
     sheet.close();
   }
 

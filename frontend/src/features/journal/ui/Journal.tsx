@@ -35,7 +35,7 @@ export function Journal({ trip, firstDate, ...card }: JournalProps): ReactNode {
       testID="journal-trip-list"
       data={pages}
       initialScrollIndex={firstIndex > 0 ? firstIndex : undefined}
-      keyExtractor={({ place }) => place.id}
+      keyExtractor={({ entryKey }) => entryKey.id}
       renderItem={({ item }) => <PageCard page={item} {...card} />}
     />
   );

@@ -24,7 +24,7 @@ export const PageCard = memo(function PageCard(props: PageCardProps): ReactNode 
   const { page, canEdit, onOpen, renderPhotos } = props;
   const workspace = useWorkspace();
   const { newId } = useServices();
-  const entry = usePlans((plans) => plans.find('journalEntry', page.place));
+  const entry = usePlans((plans) => plans.find('journalEntry', page.entryKey));
   const excerpt = excerptOf(entry?.text.trim() ?? '');
   const origin = entry?.textId === entry?.generatedTextId ? 'Written with AI' : 'With AI, edited';
 
@@ -53,7 +53,7 @@ export const PageCard = memo(function PageCard(props: PageCardProps): ReactNode 
             <OtherVersion
               version={version}
               canEdit={canEdit}
-              draft={() => new EntryDraft(workspace, page.place, newId, entry)}
+              draft={() => new EntryDraft(workspace, page.entryKey, newId, entry)}
             />
           </View>
         ))}

@@ -31,7 +31,7 @@ export function categoriesOf(items: readonly PackingItem[]): string[] {
 }
 
 /** A category as the list spells it. */
-export function spellingIn(items: readonly PackingItem[], category: string): string {
+export function getCanonicalCategory(items: readonly PackingItem[], category: string): string {
   return categoriesOf(items).find((name) => packingKey(name) === packingKey(category)) ?? category;
 }
 

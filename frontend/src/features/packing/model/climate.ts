@@ -20,7 +20,7 @@ export function describeClimate(
 ): { sentence: string; icon: IconName } {
   const month = formatDate(`2000-${String(climate.month).padStart(2, '0')}-01`, 'month');
   const range = temperatureRange(climate, getTemperatureUnit(regionCode));
-  const { words, icon } = wetnessOf(climate);
+  const { words, icon } = describePrecipitation(climate);
   return { sentence: `${climate.placeName} in ${month} is usually ${range}${words}.`, icon };
 }
 
@@ -31,7 +31,10 @@ function temperatureRange({ lowC, highC }: Climate, unit: TemperatureUnit): stri
   return `${range.replaceAll('-', '−')}\u00a0°${unit}`;
 }
 
-function wetnessOf({ highC, monthlyRainMm }: Climate): { words: string; icon: IconName } {
+function describePrecipitation({ highC, monthlyRainMm }: Climate): {
+  words: string;
+  icon: IconName;
+} {
   if (monthlyRainMm < SOME_RAIN_FROM_MM) return { words: ' and mostly dry', icon: 'weather-sunny' };
   if (highC <= SNOW_UP_TO_HIGH_C) return { words: ', with snow', icon: 'weather-snowy' };
   return monthlyRainMm < MUCH_RAIN_FROM_MM

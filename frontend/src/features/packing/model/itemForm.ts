@@ -1,7 +1,7 @@
 import { packingKey } from '@dayfarer/core/packing';
 import { KINDS, type PackingItem } from '@dayfarer/core/records';
 import { z } from 'zod';
-import { spellingIn } from './checklist';
+import { getCanonicalCategory } from './checklist';
 
 /** The choice of category that asks for a name. No category can be called this. */
 export const NEW_CATEGORY = '';
@@ -23,9 +23,9 @@ export function itemFormSchema(
 ): z.ZodType<ItemFields, z.input<typeof valuesSchema>> {
   return valuesSchema.transform(({ name, qty, category, newCategory }, context) => {
     const key = packingKey(name);
-    const twin = list.find((item) => packingKey(item.name) === key);
-    if (twin && !(edited && packingKey(edited.name) === key)) {
-      const message = `“${twin.name}” is already on the list, under ${twin.category}.`;
+    const duplicate = list.find((item) => packingKey(item.name) === key);
+    if (duplicate && !(edited && packingKey(edited.name) === key)) {
+      const message = `“${duplicate.name}” is already on the list, under ${duplicate.category}.`;
       context.addIssue({ code: 'custom', path: ['name'], message });
     }
 
@@ -33,6 +33,10 @@ export function itemFormSchema(
     for (const { message } of named.error?.issues ?? []) {
       context.addIssue({ code: 'custom', path: ['newCategory'], message });
     }
-    return { name, qty, category: named.success ? spellingIn(list, named.data) : z.NEVER };
+    return {
+      name,
+      qty,
+      category: named.success ? getCanonicalCategory(list, named.data) : z.NEVER,
+    };
   });
 }

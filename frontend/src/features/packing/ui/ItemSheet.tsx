@@ -15,7 +15,7 @@ import { Stepper } from '@/shared/ui/Stepper';
 import { Text } from '@/shared/ui/Text';
 import { useSheet } from '@/shared/ui/useSheet';
 import { useToast } from '@/shared/ui/useToast';
-import { categoriesOf, spellingIn } from '../model/checklist';
+import { categoriesOf, getCanonicalCategory } from '../model/checklist';
 import { itemFormSchema, NEW_CATEGORY } from '../model/itemForm';
 import type { PackingActions } from '../model/usePackingActions';
 
@@ -35,7 +35,7 @@ export function ItemSheet({ list, item, category, actions, onClose }: ItemSheetP
     defaultValues: {
       name: item?.name ?? '',
       qty: item?.qty ?? 1,
-      category: spellingIn(list, category),
+      category: getCanonicalCategory(list, category),
       newCategory: '',
     },
     resolver: zodResolver(itemFormSchema(list, item)),

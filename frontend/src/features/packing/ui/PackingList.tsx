@@ -9,7 +9,7 @@ import { Checklist } from './Checklist';
 import { ClimateNotes } from './ClimateNotes';
 import { CopyListSheet } from './CopyListSheet';
 import { ItemSheet } from './ItemSheet';
-import { ListEnd } from './ListEnd';
+import { ChecklistFooter } from './ChecklistFooter';
 import { PackingProgress } from './PackingProgress';
 
 type OpenSheet = { type: 'item'; category: string; item?: PackingItem } | { type: 'copy' };
@@ -48,7 +48,7 @@ export function PackingList({ tripId, canEdit }: { tripId: string; canEdit: bool
           </>
         }
         footer={
-          <ListEnd
+          <ChecklistFooter
             {...progress}
             hidePacked={hidePacked}
             canEdit={canEdit}

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { holdInterruptedAction, takeInterruptedAction } from '@/shared/premium/interruptedAction';
+import { setInterruptedAction, takeInterruptedAction } from '@/shared/premium/interruptedAction';
 import { useWorkspace } from '@/shared/sync';
 import { useToast } from '@/shared/ui/useToast';
 
@@ -23,5 +23,5 @@ export function useResumeWhenPremium(leave: () => void): void {
   );
 
   // Otherwise a later purchase, even by another account, would run the abandoned action.
-  useEffect(() => () => holdInterruptedAction(undefined), []);
+  useEffect(() => () => setInterruptedAction(undefined), []);
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Perk } from '@/shared/navigation/routes';
-import { Point } from '@/shared/ui/Point';
+import { InfoItem } from '@/shared/ui/InfoItem';
 import { PERKS } from './perks';
 
 export function PerkList({ first }: { first?: Perk }): ReactNode {
@@ -9,7 +9,7 @@ export function PerkList({ first }: { first?: Perk }): ReactNode {
   return (
     <View className="gap-3.5">
       {perks.map(({ id, icon, title, detail }) => (
-        <Point key={id} icon={icon} title={title} detail={detail} tint="brand" />
+        <InfoItem key={id} icon={icon} title={title} detail={detail} tint="brand" />
       ))}
     </View>
   );

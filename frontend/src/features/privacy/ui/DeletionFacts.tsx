@@ -5,11 +5,11 @@ import { Banner } from '@/shared/ui/Banner';
 import { Card } from '@/shared/ui/Card';
 import { IconTile } from '@/shared/ui/IconTile';
 import { ListRow } from '@/shared/ui/ListRow';
-import type { PointProps } from '@/shared/ui/Point';
+import type { InfoItemProps } from '@/shared/ui/InfoItem';
 import { SectionHeading } from '@/shared/ui/SectionHeading';
-import { PointCard } from './PointCard';
+import { InfoCard } from './InfoCard';
 
-const DELETED: readonly PointProps[] = [
+const DELETED: readonly InfoItemProps[] = [
   { icon: 'check-circle-outline', title: 'Tasks and routines', detail: 'With your streak and XP.' },
   {
     icon: 'bag-suitcase-outline',
@@ -18,7 +18,7 @@ const DELETED: readonly PointProps[] = [
   },
 ];
 
-const KEPT: readonly PointProps[] = [
+const KEPT: readonly InfoItemProps[] = [
   {
     icon: 'account-multiple-outline',
     title: 'Other people’s trips',
@@ -33,7 +33,7 @@ interface DeletionFactsProps {
 }
 
 export function DeletionFacts({ account, sharedTrips }: DeletionFactsProps): ReactNode {
-  const itself: PointProps = {
+  const itself: InfoItemProps = {
     icon: 'account-outline',
     title: 'Your account',
     detail: account.email,
@@ -41,7 +41,7 @@ export function DeletionFacts({ account, sharedTrips }: DeletionFactsProps): Rea
   return (
     <>
       <SectionHeading title="Deleted for good" first />
-      <PointCard points={[itself, ...DELETED]} tint="bad" />
+      <InfoCard items={[itself, ...DELETED]} tint="bad" />
       {sharedTrips.length > 0 && (
         <>
           <SectionHeading title="Shared trips that go with it" />
@@ -59,7 +59,7 @@ export function DeletionFacts({ account, sharedTrips }: DeletionFactsProps): Rea
         </>
       )}
       <SectionHeading title="What stays" />
-      <PointCard points={KEPT} />
+      <InfoCard items={KEPT} />
       {!!account.premiumUntil && (
         <Banner
           tint="warn"

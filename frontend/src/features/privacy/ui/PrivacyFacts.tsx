@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import type { PointProps } from '@/shared/ui/Point';
+import type { InfoItemProps } from '@/shared/ui/InfoItem';
 import { SectionHeading } from '@/shared/ui/SectionHeading';
-import { PointCard } from './PointCard';
+import { InfoCard } from './InfoCard';
 
-const PROMISES: readonly PointProps[] = [
+const PROMISES: readonly InfoItemProps[] = [
   {
     icon: 'cancel',
     title: 'No ads',
@@ -13,7 +13,7 @@ const PROMISES: readonly PointProps[] = [
   { icon: 'hand-heart-outline', title: 'Never sold', detail: 'Your data is not sold to anyone.' },
 ];
 
-const STORED: readonly PointProps[] = [
+const STORED: readonly InfoItemProps[] = [
   {
     icon: 'account-outline',
     title: 'Your account',
@@ -56,9 +56,9 @@ export function PrivacyFacts(): ReactNode {
   return (
     <>
       <SectionHeading title="Your plans are yours" first />
-      <PointCard points={PROMISES} tint="good" />
+      <InfoCard items={PROMISES} tint="good" />
       <SectionHeading title="What is stored" />
-      <PointCard points={STORED} />
+      <InfoCard items={STORED} />
     </>
   );
 }

@@ -1,7 +1,13 @@
 import { foldText } from '@dayfarer/core/text';
 
 /** How well an item matches, from not at all to having the query as its title. */
-export const FIT = { none: 0, insideWord: 1, inDetails: 2, inTitle: 3, wholeTitle: 4 } as const;
+export const MATCH_SCORES = {
+  none: 0,
+  insideWord: 1,
+  inDetails: 2,
+  inTitle: 3,
+  wholeTitle: 4,
+} as const;
 
 /** An item's texts without case or accents, its title first. */
 export interface Folded {
@@ -23,7 +29,7 @@ export function fold(title: string, details: readonly (string | null)[] = []): F
   return { text, titleLength: text.indexOf(END_OF_TITLE) };
 }
 
-export function holdsAll(text: string, words: readonly string[]): boolean {
+export function includesAllWords(text: string, words: readonly string[]): boolean {
   for (const word of words) {
     if (!text.includes(word)) return false;
   }
@@ -31,15 +37,15 @@ export function holdsAll(text: string, words: readonly string[]): boolean {
 }
 
 /** For an item that holds all the words: it fits as well as the word that fits it worst. */
-export function fitOf({ text, titleLength }: Folded, words: readonly string[]): number {
+export function scoreMatch({ text, titleLength }: Folded, words: readonly string[]): number {
   const starts = words.map((word) => startOfWord(text, word));
-  if (starts.includes(-1)) return FIT.insideWord;
-  if (starts.some((start) => start > titleLength)) return FIT.inDetails;
-  return bestPossibleFit(titleLength, words.join(' ').length);
+  if (starts.includes(-1)) return MATCH_SCORES.insideWord;
+  if (starts.some((start) => start > titleLength)) return MATCH_SCORES.inDetails;
+  return getMaxScore(titleLength, words.join(' ').length);
 }
 
-export function bestPossibleFit(titleLength: number, queryLength: number): number {
-  return titleLength === queryLength ? FIT.wholeTitle : FIT.inTitle;
+export function getMaxScore(titleLength: number, queryLength: number): number {
+  return titleLength === queryLength ? MATCH_SCORES.wholeTitle : MATCH_SCORES.inTitle;
 }
 
 /** Where a word of the folded `text` first begins with `word`, or -1. */

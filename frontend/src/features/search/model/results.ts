@@ -30,7 +30,7 @@ export interface ResultGroup {
   count: number;
 }
 
-interface Placing {
+interface ResultLocation {
   target: ResultTarget;
   /** For a record with no title of its own. */
   title?: string;
@@ -39,16 +39,16 @@ interface Placing {
   detail?: string;
 }
 
-type Place<Item> = (item: Item, plans: Plans, today: CalendarDate) => Placing;
+type Locator<Item> = (item: Item, plans: Plans, today: CalendarDate) => ResultLocation;
 
-function onTrip(plans: Plans, params: StackRoutes['Trip']): Placing {
+function onTrip(plans: Plans, params: StackRoutes['Trip']): ResultLocation {
   return {
     target: { name: 'Trip', params },
     within: plans.find('trip', { id: params.tripId })?.name,
   };
 }
 
-const PLACINGS: { [K in SearchKind]: Place<Searchable[K]> } = {
+const LOCATORS: { [K in SearchKind]: Locator<Searchable[K]> } = {
   trip: (trip, _, today) => ({
     target: { name: 'Trip', params: { tripId: trip.id } },
     detail: formatDateRange(trip, today),
@@ -97,7 +97,7 @@ function describe<K extends SearchKind>(
   { words }: Search
 ): Result[] {
   return items.map((item) => {
-    const { target, title: heading, within, date, detail } = PLACINGS[kind](item, plans, today);
+    const { target, title: heading, within, date, detail } = LOCATORS[kind](item, plans, today);
     const title = SOURCES[kind].title(item);
     const elsewhere = words.filter((word) => !mentions(title, word));
     const details = SOURCES[kind].details?.(item) ?? [];

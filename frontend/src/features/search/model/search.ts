@@ -1,4 +1,4 @@
-import { bestPossibleFit, FIT, fitOf, holdsAll } from './matching';
+import { getMaxScore, MATCH_SCORES, scoreMatch, includesAllWords } from './matching';
 import type { Entry, SearchIndex } from './SearchIndex';
 import { SEARCH_KINDS, type Searchable, type SearchKind } from './sources';
 
@@ -12,14 +12,14 @@ interface Matches<Item> {
   /** The best, up to the limit. */
   items: Item[];
   count: number;
-  bestFit: number;
+  bestScore: number;
 }
 
 export type Found<K extends SearchKind = SearchKind> = Matches<Searchable[K]> & { kind: K };
 
 interface Match<Item> {
   entry: Entry<Item>;
-  fit: number;
+  score: number;
 }
 
 /** The kinds with any match, the one with the best match first. */
@@ -29,7 +29,7 @@ export function searchIndex(index: SearchIndex, { words, limitFor }: Search): Fo
     ...matchesIn(index.entriesOf(kind), words, limitFor(kind)),
   }))
     .filter(({ count }) => count > 0)
-    .sort((a, b) => b.bestFit - a.bestFit);
+    .sort((a, b) => b.bestScore - a.bestScore);
 }
 
 /** One letter matches tens of thousands of tasks, so only those that could be shown are ranked. */
@@ -44,34 +44,34 @@ function matchesIn<Item>(
   let best: Match<Item>[] = [];
 
   for (const entry of entries) {
-    if (!holdsAll(entry.text, words)) continue;
+    if (!includesAllWords(entry.text, words)) continue;
     if (entry.series) matchingSeries.add(entry.series);
     else singles += 1;
 
     const last = best[limit - 1];
-    if (last && !beats(bestPossibleFit(entry.titleLength, queryLength), entry.rank, last)) continue;
-    const fit = fitOf(entry, words);
-    if (!last || beats(fit, entry.rank, last))
-      best = withMatch(best, { entry, fit }).slice(0, limit);
+    if (last && !outranks(getMaxScore(entry.titleLength, queryLength), entry.rank, last)) continue;
+    const score = scoreMatch(entry, words);
+    if (!last || outranks(score, entry.rank, last))
+      best = withMatch(best, { entry, score }).slice(0, limit);
   }
   return {
     items: best.map(({ entry }) => entry.item),
     count: singles + matchingSeries.size,
-    bestFit: best[0]?.fit ?? FIT.none,
+    bestScore: best[0]?.score ?? MATCH_SCORES.none,
   };
 }
 
-function beats(fit: number, rank: number, other: Match<unknown>): boolean {
-  return fit === other.fit ? rank < other.entry.rank : fit > other.fit;
+function outranks(score: number, rank: number, other: Match<unknown>): boolean {
+  return score === other.score ? rank < other.entry.rank : score > other.score;
 }
 
 /** Keeps the best first, and only the best of each series. */
 function withMatch<Item>(best: Match<Item>[], match: Match<Item>): Match<Item>[] {
   const { rank, series } = match.entry;
-  const rival = series ? best.find(({ entry }) => entry.series === series) : undefined;
-  if (rival && !beats(match.fit, rank, rival)) return best;
-  const others = best.filter((other) => other !== rival);
-  const place = others.findIndex((other) => beats(match.fit, rank, other));
+  const sameSeriesMatch = series ? best.find(({ entry }) => entry.series === series) : undefined;
+  if (sameSeriesMatch && !outranks(match.score, rank, sameSeriesMatch)) return best;
+  const others = best.filter((other) => other !== sameSeriesMatch);
+  const place = others.findIndex((other) => outranks(match.score, rank, other));
   others.splice(place < 0 ? others.length : place, 0, match);
   return others;
 }

@@ -34,13 +34,13 @@ export function InviteForm({ trip }: { trip: Trip }): ReactNode {
       setValue('email', '', { shouldDirty: true });
       toast('Invite sent');
     } catch (error) {
-      if (gate.recover(error, () => send(email))) return;
+      if (gate.handlePremiumError(error, () => send(email))) return;
       const isAboutAddress = error instanceof ApiError && 'email' in error.fields;
       setError(isAboutAddress ? 'email' : 'root', { message: messageOf(error) });
     }
   }
   const submit = handleSubmit(({ email }) => {
-    if (isOnline && !inviting.isPending) gate.pass(() => send(email));
+    if (isOnline && !inviting.isPending) gate.runIfPremium(() => send(email));
   });
 
   return (

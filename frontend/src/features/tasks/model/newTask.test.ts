@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { blankTask, newTaskSchema, understand } from './newTask';
+import { blankTask, newTaskSchema, parseTaskInput } from './newTask';
 
 const MONDAY = '2027-04-12';
 const NOW = new Date(2027, 3, 12, 10, 0);
 const read = (title, picked = {}, isDayFirst = false) =>
-  understand({ ...blankTask(MONDAY), title, ...picked }, NOW, isDayFirst);
+  parseTaskInput({ ...blankTask(MONDAY), title, ...picked }, NOW, isDayFirst);
 
 describe.each([false, true])('reading a title (day first: %s)', (isDayFirst) => {
   it.each([

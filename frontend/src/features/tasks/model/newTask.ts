@@ -1,7 +1,7 @@
 import { localDate, type CalendarDate } from '@dayfarer/core/dates';
 import { KINDS } from '@dayfarer/core/records';
 import { z } from 'zod';
-import { readWhen, withoutWords, type When } from './readWhen';
+import { parseDateTime, withoutWords, type ParsedDateTime } from './parseDateTime';
 
 const { title, dueDate, dueTime, reminderOffsetMin } = KINDS.task.fields;
 
@@ -24,12 +24,12 @@ export function blankTask(date: CalendarDate | null): TypedTask {
 }
 
 /** The task that saving would make, and the parts of it that came from the title. */
-export function understand(
+export function parseTaskInput(
   typed: TypedTask,
   now: Date,
   isDayFirst: boolean
-): When & { task: NewTask } {
-  const read = readWhen(typed.title, now, isDayFirst);
+): ParsedDateTime & { task: NewTask } {
+  const read = parseDateTime(typed.title, now, isDayFirst);
   const [date, time] = [read.date, read.time].map((part) =>
     part && !typed.dismissed.includes(part.key) ? part : undefined
   );

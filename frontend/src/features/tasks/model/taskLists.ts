@@ -23,7 +23,7 @@ export function todayLists(plans: Plans, today: CalendarDate, justTicked: JustTi
   ]);
   for (const task of tasks) {
     if (task.dueDate === null) anytime.push(task);
-    else if (task.dueDate < today && !hasSettled(task, justTicked)) overdue.push(task);
+    else if (task.dueDate < today && !sortsAsDone(task, justTicked)) overdue.push(task);
     else day.push(task);
   }
   return {
@@ -37,7 +37,7 @@ export function todayLists(plans: Plans, today: CalendarDate, justTicked: JustTi
 export function inListOrder(tasks: readonly Task[], justTicked: JustTicked): Task[] {
   return [...tasks].sort(
     (a, b) =>
-      Number(hasSettled(a, justTicked)) - Number(hasSettled(b, justTicked)) ||
+      Number(sortsAsDone(a, justTicked)) - Number(sortsAsDone(b, justTicked)) ||
       compareNullsLast(a.dueDate, b.dueDate) ||
       compareNullsLast(a.dueTime, b.dueTime) ||
       Number(a.routineId !== null) - Number(b.routineId !== null) ||
@@ -52,10 +52,10 @@ export function isOverdue({ done, dueDate, routineId }: Task, today: CalendarDat
 }
 
 /** "1 of 4". */
-export function doneShare(items: readonly { done: boolean }[]): string {
+export function formatDoneCount(items: readonly { done: boolean }[]): string {
   return `${items.filter(({ done }) => done).length} of ${items.length}`;
 }
 
-function hasSettled(task: Task, justTicked: JustTicked): boolean {
+function sortsAsDone(task: Task, justTicked: JustTicked): boolean {
   return task.done && !justTicked.has(task.id);
 }

@@ -5,8 +5,8 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { formatDate } from '@/shared/format/dates';
 import { useNow } from '@/shared/time/useNow';
-import { blankTask, newTaskSchema, understand, type NewTask, type TypedTask } from './newTask';
-import { withoutWords } from './readWhen';
+import { blankTask, newTaskSchema, parseTaskInput, type NewTask, type TypedTask } from './newTask';
+import { withoutWords } from './parseDateTime';
 
 interface NewTaskForm {
   control: Control<TypedTask, unknown, NewTask>;
@@ -30,12 +30,14 @@ export function useNewTaskForm(date: CalendarDate, onSave: (task: NewTask) => vo
   >({
     defaultValues: blankTask(date),
     resolver: zodResolver(
-      z.transform((form: TypedTask) => understand(form, now, isDayFirst).task).pipe(newTaskSchema)
+      z
+        .transform((form: TypedTask) => parseTaskInput(form, now, isDayFirst).task)
+        .pipe(newTaskSchema)
     ),
   });
   const typed = useWatch({ control, compute: (form) => form });
-  const understood = understand(typed, now, isDayFirst);
-  const fromTitle = { dueDate: understood.date, dueTime: understood.time };
+  const parsed = parseTaskInput(typed, now, isDayFirst);
+  const fromTitle = { dueDate: parsed.date, dueTime: parsed.time };
 
   // `date` changes at midnight. A stale default would make the next task overdue on creation.
   const previousDate = useRef(date);
@@ -46,7 +48,7 @@ export function useNewTaskForm(date: CalendarDate, onSave: (task: NewTask) => vo
 
   return {
     control,
-    task: understood.task,
+    task: parsed.task,
     typedTitle: typed.title,
     pick(field, value) {
       setValue('title', withoutWords(typed.title, [fromTitle[field]]));
@@ -58,7 +60,7 @@ export function useNewTaskForm(date: CalendarDate, onSave: (task: NewTask) => vo
       setValue(field, null);
       if (field === 'dueTime') return;
       // A time or a reminder would imply today's date again.
-      if (understood.time) setValue('dismissed', [...typed.dismissed, understood.time.key]);
+      if (parsed.time) setValue('dismissed', [...typed.dismissed, parsed.time.key]);
       setValue('dueTime', null);
       setValue('reminderOffsetMin', null);
     },

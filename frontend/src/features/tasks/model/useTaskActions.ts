@@ -7,7 +7,7 @@ import { useServices } from '@/shared/services';
 import { useWorkspace } from '@/shared/sync';
 import { useToast } from '@/shared/ui/useToast';
 import { useRemoveWithUndo } from '@/shared/undo/useRemoveWithUndo';
-import { holdInPlace } from './justTicked';
+import { markJustTicked } from './justTicked';
 import { moveTasks, moveTasksBack, setDone } from './taskEdits';
 
 const DELETED = { task: 'Task deleted', subtask: 'Subtask deleted' };
@@ -29,7 +29,7 @@ export function useTaskActions(): TaskActions {
     () => ({
       tick(kind, id, done) {
         if (done) haptics.light();
-        if (done && kind === 'task') holdInPlace(id);
+        if (done && kind === 'task') markJustTicked(id);
         setDone(workspace, kind, id, done, new Date());
       },
       remove(kind, id) {

@@ -9,7 +9,7 @@ import { ActionMenu, type MenuAction } from '@/shared/ui/ActionMenu';
 import { Card } from '@/shared/ui/Card';
 import { SectionHeading } from '@/shared/ui/SectionHeading';
 import { addSubtask, moveSubtask } from '../model/taskEdits';
-import { doneShare } from '../model/taskLists';
+import { formatDoneCount } from '../model/taskLists';
 import { useTaskActions } from '../model/useTaskActions';
 import { NewSubtaskField } from './NewSubtaskField';
 import { SubtaskRow } from './SubtaskRow';
@@ -54,7 +54,7 @@ export function Subtasks({ taskId, scroller }: SubtasksProps): ReactNode {
     <View className="-mt-3">
       <SectionHeading
         title="Subtasks"
-        detail={subtasks.length > 0 ? doneShare(subtasks) : undefined}
+        detail={subtasks.length > 0 ? formatDoneCount(subtasks) : undefined}
       />
       <Card>
         {subtasks.length > 0 && (

@@ -14,7 +14,7 @@ import { IconButton } from '@/shared/ui/IconButton';
 import { ListRow } from '@/shared/ui/ListRow';
 import { SwipeToDelete } from '@/shared/ui/SwipeToDelete';
 import { Text } from '@/shared/ui/Text';
-import { doneShare, isOverdue } from '../model/taskLists';
+import { formatDoneCount, isOverdue } from '../model/taskLists';
 import { tripOf } from '../model/tripTodos';
 import { useTaskActions } from '../model/useTaskActions';
 import { EarnedXp } from './EarnedXp';
@@ -98,7 +98,7 @@ function factsOf(
     },
     dueTime !== null && { text: formatTime(dueTime) },
     showsReminder && { icon: 'bell-outline', text: describeOffset(reminderOffsetMin, dueTime) },
-    subtasks.length > 0 && { icon: 'format-list-checks', text: doneShare(subtasks) },
+    subtasks.length > 0 && { icon: 'format-list-checks', text: formatDoneCount(subtasks) },
     task.routineId !== null && { icon: 'repeat', text: 'Routine' },
     showsTrip && { icon: 'bag-suitcase-outline', text: tripName },
     task.notes !== '' && { icon: 'text', text: 'Notes' },

@@ -6,7 +6,7 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { SectionHeading } from '@/shared/ui/SectionHeading';
 import { Spinner } from '@/shared/ui/Spinner';
 import { useJustTicked } from '../model/justTicked';
-import { doneShare, todayLists } from '../model/taskLists';
+import { formatDoneCount, todayLists } from '../model/taskLists';
 import { useTaskActions } from '../model/useTaskActions';
 import { TaskList, type TaskListSlots } from './TaskList';
 
@@ -36,7 +36,7 @@ export function TodayTasks({ today, onAdd, ...slots }: TodayTasksProps): ReactNo
         },
         {
           key: 'day',
-          heading: <SectionHeading title="Your day" detail={`${doneShare(day)} done`} />,
+          heading: <SectionHeading title="Your day" detail={`${formatDoneCount(day)} done`} />,
           tasks: day,
         },
         { key: 'anytime', heading: <SectionHeading title="Anytime" />, tasks: anytime },

@@ -8,7 +8,7 @@ import { ChipRow } from '@/shared/ui/ChipRow';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { SectionHeading } from '@/shared/ui/SectionHeading';
 import { useJustTicked } from '../model/justTicked';
-import { doneShare, inListOrder } from '../model/taskLists';
+import { formatDoneCount, inListOrder } from '../model/taskLists';
 import { datesAround, tasksDuring } from '../model/tripTodos';
 import { useTaskActions } from '../model/useTaskActions';
 import { MoveTaskButtons } from './MoveTaskButtons';
@@ -53,7 +53,9 @@ export function TripTodos({ trip, today, onOpen, onAdd }: TripTodosProps): React
       sections={[
         {
           key: 'todos',
-          heading: <SectionHeading first title={trip.name} detail={`${doneShare(todos)} done`} />,
+          heading: (
+            <SectionHeading first title={trip.name} detail={`${formatDoneCount(todos)} done`} />
+          ),
           tasks: inListOrder(todos, justTicked),
         },
         {

@@ -7,7 +7,7 @@ import { factsLine } from '@/shared/ui/factsLine';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
-import { doneShare } from '../model/taskLists';
+import { formatDoneCount } from '../model/taskLists';
 import { tasksDuring } from '../model/tripTodos';
 
 /** Sums up a trip's to-dos. From departure on, it takes room only while something is left to do. */
@@ -20,7 +20,7 @@ export function TripTodosRow({ trip, onPress }: { trip: Trip; onPress: () => voi
   if (trip.startDate <= today && clashing === 0 && todos.every(({ done }) => done)) return null;
 
   const summary = factsLine([
-    todos.length > 0 && { text: `${doneShare(todos)} done` },
+    todos.length > 0 && { text: `${formatDoneCount(todos)} done` },
     clashing > 0 && { text: `${countOf(clashing, 'task')} while away`, tone: 'warn' },
   ]);
   return (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { formatDistance } from '@/shared/format/numbers';
 import { formatDuration, formatTime } from '@/shared/format/times';
 import { DirectionsButton } from '@/shared/maps/DirectionsButton';
-import type { Whereto } from '@/shared/maps/directionsLink';
+import type { DirectionsTarget } from '@/shared/maps/directionsLink';
 import { RIDE_ICONS, routeOf } from '@/shared/stops/rides';
 import { useTimeColumnWidth } from '@/shared/stops/useTimeColumnWidth';
 import { factsLine } from '@/shared/ui/factsLine';
@@ -26,7 +26,7 @@ const TIME_TONES: Record<LiveStop['status'], Tone> = {
 export function LiveStopRow({ stop, onPress }: { stop: LiveStop; onPress: () => void }): ReactNode {
   const { item, time, status } = stop;
   const timeWidth = useTimeColumnWidth();
-  const whereto = wheretoOf(stop);
+  const directionsTarget = getDirectionsTarget(stop);
   return (
     <TripRow
       testID="trip-today-stop"
@@ -42,7 +42,7 @@ export function LiveStopRow({ stop, onPress }: { stop: LiveStop; onPress: () => 
           </Text>
         </View>
       }
-      endControl={whereto && <DirectionsButton to={whereto} />}
+      endControl={directionsTarget && <DirectionsButton to={directionsTarget} />}
       code={{ text: item.confirmationCode, indent: timeWidth }}
       onPress={onPress}
     />
@@ -50,7 +50,7 @@ export function LiveStopRow({ stop, onPress }: { stop: LiveStop; onPress: () => 
 }
 
 /** The way to a ride leads to where it leaves from. */
-function wheretoOf({ item, status, isArrival }: LiveStop): Whereto | null {
+function getDirectionsTarget({ item, status, isArrival }: LiveStop): DirectionsTarget | null {
   if (isArrival || status === 'over' || status === 'later') return null;
   if (item.ride)
     return item.fromName ? { text: buildDepartureQuery(item.ride, item.fromName) } : null;

@@ -5,15 +5,15 @@ import { SHADOWS } from '../theme/tokens';
 import { GUTTER, TAB_BAR_HEIGHT, useTabBarGap } from './layout';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
-import { addToastHost, hideToast, useToastStore, type Toast } from './toastStore';
+import { registerToastOutlet, closeToast, useToastStore, type Toast } from './toastStore';
 
 const READ_MS = 4000;
 const READ_AND_ACT_MS = 8000;
 
-export function ToastHost({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
+export function ToastOutlet({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
   const id = useId();
-  useLayoutEffect(() => addToastHost(id), [id]);
-  const toast = useToastStore((state) => (state.hostIds.at(-1) === id ? state.toast : null));
+  useLayoutEffect(() => registerToastOutlet(id), [id]);
+  const toast = useToastStore((state) => (state.outletIds.at(-1) === id ? state.toast : null));
   const clearance = useToastStore((state) => state.clearance?.height ?? 0);
   const covered = {
     top: useSafeAreaInsets().top,
@@ -31,7 +31,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
   const { message, action } = toast;
 
   useEffect(() => {
-    const timer = setTimeout(hideToast, toast.action ? READ_AND_ACT_MS : READ_MS);
+    const timer = setTimeout(closeToast, toast.action ? READ_AND_ACT_MS : READ_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -49,7 +49,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
           label={action.label}
           tone="brandWash"
           onPress={() => {
-            hideToast();
+            closeToast();
             action.onPress();
           }}
         />

@@ -18,7 +18,7 @@ import { Chip } from '@/shared/ui/Chip';
 import { ChipRow } from '@/shared/ui/ChipRow';
 import type { TripTabProps } from './tripTabProps';
 
-interface DayFootProps extends Omit<TripTabProps, 'date'> {
+interface DayFooterProps extends Omit<TripTabProps, 'date'> {
   day: Day;
   files: FileControls;
   onAddStop: () => void;
@@ -26,7 +26,7 @@ interface DayFootProps extends Omit<TripTabProps, 'date'> {
 }
 
 /** What follows a day's stops. The list recycles it, so it keeps no state. */
-export function DayFoot(props: DayFootProps): ReactNode {
+export function DayFooter(props: DayFooterProps): ReactNode {
   const { trip, canEdit, day, files, onAddStop, onOpenLodging } = props;
   const { date, title } = day;
   const workspace = useWorkspace();

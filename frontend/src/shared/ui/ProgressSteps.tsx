@@ -7,7 +7,7 @@ import { ProgressBar } from './ProgressBar';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
-interface WorkStepsProps {
+interface ProgressStepsProps {
   title: string;
   steps: readonly string[];
   /** The index of the step under way. */
@@ -18,7 +18,13 @@ interface WorkStepsProps {
 }
 
 /** Long work, shown as the steps that it really goes through. */
-export function WorkSteps({ title, steps, current, share, onCancel }: WorkStepsProps): ReactNode {
+export function ProgressSteps({
+  title,
+  steps,
+  current,
+  share,
+  onCancel,
+}: ProgressStepsProps): ReactNode {
   return (
     <Card className="gap-4 p-4">
       <Text role="heading" aria-level={2} variant="section">

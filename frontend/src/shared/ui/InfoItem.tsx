@@ -5,7 +5,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { Tint } from './tones';
 
-export interface PointProps {
+export interface InfoItemProps {
   icon: IconName;
   title: string;
   detail: string;
@@ -13,7 +13,7 @@ export interface PointProps {
 }
 
 /** One point of an explanation. Unlike a row, it is never cut short. */
-export function Point({ icon, title, detail, tint }: PointProps): ReactNode {
+export function InfoItem({ icon, title, detail, tint }: InfoItemProps): ReactNode {
   return (
     <View className="flex-row gap-3">
       <IconTile icon={icon} tint={tint} />

@@ -14,7 +14,7 @@ import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
-interface TripCardProps {
+interface TripOverviewCardProps {
   trip: Trip;
   today: CalendarDate;
   /** Null while the trip's expenses are being read. */
@@ -24,7 +24,7 @@ interface TripCardProps {
   onPress: () => void;
 }
 
-export function TripCard(props: TripCardProps): ReactNode {
+export function TripOverviewCard(props: TripOverviewCardProps): ReactNode {
   const { trip, today, spending, photoUri, isRefused, onPress } = props;
   const others = trip.memberIds.length - 1;
   const budget = budgetAtHome(trip);

@@ -5,11 +5,11 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 /** The sheet library draws its handle without props of ours, so they travel by context. */
-export const SheetHeaderContext = createContext({ title: '', onClose: () => {} });
+export const SheetTitleBarContext = createContext({ title: '', onClose: () => {} });
 
 /** The grabber and the title, which drag the sheet together. */
-export function SheetHeader(): ReactNode {
-  const { title, onClose } = use(SheetHeaderContext);
+export function SheetTitleBar(): ReactNode {
+  const { title, onClose } = use(SheetTitleBarContext);
   return (
     <View className="rounded-t-sheet bg-panel pt-2.5">
       <View className="h-1 w-9 self-center rounded-full bg-edge" />

@@ -13,7 +13,7 @@ const THEMES: Option<Account['theme']>[] = [
   { value: 'dark', label: 'Dark' },
 ];
 
-export function AccountSettings(): ReactNode {
+export function ProfileFields(): ReactNode {
   const { write } = useWorkspace();
   const account = usePlans((plans) => plans.account);
   const name = useDraft({

@@ -6,8 +6,8 @@ import { findDayPart, maskDayPartNouns } from './dayParts';
 
 type Span = readonly [start: number, end: number];
 
-/** Something understood in a title. */
-export interface Understood<Value> {
+/** A date or time parsed from a title. */
+export interface ParsedPart<Value> {
   value: Value;
   /** Stays the same while other parts of the title are typed. */
   key: string;
@@ -15,9 +15,9 @@ export interface Understood<Value> {
   spans: readonly Span[];
 }
 
-export interface When {
-  date?: Understood<CalendarDate>;
-  time?: Understood<ClockTime>;
+export interface ParsedDateTime {
+  date?: ParsedPart<CalendarDate>;
+  time?: ParsedPart<ClockTime>;
 }
 
 /** What chrono found, with the word that leads up to it. */
@@ -25,14 +25,14 @@ interface Phrase {
   result: ParsedResult;
   start: number;
   text: string;
-  isLed: boolean;
+  hasPreposition: boolean;
   isLast: boolean;
   hasEveningContext: boolean;
 }
 
 // Chrono finds a date in "sun cream" and a time in "for 30 minutes". These keep what people mean.
-const LEAD = /\b(?:due\s+)?(?:on|by|at|due|this|next)\s+$/i;
-const STARTS_LED = /^(?:on|by|at|due|this|next)\s/i;
+const TRAILING_PREPOSITION = /\b(?:due\s+)?(?:on|by|at|due|this|next)\s+$/i;
+const STARTS_WITH_PREPOSITION = /^(?:on|by|at|due|this|next)\s/i;
 const NOT_A_DEADLINE = /\b(?:every|each|since|from|about|of|last)\s+$/i;
 const CLOCK =
   /(?:\b(?:at|by)\s+|@\s*)?\b(?:\d{1,2}(?:[:.]\d\d)?\s*[ap]\.?m\b\.?|\d{1,2}:\d\d|noon|midday)/i;
@@ -49,8 +49,8 @@ const LAST_AFTERNOON_HOUR = 6;
 const LAST_EVENING_HOUR = 9;
 
 /** The date and the time that a title names, such as "tomorrow 9am". */
-export function readWhen(title: string, now: Date, isDayFirst: boolean): When {
-  const when: When = {};
+export function parseDateTime(title: string, now: Date, isDayFirst: boolean): ParsedDateTime {
+  const when: ParsedDateTime = {};
   if (title.length > 2 * LIMITS.titleLength) return when;
   // The British parser takes "April 15" for a month in 2015, so it gets only dates in digits.
   const parser = isDayFirst && (DAY_AND_MONTH.test(title) || WITH_YEAR.test(title)) ? GB : casual;
@@ -63,7 +63,7 @@ export function readWhen(title: string, now: Date, isDayFirst: boolean): When {
 
 export function withoutWords(
   title: string,
-  parts: readonly (Understood<unknown> | undefined)[]
+  parts: readonly (ParsedPart<unknown> | undefined)[]
 ): string {
   const spans = parts.flatMap((part) => part?.spans ?? []);
   if (spans.length === 0) return title;
@@ -82,24 +82,24 @@ function phraseOf(result: ParsedResult, title: string): Phrase | null {
   const before = title.slice(0, result.index);
   const after = title.slice(result.index + result.text.length);
   if (NOT_A_DEADLINE.test(before) || /^['’]s/.test(after)) return null;
-  const lead = LEAD.exec(before)?.[0] ?? '';
+  const lead = TRAILING_PREPOSITION.exec(before)?.[0] ?? '';
   const text = lead + result.text;
   return {
     result,
     start: result.index - lead.length,
     text,
-    isLed: STARTS_LED.test(text),
+    hasPreposition: STARTS_WITH_PREPOSITION.test(text),
     isLast: /^[\s.!)]*$/.test(after),
     hasEveningContext: EVENING_CONTEXT.test(title) && !/morning/i.test(text),
   };
 }
 
-function readPhrase(phrase: Phrase, today: CalendarDate): When {
+function readPhrase(phrase: Phrase, today: CalendarDate): ParsedDateTime {
   const { result, start, text } = phrase;
   const end = start + text.length;
   // A range says more than a task can hold, so its words stay.
   const cut = (...spans: Span[]): Span[] => (result.end ? [] : spans);
-  const when: When = {};
+  const when: ParsedDateTime = {};
 
   const clock = clockIn(phrase);
   const hasDay = namesDay(phrase, clock !== null);
@@ -125,8 +125,8 @@ function readPhrase(phrase: Phrase, today: CalendarDate): When {
   return when;
 }
 
-function clockIn({ result, text, isLast, isLed }: Phrase): RegExpExecArray | null {
-  const isVerse = !isLed && /^\d:\d[^05]$/.test(text);
+function clockIn({ result, text, isLast, hasPreposition }: Phrase): RegExpExecArray | null {
+  const isVerse = !hasPreposition && /^\d:\d[^05]$/.test(text);
   if (isVerse) return null;
   const hasDay = result.start.isCertain('day') || result.start.isCertain('weekday');
   return CLOCK.exec(text) ?? (isLast || hasDay ? BARE_HOUR.exec(text) : null);
@@ -144,9 +144,12 @@ function timeOf(
   return clockTimeAt((isAfternoon ? hour + 12 : hour) * 60 + (start.get('minute') ?? 0));
 }
 
-function namesDay({ result: { start }, text, isLed, isLast }: Phrase, hasClock: boolean): boolean {
+function namesDay(
+  { result: { start }, text, hasPreposition, isLast }: Phrase,
+  hasClock: boolean
+): boolean {
   if (NAMED_DAY.test(text) || PART_OF_TODAY.test(text) || DELAY.test(text)) return true;
-  const isMeant = isLed || hasClock;
+  const isMeant = hasPreposition || hasClock;
   if (!start.isCertain('day')) {
     return start.isCertain('weekday') && (isMeant || (isLast && WEEKDAY.test(text)));
   }

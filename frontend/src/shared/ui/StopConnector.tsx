@@ -4,7 +4,7 @@ import { formatDistance } from '@/shared/format/numbers';
 import { Text } from './Text';
 
 /** The dotted line that joins two stop cards, with the distance between them. */
-export function Leg({ km }: { km: number }): ReactNode {
+export function StopConnector({ km }: { km: number }): ReactNode {
   return (
     <View className="min-h-[23px] flex-row items-center gap-2.5 pl-8">
       {/* Phones dot only a whole border, so this shows one side of a box. */}

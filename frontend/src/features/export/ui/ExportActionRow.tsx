@@ -6,7 +6,7 @@ import { ListRow } from '@/shared/ui/ListRow';
 import { Spinner } from '@/shared/ui/Spinner';
 import type { ExportMutation } from '../model/useExports';
 
-interface ExportRowProps {
+interface ExportActionRowProps {
   icon: IconName;
   title: string;
   subtitle: string;
@@ -15,13 +15,13 @@ interface ExportRowProps {
   mutation: ExportMutation;
 }
 
-export function ExportRow({
+export function ExportActionRow({
   icon,
   title,
   subtitle,
   disabledReason,
   mutation,
-}: ExportRowProps): ReactNode {
+}: ExportActionRowProps): ReactNode {
   function startExport(): void {
     if (!mutation.isPending) mutation.mutate();
   }

@@ -5,7 +5,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
  * After a refused save, checks the whole form again on each change. The library rechecks only the
  * field that changed, but a new currency or share can mend the error beside another.
  */
-export function useRecheck<Values extends FieldValues, Output>({
+export function useRevalidateOnChange<Values extends FieldValues, Output>({
   formState: { isSubmitted },
   subscribe,
   trigger,

@@ -6,12 +6,12 @@ import { Pill } from '@/shared/ui/Pill';
 import { useDayFiles } from '../model/dayFiles';
 import type { DayFilesProps } from './dayFilesProps';
 
-interface PhotoStepsProps extends Omit<DayFilesProps, 'date'> {
+interface PhotoPagerProps extends Omit<DayFilesProps, 'date'> {
   photo: Attachment;
 }
 
 /** Lies over a preview, and leads round the other photos of its day. */
-export function PhotoSteps({ trip, photo, onOpen }: PhotoStepsProps): ReactNode {
+export function PhotoPager({ trip, photo, onOpen }: PhotoPagerProps): ReactNode {
   const photos = useDayFiles(trip, photo.dayDate, 'photo');
   const index = photos.findIndex(({ id }) => id === photo.id);
   if (photos.length < 2 || index < 0) return null;

@@ -5,7 +5,7 @@ import { ChipRow } from '@/shared/ui/ChipRow';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import type { Progress } from '../model/checklist';
 
-interface ListEndProps extends Progress {
+interface ChecklistFooterProps extends Progress {
   hidePacked: boolean;
   canEdit: boolean;
   onAdd: () => void;
@@ -15,7 +15,7 @@ interface ListEndProps extends Progress {
 }
 
 /** Says why no item shows, if none does, and offers what can be done to the whole list. */
-export function ListEnd(props: ListEndProps): ReactNode {
+export function ChecklistFooter(props: ChecklistFooterProps): ReactNode {
   const { packed, total, hidePacked, canEdit, onAdd, onCopy, onUntickAll } = props;
   const isAllHidden = total > 0 && hidePacked && packed === total;
   return (

@@ -13,7 +13,7 @@ const BROWSER_STEPS: Question = {
 };
 
 /** Shows nothing while reminders may ring. */
-export function PermissionBanner(): ReactNode {
+export function NotificationsOffBanner(): ReactNode {
   const { openSettings } = useServices().notifications;
   const { status, request } = useNotificationPermission();
   const confirm = useConfirm();

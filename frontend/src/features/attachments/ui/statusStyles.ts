@@ -2,7 +2,7 @@ import type { FileStatus } from '@/shared/files';
 import type { IconName } from '@/shared/ui/Icon';
 import type { Tint } from '@/shared/ui/tones';
 
-export const STATUS_LOOKS: Record<
+export const STATUS_STYLES: Record<
   FileStatus['type'],
   { label: string; icon: IconName; tint: Tint }
 > = {
