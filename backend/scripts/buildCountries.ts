@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { CURRENCIES } from '@dayfarer/core/currencies';
-import { distanceKm } from '@dayfarer/core/geo';
+import { getDistanceKm } from '@dayfarer/core/geo';
 import dollar from '@fawazahmed0/currency-api/v1/currencies/usd.json';
 import { getCountryDataList } from 'countries-list';
 import { z } from 'zod';
@@ -42,7 +42,7 @@ function priceLevelAround(
   levels: Map<string, number>
 ): number | undefined {
   const nearest = all
-    .toSorted((a, b) => distanceKm(country, a) - distanceKm(country, b))
+    .toSorted((a, b) => getDistanceKm(country, a) - getDistanceKm(country, b))
     .flatMap(({ countryCode }) => levels.get(countryCode) ?? [])
     .slice(0, 3);
   return nearest.sort((a, b) => a - b)[1];

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { distanceKm } from '@dayfarer/core/geo';
+import { getDistanceKm } from '@dayfarer/core/geo';
 import { z } from 'zod';
 import { parseCsv } from '../src/common/parseCsv';
 import { usualWeather, WET_MONTH_MM } from '../src/modules/climate';
@@ -49,7 +49,7 @@ const [file] = process.argv.slice(2);
 if (!file) throw new Error('Give the path of a CSV file of measured normals.');
 const normals = parseCsv(file, readFileSync(file, 'utf8'), normalSchema);
 const isFar = (normal: Normal): boolean =>
-  referenceTowns().every((town) => distanceKm(town, normal) > FAR_KM);
+  referenceTowns().every((town) => getDistanceKm(town, normal) > FAR_KM);
 console.table({
   'all stations': score(normals),
   'far from the table': score(normals.filter(isFar)),

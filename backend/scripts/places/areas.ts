@@ -1,4 +1,4 @@
-import { distanceKm } from '@dayfarer/core/geo';
+import { getDistanceKm } from '@dayfarer/core/geo';
 import { latitudeSchema, longitudeSchema, PLACE_KINDS } from '@dayfarer/core/records';
 import { wordsOf } from '@dayfarer/core/text';
 import { z } from 'zod';
@@ -58,7 +58,7 @@ function draftCircle(
 ): Draft {
   const byDistance = towns
     .filter(({ countryCode }) => countryCode === area.countryCode)
-    .map((town) => ({ town, km: distanceKm(area, town) }))
+    .map((town) => ({ town, km: getDistanceKm(area, town) }))
     .sort((a, b) => a.km - b.km);
   const nearest = byDistance[0]?.town;
   if (!nearest) throw new Error(`areas.json: ${area.name} is in an unknown country.`);

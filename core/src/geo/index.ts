@@ -7,7 +7,7 @@ const EARTH_RADIUS_KM = 6371;
 const RADIANS = Math.PI / 180;
 
 /** Great-circle distance. */
-export function distanceKm(a: Coordinates, b: Coordinates): number {
+export function getDistanceKm(a: Coordinates, b: Coordinates): number {
   const northSouth = Math.sin(((b.lat - a.lat) * RADIANS) / 2) ** 2;
   const eastWest = Math.sin(((b.lng - a.lng) * RADIANS) / 2) ** 2;
   const chord = northSouth + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * eastWest;

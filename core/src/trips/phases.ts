@@ -1,8 +1,8 @@
 import { dayCount, daysBetween, type CalendarDate, type DateRange } from '../dates';
 
-export type TripPhase = 'upcoming' | 'current' | 'past';
+export type TravelPhase = 'upcoming' | 'current' | 'past';
 
-export function phaseOf({ startDate, endDate }: DateRange, today: CalendarDate): TripPhase {
+export function phaseOf({ startDate, endDate }: DateRange, today: CalendarDate): TravelPhase {
   if (today < startDate) return 'upcoming';
   return today > endDate ? 'past' : 'current';
 }

@@ -33,7 +33,7 @@ export function staysOf<Place extends Sequenced>(
   });
 }
 
-export function destinationOn<Place>(
+export function findDestinationByDate<Place>(
   stays: readonly Stay<Place>[],
   date: CalendarDate
 ): Place | undefined {

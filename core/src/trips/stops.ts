@@ -1,5 +1,5 @@
 import { daysBetween, type CalendarDate, type ClockTime } from '../dates';
-import { distanceKm, hasCoordinates } from '../geo';
+import { getDistanceKm, hasCoordinates } from '../geo';
 import { byOrder, placeAt, type Ordered } from '../order';
 import type { ItineraryItem } from '../records';
 import { countOf } from '../text';
@@ -44,7 +44,7 @@ export function placeByTime(
 /** Null where it is unknown, as after a ride, or nothing. */
 export function kmBetweenStops(from: Placed | undefined, to: Placed | undefined): number | null {
   if (!from || !to || from.ride || !hasCoordinates(from) || !hasCoordinates(to)) return null;
-  const km = distanceKm(from, to);
+  const km = getDistanceKm(from, to);
   return km < SAME_PLACE_KM ? null : km;
 }
 

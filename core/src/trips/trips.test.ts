@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addDays, datesIn } from '../dates';
-import { destinationOn, lodgingForNight, staysOf } from '.';
+import { findDestinationByDate, lodgingForNight, staysOf } from '.';
 
 const week = { startDate: '2027-04-15', endDate: '2027-04-21' };
 
@@ -11,7 +11,7 @@ function destinations(arrivals: (string | null)[]) {
 function lettersByDay(arrivals: (string | null)[]) {
   const stays = staysOf(week, destinations(arrivals).reverse());
   return datesIn(week)
-    .map((date) => destinationOn(stays, date)?.id ?? '-')
+    .map((date) => findDestinationByDate(stays, date)?.id ?? '-')
     .join('');
 }
 

@@ -1,4 +1,4 @@
-import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, type Coordinates } from '@dayfarer/core/geo';
 import { referenceTowns, type ReferenceTown } from './referenceTowns';
 
 export interface Weather {
@@ -42,7 +42,9 @@ export function usualWeather(spot: Spot, month: number): Weather {
 }
 
 function remotenessKm(a: Spot, b: Spot): number {
-  return 1 + Math.hypot(distanceKm(a, b), (a.elevationM - b.elevationM) * KM_PER_METRE_OF_HEIGHT);
+  return (
+    1 + Math.hypot(getDistanceKm(a, b), (a.elevationM - b.elevationM) * KM_PER_METRE_OF_HEIGHT)
+  );
 }
 
 /** How much colder `to` is than `from`, for being higher up and nearer a pole. */

@@ -1,12 +1,12 @@
-import { type Coordinates, distanceKm } from '@dayfarer/core/geo';
+import { type Coordinates, getDistanceKm } from '@dayfarer/core/geo';
 import { guideTowns } from './guideTowns';
 import type { GuideTown } from './schemas';
 
 /** The guide's towns within a distance, nearest first. */
 export function townsNear(point: Coordinates, withinKm: number): GuideTown[] {
   return guideTowns()
-    .filter((town) => distanceKm(point, town) <= withinKm)
-    .sort((a, b) => distanceKm(point, a) - distanceKm(point, b));
+    .filter((town) => getDistanceKm(point, town) <= withinKm)
+    .sort((a, b) => getDistanceKm(point, a) - getDistanceKm(point, b));
 }
 
 /** Most popular first. */

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { distanceKm } from '@dayfarer/core/geo';
+import { getDistanceKm } from '@dayfarer/core/geo';
 import { foldText } from '@dayfarer/core/text';
 import { dataPath } from '../../common/paths';
 import { townsNear } from './findTowns';
@@ -71,21 +71,21 @@ describe('coverage', () => {
 
 describe('duplicates', () => {
   test('no name repeats within a town or between neighbours', () => {
-    const couldBeOne = (a, b) => a.townId === b.townId || distanceKm(a, b) < NAMESAKE_KM;
+    const couldBeOne = (a, b) => a.townId === b.townId || getDistanceKm(a, b) < NAMESAKE_KM;
     expect(
       duplicatesBy((a, b) => couldBeOne(a, b) && foldText(a.name) === foldText(b.name))
     ).toEqual([]);
   });
 
   test('no two sights share a spot', () => {
-    expect(duplicatesBy((a, b) => distanceKm(a, b) < SAME_SPOT_KM)).toEqual([]);
+    expect(duplicatesBy((a, b) => getDistanceKm(a, b) < SAME_SPOT_KM)).toEqual([]);
   });
 });
 
 describe('positions', () => {
   test('every sight is within a day trip of its town', () => {
     const tooFar = towns.flatMap((town) =>
-      town.sights.filter((sight) => distanceKm(town, sight) > FARTHEST_SIGHT_KM[town.spread])
+      town.sights.filter((sight) => getDistanceKm(town, sight) > FARTHEST_SIGHT_KM[town.spread])
     );
     expect(tooFar.map(label)).toEqual([]);
   });
@@ -93,7 +93,7 @@ describe('positions', () => {
   test('at least half of a town’s sights are close to it', () => {
     const scattered = towns.filter((town) => {
       const close = town.sights.filter(
-        (sight) => distanceKm(town, sight) <= TYPICAL_SIGHT_KM[town.spread]
+        (sight) => getDistanceKm(town, sight) <= TYPICAL_SIGHT_KM[town.spread]
       );
       return close.length < town.sights.length / 2;
     });
@@ -104,7 +104,7 @@ describe('positions', () => {
     const geoNames = readGeoNames();
     const isSameTown = (town, place) =>
       place.countryCode === town.countryCode &&
-      distanceKm(town, place) <= GEONAMES_TOLERANCE_KM &&
+      getDistanceKm(town, place) <= GEONAMES_TOLERANCE_KM &&
       foldText(place.names).split(',').includes(foldText(town.baseName));
     const misplaced = towns.filter((town) => !geoNames.some((place) => isSameTown(town, place)));
     expect(ids(misplaced)).toEqual([]);

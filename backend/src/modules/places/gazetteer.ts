@@ -1,5 +1,5 @@
 import type { Place } from '@dayfarer/core/api';
-import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, type Coordinates } from '@dayfarer/core/geo';
 import { currencyOfCountry } from '@dayfarer/core/money';
 import { PLACE_KINDS } from '@dayfarer/core/records';
 import { lazy } from '../../common/lazy';
@@ -75,7 +75,7 @@ class Gazetteer {
     return (row) => {
       const lat = this.lat(row);
       if (lat < south || lat > north) return false;
-      return distanceKm(centre, this.coordinatesOf(row)) <= radiusKm;
+      return getDistanceKm(centre, this.coordinatesOf(row)) <= radiusKm;
     };
   }
 

@@ -1,4 +1,4 @@
-import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, type Coordinates } from '@dayfarer/core/geo';
 import { gazetteer, type KnownPlace } from './gazetteer';
 
 const WIDENING_RADII_KM = [15, 100, 600];
@@ -21,7 +21,7 @@ export function nearestTown(point: Coordinates): KnownPlace | undefined {
   const places = gazetteer();
   for (const radiusKm of WIDENING_RADII_KM) {
     const [nearest] = [...places.towns(places.around(point, radiusKm))]
-      .map((row) => ({ row, km: distanceKm(point, places.coordinatesOf(row)) }))
+      .map((row) => ({ row, km: getDistanceKm(point, places.coordinatesOf(row)) }))
       .sort((a, b) => a.km - b.km);
     if (nearest) return places.placeAt(nearest.row);
   }
@@ -39,7 +39,8 @@ export function mainTownsOf({ placeId }: { placeId: string }, limit: number): Kn
   for (const row of places.towns(places.inside([container]))) {
     if (towns.length === limit) break;
     const point = places.coordinatesOf(row);
-    if (towns.every((town) => distanceKm(town, point) > SUBURB_KM)) towns.push(places.placeAt(row));
+    if (towns.every((town) => getDistanceKm(town, point) > SUBURB_KM))
+      towns.push(places.placeAt(row));
   }
   return towns;
 }

@@ -1,4 +1,4 @@
-import { distanceKm } from '@dayfarer/core/geo';
+import { getDistanceKm } from '@dayfarer/core/geo';
 import { LIMITS } from '@dayfarer/core/limits';
 import { labelSchema, latitudeSchema, longitudeSchema } from '@dayfarer/core/records';
 import { z } from 'zod';
@@ -69,7 +69,7 @@ async function askAbout(
   if ('failure' in answer) return answer;
 
   const sights = answer.value.sights
-    .filter((sight) => distanceKm(sight, town.position) <= PLAUSIBLE_KM)
+    .filter((sight) => getDistanceKm(sight, town.position) <= PLAUSIBLE_KM)
     .map(({ price, ...sight }, index) => ({
       ...sight,
       rank: index + 1,

@@ -1,5 +1,5 @@
 import { datesIn, getMonthNumber, type DateRange } from '@dayfarer/core/dates';
-import { distanceKm, hasCoordinates, type Coordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, hasCoordinates, type Coordinates } from '@dayfarer/core/geo';
 import { staysOf } from '@dayfarer/core/trips';
 import { usualWeather, type Weather } from '../../climate';
 import { locateDestination, nearestTown, placeNamedIn, type KnownPlace } from '../../places';
@@ -64,7 +64,7 @@ export function getMonthlyWeather(visits: Visit[]): MonthlyWeather[] {
 }
 
 function movedTo({ lat, lng }: Coordinates, place: KnownPlace): KnownPlace {
-  const isNear = distanceKm({ lat, lng }, place) <= SAME_GROUND_KM;
+  const isNear = getDistanceKm({ lat, lng }, place) <= SAME_GROUND_KM;
   return { ...place, lat, lng, elevationM: isNear ? place.elevationM : 0 };
 }
 

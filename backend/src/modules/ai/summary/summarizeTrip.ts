@@ -1,5 +1,5 @@
 import type { JournalResult } from '@dayfarer/core/api';
-import { phaseOf, type TripPhase } from '@dayfarer/core/trips';
+import { phaseOf, type TravelPhase } from '@dayfarer/core/trips';
 import type { TripSnapshot } from '../tripSnapshot';
 import { chapters } from './chapters';
 import { describeExtras } from './describeExtras';
@@ -7,7 +7,7 @@ import { opening } from './opening';
 import { spending } from './spending';
 import { type Sentences } from './wording';
 
-const WHEN_BLANK: Record<TripPhase, string> = {
+const WHEN_BLANK: Record<TravelPhase, string> = {
   upcoming: 'Nothing is on the itinerary yet, so the time is still wide open.',
   current: 'Nothing is on the itinerary, so the rest of the time is wide open.',
   past: 'No plans or notes were kept, so its story is still to be written.',

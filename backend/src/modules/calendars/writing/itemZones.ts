@@ -1,7 +1,7 @@
 import type { CalendarDate, DateRange } from '@dayfarer/core/dates';
-import { distanceKm, hasCoordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, hasCoordinates } from '@dayfarer/core/geo';
 import type { Destination, ItineraryItem } from '@dayfarer/core/records';
-import { destinationNamedIn, destinationOn, staysOf } from '@dayfarer/core/trips';
+import { destinationNamedIn, findDestinationByDate, staysOf } from '@dayfarer/core/trips';
 import { memoize } from '../../../common/memoize';
 import { locateDestination } from '../../places';
 import { wellKnownTownIn } from '../towns';
@@ -31,7 +31,7 @@ export function zoneFinderFor(
     name: string | null,
     date: CalendarDate | null
   ): string | null {
-    const stay = date ? destinationOn(stays, date) : undefined;
+    const stay = date ? findDestinationByDate(stays, date) : undefined;
     if (!ride) return getTimeZone(stay);
     const named = getTimeZone(destinationNamedIn(destinations, name));
     if (named) return named;
@@ -40,7 +40,7 @@ export function zoneFinderFor(
     // A flight can begin or end anywhere, so the day's destination says nothing about it.
     if (ride === 'flight') return town?.tz ?? null;
     const here = stay && locate(stay);
-    return town && here && distanceKm(town, here) < OVERLAND_KM ? town.tz : getTimeZone(stay);
+    return town && here && getDistanceKm(town, here) < OVERLAND_KM ? town.tz : getTimeZone(stay);
   }
 
   return ({ ride, tz, arrivalTz, fromName, toName, dayDate, arrivalDate }) => ({

@@ -1,4 +1,4 @@
-import { distanceKm } from '@dayfarer/core/geo';
+import { getDistanceKm } from '@dayfarer/core/geo';
 import fc from 'fast-check';
 import { SKETCH, sketchOf } from './sketch';
 
@@ -10,7 +10,7 @@ test.each([
 ])('the scale bar matches the real distance %s', (_, from, to) => {
   const { markers, scaleBar } = sketchOf([from, to]);
   const drawnKm = (getDistance(markers[0], markers[1]) / scaleBar.length) * scaleBar.km;
-  expect(drawnKm).toBeCloseTo(distanceKm(from, to), 1);
+  expect(drawnKm).toBeCloseTo(getDistanceKm(from, to), 1);
 });
 
 test('the compass points right on a northbound route', () => {

@@ -1,4 +1,4 @@
-import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, type Coordinates } from '@dayfarer/core/geo';
 
 export const SKETCH = { width: 356, height: 128, markerRadius: 12 };
 /** Where markers' centres may lie, clear of the compass and the scale. */
@@ -7,7 +7,7 @@ const MARKER_GAP = 2 * SKETCH.markerRadius + 3;
 const SPREADING_ROUNDS = 30;
 const LONGEST_SCALE_BAR = 84;
 const SMALLEST_SPAN_KM = 0.4;
-const KM_PER_DEGREE = distanceKm({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });
+const KM_PER_DEGREE = getDistanceKm({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });
 
 interface Point {
   x: number;

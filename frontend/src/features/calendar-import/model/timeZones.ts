@@ -1,7 +1,7 @@
 import type { ImportedItem, UtcTime } from '@dayfarer/core/api';
 import { addDays, type DateRange } from '@dayfarer/core/dates';
 import type { Destination } from '@dayfarer/core/records';
-import { destinationNamedIn, destinationOn, type Stay } from '@dayfarer/core/trips';
+import { destinationNamedIn, findDestinationByDate, type Stay } from '@dayfarer/core/trips';
 
 export type Endpoint = 'start' | 'arrival';
 
@@ -77,7 +77,7 @@ function inferTimeZone(
   // A travel day belongs to the next destination, but its flight leaves from the previous one.
   const dayOffset = item.ride === 'flight' && endpoint === 'start' ? -1 : 0;
   const localTime = readings.find(
-    ({ tz, date }) => destinationOn(stays, addDays(date, dayOffset))?.tz === tz
+    ({ tz, date }) => findDestinationByDate(stays, addDays(date, dayOffset))?.tz === tz
   );
   return localTime?.tz ?? homeTz;
 }

@@ -1,4 +1,4 @@
-import { dayNumberOf, destinationOn } from '@dayfarer/core/trips';
+import { dayNumberOf, findDestinationByDate } from '@dayfarer/core/trips';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { formatDate } from '@/shared/format/dates';
 import { joinFacts } from '@/shared/format/joinFacts';
@@ -37,7 +37,10 @@ export function PreviewList({ preview, context, header }: PreviewListProps): Rea
       );
     }
     if (row.type === 'day') {
-      const subtitleParts = [formatDate(row.date), destinationOn(context.stays, row.date)?.name];
+      const subtitleParts = [
+        formatDate(row.date),
+        findDestinationByDate(context.stays, row.date)?.name,
+      ];
       const title = `Day ${dayNumberOf(context.trip, row.date)}`;
       return <DayHeading title={title} subtitle={joinFacts(subtitleParts)} />;
     }

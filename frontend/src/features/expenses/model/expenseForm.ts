@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import { KINDS, type Expense, type Trip } from '@dayfarer/core/records';
-import { destinationOn, staysOf } from '@dayfarer/core/trips';
+import { findDestinationByDate, staysOf } from '@dayfarer/core/trips';
 import { z } from 'zod';
 import type { Plans } from '@/shared/sync';
 import type { Person } from './people';
@@ -38,7 +38,7 @@ export function newExpenseValues(
 ): ExpenseValues {
   const stays = staysOf(trip, plans.inTrip('destination', trip.id));
   const currency =
-    destinationOn(stays, today)?.currency ??
+    findDestinationByDate(stays, today)?.currency ??
     lastSaved(plans.inTrip('expense', trip.id))?.currency ??
     trip.homeCurrency;
   return {

@@ -2,7 +2,7 @@ import { datesIn, isWithin, type CalendarDate, type DateRange } from '@dayfarer/
 import { byOrder } from '@dayfarer/core/order';
 import type { Destination, ItineraryItem } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
-import { destinationOn, kmBetweenStops, staysOf, stopsOn } from '@dayfarer/core/trips';
+import { findDestinationByDate, kmBetweenStops, staysOf, stopsOn } from '@dayfarer/core/trips';
 
 /** A section of the itinerary. The last one has no date: it is Unscheduled. */
 export interface Day {
@@ -25,7 +25,7 @@ export function buildItineraryDays(trip: DateRange, destinations: readonly Desti
   const dated = datesIn(trip).map((date, index) => ({
     date,
     title: `Day ${index + 1}`,
-    destination: destinationOn(stays, date),
+    destination: findDestinationByDate(stays, date),
   }));
   return [...dated, { date: null, title: 'Unscheduled', destination: undefined }];
 }

@@ -6,7 +6,7 @@ import {
   type Trip,
 } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
-import { dayNumberOf, destinationOn, staysOf } from '@dayfarer/core/trips';
+import { dayNumberOf, findDestinationByDate, staysOf } from '@dayfarer/core/trips';
 import { formatDate } from '@/shared/format/dates';
 import { joinFacts } from '@/shared/format/joinFacts';
 import type { EntryKey } from './EntryDraft';
@@ -26,7 +26,7 @@ export function dayPages(trip: Trip, destinations: readonly Destination[]): Jour
     section: 'day',
     entryKey: { id: journalDayId(trip.id, dayDate), tripId: trip.id, dayDate },
     title: `Day ${dayNumberOf(trip, dayDate)}`,
-    subtitle: joinFacts([formatDate(dayDate), destinationOn(stays, dayDate)?.name]),
+    subtitle: joinFacts([formatDate(dayDate), findDestinationByDate(stays, dayDate)?.name]),
   }));
 }
 

@@ -1,10 +1,10 @@
 import { daysBetween, type CalendarDate } from '@dayfarer/core/dates';
 import type { Trip } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
-import { phaseOf, type TripPhase } from '@dayfarer/core/trips';
+import { phaseOf, type TravelPhase } from '@dayfarer/core/trips';
 
 const NEAR_DAYS = 14;
-const MOST_PRESSING_FIRST: TripPhase[] = ['current', 'upcoming', 'past'];
+const MOST_PRESSING_FIRST: TravelPhase[] = ['current', 'upcoming', 'past'];
 
 /** The trips that are under way, or within two weeks of today on either side. */
 export function nearTrips(trips: readonly Trip[], today: CalendarDate): Trip[] {

@@ -1,12 +1,12 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import { TRIP_COLOR_COUNT, type Trip } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
-import { phaseOf, type TripPhase } from '@dayfarer/core/trips';
+import { phaseOf, type TravelPhase } from '@dayfarer/core/trips';
 
 export type TripListRow =
   { type: 'heading'; key: string; title: string } | { type: 'trip'; key: string; trip: Trip };
 
-const SECTIONS: { phase: TripPhase; title: string }[] = [
+const SECTIONS: { phase: TravelPhase; title: string }[] = [
   { phase: 'current', title: 'Current' },
   { phase: 'upcoming', title: 'Upcoming' },
   { phase: 'past', title: 'Past' },

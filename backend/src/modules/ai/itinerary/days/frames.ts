@@ -1,6 +1,6 @@
 import type { ItineraryParameters, Pace } from '@dayfarer/core/api';
 import { getMonthNumber, weekdayOf } from '@dayfarer/core/dates';
-import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, type Coordinates } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
 import { sumBy } from '../../lists';
 import { DAY_MIN, toMinutes } from '../numbers';
@@ -110,7 +110,8 @@ function loadOf(
 }
 
 function inReach(position: Coordinates | null, town: Town): Coordinates | null {
-  const isNear = position && town.position && distanceKm(position, town.position) <= ITEM_REACH_KM;
+  const isNear =
+    position && town.position && getDistanceKm(position, town.position) <= ITEM_REACH_KM;
   return isNear ? position : null;
 }
 

@@ -1,4 +1,4 @@
-import { distanceKm } from '@dayfarer/core/geo';
+import { getDistanceKm } from '@dayfarer/core/geo';
 import { townsNear } from '../../../guide';
 import { roundUp } from '../numbers';
 import { adjustForSlowRoads } from '../stops/hops';
@@ -28,7 +28,7 @@ const LONGEST_SURFACE_MIN = 6 * 60;
 const LANDMASS_SEARCH_KM = 150;
 
 export function journeyBetween(from: LocatedTown, to: LocatedTown): Journey {
-  const km = distanceKm(from.position, to.position);
+  const km = getDistanceKm(from.position, to.position);
   const surface = journeyBy(surfaceMode(from, to, km), km, (from.priceLevel + to.priceLevel) / 2);
   // Air fares vary little with a country's prices.
   return surface.durationMin <= LONGEST_SURFACE_MIN ? surface : journeyBy('Flight', km, 1);

@@ -1,4 +1,4 @@
-import { distanceKm } from '@dayfarer/core/geo';
+import { getDistanceKm } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
 import { containsPhrase } from '@dayfarer/core/text';
 import { minBy } from '../../lists';
@@ -172,7 +172,8 @@ function freeSlot(
 function countUnreachableItems(slot: Span, spans: OwnSpan[], from: Town, to: Town): number {
   return spans.filter(({ position, start }) => {
     if (!position || !from.position || !to.position) return false;
-    const isAtOrigin = distanceKm(position, from.position) < distanceKm(position, to.position);
+    const isAtOrigin =
+      getDistanceKm(position, from.position) < getDistanceKm(position, to.position);
     const isBeforeLeaving = start < slot.start;
     return isAtOrigin !== isBeforeLeaving;
   }).length;

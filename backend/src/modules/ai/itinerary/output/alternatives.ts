@@ -1,4 +1,4 @@
-import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, type Coordinates } from '@dayfarer/core/geo';
 import type Big from 'big.js';
 import { visitCost, type Pricing } from '../costs/prices';
 import { sortByDescending } from '../../lists';
@@ -64,7 +64,7 @@ function swapsFor(visit: StopVisit, day: DayPlan, candidates: Candidate[]): Stop
   const { before, after } = edgesOf(visit, day);
   const kmAway = ({ position, kmFromTown }: Candidate): number =>
     position && visit.stop.position
-      ? distanceKm(position, visit.stop.position)
+      ? getDistanceKm(position, visit.stop.position)
       : kmFromTown + visit.stop.kmFromTown;
 
   const swaps = candidates.flatMap((stop) => {

@@ -1,4 +1,4 @@
-import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, type Coordinates } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
 import { wordsOf } from '@dayfarer/core/text';
 import { positionOf } from '../days/ownItems';
@@ -30,7 +30,7 @@ export function plannedAmong(
       names.some((name) => name.every((word) => words.has(word)));
     return visits.some((visit) => {
       if (!visit.position) return isNamedIn(visit.words);
-      const km = distanceKm(visit.position, position);
+      const km = getDistanceKm(visit.position, position);
       if (km > NAMESAKE_KM) return false;
       if (km < SAME_SPOT_KM || visit.placeName === placeName) return true;
       return isNamedIn(km < SAME_GROUNDS_KM ? visit.words : visit.wordsBesidePlace);

@@ -1,5 +1,5 @@
 import type { ItineraryParameters } from '@dayfarer/core/api';
-import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, type Coordinates } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
 import { foldText } from '@dayfarer/core/text';
 import * as guide from '../../../guide';
@@ -85,7 +85,7 @@ function namedCandidates(
   ];
   // What lies nearer to another of the trip's towns is seen from there.
   return [...sights, ...nearbyTowns(town, sights)].filter(({ position, kmFromTown }) =>
-    bases.every((base) => base === town || distanceKm(base.position, position) >= kmFromTown)
+    bases.every((base) => base === town || getDistanceKm(base.position, position) >= kmFromTown)
   );
 }
 
@@ -118,7 +118,7 @@ function fromSight(
     title: name,
     placeName: name,
     position: { lat, lng },
-    kmFromTown: distanceKm(town.position, sight),
+    kmFromTown: getDistanceKm(town.position, sight),
     ticketUsd: guide.PRICE_BAND_USD[sight.priceBand],
     appeal: appealOfRank(sight.rank),
     kind,
@@ -144,8 +144,8 @@ function nearbyTowns(town: LocatedTown, sights: NamedCandidate[]): NamedCandidat
   )) {
     if (population < minPopulation) continue;
     const position = { lat, lng };
-    const kmFromTown = distanceKm(town.position, position);
-    const isCovered = covered.some((other) => distanceKm(other, position) < LOCAL_RADIUS_KM);
+    const kmFromTown = getDistanceKm(town.position, position);
+    const isCovered = covered.some((other) => getDistanceKm(other, position) < LOCAL_RADIUS_KM);
     if (isCovered || kmFromTown < suburbsKm || countryCode !== town.countryCode) continue;
     covered.push(position);
     outings.push({
@@ -192,7 +192,7 @@ function namesakeFilter(): (candidate: NamedCandidate, town: Town) => NamedCandi
     seen.set(foldText(title), [...namesakes, { position, town }]);
     if (namesakes.length === 0) return [candidate];
     const isListed = namesakes.some(
-      (other) => other.town === town || distanceKm(other.position, position) < NAMESAKE_KM
+      (other) => other.town === town || getDistanceKm(other.position, position) < NAMESAKE_KM
     );
     return isListed
       ? []

@@ -1,4 +1,4 @@
-import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, type Coordinates } from '@dayfarer/core/geo';
 import { minBy, sumBy } from '../../lists';
 import type { Candidate, DayFrame, DayPlan } from '../types';
 import { MUST_SEE_APPEAL } from './appeal';
@@ -106,16 +106,17 @@ export function liesTogether(day: DayPlan, { position, kmFromTown }: Candidate):
   const places = placesOf(day);
   if (!position || !centre || places.length === 0) return true;
   return places.some((place) => {
-    const furthestKm = Math.max(kmFromTown, distanceKm(centre, place));
+    const furthestKm = Math.max(kmFromTown, getDistanceKm(centre, place));
     return (
-      distanceKm(place, position) <= Math.max(NEIGHBOURHOOD_KM, SAME_DIRECTION_SHARE * furthestKm)
+      getDistanceKm(place, position) <=
+      Math.max(NEIGHBOURHOOD_KM, SAME_DIRECTION_SHARE * furthestKm)
     );
   });
 }
 
 /** How well a candidate goes with a day: appealing, close to its stops, and of another kind. */
 export function affinity(day: DayPlan, { appeal, kind, position, kmFromTown }: Candidate): number {
-  const distances = position ? placesOf(day).map((place) => distanceKm(place, position)) : [];
+  const distances = position ? placesOf(day).map((place) => getDistanceKm(place, position)) : [];
   const km = distances.length > 0 ? Math.min(...distances) : 0;
   const halvingKm = Math.max(1.2, kmFromTown / 3);
   const sameKind = day.stops.filter((stop) => stop.kind === kind).length;

@@ -1,4 +1,4 @@
-import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, type Coordinates } from '@dayfarer/core/geo';
 import { roundUp } from '../numbers';
 import type { Candidate, Hop, Town } from '../types';
 
@@ -23,7 +23,7 @@ export function adjustForSlowRoads(km: number, priceLevel: number): number {
 /** A null end is somewhere near the town's centre. Times allow for streets not being straight. */
 export function hopBetween(from: Coordinates | null, to: Coordinates | null, town: Town): Hop {
   if (!town.position || (!from && !to)) return UNKNOWN_HOP;
-  const km = distanceKm(from ?? town.position, to ?? town.position);
+  const km = getDistanceKm(from ?? town.position, to ?? town.position);
   const hop = (mode: Hop['mode'], minutes: number): Hop => ({
     mode,
     km,

@@ -1,4 +1,4 @@
-import { distanceKm } from '@dayfarer/core/geo';
+import { getDistanceKm } from '@dayfarer/core/geo';
 import { sumBy } from '../../lists';
 import type { Candidate, DayPlan } from '../types';
 import { MUST_SEE_APPEAL } from './appeal';
@@ -48,7 +48,7 @@ function nextDoorBonus(stop: Candidate, stops: Candidate[]): number {
       other !== stop &&
       other.position &&
       stop.position &&
-      distanceKm(other.position, stop.position) <= NEXT_DOOR_KM
+      getDistanceKm(other.position, stop.position) <= NEXT_DOOR_KM
   );
   const bestNeighbour = Math.max(0, ...neighbours.map(({ appeal }) => appeal));
   return BONUSES.nextDoor * Math.min(stop.appeal, bestNeighbour) ** 2;

@@ -1,5 +1,5 @@
 import { addDays, datesIn, isWithin, type CalendarDate } from '@dayfarer/core/dates';
-import { distanceKm, hasCoordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, hasCoordinates } from '@dayfarer/core/geo';
 import { byOrder } from '@dayfarer/core/order';
 import type { Destination, ItineraryItem } from '@dayfarer/core/records';
 import { containsPhrase } from '@dayfarer/core/text';
@@ -144,5 +144,5 @@ function mergeReturnVisits(days: TownDay[]): TownDay[] {
 
 function isSameTown(a: Town, b: Town): boolean {
   if (!a.position || !b.position) return a.name === b.name;
-  return distanceKm(a.position, b.position) < SAME_TOWN_KM;
+  return getDistanceKm(a.position, b.position) < SAME_TOWN_KM;
 }

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
-import { distanceKm, hasCoordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, hasCoordinates } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
 import { minBy, sumBy } from '../../lists';
 import type { LocatedTown } from '../types';
@@ -33,7 +33,7 @@ export function tourOf(
   const kmFromOwnItems = (tour: LocatedTown[]): number =>
     sumBy(pins, (pin) => {
       const town = tour[dates.indexOf(pin.dayDate ?? '')];
-      return town ? 2 * distanceKm(town.position, pin) : 0;
+      return town ? 2 * getDistanceKm(town.position, pin) : 0;
     });
   const burdenOf = (tour: LocatedTown[]): number =>
     lengthKm(tour) * (tour[0] === chosen[0] ? 1 : GATEWAY_ALLOWANCE) + kmFromOwnItems(tour);
@@ -50,7 +50,7 @@ function chooseTowns(towns: readonly LocatedTown[], dayCount: number): LocatedTo
     const others = towns.filter((town) => !chosen.includes(town));
     const inGuide = others.filter((town) => town.guide);
     const next = minBy(inGuide.length > 0 ? inGuide : others, (town) => {
-      const km = Math.min(...chosen.map((other) => distanceKm(town.position, other.position)));
+      const km = Math.min(...chosen.map((other) => getDistanceKm(town.position, other.position)));
       return towns.indexOf(town) + km / KM_PER_RANK;
     });
     const spareDays = dayCount - TOURING_SHARE * sumBy(chosen, daysWorth);
@@ -77,13 +77,13 @@ function shareDays(towns: LocatedTown[], dayCount: number): LocatedTown[] {
 
 function nearestFirst(first: LocatedTown, towns: LocatedTown[]): LocatedTown[] {
   const others = towns.filter((town) => town !== first);
-  const next = minBy(others, (town) => distanceKm(first.position, town.position));
+  const next = minBy(others, (town) => getDistanceKm(first.position, town.position));
   return next ? [first, ...nearestFirst(next, others)] : [first];
 }
 
 function lengthKm(tour: LocatedTown[]): number {
   return tour.reduce(
-    (km, town, index) => km + distanceKm((tour[index - 1] ?? town).position, town.position),
+    (km, town, index) => km + getDistanceKm((tour[index - 1] ?? town).position, town.position),
     0
   );
 }

@@ -1,4 +1,4 @@
-import { distanceKm, type Coordinates } from '@dayfarer/core/geo';
+import { getDistanceKm, type Coordinates } from '@dayfarer/core/geo';
 import { containsPhrase } from '@dayfarer/core/text';
 import { priceLevelOf } from '../../../countries';
 import * as guide from '../../../guide';
@@ -43,7 +43,7 @@ export function townAt(name: string, { lat, lng }: Coordinates, known?: KnownPla
   const countryCode = guideTown?.countryCode ?? place?.countryCode ?? null;
   // The guide's centre is where visitors stay, which the official one often is not.
   const centre =
-    guideTown && distanceKm(position, guideTown) < SAME_CENTRE_KM ? guideTown : position;
+    guideTown && getDistanceKm(position, guideTown) < SAME_CENTRE_KM ? guideTown : position;
   return {
     name,
     position: { lat: centre.lat, lng: centre.lng },
@@ -86,12 +86,12 @@ function guideTownsOf(area: KnownPlace, mainTowns: KnownPlace[]): guide.GuideTow
 function guideTownAt(position: Coordinates): guide.GuideTown | undefined {
   return guide
     .townsNear(position, GUIDE_REACH_KM.region)
-    .find((town) => distanceKm(position, town) <= GUIDE_REACH_KM[town.spread]);
+    .find((town) => getDistanceKm(position, town) <= GUIDE_REACH_KM[town.spread]);
 }
 
 function isSameBase(a: LocatedTown, b: LocatedTown): boolean {
   const sharesGuide = a.guide !== null && a.guide === b.guide;
-  return sharesGuide || distanceKm(a.position, b.position) < WORTH_MOVING_KM;
+  return sharesGuide || getDistanceKm(a.position, b.position) < WORTH_MOVING_KM;
 }
 
 // The signs of these zones are reversed: Etc/GMT-9 is nine hours east.

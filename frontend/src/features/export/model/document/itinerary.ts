@@ -3,7 +3,7 @@ import type { ItineraryItem, Lodging } from '@dayfarer/core/records';
 import { countOf } from '@dayfarer/core/text';
 import {
   arrivalDayMark,
-  destinationOn,
+  findDestinationByDate,
   listOvernightArrivals,
   lodgingForNight,
   staysOf,
@@ -25,7 +25,7 @@ export function renderItinerary({ trip, destinations, lodgings, items }: TripRec
     ];
     const lodging = lodgingForNight(lodgings, date);
     return [
-      renderDayHeading(trip, date, destinationOn(stays, date)?.name),
+      renderDayHeading(trip, date, findDestinationByDate(stays, date)?.name),
       itemRows.length > 0 ? itemRows : renderRow('', renderDetails('Nothing planned')),
       lodging && renderRow(renderDetails('Night'), renderDetails(lodging.name)),
     ];
