@@ -108,6 +108,15 @@ describe('a field that saves as it is typed', () => {
     expect(onSave.mock.calls).toEqual([['Mine']]);
   });
 
+  test('restores the original text when backspacing ends in a blank', async () => {
+    startTyping('S');
+    await waitFor(() => expect(onSave).toHaveBeenCalledWith('S'));
+    screen.rerender(<Title value="S" />);
+    fireEvent.changeText(input(), '');
+    fireEvent(input(), 'blur');
+    expect(onSave).toHaveBeenLastCalledWith('Stored');
+  });
+
   test('keeps refused text on show, unsaved, with the reason', () => {
     startTyping('');
     fireEvent(input(), 'blur');

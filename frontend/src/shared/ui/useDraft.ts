@@ -27,8 +27,12 @@ interface DraftField {
  */
 export function useDraft({ value, onSave, schema, saveWithinMs }: DraftOptions): DraftField {
   const [draft, setDraft] = useState<string | null>(null);
-  const valueAtFocus = useRef(value);
-  const { saveSoon, flush } = useDelayedSave(onSave, saveWithinMs);
+  /** The text that the first save since focus overwrote. Undefined until then. */
+  const overwrittenValue = useRef<string>(undefined);
+  const { saveSoon, flush } = useDelayedSave((text) => {
+    overwrittenValue.current ??= value;
+    onSave(text);
+  }, saveWithinMs);
   const error = draft === null ? undefined : schema?.safeParse(draft).error?.issues[0]?.message;
 
   return {
@@ -37,11 +41,11 @@ export function useDraft({ value, onSave, schema, saveWithinMs }: DraftOptions):
     onChangeText(text) {
       setDraft(text);
       // Backspacing saves ever shorter prefixes, so a rejected blank restores the original text.
-      const fallback = text.trim() === '' ? valueAtFocus.current : undefined;
+      const fallback = text.trim() === '' ? overwrittenValue.current : undefined;
       saveSoon(schema ? (schema.safeParse(text).data ?? fallback) : text);
     },
     onFocus() {
-      valueAtFocus.current = value;
+      overwrittenValue.current = undefined;
       setDraft((typed) => typed ?? value);
     },
     onBlur() {
