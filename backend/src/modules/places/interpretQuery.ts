@@ -2,7 +2,7 @@ import { gazetteer, type RowFilter } from './gazetteer';
 import { nameIndex } from './nameIndex';
 
 /** One way to understand a query: "paris tx" is a place of that name, or a Paris in Texas. */
-export interface Interpretation {
+export interface ParsedPlaceQuery {
   key: string;
   filters: RowFilter[];
   /** In points of fame. */
@@ -18,8 +18,8 @@ const PENALTY = { wholeQualifier: 8, begunQualifier: 28 };
 export function interpretQuery(
   words: readonly string[],
   qualifiersLeft = MAX_QUALIFIERS
-): Interpretation[] {
-  const readings: Interpretation[] = [{ key: words.join(''), filters: [], penalty: 0 }];
+): ParsedPlaceQuery[] {
+  const readings: ParsedPlaceQuery[] = [{ key: words.join(''), filters: [], penalty: 0 }];
   if (qualifiersLeft === 0) return readings;
 
   for (let split = Math.max(1, words.length - MAX_QUALIFIER_WORDS); split < words.length; split++) {

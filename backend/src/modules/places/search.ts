@@ -2,7 +2,7 @@ import { wordsOf } from '@dayfarer/core/text';
 import type { NameRole } from './format';
 import { gazetteer, type KnownPlace } from './gazetteer';
 import { nameIndex } from './nameIndex';
-import { interpretQuery, type Interpretation } from './interpretQuery';
+import { interpretQuery, type ParsedPlaceQuery } from './interpretQuery';
 import { Shortlist } from './shortlist';
 
 const MAX_WORDS = 12;
@@ -56,13 +56,13 @@ function bestRows(words: string[], limit: number, { allowTypo }: { allowTypo: bo
   return shortlist.rows();
 }
 
-function correctionsOf(reading: Interpretation): Interpretation[] {
+function correctionsOf(reading: ParsedPlaceQuery): ParsedPlaceQuery[] {
   if (reading.key.length < MIN_LENGTH_FOR_TYPO) return [];
   const penalty = reading.penalty + TYPO_PENALTY;
   return [...nameIndex().correctionsOf(reading.key)].map((key) => ({ ...reading, key, penalty }));
 }
 
-function addMatches(shortlist: Shortlist, { key, filters, penalty }: Interpretation): void {
+function addMatches(shortlist: Shortlist, { key, filters, penalty }: ParsedPlaceQuery): void {
   const places = gazetteer();
   const bonus = Math.min(WHOLE_NAME_BONUS.most, WHOLE_NAME_BONUS.perLetter * key.length);
   nameIndex().forEachStartingWith(key, (row, role, isWhole) => {
