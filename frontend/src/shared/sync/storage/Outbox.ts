@@ -36,6 +36,7 @@ const padSequenceNumber = (number: number): string => String(number).padStart(10
  */
 export class Outbox {
   private edits = new Map<string, Entry[]>();
+  private allEntries: Entry[] = [];
   private byRecord = new Map<string, Entry[]>();
   private lastSequenceNumber = 0;
   private readonly unsaved = new Set<string>();
@@ -47,8 +48,8 @@ export class Outbox {
     private readonly onChange: (key: string) => void
   ) {}
 
-  entries(): Entry[] {
-    return [...this.edits.values()].flat();
+  entries(): readonly Entry[] {
+    return this.allEntries;
   }
 
   entriesFor(key: string): readonly Entry[] {
@@ -58,12 +59,21 @@ export class Outbox {
   /** An edit that rewrites the one just before it takes its place. */
   addEdit(changes: readonly Change[]): void {
     const [first, ...rest] = changes;
-    const [last, ...others] = [...this.edits.values()].at(-1) ?? [];
+    const lastName = [...this.edits.keys()].at(-1) ?? '';
+    const [last, ...others] = this.edits.get(lastName) ?? [];
     // Cutting a change out of a larger edit could be stored before its successor is.
     const isReplaceable = last && !last.refusal && others.length === 0;
     const coalesced = first && isReplaceable ? coalesceChanges(last.change, first) : null;
-    if (coalesced) this.revise((entry) => (entry === last ? null : entry));
+    if (coalesced) this.removeLastEdit(lastName, getRecordKey(coalesced));
     this.add((coalesced ? [coalesced, ...rest] : changes).map((change) => ({ change })));
+  }
+
+  /** For an edit with one entry. Unlike `revise`, it does not reindex the whole outbox. */
+  private removeLastEdit(name: string, recordKey: string): void {
+    this.edits.delete(name);
+    this.unsaved.add(name);
+    this.allEntries.pop();
+    this.byRecord.get(recordKey)?.pop();
   }
 
   /** Adds entries ahead of all edits, under names that sort first. */
@@ -152,11 +162,13 @@ export class Outbox {
   }
 
   private reindex(): void {
+    this.allEntries = [];
     this.byRecord = new Map();
-    for (const entry of this.entries()) this.index(entry);
+    for (const entry of [...this.edits.values()].flat()) this.index(entry);
   }
 
   private index(entry: Entry): string {
+    this.allEntries.push(entry);
     const key = getRecordKey(entry.change);
     const entries = this.byRecord.get(key);
     if (entries) entries.push(entry);
