@@ -70,6 +70,28 @@ describeInMemory('a change that cannot be synced', (server) => {
     expect(await user.all('packingItem')).toMatchObject([{ tripId, name: 'Socks' }]);
   });
 
+  test('in a third trip is discarded with that trip, even if it was not sent yet', async () => {
+    const { phone, tripId } = await phoneWithThirdTrip();
+    phone.write.create('packingItem', { tripId, name: 'Hat' });
+
+    discardScope(phone.local, tripId);
+    await phone.sync();
+
+    expect(phone.notSynced()).toEqual([]);
+  });
+
+  test('is discarded without the pending changes of a trip that the server has', async () => {
+    const { owner, trip, phone } = await collaboratorsPhone();
+    phone.write.update('trip', trip, { name: 'Mine now' });
+    await phone.sync();
+    phone.write.create('packingItem', { tripId: trip.id, name: 'Hat' });
+
+    discardScope(phone.local, trip.id);
+    await phone.sync();
+
+    expect(await owner.all('packingItem')).toMatchObject([{ name: 'Hat' }]);
+  });
+
   test('in a third trip gives the unsynced trip as its reason', async () => {
     const { phone } = await phoneWithThirdTrip();
 

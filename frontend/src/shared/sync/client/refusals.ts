@@ -1,6 +1,6 @@
 import { LIMITS } from '@dayfarer/core/limits';
 import { tripScopeOf } from '@dayfarer/core/records';
-import type { Address } from '../localRecord';
+import { getRecordKey, type Address } from '../localRecord';
 import type { LocalData } from '../LocalData';
 import { TRIP_LOST_CODE, type Entry } from '../storage/Outbox';
 
@@ -54,8 +54,10 @@ export function retryScope(local: LocalData, tripId: string | undefined): void {
   );
 }
 
+/** Drops a scope's refused changes. If that removes the trip itself, its pending changes go too. */
 export function discardScope(local: LocalData, tripId: string | undefined): void {
-  local.outbox.revise((entry) => (isRefusedIn(entry, tripId) ? null : entry));
+  if (tripId && isRefusedLocalTrip(local, tripId)) removeTripChanges(local, tripId);
+  else local.outbox.revise((entry) => (isRefusedIn(entry, tripId) ? null : entry));
 }
 
 /** A trip that was refused for the free limit goes up once there is room, or goes when deleted. */
@@ -73,7 +75,7 @@ export function reviewRefusedTrips(local: LocalData): void {
 
   for (const tripId of new Set(overLimit.map(({ change }) => change.id))) {
     if (isDeletedHere(local, tripId)) {
-      local.outbox.revise((entry) => (tripScopeOf(entry.change) === tripId ? null : entry));
+      removeTripChanges(local, tripId);
     } else if (plans.isOnServer('trip', { id: tripId })) {
       retryScope(local, tripId);
     } else if (freeSlotCount > 0) {
@@ -81,6 +83,15 @@ export function reviewRefusedTrips(local: LocalData): void {
       freeSlotCount -= 1;
     }
   }
+}
+
+function removeTripChanges(local: LocalData, tripId: string): void {
+  local.outbox.revise((entry) => (tripScopeOf(entry.change) === tripId ? null : entry));
+}
+
+function isRefusedLocalTrip({ plans, outbox }: LocalData, id: string): boolean {
+  const [creation] = outbox.entriesFor(getRecordKey({ kind: 'trip', id }));
+  return plans.hasPulled && !plans.isOnServer('trip', { id }) && creation?.refusal !== undefined;
 }
 
 function isRefusedIn({ change, refusal }: Entry, tripId: string | undefined): boolean {
