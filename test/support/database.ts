@@ -14,10 +14,10 @@ export async function runSql(databaseUrl: string, sql: string, values: unknown[]
 }
 
 /** An empty database of its own on the PostgreSQL server at `DATABASE_URL`. */
-export async function createTestDatabase() {
+export async function createTestDatabase(createOptions = "encoding 'UTF8'") {
   if (!DATABASE_URL) throw new Error('This test needs DATABASE_URL.');
   const name = `dayfarer_test_${randomBytes(8).toString('hex')}`;
-  await runSql(DATABASE_URL, `create database ${name} encoding 'UTF8' template template0`);
+  await runSql(DATABASE_URL, `create database ${name} ${createOptions} template template0`);
   const url = new URL(DATABASE_URL);
   url.pathname = name;
   return {

@@ -12,6 +12,11 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+export interface SmtpMailer extends Mailer {
+  /** Connects and authenticates without sending a mail. */
+  verifyConnection(): Promise<unknown>;
+}
+
 /** For a name or a subject that a user wrote, so that it cannot start lines of its own. */
 export function onOneLine(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ');
@@ -20,7 +25,7 @@ export function onOneLine(text: string): string {
 // Someone is waiting for a sign-in code's request, so a silent mail server must fail soon.
 const TIMEOUT_MS = 8_000;
 
-export function createSmtpMailer(url: string, from: string): Mailer {
+export function createSmtpMailer(url: string, from: string): SmtpMailer {
   const transport = createTransport({
     url,
     dnsTimeout: TIMEOUT_MS,
@@ -32,5 +37,6 @@ export function createSmtpMailer(url: string, from: string): Mailer {
     async send(mail) {
       await transport.sendMail({ ...mail, from });
     },
+    verifyConnection: () => transport.verify(),
   };
 }

@@ -32,6 +32,7 @@ test.each([
   ['SMTP_URL', 'localhost:25'],
   ['MAIL_FROM', 'Dayfarer'],
   ['PUBLIC_URL', 'example.com'],
+  ['PUBLIC_URL', 'https://example.com/app'],
   ['PORT', '70000'],
   ['HOST', 'not a host'],
   ['METRICS_PORT', '0'],

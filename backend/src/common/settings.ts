@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const DEFAULT_REQUESTS_PER_MINUTE = 1200;
 
 const SENDER = /^([^\s<>@]+@[^\s<>@]+|[^<>]*<[^\s<>@]+@[^\s<>@]+>)$/;
+const ORIGIN_ONLY = /^https?:\/\/[^/?#]+\/?$/i;
 
 const proxySchema = z.union([
   z.ipv4(),
@@ -60,7 +61,7 @@ const settingsSchema = z
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
     MAIL_FROM: z.string().regex(SENDER, 'must be an email address, or Name <address>'),
     SUPPORT_EMAIL: z.string().regex(z.regexes.html5Email, 'must be an email address'),
-    PUBLIC_URL: webAddress,
+    PUBLIC_URL: webAddress.pipe(z.string().regex(ORIGIN_ONLY, 'must be an address with no path')),
     PORT: wholeNumber(0, 65_535).default(3000),
     HOST: hostSchema,
     METRICS_PORT: wholeNumber(1, 65_535).optional(),

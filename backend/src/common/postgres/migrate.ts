@@ -7,10 +7,16 @@ import { MIGRATIONS_DIR } from '../paths';
 import type { Database } from './database';
 import { migrateJobQueue } from './jobQueue';
 
+const DESCRIBE_DATABASE = `
+  select current_setting('server_encoding') as encoding,
+    has_database_privilege(current_database(), 'create')
+      and has_schema_privilege(current_schema(), 'create') as "canCreate"`;
+
 /** Servers that start together take turns, so each migration runs once. */
 export async function migrate(url: string, db: Database, logger: Logger): Promise<void> {
   const lockHolder = await connectOrExplain(url);
   try {
+    await checkDatabase(lockHolder);
     await lockHolder.query("select pg_advisory_lock(hashtext('dayfarer migrations'))");
     await migrateJobQueue(url, logger);
     const migrator = new Migrator({
@@ -34,6 +40,15 @@ async function connectOrExplain(url: string): Promise<Client> {
   } catch (cause) {
     throw new Error(`DATABASE_URL cannot be reached. ${String(cause)}`, { cause });
   }
+}
+
+async function checkDatabase(client: Client): Promise<void> {
+  const { rows } = await client.query<{ encoding: string; canCreate: boolean }>(DESCRIBE_DATABASE);
+  const [{ encoding, canCreate }] = rows;
+  if (encoding !== 'UTF8') {
+    throw new Error(`DATABASE_URL must be a database with encoding UTF8, not ${encoding}.`);
+  }
+  if (!canCreate) throw new Error('DATABASE_URL must be a database that its role owns.');
 }
 
 async function getMigrations(): Promise<Record<string, Migration>> {
