@@ -101,6 +101,16 @@ test('a deep link opens offline, with fonts that were never displayed online', a
   expect(failedUrls.filter((url) => url.includes('/app/'))).toEqual([]);
 });
 
+test('the root URL opens offline', async ({ page }) => {
+  await page.goto('/');
+  await waitForServiceWorker(page);
+
+  await goOffline(page);
+  await page.goto('/');
+
+  await expect(field(page, 'Email')).toBeVisible();
+});
+
 test('a task added offline survives an offline restart, and syncs later', async ({
   page,
   user,

@@ -3,12 +3,14 @@ import type { FastifyInstance } from 'fastify';
 import { sendNotFound } from './errorResponses';
 
 const BASE = '/app';
+const CACHE_FOR_A_YEAR = 'public, max-age=31536000';
 const CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
 const FILE_URL = /^[^?]*\.\w+(\?|$)/;
 
 export function serveWebApp(server: FastifyInstance, root: string): void {
   for (const url of ['/', BASE]) {
-    server.get(url, { schema: { hide: true } }, (_request, reply) => reply.redirect(`${BASE}/`));
+    // These URLs are outside the service worker's scope, so offline only the HTTP cache has them.
+    server.get(url, { schema: { hide: true } }, (_request, reply) => reply.header('cache-control', CACHE_FOR_A_YEAR).redirect(`${BASE}/`));
   }
   server.register(
     async (app) => {
@@ -20,7 +22,7 @@ export function serveWebApp(server: FastifyInstance, root: string): void {
           const isImmutable = CONTENT_HASH.test(file);
           reply.header(
             'cache-control',
-            isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache'
+            isImmutable ? `${CACHE_FOR_A_YEAR}, immutable` : 'no-cache'
           );
         },
       });
