@@ -11,7 +11,7 @@ function usage(): string {
     ([name, { argumentNames, summary }]) =>
       `  ${[name, ...argumentNames].join(' ').padEnd(24)}${summary}`
   );
-  return ['Usage: npm run admin -- COMMAND', ...lines].join('\n');
+  return ['Usage: node backend/dist/admin.js COMMAND', ...lines].join('\n');
 }
 
 async function runCommand([name = '', ...values]: string[]): Promise<void> {

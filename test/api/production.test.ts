@@ -51,7 +51,7 @@ describeWithDatabase('the production build, copied elsewhere', () => {
     await release.runAdmin(server.env, 'end-premium', user.email);
     expect(await isPremium()).toBe(false);
     await expect(release.runAdmin(server.env, 'grant-premium')).rejects.toThrow(
-      'Usage: npm run admin'
+      'Usage: node backend/dist/admin.js'
     );
   });
 
