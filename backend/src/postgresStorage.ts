@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Logger } from './common/logger';
 import { PostgresChangeFeed } from './common/postgres/changeFeed';
+import { createConnectionConfig, DATABASE_TIMEOUT_MS } from './common/postgres/connection';
 import { createPooledDatabase, runInTransaction } from './common/postgres/database';
 import { countJobs, createPostgresJobQueue, type JobCount } from './common/postgres/jobQueue';
 import { migrate } from './common/postgres/migrate';
@@ -15,11 +16,11 @@ export interface PostgresStorage extends Storage {
 }
 
 /** Connects, and brings the schema up to date. */
-export async function openPostgresStorage(url: string, logger: Logger): Promise<PostgresStorage> {
-  const pool = createPool(url, logger);
+export async function openPostgresStorage(url: string, logger: Logger, timeoutMs = DATABASE_TIMEOUT_MS): Promise<PostgresStorage> {
+  await migrate(url, logger);
+  const pool = createPool(url, logger, timeoutMs);
   const db = createPooledDatabase(pool);
-  await migrate(url, db, logger);
-  const changes = new PostgresChangeFeed(url, logger);
+  const changes = new PostgresChangeFeed(createConnectionConfig(url, timeoutMs), logger);
   await changes.listen();
 
   return {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
-import { Client } from 'pg';
+import { Client, type ClientConfig } from 'pg';
 import { LocalChangeFeed } from '../changeFeed';
 import type { Logger } from '../logger';
 
@@ -23,7 +23,7 @@ export class PostgresChangeFeed extends LocalChangeFeed {
   private closed = false;
 
   constructor(
-    private readonly url: string,
+    private readonly config: ClientConfig,
     private readonly logger: Logger
   ) {
     super();
@@ -31,7 +31,7 @@ export class PostgresChangeFeed extends LocalChangeFeed {
 
   async listen(): Promise<void> {
     if (this.closed) return;
-    const client = new Client({ connectionString: this.url, keepAlive: true });
+    const client = new Client(this.config);
     this.client = client;
     client.on('error', (error) => this.report(error));
     client.on('end', () => setTimeout(() => void this.listen(), RECONNECT_MS).unref());

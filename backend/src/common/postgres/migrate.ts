@@ -4,8 +4,10 @@ import { Migrator, sql, type Migration } from 'kysely';
 import { Client } from 'pg';
 import type { Logger } from '../logger';
 import { MIGRATIONS_DIR } from '../paths';
-import type { Database } from './database';
+import { NO_TIMEOUT } from './connection';
+import { createPooledDatabase } from './database';
 import { migrateJobQueue } from './jobQueue';
+import { createPool } from './pool';
 
 const DESCRIBE_DATABASE = `
   select current_setting('server_encoding') as encoding,
@@ -13,14 +15,16 @@ const DESCRIBE_DATABASE = `
       and has_schema_privilege(current_schema(), 'create') as "canCreate"`;
 
 /** Servers that start together take turns, so each migration runs once. */
-export async function migrate(url: string, db: Database, logger: Logger): Promise<void> {
+export async function migrate(url: string, logger: Logger): Promise<void> {
   const lockHolder = await connectOrExplain(url);
+  // A migration of a large table can take any time.
+  const pool = createPool(url, logger, NO_TIMEOUT);
   try {
     await checkDatabase(lockHolder);
     await lockHolder.query("select pg_advisory_lock(hashtext('dayfarer migrations'))");
     await migrateJobQueue(url, logger);
     const migrator = new Migrator({
-      db: db.withoutPlugins(),
+      db: createPooledDatabase(pool).withoutPlugins(),
       provider: { getMigrations },
       allowUnorderedMigrations: true,
     });
@@ -28,7 +32,7 @@ export async function migrate(url: string, db: Database, logger: Logger): Promis
     if (error) throw error;
     for (const { migrationName } of results) logger.info({ migrationName }, 'migrated');
   } finally {
-    await lockHolder.end();
+    await Promise.all([pool.end(), lockHolder.end()]);
   }
 }
 

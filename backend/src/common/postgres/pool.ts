@@ -1,9 +1,9 @@
 import { Pool, TypeOverrides, types } from 'pg';
 import type { Logger } from '../logger';
 import { MINUTE_MS } from '../time';
+import { createConnectionConfig } from './connection';
 
 const POOL_SIZE = 16;
-const CONNECT_TIMEOUT_MS = 10_000;
 
 const SESSION_SETTINGS = [
   'TimeZone=UTC',
@@ -12,14 +12,11 @@ const SESSION_SETTINGS = [
   'jit=off',
 ];
 
-export function createPool(url: string, logger: Logger): Pool {
+export function createPool(url: string, logger: Logger, timeoutMs: number): Pool {
   const pool = new Pool({
-    connectionString: url,
+    ...createConnectionConfig(url, timeoutMs),
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idleTimeoutMillis: 5 * MINUTE_MS,
-    keepAlive: true,
-    pipeline: true,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types: wireTypes(),
   });

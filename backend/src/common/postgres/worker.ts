@@ -10,6 +10,7 @@ import {
 import { Pool } from 'pg';
 import type { JobRunners, Worker } from '../jobs';
 import type { Logger } from '../logger';
+import { createConnectionConfig, NO_TIMEOUT } from './connection';
 import type { Database } from './database';
 import { createWorkerLogger } from './jobQueue';
 import { handlePoolErrors } from './pool';
@@ -39,13 +40,8 @@ interface WorkerOptions {
 
 export async function startPostgresWorker(options: WorkerOptions): Promise<Worker> {
   const { url, db, logger } = options;
-  // Pipelined, since REGISTER_WORKER and the runner's LISTEN share a connection.
-  const pool = new Pool({
-    connectionString: url,
-    max: CONCURRENT_JOBS + 1,
-    keepAlive: true,
-    pipeline: true,
-  });
+  // A fetch that timed out could still lock its job, which no worker would then run.
+  const pool = new Pool({ ...createConnectionConfig(url, NO_TIMEOUT), max: CONCURRENT_JOBS + 1 });
   handlePoolErrors(pool, logger);
   const shutdown = new AbortController();
   let runner: Runner | undefined;
