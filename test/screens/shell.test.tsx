@@ -60,6 +60,17 @@ test('a refused change is listed with its reason, and can be retried or discarde
   expect(screen.queryByText('Not synced')).toBeNull();
 });
 
+test('Today reports a refused change, and links to its reason', async () => {
+  const refusal = { index: 0, code: 'invalid', message: 'The reason.' };
+  const answers = { 'POST /sync/push': { body: { refused: [refusal] } } };
+  await renderApp({ path: 'today', arrange: addTask, answers });
+  expect(await screen.findByText('1 change is not saved to your account.')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('Review'));
+
+  expect(await screen.findAllByText('The reason.')).not.toHaveLength(0);
+});
+
 test('plans saved by a newer version are left alone', async () => {
   const storage = createMemoryStorage(new Map([['format', '999']]));
   await renderApp({ account: null, services: { storage } });

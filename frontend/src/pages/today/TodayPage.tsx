@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ProgressPills } from '@/features/progress/ui/ProgressPills';
 import { useHasReminders } from '@/features/reminders/model/useReminders';
 import { RestingNote } from '@/features/routines/ui/RestingNote';
+import { NotSyncedBanner } from '@/features/sync-status/ui/NotSyncedBanner';
 import { NewTaskSheet } from '@/features/tasks/ui/NewTaskSheet';
 import { TodayTasks } from '@/features/tasks/ui/TodayTasks';
 import { formatDate } from '@/shared/format/dates';
@@ -19,6 +21,7 @@ const MAX_DATE_LENGTH = 18;
 const MIN_WIDTH_FOR_LONG_DATE = 360;
 
 export function TodayPage(): ReactNode {
+  const navigation = useNavigation();
   const today = useToday();
   const longDate = formatDate(today, 'long');
   const { width } = useWindowDimensions();
@@ -30,6 +33,7 @@ export function TodayPage(): ReactNode {
 
   const aboveTasks = (
     <View className="gap-3">
+      <NotSyncedBanner onReview={() => navigation.navigate('Sync')} />
       {hasReminders && <NotificationsOffBanner />}
       <TodayTrips today={today} />
     </View>

@@ -1,19 +1,17 @@
-import { useConnection, useLocalState, useNotSynced } from '@/shared/sync';
+import { useConnection, useLocalState } from '@/shared/sync';
 import { describeSync, type SyncStatus } from './syncStatus';
-import { useLostWork } from './useLostWork';
+import { useNotSyncedCount } from './useNotSyncedCount';
 import { useUploadsInState } from './useUploadsInState';
 
 export function useSyncStatus(): SyncStatus {
   const { link, lastSyncedAt } = useConnection();
   const queuedCount = useLocalState((state) => state.pendingCount);
   const pendingUploads = useUploadsInState('pending');
-  const failedUploads = useUploadsInState('failed');
-  const refusedChanges = useNotSynced().flatMap((group) => (group.isTripLost ? [] : group.changes));
-  const lostItems = useLostWork().flatMap(({ changes, files }) => [...changes, ...files]);
+  const refusedCount = useNotSyncedCount();
   return describeSync({
     link,
     hasSynced: lastSyncedAt !== null,
     pendingCount: queuedCount + pendingUploads.length,
-    refusedCount: refusedChanges.length + lostItems.length + failedUploads.length,
+    refusedCount,
   });
 }
