@@ -16,7 +16,11 @@ export interface PostgresStorage extends Storage {
 }
 
 /** Connects, and brings the schema up to date. */
-export async function openPostgresStorage(url: string, logger: Logger, timeoutMs = DATABASE_TIMEOUT_MS): Promise<PostgresStorage> {
+export async function openPostgresStorage(
+  url: string,
+  logger: Logger,
+  timeoutMs = DATABASE_TIMEOUT_MS
+): Promise<PostgresStorage> {
   await migrate(url, logger);
   const pool = createPool(url, logger, timeoutMs);
   const db = createPooledDatabase(pool);

@@ -10,7 +10,9 @@ const FILE_URL = /^[^?]*\.\w+(\?|$)/;
 export function serveWebApp(server: FastifyInstance, root: string): void {
   for (const url of ['/', BASE]) {
     // These URLs are outside the service worker's scope, so offline only the HTTP cache has them.
-    server.get(url, { schema: { hide: true } }, (_request, reply) => reply.header('cache-control', CACHE_FOR_A_YEAR).redirect(`${BASE}/`));
+    server.get(url, { schema: { hide: true } }, (_request, reply) =>
+      reply.header('cache-control', CACHE_FOR_A_YEAR).redirect(`${BASE}/`)
+    );
   }
   server.register(
     async (app) => {

@@ -48,7 +48,7 @@ async function connectOrExplain(url: string): Promise<Client> {
 
 async function checkDatabase(client: Client): Promise<void> {
   const { rows } = await client.query<{ encoding: string; canCreate: boolean }>(DESCRIBE_DATABASE);
-  const [{ encoding, canCreate }] = rows;
+  const { encoding, canCreate } = rows[0] ?? {};
   if (encoding !== 'UTF8') {
     throw new Error(`DATABASE_URL must be a database with encoding UTF8, not ${encoding}.`);
   }

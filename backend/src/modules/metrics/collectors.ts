@@ -1,8 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { Gauge, Histogram } from 'prom-client';
 import type { PostgresStorage } from '../../postgresStorage';
 
 const DURATION_BUCKETS_SECONDS = [0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 10, 30];
+// Below Prometheus's default scrape timeout of 10 s, so that a hung database hides no other metric.
+const JOB_COUNT_TIMEOUT_MS = 5000;
 
 /** The `route` label is the route's pattern, never the URL, which holds ids and search terms. */
 export function collectHttpMetrics(api: FastifyInstance): void {
@@ -33,7 +36,10 @@ export function collectHttpMetrics(api: FastifyInstance): void {
   });
 }
 
-export function collectStorageMetrics(storage: PostgresStorage): void {
+export function collectStorageMetrics(
+  storage: PostgresStorage,
+  timeoutMs = JOB_COUNT_TIMEOUT_MS
+): void {
   new Gauge({
     name: 'dayfarer_database_pool_waiting',
     help: 'Queries and transactions that are waiting for a pooled connection.',
@@ -46,7 +52,10 @@ export function collectStorageMetrics(storage: PostgresStorage): void {
     help: 'Jobs in the shared queue. Absent while the database is unreachable.',
     labelNames: ['name', 'state'],
     async collect() {
-      const jobCounts = await storage.countJobs().catch(() => []);
+      const jobCounts = await Promise.race([
+        storage.countJobs().catch(() => []),
+        sleep(timeoutMs, [], { ref: false }),
+      ]);
       this.reset();
       for (const { count, ...labels } of jobCounts) this.set(labels, count);
     },
