@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_ONLY_PACKAGES = [
   'file-type',
   'strtok3',
@@ -44,6 +46,9 @@ function phoneProject(platform) {
 /** `*.test.ts` runs on Node; `*.test.tsx` runs under the iOS and the Android preset. */
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default is one worker on two cores. The cap limits PostgreSQL connections.
+  maxWorkers: Math.min(availableParallelism(), 3),
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       displayName: 'node',
