@@ -1,5 +1,5 @@
 import { newEmail } from '../support/apiClient';
-import { newTrip } from '../support/changes';
+import { newTask, newTrip } from '../support/changes';
 import { button, expect, field, heading, openApp, question, sheet, tab, test } from './support';
 import { expectItinerary } from './support/itinerary';
 import { activateControl, tabTo, typeIntoField } from './support/keyboard';
@@ -76,6 +76,30 @@ test('an expense is added by keyboard', async ({ page, user }) => {
   await expect
     .poll(() => user.all('expense'))
     .toMatchObject([{ amount: '12.50', category: 'transport' }]);
+});
+
+test('Tab visits the rows of a recycling list in order, clear of the tab bar', async ({
+  page,
+  user,
+}) => {
+  const titles = Array.from({ length: 30 }, (_, index) => `Task ${index}`);
+  await user.save(...titles.map((title, order) => newTask({ title, order })));
+  await page.setViewportSize({ width: 390, height: 600 });
+  await openApp(page, user);
+  await tabTo(button(page, titles[0]));
+  const tabBarBox = (await page.getByRole('navigation').boundingBox())!;
+
+  for (const title of titles.slice(1)) {
+    const row = button(page, title);
+    await expect(row).toBeAttached();
+    // Each row has two tab stops: its checkbox, then its title.
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(row).toBeFocused();
+    expect((await row.boundingBox())!.y).toBeLessThan(tabBarBox.y);
+  }
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'New task')).toBeFocused();
 });
 
 test.describe('an open sheet', () => {

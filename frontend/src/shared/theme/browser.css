@@ -13,6 +13,22 @@ body :focus-visible {
   outline-offset: -2px;
 }
 
+/* Repeats the outline above the control's children, which would otherwise paint over it. */
+body [tabindex='0']:focus-visible::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  border-radius: inherit;
+  outline: inherit;
+  outline-offset: inherit;
+  pointer-events: none;
+}
+
+/* Scrolls a focused control clear of the floating tab bar. */
+main :focus-within {
+  scroll-padding-bottom: 96px;
+}
+
 /* A text field shows its focus on its own border. */
 body :is(input, textarea, dialog):focus-visible {
   outline: none;

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
+import { ListCell } from './ListCell';
 import { ListRow } from './ListRow';
 import { matchOptions } from './matchOptions';
 import type { ChoiceProps, Option } from './option';
@@ -70,6 +71,7 @@ function SearchableOptions<Value>({ options, ...choice }: ChoiceProps<Value>): R
             // Each search starts at its best match.
             key={query}
             data={matches}
+            CellRendererComponent={ListCell}
             keyExtractor={(option) => String(option.value)}
             keyboardShouldPersistTaps="handled"
             renderItem={({ item }) => <OptionRow option={item} {...choice} />}

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
 import { useScrollPadding } from './layout';
+import { ListCell } from './ListCell';
 
 // FlashList would otherwise scroll a new first row out of view.
 const SHOW_NEW_ROWS = { disabled: true };
@@ -14,6 +15,7 @@ export function ScreenList<Item>(
   const padding = useScrollPadding();
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
       drawDistance={DRAW_AHEAD_PX}
