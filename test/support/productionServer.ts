@@ -15,6 +15,7 @@ import { createTestDatabase } from './database';
 const BUILT_SERVER = path.join(__dirname, '../../backend/dist/main.js');
 
 const READY_LOG_LINE = /Server listening|worker started/;
+const CRASH_LOG_LINE_COUNT = 50;
 
 /** Runs a built server or worker in a child process, and resolves once it is ready. */
 export async function spawnServer(env: Record<string, string>, entry = BUILT_SERVER) {
@@ -29,6 +30,11 @@ export async function spawnServer(env: Record<string, string>, entry = BUILT_SER
       });
     }
     exited.then(() => reject(new Error(`The server stopped:\n${logs.join('\n')}`)), reject);
+  });
+  child.on('close', (exitCode, signal) => {
+    if (child.killed) return;
+    const lastLines = logs.slice(-CRASH_LOG_LINE_COUNT).join('\n');
+    process.stderr.write(`${entry} exited unexpectedly (${signal ?? exitCode}):\n${lastLines}\n`);
   });
   return {
     logs,
