@@ -18,13 +18,17 @@ export async function blockWrites(databaseUrl: string, table: string) {
   client.on('error', () => undefined);
   await client.connect();
   await client.query(`begin; lock table ${table} in share mode`);
-  const selectBlocked = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
+  const selectBlocked = 'select pid from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
 
   return {
     waitForWriter: () =>
       waitUntil(async () => {
         expect(await runSql(databaseUrl, selectBlocked, [client.processID])).not.toHaveLength(0);
       }),
+    terminateWriters: () =>
+      runSql(databaseUrl, `select pg_terminate_backend(pid) from (${selectBlocked}) as blocked`, [
+        client.processID,
+      ]),
     release: () => client.end(),
   };
 }
