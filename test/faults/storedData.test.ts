@@ -90,7 +90,10 @@ describe.each(fixtures)(
         database = await createTestDatabase();
         await restoreDatabase(directory, database.url);
         // The clock stays at `createdAt`, so that the stored session has not expired.
-        const services = { clock: () => new Date(createdAt) };
+        const clock = () => new Date(createdAt);
+        // The queue uses the real time, so a job that `clock` delays by an hour would run at once.
+        const runJobs = async () => ({ stop: async () => undefined });
+        const services = { clock, runJobs };
         server = await startTestServer({ databaseUrl: database.url, services });
         await restoreFiles(directory, server.filesDir);
         user = new TestUser(server, session);
