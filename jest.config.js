@@ -1,5 +1,9 @@
 const { availableParallelism } = require('node:os');
 
+// Workers inherit these, so no test depends on the machine's time zone or HTTP proxy.
+process.env.TZ = 'UTC';
+process.env.no_proxy = '*';
+
 const ESM_ONLY_PACKAGES = [
   'file-type',
   'strtok3',
@@ -57,6 +61,7 @@ module.exports = {
       transform: { '\\.(ts|m?js)$': '<rootDir>/test/support/esbuildTransform.js' },
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
       moduleNameMapper,
+      setupFiles: ['<rootDir>/test/support/fixedLocale.js'],
     },
     phoneProject('ios'),
     phoneProject('android'),
