@@ -1,6 +1,6 @@
 import { packingKey } from '@dayfarer/core/packing';
 import type { Page } from '@playwright/test';
-import { createIn, newTrip } from '../support/changes';
+import { createIn, createUpcomingTrip } from '../support/changes';
 import {
   button,
   expect,
@@ -14,10 +14,10 @@ import {
   text,
 } from './support';
 
-const TRIP_DATES = ['2027-04-05', '2027-04-06', '2027-04-07', '2027-04-08'];
+const TRIP_DATES = ['2094-04-05', '2094-04-06', '2094-04-07', '2094-04-08'];
 
 async function createKyotoTrip(user) {
-  const trip = newTrip({ budget: '2000' });
+  const trip = createUpcomingTrip({ budget: '2000' });
   await user.save(
     trip,
     createIn(trip, 'destination', { name: 'Kyoto', lat: 35.02, lng: 135.75, countryCode: 'JP' }),

@@ -8,6 +8,7 @@ import {
   goOffline,
   goOnline,
   openApp,
+  setClock,
   test,
   text,
 } from './support';
@@ -30,6 +31,7 @@ test('a calendar is previewed and imported, and a second import adds nothing', a
   await user.save(trip, createIn(trip, 'destination', { name: 'Kyoto', tz: 'Asia/Tokyo' }));
   const call = vevent('UID:call', 'DTSTART:20270407T100000Z', 'SUMMARY:Call home');
   const calendar = vcalendar(FLIGHT_OUT, call);
+  await setClock(page, '2027-01-11T09:00:00Z');
   await openApp(page, user, `trips/${trip.id}`);
 
   await uploadCalendar(page, calendar);

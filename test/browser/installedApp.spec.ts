@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { PALETTES } from '../../frontend/src/shared/theme/tokens';
-import { newTrip } from '../support/changes';
+import { createUpcomingTrip } from '../support/changes';
 import { startTestServer } from '../support/testServer';
 import {
   button,
@@ -83,7 +83,7 @@ test('a deep link opens offline, with fonts that were never displayed online', a
   page,
   user,
 }) => {
-  const trip = newTrip({ name: 'Kyōto и Αθήνα' });
+  const trip = createUpcomingTrip({ name: 'Kyōto и Αθήνα' });
   await user.save(trip);
   await openApp(page, user);
   await expect(text(page, 'Nothing planned')).toBeVisible();

@@ -16,7 +16,7 @@ import {
 import { expectItinerary } from './support/itinerary';
 
 const KYOTO = { name: 'Kyoto', placeId: 'kyoto', lat: 35.02, lng: 135.75, tz: 'Asia/Tokyo' };
-const [FIRST_DAY, SECOND_DAY] = ['2027-04-05', '2027-04-06'];
+const [FIRST_DAY, SECOND_DAY] = ['2094-04-05', '2094-04-06'];
 
 const twoDays = () => newTrip({ startDate: FIRST_DAY, endDate: SECOND_DAY });
 const handle = (page: Page, title: string) => button(page, `Move ${title}`);
@@ -156,7 +156,7 @@ test.describe('from Toronto', () => {
     await button(form, 'Add stop').tap();
     await expect
       .poll(() => user.all('itineraryItem'))
-      .toMatchObject([{ dayDate: '2027-04-06', time: '09:00', lat: expect.closeTo(35, 1) }]);
+      .toMatchObject([{ dayDate: '2094-04-06', time: '09:00', lat: expect.closeTo(35, 1) }]);
 
     const inTokyo = await newDevice({ timezoneId: 'Asia/Tokyo' });
     await openApp(inTokyo, user, `trips/${trip.id}`);
@@ -174,7 +174,7 @@ test('a flight across the date line is marked “−1 day”, and its code copie
   context,
 }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  const trip = newTrip({ startDate: '2027-04-15', endDate: '2027-04-16' });
+  const trip = newTrip({ startDate: '2094-04-15', endDate: '2094-04-16' });
   await user.save(trip);
   await openApp(page, user, `trips/${trip.id}`);
   await button(page, 'Add stop to Day 2').tap();
@@ -183,7 +183,7 @@ test('a flight across the date line is marked “−1 day”, and its code copie
     From: 'Tokyo',
     To: 'Los Angeles',
     'Departure time': '00:30',
-    'Arrival date': '2027-04-15',
+    'Arrival date': '2094-04-15',
     'Arrival time': '18:25',
     'Confirmation code': 'X7K2PQ',
   };

@@ -50,7 +50,7 @@ test('a trip is created by keyboard', async ({ page, user }) => {
 });
 
 test('a stop is added and moved to another day by keyboard', async ({ page, user }) => {
-  const trip = newTrip({ startDate: '2027-04-05', endDate: '2027-04-06' });
+  const trip = newTrip({ startDate: '2094-04-05', endDate: '2094-04-06' });
   await user.save(trip);
   await openApp(page, user, `trips/${trip.id}`);
   await activateControl(button(page, 'Add stop to Day 1'));

@@ -27,3 +27,7 @@ export const newTrip = (fields = {}) =>
     homeCurrency: 'EUR',
     ...fields,
   });
+
+/** For tests on the real clock: a current trip opens scrolled to today, and adds a card to Today. */
+export const createUpcomingTrip = (fields = {}) =>
+  newTrip({ startDate: '2094-04-05', endDate: '2094-04-08', ...fields });
