@@ -38,7 +38,7 @@ export interface ServerSettings extends Pick<
   webAppDir: string;
   /** Where the web app is served from, if not by this server. */
   corsOrigins?: string[];
-  /** How long a waiting pull is held, if not for `MAX_WAIT_MS`. */
+  /** The long-poll timeout. Defaults to `MAX_WAIT_MS`. */
   holdMs?: number;
 }
 

@@ -5,7 +5,7 @@ import { problemSchema } from './errors';
 
 /** The server applies nothing from a push with a stamp further ahead of its own clock. */
 export const MAX_CLOCK_LEAD_MS = 60_000;
-/** The longest that the server holds a waiting pull. */
+/** The long-poll timeout of a pull with `wait: true`. */
 export const MAX_WAIT_MS = 25_000;
 
 const syncRecordSchema = z.object({

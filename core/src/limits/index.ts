@@ -30,6 +30,6 @@ export const LIMITS = {
   accountExportsPerHour: 20,
   bodyBytes: 2 * 1024 * 1024,
   pushChanges: 500,
-  /** A device stores a pull's answer as one value, and Android cannot read one over 2 MB. */
+  /** One page of a pull, as JSON. */
   pullBytes: 1_500_000,
 } as const;
