@@ -75,8 +75,10 @@ async function* jsonList(
 ): AsyncGenerator<string> {
   let opening = '[\n';
   for await (const page of readRecordPages(stores, kind, scopeId)) {
+    // Widened because the union of all kinds exceeds tsc's complexity limit in `filter`.
+    const records: readonly { deleted: boolean }[] = page;
     // A removed companion's name is still needed for the expenses that point to them.
-    const kept = page.filter(({ deleted }) => !deleted || kind === 'traveller');
+    const kept = records.filter(({ deleted }) => !deleted || kind === 'traveller');
     if (kept.length === 0) continue;
     yield opening + jsonOf(kept).slice('[\n'.length, -'\n]\n'.length);
     opening = ',\n';
