@@ -1,9 +1,19 @@
 // Runs `expo export` with no network calls, on any shell.
 const { spawnSync } = require('node:child_process');
+const { availableParallelism } = require('node:os');
+
+// Metro's default is one worker on two cores.
+const maxWorkers = String(Math.min(availableParallelism(), 6));
 
 const { status } = spawnSync(
   process.execPath,
-  [require.resolve('expo/bin/cli'), 'export', ...process.argv.slice(2)],
+  [
+    require.resolve('expo/bin/cli'),
+    'export',
+    '--max-workers',
+    maxWorkers,
+    ...process.argv.slice(2),
+  ],
   {
     stdio: 'inherit',
     env: {
