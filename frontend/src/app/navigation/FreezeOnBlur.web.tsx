@@ -1,21 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense, use, type ReactNode } from 'react';
-
-const NEVER_RESOLVES = new Promise<never>(() => {});
+import { useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { createPausableStore, LocalStoreContext, useWorkspace } from '@/shared/sync';
+import { classes } from '@/shared/ui/classes';
+import { ScreenVisibilityContext } from '@/shared/ui/screenVisibility';
 
 /**
- * The browser's counterpart of `freezeOnBlur`. A suspended screen keeps its state, but is neither
- * redrawn nor within reach of a keyboard or a screen reader.
+ * The browser's counterpart of `freezeOnBlur`. An unfocused screen keeps its state and its layout,
+ * does not re-render for edits, and is hidden from the keyboard and from screen readers.
  */
 export function FreezeOnBlur({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
-  return (
-    <Suspense>
-      <Gate isOpen={isFocused}>{children}</Gate>
-    </Suspense>
-  );
-}
+  const { local } = useWorkspace();
+  const store = useMemo(() => createPausableStore(local), [local]);
+  useLayoutEffect(() => store.setPaused(!isFocused), [store, isFocused]);
 
-function Gate({ isOpen, children }: { isOpen: boolean; children: ReactNode }): ReactNode {
-  return isOpen ? children : use(NEVER_RESOLVES);
+  return (
+    <View className={classes('screen flex-1', !isFocused && 'screen-hidden')}>
+      <ScreenVisibilityContext value={isFocused}>
+        <LocalStoreContext value={store}>{children}</LocalStoreContext>
+      </ScreenVisibilityContext>
+    </View>
+  );
 }

@@ -1,6 +1,10 @@
 import { NavigationContainer, type DocumentTitleOptions } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { navigationTheme } from '@/shared/theme/libraryThemes';
 import { useScheme } from '@/shared/theme/usePalette';
 import { AccountEffects } from '../AccountEffects';
@@ -13,6 +17,13 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  freezeOnBlur: true,
+  // In a browser, a screen below a card gets `display: none`. `FreezeOnBlur` hides it instead.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+};
+
 const DOCUMENT_TITLE: DocumentTitleOptions = {
   formatter: (options) => (options?.title ? `${options.title} · Dayfarer` : 'Dayfarer'),
 };
@@ -22,8 +33,12 @@ export function RootNavigator(): ReactNode {
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
   return (
     <NavigationContainer theme={theme} linking={LINKS} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen
+          name="Tabs"
+          component={TabNavigator}
+          layout={({ children }) => <FreezeOnBlur>{children}</FreezeOnBlur>}
+        />
         <Stack.Group
           screenLayout={({ navigation, children }) => (
             <FreezeOnBlur>

@@ -14,14 +14,18 @@ export const TripHeader = memo(function TripHeader(open: OpenTrip): ReactNode {
   const { trip } = open;
   const today = useToday();
   const photoUri = useCoverPhoto(trip.id);
-  const isInFront = useIsFocused();
   const destinations = usePlans((plans) => plans.inTrip('destination', trip.id));
   const names = [...destinations].sort(byOrder).map(({ name }) => name);
   return (
     <TripCover trip={trip} today={today} photoUri={photoUri} destinationNames={[...new Set(names)]}>
-      {isInFront && <StatusBar style="light" />}
+      <LightStatusBar />
       <TripShareButton trip={trip} />
       <TripMenu {...open} />
     </TripCover>
   );
 });
+
+/** A component of its own, so that a change of focus does not re-render the cover. */
+function LightStatusBar(): ReactNode {
+  return useIsFocused() && <StatusBar style="light" />;
+}

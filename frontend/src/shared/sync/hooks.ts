@@ -4,10 +4,14 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Connection } from './client/Scheduler';
 import type { LocalState } from './LocalData';
 import { groupRefused, type NotSyncedGroup } from './notSynced';
+import type { PausableStore } from './pausableStore';
 import type { Plans } from './view/plans';
 import type { Workspace } from './workspace';
 
 export const WorkspaceContext = createContext<Workspace | null>(null);
+
+/** Replaces `workspace.local` as the store that `useLocalState` subscribes to. */
+export const LocalStoreContext = createContext<PausableStore<LocalState> | null>(null);
 
 export function useWorkspace(): Workspace {
   const workspace = useContext(WorkspaceContext);
@@ -24,7 +28,8 @@ export function usePlans<Selected>(select: (plans: Plans) => Selected): Selected
 }
 
 export function useLocalState<Selected>(select: (state: LocalState) => Selected): Selected {
-  return useStore(useWorkspace().local, useShallow(select));
+  const { local } = useWorkspace();
+  return useStore(useContext(LocalStoreContext) ?? local, useShallow(select));
 }
 
 export function useConnection(): Connection {

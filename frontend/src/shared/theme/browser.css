@@ -42,3 +42,21 @@ body :placeholder-shown:is(input, textarea) {
 dialog::backdrop {
   background: none;
 }
+
+.screen {
+  /* Set when visible too, because a change of containment invalidates the layout. */
+  contain: strict;
+  /* The tab navigator toggles this inherited property, which would restyle every descendant. */
+  pointer-events: auto;
+}
+
+/* Unlike `display: none`, this keeps the computed styles and the layout of the contents. */
+.screen-hidden {
+  content-visibility: hidden;
+}
+
+@supports not (content-visibility: hidden) {
+  .screen-hidden {
+    visibility: hidden;
+  }
+}

@@ -1,6 +1,7 @@
-import { useLayoutEffect, useRef, type ReactNode, type SyntheticEvent } from 'react';
+import { use, useLayoutEffect, useRef, type ReactNode, type SyntheticEvent } from 'react';
 import { createPortal } from 'react-dom';
 import type { OverlayProps } from './overlayProps';
+import { ScreenVisibilityContext } from './screenVisibility';
 
 /** A modal `<dialog>`: the browser stacks it, keeps the focus inside and gives it back afterwards. */
 export function Overlay({ label, role, onRequestClose, children }: OverlayProps): ReactNode {
@@ -37,10 +38,11 @@ export function Overlay({ label, role, onRequestClose, children }: OverlayProps)
 /** The first child's effect runs first, so the dialog is open by the time a field takes the focus. */
 function DialogOpener(): ReactNode {
   const marker = useRef<HTMLDivElement>(null);
+  const isScreenVisible = use(ScreenVisibilityContext);
 
   useLayoutEffect(() => {
     const dialog = marker.current?.closest('dialog');
-    if (!dialog) return;
+    if (!dialog || !isScreenVisible) return;
     dialog.dataset.mounted = 'true';
     dialog.showModal();
     dialog.focus();
@@ -48,7 +50,7 @@ function DialogOpener(): ReactNode {
       delete dialog.dataset.mounted;
       dialog.close();
     };
-  }, []);
+  }, [isScreenVisible]);
 
   return <div ref={marker} hidden />;
 }
