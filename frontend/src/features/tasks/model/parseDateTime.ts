@@ -51,7 +51,7 @@ const LAST_EVENING_HOUR = 9;
 /** The date and the time that a title names, such as "tomorrow 9am". */
 export function parseDateTime(title: string, now: Date, isDayFirst: boolean): ParsedDateTime {
   const when: ParsedDateTime = {};
-  if (title.length > 2 * LIMITS.titleLength) return when;
+  if (title === '' || title.length > 2 * LIMITS.titleLength) return when;
   // The British parser takes "April 15" for a month in 2015, so it gets only dates in digits.
   const parser = isDayFirst && (DAY_AND_MONTH.test(title) || WITH_YEAR.test(title)) ? GB : casual;
   for (const result of parser.parse(maskDayPartNouns(title), now, { forwardDate: true })) {
@@ -59,6 +59,11 @@ export function parseDateTime(title: string, now: Date, isDayFirst: boolean): Pa
     if (phrase) Object.assign(when, readPhrase(phrase, localDate(now)));
   }
   return when;
+}
+
+/** Makes chrono compile its regular expressions, which its first call would otherwise wait for. */
+export function warmUpParser(): void {
+  casual.parse('Call tomorrow 9am');
 }
 
 export function withoutWords(

@@ -4,9 +4,13 @@ import { useEffect, useRef } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { formatDate } from '@/shared/format/dates';
+import { MOTION_MS } from '@/shared/theme/tokens';
 import { useNow } from '@/shared/time/useNow';
 import { blankTask, newTaskSchema, parseTaskInput, type NewTask, type TypedTask } from './newTask';
-import { withoutWords } from './parseDateTime';
+import { warmUpParser, withoutWords } from './parseDateTime';
+
+// After the sheet's animation, and usually before the first keystroke.
+const WARM_UP_DELAY_MS = 2 * MOTION_MS;
 
 interface NewTaskForm {
   control: Control<TypedTask, unknown, NewTask>;
@@ -38,6 +42,11 @@ export function useNewTaskForm(date: CalendarDate, onSave: (task: NewTask) => vo
   const typed = useWatch({ control, compute: (form) => form });
   const parsed = parseTaskInput(typed, now, isDayFirst);
   const fromTitle = { dueDate: parsed.date, dueTime: parsed.time };
+
+  useEffect(() => {
+    const timer = setTimeout(warmUpParser, WARM_UP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   // `date` changes at midnight. A stale default would make the next task overdue on creation.
   const previousDate = useRef(date);
