@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_FONT_SCALES } from '@/shared/theme/largeText';
@@ -45,22 +45,28 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 function FloatingBar({ children }: { children: ReactNode }): ReactNode {
   const bottom = useTabBarGap();
-  const scheme = useScheme();
   return (
     <View
       role="navigation"
       className="absolute w-[84.6%] max-w-sm self-center rounded-full"
       style={{ ...SHADOWS.bar, bottom, height: TAB_BAR_HEIGHT }}
     >
-      <View className="absolute inset-0 overflow-hidden rounded-full">
-        <BlurView tint={scheme} intensity={60} style={StyleSheet.absoluteFill} />
-      </View>
+      <BlurBackground />
       <View role="tablist" className="flex-1 flex-row rounded-full bg-frost/90 px-2.5">
         {children}
       </View>
     </View>
   );
 }
+
+const BlurBackground = memo(function BlurBackground(): ReactNode {
+  const scheme = useScheme();
+  return (
+    <View className="absolute inset-0 overflow-hidden rounded-full">
+      <BlurView tint={scheme} intensity={60} style={StyleSheet.absoluteFill} />
+    </View>
+  );
+});
 
 function SideRail({ children }: { children: ReactNode }): ReactNode {
   const { top, left } = useSafeAreaInsets();

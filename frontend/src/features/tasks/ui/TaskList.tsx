@@ -12,7 +12,6 @@ import {
   type ReactNode,
 } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { CardRow } from '@/shared/ui/CardRow';
 import { ScreenList } from '@/shared/ui/ScreenList';
 import { TaskRow, type TaskRowContext } from './TaskRow';
 
@@ -74,9 +73,14 @@ const Rows = memo(function Rows({
   function renderItem({ item: key, index }: { item: string; index: number }): ReactElement {
     if (!isTask(key)) return <Slot name={key} />;
     return (
-      <CardRow first={!isTask(keys[index - 1])} last={!isTask(keys[index + 1])}>
-        <TaskRow {...context} taskId={key} expanded={expandedIds.includes(key)} onToggle={toggle} />
-      </CardRow>
+      <TaskRow
+        {...context}
+        taskId={key}
+        first={!isTask(keys[index - 1])}
+        last={!isTask(keys[index + 1])}
+        expanded={expandedIds.includes(key)}
+        onToggle={toggle}
+      />
     );
   }
 

@@ -7,6 +7,7 @@ import { formatRelativeDate } from '@/shared/format/dates';
 import { formatTime } from '@/shared/format/times';
 import { describeOffset } from '@/shared/notifications/reminderOffsets';
 import { usePlans } from '@/shared/sync';
+import { CardRow } from '@/shared/ui/CardRow';
 import { Checkbox } from '@/shared/ui/Checkbox';
 import { classes } from '@/shared/ui/classes';
 import { factsLine } from '@/shared/ui/factsLine';
@@ -31,12 +32,14 @@ export interface TaskRowContext {
 
 interface TaskRowProps extends TaskRowContext {
   taskId: string;
+  first: boolean;
+  last: boolean;
   expanded: boolean;
   onToggle: (taskId: string) => void;
 }
 
 export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
-  const { taskId, expanded, renderActions, onOpen, onToggle } = props;
+  const { taskId, first, last, expanded, renderActions, onOpen, onToggle } = props;
   const { tick, remove } = useTaskActions();
   const task = usePlans((plans) => plans.find('task', { id: taskId }));
   const subtasks = usePlans((plans) => plans.subtasksOf(taskId));
@@ -46,7 +49,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
   const hasSubtasks = subtasks.length > 0;
 
   return (
-    <>
+    <CardRow first={first} last={last}>
       <SwipeToDelete id={task.id} onDelete={removeTask}>
         <ListRow
           title={task.title}
@@ -77,7 +80,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
         />
       </SwipeToDelete>
       {expanded && hasSubtasks && <SubtaskChecklist subtasks={subtasks} />}
-    </>
+    </CardRow>
   );
 });
 
