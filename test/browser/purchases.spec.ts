@@ -74,10 +74,13 @@ test('a purchase made while the server is unreachable is sent after a restart', 
   await goOffline(page);
   await button(page, 'Purchase').tap();
   await expect(text(page, 'Your purchase is safe.')).toBeVisible();
+  // Keeps the unloading page from resending the purchase during the navigation.
+  await page.route('**/purchases', (route) => route.abort('internetdisconnected'));
   await page.goto('about:blank');
   await goOnline(page);
   expect((await accountOf(user)).isPremium).toBe(false);
 
+  await page.unroute('**/purchases');
   await page.goto('/app/subscription');
   await expect(heading(page, 'You have Premium')).toBeVisible();
 });
