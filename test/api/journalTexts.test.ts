@@ -43,6 +43,15 @@ describeOnEachStore('journal texts', (server) => {
     expect((await user.pull()).records).toEqual([]);
   });
 
+  test("a text that the entry's first change replaced is ignored when it arrives later", async () => {
+    const draft = write('Draft', 1);
+    await user.save(write('Final', 2, [draft]));
+
+    await user.save(draft);
+
+    expect(await texts()).toEqual(['Final']);
+  });
+
   test('exactly the texts that nothing replaced remain, whatever the order and the clocks', () => {
     const all = [0, 1, 2, 3, 4];
     const replacements = tuple(...all.map((index) => subarray(all.slice(0, index))));

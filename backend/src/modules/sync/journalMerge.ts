@@ -26,7 +26,10 @@ export function mergeJournalEntry(stored: MergeableRecord, edit: Edit): Mergeabl
   const { text, textId, replacesTextIds = [], ...plainFields } = edit.fields as Partial<Entry>;
   const merged = mergeFields(stored, { ...edit, fields: plainFields });
   const entry = merged.fields as Entry;
-  const { stamps, replacedTextIds = [] } = merged.history;
+  const { stamps } = merged.history;
+  // Until the first merge, only the creating change has replaced anything.
+  const replacedTextIds =
+    merged.history.replacedTextIds ?? entry.replacesTextIds.filter((id) => id !== entry.textId);
 
   const replaced = new Set([...replacedTextIds, ...replacesTextIds.filter((id) => id !== textId)]);
   const incoming = text !== undefined && textId && !replaced.has(textId) ? { textId, text } : null;
