@@ -17,7 +17,8 @@ export async function blockWrites(databaseUrl: string, table: string) {
   // `cutConnections` terminates this connection too.
   client.on('error', () => undefined);
   await client.connect();
-  await client.query(`begin; lock table ${table} in share mode`);
+  // Locking a view locks several tables, which can deadlock with a writer, so this retries.
+  await waitUntil(() => client.query(`rollback; begin; lock table ${table} in share mode`));
   const selectBlocked = 'select pid from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
 
   return {
