@@ -18,6 +18,7 @@ create table synced_record (
   id uuid not null,
   version bigint not null,
   updated_at timestamptz not null,
+  -- A lower bound of the record's size in a pull's response.
   json_bytes integer not null,
   deleted boolean not null,
   history json not null,

@@ -38,7 +38,7 @@ export function createServer(services: Services): Api {
   server.register(fastifyCompress, {
     encodings: ['br', 'gzip'],
     // On sync's JSON, quality 1 is smaller than quality 2 and over twice as fast.
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+    brotliOptions: { chunkSize: 64 * 1024, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
     zlibOptions: { level: 3 },
     globalDecompression: false,
   });

@@ -36,9 +36,9 @@ export function createMemoryRecordStore(db: MemoryDatabase): RecordStore {
         recordTable(db, kind)
           .where((record) => record.scopeId === scopeId && record.version > after)
           .sort((a, b) => a.version - b.version)
+          .map(serializeRecord)
       );
-      const page = pageLimit ? records.slice(0, countFitting(records, pageLimit) + 1) : records;
-      return page.map(serializeRecord);
+      return pageLimit ? records.slice(0, countFitting(records, pageLimit) + 1) : records;
     },
 
     findErasable: async (kind, cutoff, limit) =>
@@ -66,6 +66,10 @@ export function createMemoryScopeStore(db: MemoryDatabase): ScopeStore {
   const scopes = db.table<ScopeRow>('scopes');
   let epoch = randomUUID();
 
+  // `saveRecords` modifies locked scopes, which must not bypass the rollback.
+  const copyScopes = (ids: readonly string[]): Scope[] =>
+    [...new Set(ids)].flatMap((id) => scopes.get(id) ?? []).map((scope) => ({ ...scope }));
+
   const headOf = (id: string, ownerIsPremium: boolean): ScopeHead => {
     const { version = 0, kindVersions = {} } = scopes.get(id) ?? {};
     return { id, version, kindVersions, ownerIsPremium };
@@ -79,12 +83,9 @@ export function createMemoryScopeStore(db: MemoryDatabase): ScopeStore {
     },
 
     lock: async (type, ids) =>
-      [...new Set(ids)]
-        .flatMap((id) => scopes.get(id) ?? [])
-        .filter((scope) => (scope.id === scope.ownerId) === (type === 'user')),
+      copyScopes(ids).filter((scope) => (scope.id === scope.ownerId) === (type === 'user')),
 
-    tryLock: async (ids) =>
-      [...new Set(ids)].flatMap((id) => scopes.get(id) ?? []).filter((scope) => !scope.closed),
+    tryLock: async (ids) => copyScopes(ids).filter((scope) => !scope.closed),
 
     async visibleTo(id) {
       const user = recordTable(db, 'user').get(serializeKey({ kind: 'user', scopeId: id, id }));
@@ -108,12 +109,13 @@ export function createMemoryScopeStore(db: MemoryDatabase): ScopeStore {
 }
 
 function serializeRecord(record: StoredRecord): SerializedRecord {
-  const { kind, scopeId, version, jsonBytes, fields } = record;
+  const { kind, scopeId, version, fields } = record;
   const json = JSON.stringify(syncRecordOf(record));
+  const jsonBytes = Buffer.byteLength(json) + ','.length;
   return { kind, scopeId, version, jsonBytes, updatedAt: String(fields.updatedAt), json };
 }
 
-function countFitting(records: readonly StoredRecord[], pageLimit: PageLimit): number {
+function countFitting(records: readonly SerializedRecord[], pageLimit: PageLimit): number {
   let bytes = 0;
   const firstTooMany = records.findIndex((record, index) => {
     bytes += record.jsonBytes;

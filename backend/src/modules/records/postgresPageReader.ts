@@ -14,7 +14,7 @@ interface PageRequest {
 }
 
 type PageReader = (request: PageRequest) => Promise<SerializedRecord[]>;
-type PageRow = Omit<SerializedRecord, 'kind'> & { requestIndex: number };
+type PageRow = Omit<SerializedRecord, 'kind' | 'jsonBytes'> & { requestIndex: number };
 
 /** Simultaneous small reads of one kind share a statement. */
 export function createPageReader(db: Database): RecordStore['listSince'] {
@@ -50,9 +50,8 @@ async function readPages(
   const rows = await db.rows<PageRow>(RECORD_SQL[kind].since, [JSON.stringify(parameters)]);
 
   const pages = requests.map((): SerializedRecord[] => []);
-  for (const { requestIndex, scopeId, version, updatedAt, json, jsonBytes: storedBytes } of rows) {
-    // PostgreSQL adds spaces inside jsonb values, so its text can exceed the stored size.
-    const jsonBytes = Math.max(storedBytes, Buffer.byteLength(json) + ','.length);
+  for (const { requestIndex, scopeId, version, updatedAt, json } of rows) {
+    const jsonBytes = Buffer.byteLength(json) + ','.length;
     pages[requestIndex]?.push({ kind, scopeId, version, updatedAt, json, jsonBytes });
   }
   return pages;

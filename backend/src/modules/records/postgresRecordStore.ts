@@ -33,18 +33,29 @@ export function createPostgresRecordStore(db: Database): RecordStore {
     async save(kind, records, { allNew }) {
       const { insert, upsert } = RECORD_SQL[kind];
       await db.rows(allNew ? insert : upsert, [
-        JSON.stringify(records.map((record) => rowOf(kind, record))),
+        JSON.stringify(records.map((record) => createRow(kind, record))),
         [...new Set(records.map((record) => record.scopeId))],
       ]);
     },
   };
 }
 
-function rowOf(kind: Kind, record: StoredRecord): FieldValues {
-  const { scopeId, id, version, jsonBytes, history, fields } = record;
-  const row: FieldValues = { scope_id: scopeId, id, version, json_bytes: jsonBytes, history };
+function createRow(kind: Kind, record: StoredRecord): FieldValues {
+  const { scopeId, id, version, history, fields } = record;
+  const row: FieldValues = { scope_id: scopeId, id, version, history };
+  let minJsonBytes = 0;
   for (const [field, column] of RECORD_SQL[kind].columns) {
-    if (fields[field] !== null) row[column] = fields[field];
+    const value = fields[field];
+    if (value === null) continue;
+    row[column] = value;
+    minJsonBytes += getMinJsonBytes(value);
   }
+  row.json_bytes = minJsonBytes;
   return row;
+}
+
+/** A cheap lower bound, which is enough to stop a page's query after a few large records. */
+function getMinJsonBytes(value: unknown): number {
+  if (typeof value === 'string') return value.length;
+  return typeof value === 'object' ? JSON.stringify(value).length : 1;
 }

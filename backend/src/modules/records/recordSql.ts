@@ -82,7 +82,7 @@ function buildSinceSql(kind: Kind, table: string): string {
 
   return `
     select page.request_index as "requestIndex", page.scope_id as "scopeId", page.version,
-      page.json_bytes as "jsonBytes", page.updated_at as "updatedAt",
+      page.updated_at as "updatedAt",
       row_to_json(sync_record)::text as json
     from (
       select request.index as request_index, candidate.*

@@ -19,15 +19,13 @@ interface History {
 export interface MergeableRecord extends RecordKey {
   fields: FieldValues;
   history: History;
-  /** Set on a record that is not stored yet. */
-  isNew?: true;
+  /** True for a record that is not stored yet. */
+  isNew?: boolean;
 }
 
 interface Versioned {
   /** Each write takes its scope's next version, so no two records in a scope share one. */
   version: number;
-  /** Its size in a pull's answer. */
-  jsonBytes: number;
 }
 
 export type StoredRecord = Omit<MergeableRecord, 'isNew'> & Versioned;
@@ -36,6 +34,8 @@ export interface SerializedRecord extends Versioned, Omit<RecordKey, 'id'> {
   updatedAt: string;
   /** The `SyncRecord` as JSON. */
   json: string;
+  /** Its size in a pull's response. */
+  jsonBytes: number;
 }
 
 export interface VersionRange {
@@ -55,7 +55,7 @@ export interface RecordStore {
   /** Those of the records that exist. */
   find(kind: Kind, keys: readonly RecordKey[]): Promise<MergeableRecord[]>;
   /**
-   * Records in the order of `ranges`, then of version. Given `pageLimit`, it ends with the first record
+   * Records in the order of `ranges`, then of version. Given `pageLimit`, it includes the first record
    * that does not fit, so that the caller can tell that there are more.
    */
   listSince(

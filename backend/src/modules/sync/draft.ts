@@ -8,12 +8,13 @@ import {
   type Scope,
 } from '../records';
 
-/** The records that one transaction works on: read together, edited in memory, and each written once. */
+/** The records that one transaction works on: read together, edited in memory, and written together. */
 export class Draft {
   readonly createdTripIds = new Set<string>();
   readonly deletedTripIds = new Set<string>();
   private readonly stored = new Map<string, MergeableRecord>();
   private readonly changed = new Map<string, MergeableRecord>();
+  private readonly unsaved = new Map<string, MergeableRecord>();
   private locked: Scope[] = [];
 
   constructor(readonly tx: Transaction) {}
@@ -39,7 +40,11 @@ export class Draft {
   }
 
   put(record: MergeableRecord): void {
-    this.changed.set(serializeKey(record), record);
+    const key = serializeKey(record);
+    const wasSaved = this.changed.has(key) && !this.unsaved.has(key);
+    const next = wasSaved ? { ...record, isNew: false } : record;
+    this.changed.set(key, next);
+    this.unsaved.set(key, next);
   }
 
   changedOf(kind: RecordKey['kind']): MergeableRecord[] {
@@ -60,7 +65,10 @@ export class Draft {
     return true;
   }
 
+  /** Writes the records that changed since the last call. */
   save(): Promise<void> {
-    return saveRecords(this.tx, this.locked, [...this.changed.values()]);
+    const records = [...this.unsaved.values()];
+    this.unsaved.clear();
+    return saveRecords(this.tx, this.locked, records);
   }
 }

@@ -1,5 +1,17 @@
-import { changeSchema, MAX_CLOCK_LEAD_MS, type Change, type Problem } from '@dayfarer/core/api';
-import { isTripPart, parseFields, tripScopeOf, type FieldValues } from '@dayfarer/core/records';
+import {
+  changeSchema,
+  MAX_CLOCK_LEAD_MS,
+  type Change,
+  type Problem,
+  type Refusal,
+} from '@dayfarer/core/api';
+import {
+  isTripPart,
+  parseFields,
+  tripScopeOf,
+  type FieldValues,
+  type Kind,
+} from '@dayfarer/core/records';
 import { ApiError, createValidationProblem } from '../../common/errors';
 import type { RecordKey } from '../records';
 
@@ -15,13 +27,36 @@ export interface Edit extends RecordKey {
   at: number;
 }
 
-/** Throws `clock_ahead`, which refuses the whole push, if the change's stamp is in the future. */
-export function readChange(
-  given: unknown,
-  index: number,
+/** Edits of these kinds affect nothing outside their author's own scope. */
+const PLANNER_KINDS: ReadonlySet<unknown> = new Set<Kind>(['task', 'subtask', 'routine']);
+
+/** Accepts an edit, or a change that has not been validated yet. */
+export function hasPlannerKind(change: unknown): boolean {
+  return PLANNER_KINDS.has((change as { kind?: unknown } | null)?.kind);
+}
+
+/**
+ * Validates each change by itself. `firstIndex` is the index of `changes[0]` in its push. Throws
+ * `clock_ahead`, which refuses the whole push, if a change's `updatedAt` is in the future.
+ */
+export function readChanges(
+  changes: readonly unknown[],
   userId: string,
-  now: Date
-): Edit | Problem {
+  now: Date,
+  firstIndex = 0
+): { edits: Edit[]; refusals: Refusal[] } {
+  const edits: Edit[] = [];
+  const refusals: Refusal[] = [];
+  changes.forEach((change, offset) => {
+    const index = firstIndex + offset;
+    const result = readChange(change, index, userId, now);
+    if ('code' in result) refusals.push({ index, ...result });
+    else edits.push(result);
+  });
+  return { edits, refusals };
+}
+
+function readChange(given: unknown, index: number, userId: string, now: Date): Edit | Problem {
   const { data: change, error } = changeSchema.safeParse(given);
   if (error) {
     const faults = error.issues.map(({ path, message }) => [path[0] ?? 'change', message]);

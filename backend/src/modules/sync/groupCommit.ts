@@ -1,15 +1,12 @@
 import type { Refusal } from '@dayfarer/core/api';
-import type { Kind } from '@dayfarer/core/records';
 import { batchCalls } from '../../common/batching';
 import { ApiError } from '../../common/errors';
 import type { Services, Transaction } from '../../services';
 import { Draft } from './draft';
-import type { Edit } from './edits';
-import { editRecord, listRequiredKeys } from './recordEdits';
+import { hasPlannerKind, type Edit } from './edits';
+import { editRecords, listRequiredKeys } from './recordEdits';
 
 const MAX_GROUPED_EDITS = 10;
-/** Edits of these kinds affect nothing outside their author's own scope. */
-const GROUPED_KINDS = new Set<Kind>(['task', 'subtask', 'routine']);
 
 /** Resolves with the push's refusals, or with null if it needs a transaction of its own. */
 export type GroupCommit = (edits: readonly Edit[]) => Promise<Refusal[] | null>;
@@ -30,7 +27,7 @@ export function createGroupCommit(services: Services): GroupCommit {
 }
 
 function isGroupable(edits: readonly Edit[]): boolean {
-  return edits.length <= MAX_GROUPED_EDITS && edits.every(({ kind }) => GROUPED_KINDS.has(kind));
+  return edits.length <= MAX_GROUPED_EDITS && edits.every(hasPlannerKind);
 }
 
 async function applyPushes(
@@ -45,15 +42,8 @@ async function applyPushes(
 
   const results = pushes.map((edits) => {
     const isLocked = edits.every((edit) => draft.scope(edit.scopeId));
-    return isLocked ? applyEdits(draft, edits) : null;
+    return isLocked ? editRecords(draft, edits) : null;
   });
   await draft.save();
   return results;
-}
-
-function applyEdits(draft: Draft, edits: readonly Edit[]): Refusal[] {
-  return edits.flatMap((edit) => {
-    const problem = editRecord(draft, edit);
-    return problem ? [{ index: edit.index, ...problem }] : [];
-  });
 }

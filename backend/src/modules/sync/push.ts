@@ -5,8 +5,9 @@ import { scheduleFileRemoval } from '../files';
 import { lockScopes, lockUserAndTrips, tripKey } from '../records';
 import { alignTripsWithAccount, deleteTrip } from '../trips';
 import { Draft } from './draft';
-import { deletesTrip, readChange, type Edit } from './edits';
+import { deletesTrip, readChanges, type Edit } from './edits';
 import type { GroupCommit } from './groupCommit';
+import { applyPipelined, canPipeline } from './pipelinedPush';
 import { editRecord, listRequiredKeys } from './recordEdits';
 import { editInTrip } from './tripEdits';
 
@@ -18,21 +19,22 @@ export async function push(
   tryGroupCommit?: GroupCommit
 ): Promise<PushAnswer> {
   const now = services.clock();
-  const edits: Edit[] = [];
-  const refused: Refusal[] = [];
-  changes.forEach((change, index) => {
-    const read = readChange(change, index, userId, now);
-    if ('code' in read) refused.push({ index, ...read });
-    else edits.push(read);
-  });
-
-  if (edits.length > 0) {
-    const editRefusals =
-      (await tryGroupCommit?.(edits)) ??
-      (await services.transaction((tx) => applyEdits(tx, userId, edits, now)));
-    refused.push(...editRefusals);
+  if (canPipeline(changes)) {
+    return createAnswer(
+      await services.transaction((tx) => applyPipelined(tx, userId, changes, now))
+    );
   }
-  return { refused: refused.sort((a, b) => a.index - b.index) };
+
+  const { edits, refusals } = readChanges(changes, userId, now);
+  if (edits.length === 0) return createAnswer(refusals);
+  const editRefusals =
+    (await tryGroupCommit?.(edits)) ??
+    (await services.transaction((tx) => applyEdits(tx, userId, edits, now)));
+  return createAnswer([...refusals, ...editRefusals]);
+}
+
+function createAnswer(refusals: readonly Refusal[]): PushAnswer {
+  return { refused: refusals.toSorted((a, b) => a.index - b.index) };
 }
 
 async function applyEdits(

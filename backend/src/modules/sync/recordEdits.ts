@@ -1,4 +1,4 @@
-import type { Problem } from '@dayfarer/core/api';
+import type { Problem, Refusal } from '@dayfarer/core/api';
 import {
   checkRecord,
   definitionOf,
@@ -31,6 +31,14 @@ const ERASED: Problem = {
   code: 'erased',
   message: `This was deleted over ${DELETED_RECORD_RETENTION_DAYS} days ago, and its content is gone.`,
 };
+
+/** Applies edits in their author's own scope, and returns the refusals. */
+export function editRecords(draft: Draft, edits: readonly Edit[]): Refusal[] {
+  return edits.flatMap((edit) => {
+    const problem = editRecord(draft, edit);
+    return problem ? [{ index: edit.index, ...problem }] : [];
+  });
+}
 
 /** Applies an edit in the caller's own scope, or in `trip`, of which they are a member. */
 export function editRecord(draft: Draft, given: Edit, trip?: Fields<'trip'>): Problem | null {

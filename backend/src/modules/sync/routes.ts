@@ -64,7 +64,7 @@ export const syncRoutes: Routes = (api, services) => {
 };
 
 function sendPullAnswer(reply: FastifyReply, answer: SerializedPullAnswer): FastifyReply {
-  return reply.type('application/json').send(stringifyPullAnswer(answer));
+  return reply.type('application/json').send(Buffer.from(stringifyPullAnswer(answer)));
 }
 
 /** Makes signals that abort when the time is up, the device hangs up or the server closes. */
