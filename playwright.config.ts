@@ -6,6 +6,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   globalSetup: './test/browser/support/globalSetup.ts',
   forbidOnly: !!process.env.CI,
+  // A test that passes only on its retry is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   workers: 2,
   // Generous, so that no test depends on the machine's speed.
