@@ -85,6 +85,7 @@ export function createEveryKind(userId: string) {
       ride: 'flight',
       fromName: 'HND',
       toName: 'LAX',
+      arrivalDayOffset: -1,
       arrivalTime: '18:25',
       arrivalTz: 'America/Los_Angeles',
       confirmationCode: '007',

@@ -1,3 +1,4 @@
+import { arrivalDayMark } from '@dayfarer/core/trips';
 import fc from 'fast-check';
 import { buildItineraryDays, itineraryRows } from '@/features/itinerary/model/rows';
 import { adjacentSlot, nearestSlot, targetOf } from '@/features/itinerary/model/slots';
@@ -68,6 +69,46 @@ describeInMemory('arranging stops', (server) => {
     add('itineraryItem', { title: 'Festival', dayDate: MONDAY, arrivalDate: TUESDAY });
     editStop(phone, stop('Festival'), { dayDate: '2027-06-09' });
     expect(stop('Festival').arrivalDate).toBe('2027-06-10');
+  });
+
+  test.each([
+    ['the morning after', TUESDAY, '2027-06-11'],
+    ['the day before', '2027-06-06', '2027-06-09'],
+    ['the same day', MONDAY, '2027-06-10'],
+  ])(
+    'a ride that arrives %s still does after Unscheduled',
+    async (_name, arrivalDate, expected) => {
+      const { phone, add, stop } = await plannedTrip();
+      add('itineraryItem', { title: 'Flight', ride: 'flight', dayDate: MONDAY, arrivalDate });
+      moveStop(phone, stop('Flight'), { dayDate: null });
+      moveStop(phone, stop('Flight'), { dayDate: null, beforeId: null });
+      await phone.sync();
+      moveStop(phone, stop('Flight'), { dayDate: '2027-06-10' });
+      expect(stop('Flight').arrivalDate).toBe(expected);
+    }
+  );
+
+  test('a night train under Unscheduled is marked "+1 day"', async () => {
+    const { phone, add, stop } = await plannedTrip();
+    add('itineraryItem', { title: 'Train', ride: 'train', dayDate: MONDAY, arrivalDate: TUESDAY });
+    moveStop(phone, stop('Train'), { dayDate: null });
+    expect(arrivalDayMark(stop('Train'))).toBe('+1 day');
+  });
+
+  test('an event of two days still lasts two after its day was cleared in the form', async () => {
+    const { phone, add, stop } = await plannedTrip();
+    add('itineraryItem', { title: 'Festival', dayDate: MONDAY, arrivalDate: TUESDAY });
+    editStop(phone, stop('Festival'), { dayDate: null });
+    editStop(phone, stop('Festival'), { note: 'Sold out?' });
+    editStop(phone, stop('Festival'), { dayDate: '2027-06-09' });
+    expect(stop('Festival').arrivalDate).toBe('2027-06-10');
+  });
+
+  test('a ride with only an arrival date keeps it when it gets a day', async () => {
+    const { phone, add, stop } = await plannedTrip();
+    add('itineraryItem', { title: 'Train', ride: 'train', arrivalDate: TUESDAY });
+    moveStop(phone, stop('Train'), { dayDate: MONDAY });
+    expect(stop('Train').arrivalDate).toBe(TUESDAY);
   });
 
   test('a stop always lands in the gap where it was dropped', async () => {

@@ -43,7 +43,7 @@ export type UtcTime = z.output<typeof utcTimeSchema>;
 
 const importedItemSchema = z
   .object(KINDS.itineraryItem.fields)
-  .omit({ order: true, source: true, deleted: true })
+  .omit({ order: true, source: true, arrivalDayOffset: true, deleted: true })
   .extend({
     importKey: idSchema,
     dayDate: dateSchema,

@@ -13,6 +13,7 @@ import {
   labelSchema,
   latitudeSchema,
   longitudeSchema,
+  MAX_DATE_SPAN_DAYS,
   orderSchema,
   positiveDecimalSchema,
   textSchema,
@@ -150,6 +151,13 @@ export const itineraryItem = defineKind({
     fromName: optionalName,
     toName: optionalName,
     arrivalDate: optionalDate,
+    /** Days from departure to arrival. Read only while `dayDate` and `arrivalDate` are null. */
+    arrivalDayOffset: z
+      .int()
+      .min(-MAX_DATE_SPAN_DAYS)
+      .max(MAX_DATE_SPAN_DAYS)
+      .nullable()
+      .default(null),
     arrivalTime: optionalTime,
     /** The zones of `time` and `arrivalTime`, where they are known not to be the destination's. */
     tz: optionalZone,
@@ -160,7 +168,7 @@ export const itineraryItem = defineKind({
   },
   serverFields: {},
   together: [
-    ['dayDate', 'order', 'arrivalDate'],
+    ['dayDate', 'order', 'arrivalDate', 'arrivalDayOffset'],
     ['placeName', 'lat', 'lng'],
     ['estimatedCost', 'estimatedCurrency'],
   ],

@@ -25,6 +25,9 @@ export const dateSchema = z.iso
   .date({ error: 'Pick a date.', abort: true })
   .regex(SUPPORTED_YEAR, 'Pick a date between 1900 and 2199.');
 
+/** An upper bound of the days between two values of `dateSchema`. */
+export const MAX_DATE_SPAN_DAYS = 300 * 366;
+
 export const timeSchema = z
   .string('Pick a time.')
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Pick a time.');

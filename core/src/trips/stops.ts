@@ -6,6 +6,8 @@ import { countOf } from '../text';
 
 type Timed = Pick<ItineraryItem, 'id' | 'order' | 'time'>;
 type Placed = Pick<ItineraryItem, 'lat' | 'lng'> & { ride?: string | null };
+export type StopDates = Pick<ItineraryItem, 'dayDate' | 'arrivalDate'> &
+  Partial<Pick<ItineraryItem, 'arrivalDayOffset'>>;
 
 /** Nearer than this, two stops are at the same place. */
 const SAME_PLACE_KM = 0.02;
@@ -53,11 +55,15 @@ export function isBooking(record: { confirmationCode: string; ride?: string | nu
   return !!record.ride || record.confirmationCode !== '';
 }
 
+/** Days from departure to arrival, or null if they are unknown. */
+export function getArrivalDayOffset(dates: StopDates): number | null {
+  const { dayDate, arrivalDate, arrivalDayOffset = null } = dates;
+  if (dayDate && arrivalDate) return daysBetween(dayDate, arrivalDate);
+  return dayDate || arrivalDate ? null : arrivalDayOffset;
+}
+
 /** "+1 day" after a night on the way, "−1 day" across the date line, and otherwise null. */
-export function arrivalDayMark({
-  dayDate,
-  arrivalDate,
-}: Pick<ItineraryItem, 'dayDate' | 'arrivalDate'>): string | null {
-  const days = dayDate && arrivalDate ? daysBetween(dayDate, arrivalDate) : 0;
+export function arrivalDayMark(dates: StopDates): string | null {
+  const days = getArrivalDayOffset(dates) ?? 0;
   return days === 0 ? null : `${days > 0 ? '+' : '−'}${countOf(Math.abs(days), 'day')}`;
 }

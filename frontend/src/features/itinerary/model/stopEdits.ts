@@ -1,10 +1,9 @@
-import { addDays, daysBetween, type CalendarDate } from '@dayfarer/core/dates';
+import { addDays, type CalendarDate } from '@dayfarer/core/dates';
 import { byOrder, placeAt, type Ordered } from '@dayfarer/core/order';
 import type { ItineraryItem, NewFields, WritableFields } from '@dayfarer/core/records';
-import { placeByTime } from '@dayfarer/core/trips';
+import { getArrivalDayOffset, placeByTime, type StopDates } from '@dayfarer/core/trips';
 import type { RecordEditor } from '@/shared/sync';
 
-type Dated = Pick<ItineraryItem, 'dayDate' | 'arrivalDate'>;
 export type StopChanges = Partial<WritableFields<'itineraryItem'>>;
 
 export interface StopTarget {
@@ -14,9 +13,12 @@ export interface StopTarget {
 }
 
 /** A ride takes as long on any day, so its arrival follows its departure. */
-export function arrivalAfterMove(ride: Dated, dayDate: CalendarDate | null): CalendarDate | null {
-  if (!ride.arrivalDate || !ride.dayDate || !dayDate) return null;
-  return addDays(ride.arrivalDate, daysBetween(ride.dayDate, dayDate));
+export function computeDatesAfterMove(stop: StopDates, dayDate: CalendarDate | null): StopDates {
+  const arrivalDayOffset = getArrivalDayOffset(stop);
+  if (arrivalDayOffset === null)
+    return { dayDate, arrivalDate: stop.arrivalDate, arrivalDayOffset };
+  if (dayDate === null) return { dayDate, arrivalDate: null, arrivalDayOffset };
+  return { dayDate, arrivalDate: addDays(dayDate, arrivalDayOffset), arrivalDayOffset: null };
 }
 
 export function addStop(
@@ -40,8 +42,10 @@ export function editStop(editor: RecordEditor, opened: ItineraryItem, changes: S
   const moves = dayDate !== item.dayDate || (time !== null && time !== item.time);
   const writes = moves ? placeByTime(neighboursOn(editor, item, dayDate), item.id, time) : [];
   // Only a ride's form shows the date on which it ends. An imported event's follows its start.
-  const end = ride ? {} : { arrivalDate: arrivalAfterMove(item, dayDate) };
-  writeStop(editor, item, { ...end, ...changes }, writes);
+  const dates = ride
+    ? {}
+    : computeDatesAfterMove({ ...item, ...changes, dayDate: item.dayDate }, dayDate);
+  writeStop(editor, item, { ...changes, ...dates }, writes);
 }
 
 /** Returns an undo function. */
@@ -52,14 +56,14 @@ export function moveStop(
 ): () => void {
   const { dayDate, beforeId } = target;
   const follower = neighboursOn(editor, item, item.dayDate).find((next) => byOrder(item, next) < 0);
-  place(editor, item, { dayDate, arrivalDate: arrivalAfterMove(item, dayDate) }, beforeId);
+  place(editor, item, computeDatesAfterMove(item, dayDate), beforeId);
   return () => place(editor, item, item, follower?.id ?? null);
 }
 
 function place(
   editor: RecordEditor,
   item: ItineraryItem,
-  { dayDate, arrivalDate }: Dated,
+  { dayDate, arrivalDate, arrivalDayOffset }: StopDates,
   beforeId: StopTarget['beforeId']
 ): void {
   const others = neighboursOn(editor, item, dayDate);
@@ -68,7 +72,7 @@ function place(
     beforeId === undefined
       ? placeByTime(others, item.id, item.time)
       : placeAt(others, item.id, index === -1 ? others.length : index);
-  writeStop(editor, item, { dayDate, arrivalDate }, writes);
+  writeStop(editor, item, { dayDate, arrivalDate, arrivalDayOffset }, writes);
 }
 
 function writeStop(

@@ -13,7 +13,13 @@ export const RIDE_NAMES: Record<RideKind, string> = {
 
 /** Clocks differ by up to 26 hours, so a short flight can land two dates before it left. */
 const MOST_DAYS_GAINED = 2;
-const NO_RIDE = { fromName: null, toName: null, arrivalDate: null, arrivalTime: null };
+const NO_RIDE = {
+  fromName: null,
+  toName: null,
+  arrivalDate: null,
+  arrivalDayOffset: null,
+  arrivalTime: null,
+};
 const NO_PLACE = { placeName: null, lat: null, lng: null, durationMin: null };
 
 const { fields } = KINDS.itineraryItem;
@@ -31,6 +37,7 @@ const typedSchema = z
     fromName: true,
     toName: true,
     arrivalDate: true,
+    arrivalDayOffset: true,
     arrivalTime: true,
     confirmationCode: true,
     note: true,

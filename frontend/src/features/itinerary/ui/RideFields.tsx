@@ -7,15 +7,22 @@ import { FormCodeField } from '@/shared/ui/form/FormCodeField';
 import { FormTextField } from '@/shared/ui/form/FormTextField';
 import { FormTimeField } from '@/shared/ui/form/FormTimeField';
 import { Text } from '@/shared/ui/Text';
-import { arrivalAfterMove } from '../model/stopEdits';
+import { computeDatesAfterMove } from '../model/stopEdits';
 import type { StopValues } from '../model/stopForm';
 import { TitleField } from './TitleField';
 
 export function RideFields({ form: { control } }: { form: UseFormReturn<StopValues> }): ReactNode {
   const departure = useController({ control, name: 'dayDate' });
   const arrival = useController({ control, name: 'arrivalDate' });
-  const [time, arrivalTime] = useWatch({ control, name: ['time', 'arrivalTime'] });
-  const dates = { dayDate: departure.field.value, arrivalDate: arrival.field.value };
+  const [time, arrivalTime, arrivalDayOffset] = useWatch({
+    control,
+    name: ['time', 'arrivalTime', 'arrivalDayOffset'],
+  });
+  const dates = {
+    dayDate: departure.field.value,
+    arrivalDate: arrival.field.value,
+    arrivalDayOffset,
+  };
   const dayMark = arrivalDayMark(dates);
   const mayBeOvernight = !dayMark && !!time && !!arrivalTime && arrivalTime < time;
 
@@ -31,7 +38,7 @@ export function RideFields({ form: { control } }: { form: UseFormReturn<StopValu
           value={dates.dayDate}
           onChange={(date) => {
             departure.field.onChange(date);
-            arrival.field.onChange(arrivalAfterMove(dates, date) ?? dates.arrivalDate);
+            arrival.field.onChange(computeDatesAfterMove(dates, date).arrivalDate);
           }}
         />
         <FormTimeField control={control} name="time" label="Departure time" clearable />

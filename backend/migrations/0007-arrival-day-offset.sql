@@ -1,0 +1,1 @@
+alter table itinerary_items add column arrival_day_offset integer;
