@@ -17,7 +17,8 @@ const PLACEHOLDERS: Record<Kind, FieldValues> = {
   routine: { title: PLACEHOLDER_NAME, weekdays: [1] },
   task: { title: PLACEHOLDER_NAME },
   subtask: { title: PLACEHOLDER_NAME },
-  traveller: { name: PLACEHOLDER_NAME },
+  // `name` is retained: an offline device can push an expense that references it at any later time.
+  traveller: {},
   destination: { name: PLACEHOLDER_NAME },
   lodging: { name: PLACEHOLDER_NAME, checkIn: PLACEHOLDER_DATE, checkOut: PLACEHOLDER_DATE },
   itineraryItem: { title: PLACEHOLDER_NAME },
