@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { idSchema, instantSchema, KIND_NAMES } from '../records';
+import { idSchema, instantSchema, KIND_NAMES, type FieldValues } from '../records';
 import { problemSchema } from './errors';
 
 /** The server applies nothing from a push with a stamp further ahead of its own clock. */
@@ -17,7 +17,14 @@ const syncRecordSchema = z.object({
 /** In a pull, `fields` holds every field of the record. */
 export type SyncRecord = z.output<typeof syncRecordSchema>;
 
-export const changeSchema = syncRecordSchema.extend({ updatedAt: instantSchema });
+export const changeSchema = syncRecordSchema.extend({
+  // `parseFields` validates and copies the values, so `z.record` would only copy them once more.
+  fields: z.custom<FieldValues>(
+    (value) => typeof value === 'object' && value !== null && !Array.isArray(value),
+    'Expected an object.'
+  ),
+  updatedAt: instantSchema,
+});
 export type Change = z.output<typeof changeSchema>;
 
 /** Each change is checked by itself, against `changeSchema`, so that a bad one loses no other. */

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { CreationContext, FieldErrors, FieldSchemas } from './defineKind';
 import { definitionOf, KIND_NAMES, type FieldValues, type Kind } from './kinds';
 
@@ -11,18 +11,13 @@ const DEFAULTS = new Map(
   })
 );
 
+const changeFieldsSchemas: Partial<Record<Kind, z.ZodType<FieldValues>>> = {};
+
 /** Checks and normalises the fields of one change, each by itself. */
 export function parseFields(kind: Kind, given: FieldValues): Checked<FieldValues> {
-  const value: FieldValues = {};
-  const errors: FieldErrors = {};
-  for (const name of Object.keys(given)) {
-    const result = writableSchema(kind, name)?.safeParse(given[name]);
-    if (!result)
-      return { ok: false, errors: { [name.slice(0, 64)]: 'This field cannot be written.' } };
-    if (result.success) value[name] = result.data;
-    else errors[name] = firstMessage(result.error);
-  }
-  return Object.keys(errors).length > 0 ? { ok: false, errors } : { ok: true, value };
+  const schema = (changeFieldsSchemas[kind] ??= createChangeFieldsSchema(kind));
+  const { data, error } = schema.safeParse(given);
+  return error ? { ok: false, errors: toFieldErrors(error) } : { ok: true, value: data };
 }
 
 /** Every field of a kind, with its default or undefined. */
@@ -56,15 +51,28 @@ export function missingFields(kind: Kind, record: FieldValues): string[] {
   return Object.keys(definitionOf(kind).fields).filter((name) => record[name] === undefined);
 }
 
-function writableSchema(kind: Kind, name: string): z.ZodType | undefined {
-  // An account is deleted by its own route, which also removes what it owns.
-  if (kind === 'user' && name === 'deleted') return undefined;
-  const { fields } = definitionOf(kind);
-  return Object.hasOwn(fields, name) ? fields[name] : undefined;
+/** Accepts any subset of the writable fields, and adds no defaults. */
+function createChangeFieldsSchema(kind: Kind): z.ZodType<FieldValues> {
+  const optionalFields = Object.entries(definitionOf(kind).fields)
+    // An account is deleted by its own route, which also removes what it owns.
+    .filter(([name]) => kind !== 'user' || name !== 'deleted')
+    .map(([name, schema]) => [
+      name,
+      z.exactOptional(schema instanceof z.ZodDefault ? schema.unwrap() : schema),
+    ]);
+  return z.strictObject(Object.fromEntries(optionalFields));
 }
 
-function firstMessage(error: z.ZodError): string {
-  return error.issues[0]?.message ?? 'This value is not allowed.';
+/** Returns each field's first message, or only the first field that is not writable. */
+function toFieldErrors({ issues }: z.ZodError): FieldErrors {
+  const errors: FieldErrors = {};
+  for (const issue of issues) {
+    if (issue.code === 'unrecognized_keys') {
+      return { [String(issue.keys[0]).slice(0, 64)]: 'This field cannot be written.' };
+    }
+    errors[String(issue.path[0])] ??= issue.message;
+  }
+  return errors;
 }
 
 function defaultsOf(schemas: FieldSchemas): FieldValues {
