@@ -73,9 +73,34 @@ create table tasks (
   "order" bigint not null,
   for_trip_id uuid,
   days_before_trip smallint,
-  owner_id uuid not null,
-  foreign key (scope_id) references users (id) on delete cascade
+  owner_id uuid not null
 );
+
+-- These two triggers act as `foreign key (scope_id) references users (id) on delete cascade`, checked
+-- once for each statement. A foreign key runs a query for each row, a quarter of a bulk insert's time.
+create function check_task_owners() returns trigger language plpgsql as $$
+declare
+  user_id uuid;
+begin
+  for user_id in select distinct scope_id from inserted_tasks loop
+    perform from users where id = user_id for key share;
+    if not found then
+      raise foreign_key_violation using message = 'tasks.scope_id must be the id of a user';
+    end if;
+  end loop;
+  return null;
+end $$;
+create trigger check_task_owners after insert on tasks
+  referencing new table as inserted_tasks
+  for each statement execute function check_task_owners();
+
+create function delete_user_tasks() returns trigger language plpgsql as $$
+begin
+  delete from tasks where scope_id = old.id;
+  return null;
+end $$;
+create trigger delete_user_tasks after delete on users
+  for each row execute function delete_user_tasks();
 
 create table subtasks (
   like synced_record including all,

@@ -4,7 +4,7 @@ import { describeOnEachStore } from '../support/eachStore';
 const createTasks = (count: number) =>
   Array.from({ length: count }, (_, index) => newTask({ title: `Task ${index}` }));
 
-describeOnEachStore('a push of several hundred tasks', (server) => {
+describeOnEachStore('a push of many tasks', (server) => {
   let user;
   beforeEach(async () => {
     user = await server.signIn();
@@ -28,6 +28,20 @@ describeOnEachStore('a push of several hundred tasks', (server) => {
     await user.save(task, ...renames);
 
     expect(await user.read(task)).toMatchObject({ title: 'Edit 299' });
+  });
+
+  test('stores text that looks like array syntax unchanged', async () => {
+    const texts = ['NULL', 'null', '', ' ', '{a,b}', '"', '\\', '\\n', 'a\nb\t\u0001', "'); --"];
+
+    await user.save(...texts.map((notes) => newTask({ notes })));
+
+    expect((await user.all('task')).map(({ notes }) => notes)).toEqual(texts);
+  });
+
+  test('keeps a value that only the first task has off the others', async () => {
+    await user.save(newTask({ dueTime: '08:30' }), ...createTasks(2));
+
+    expect((await user.all('task')).map(({ dueTime }) => dueTime)).toEqual(['08:30', null, null]);
   });
 
   test('refuses invalid changes by their index, and stores the others', async () => {

@@ -1,8 +1,10 @@
-import type { FieldValues, Kind } from '@dayfarer/core/records';
+import type { FieldValues } from '@dayfarer/core/records';
 import type { Database } from '../../common/postgres/database';
+import { encodeColumn } from './columnParameters';
 import { createPageReader } from './postgresPageReader';
-import { RECORD_SQL } from './recordSql';
+import { HISTORY, ID, JSON_BYTES, RECORD_SQL, SCOPE_ID, VERSION } from './recordSql';
 import type { RecordStore, StoredRecord } from './store';
+import type { Column, SqlType, Table } from './tables';
 
 type Row<Columns extends keyof StoredRecord> = Pick<StoredRecord, 'scopeId' | 'id' | Columns> &
   FieldValues;
@@ -11,8 +13,14 @@ export function createPostgresRecordStore(db: Database): RecordStore {
   return {
     async find(kind, keys) {
       const rows = await db.rows<Row<'history'>>(RECORD_SQL[kind].find, [
-        keys.map((key) => key.scopeId),
-        keys.map((key) => key.id),
+        encodeColumn(
+          SCOPE_ID,
+          keys.map((key) => key.scopeId)
+        ),
+        encodeColumn(
+          ID,
+          keys.map((key) => key.id)
+        ),
       ]);
       return rows.map(({ scopeId, id, history, ...fields }) => ({
         kind,
@@ -31,31 +39,35 @@ export function createPostgresRecordStore(db: Database): RecordStore {
     },
 
     async save(kind, records, { allNew }) {
-      const { insert, upsert } = RECORD_SQL[kind];
+      const { table, insert, upsert } = RECORD_SQL[kind];
       await db.rows(allNew ? insert : upsert, [
-        JSON.stringify(records.map((record) => createRow(kind, record))),
+        ...encodeRecords(table, records),
         [...new Set(records.map((record) => record.scopeId))],
       ]);
     },
   };
 }
 
-function createRow(kind: Kind, record: StoredRecord): FieldValues {
-  const { scopeId, id, version, history, fields } = record;
-  const row: FieldValues = { scope_id: scopeId, id, version, history };
-  let minJsonBytes = 0;
-  for (const [field, column] of RECORD_SQL[kind].columns) {
-    const value = fields[field];
-    if (value === null) continue;
-    row[column] = value;
-    minJsonBytes += getMinJsonBytes(value);
-  }
-  row.json_bytes = minJsonBytes;
-  return row;
+function encodeRecords(table: Table, records: readonly StoredRecord[]): unknown[] {
+  const encode = (column: Column, getValue: (record: StoredRecord) => unknown): unknown =>
+    encodeColumn(column, records.map(getValue));
+  return [
+    encode(SCOPE_ID, (record) => record.scopeId),
+    encode(ID, (record) => record.id),
+    encode(VERSION, (record) => record.version),
+    encode(JSON_BYTES, (record) => measureFields(table, record.fields)),
+    encode(HISTORY, (record) => record.history),
+    ...table.fieldColumns.map((column) => encode(column, (record) => record.fields[column.field])),
+  ];
 }
 
-/** A cheap lower bound, which is enough to stop a page's query after a few large records. */
-function getMinJsonBytes(value: unknown): number {
+function measureFields({ fieldColumns }: Table, fields: FieldValues): number {
+  let bytes = 0;
+  for (const { field, type } of fieldColumns) bytes += measureValue(type, fields[field]);
+  return bytes;
+}
+
+function measureValue(type: SqlType, value: unknown): number {
   if (typeof value === 'string') return value.length;
-  return typeof value === 'object' ? JSON.stringify(value).length : 1;
+  return type === 'json' ? JSON.stringify(value).length : 1;
 }

@@ -1,82 +1,73 @@
-import {
-  decimalSchema,
-  definitionOf,
-  instantSchema,
-  isTripPart,
-  KIND_NAMES,
-  positiveDecimalSchema,
-  timeSchema,
-  type Kind,
-} from '@dayfarer/core/records';
-import { z } from 'zod';
+import { isTripPart, KIND_NAMES, type Kind } from '@dayfarer/core/records';
+import { buildRowsSql } from './columnParameters';
+import { describeTable, type Column, type SqlType, type Table } from './tables';
 
-/** The statements for one kind's table. They are made from the kind's definition alone. */
+/** The statements for one kind's table. */
 interface RecordSql {
-  /** Each field's name, with its column's. */
-  columns: (readonly [field: string, column: string])[];
-  /** Takes scope ids and record ids. */
+  table: Table;
+  /** Parameters: the encoded `SCOPE_ID` and `ID` columns. */
   find: string;
   /** Parameter: a JSON array of `{index, scope_ids, after_versions, max_count, max_bytes}`. */
   since: string;
   /** Parameters: cutoff, limit. */
   findErasable: string;
-  /** Parameters of both: the rows as JSON, and their scope ids. */
+  /** Parameters of both: the encoded `COMMON_COLUMNS` and field columns, then the scope ids. */
   insert: string;
   upsert: string;
 }
 
+export const SCOPE_ID: Column = { name: 'scope_id', type: 'uuid' };
+export const ID: Column = { name: 'id', type: 'uuid' };
+export const VERSION: Column = { name: 'version', type: 'bigint' };
+export const JSON_BYTES: Column = { name: 'json_bytes', type: 'bigint' };
+export const HISTORY: Column = { name: 'history', type: 'json' };
+const COMMON_COLUMNS = [SCOPE_ID, ID, VERSION, JSON_BYTES, HISTORY];
+
 /** SQL conversions for the types whose JSON form in PostgreSQL is not the API's. */
-const WIRE_CONVERSIONS = new Map<z.core.$ZodType, (column: string) => string>([
-  [instantSchema, (column) => `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`],
-  [timeSchema, (column) => `to_char(${column}, 'HH24:MI')`],
-  [decimalSchema, (column) => `${column}::text`],
-  [positiveDecimalSchema, (column) => `${column}::text`],
-]);
+const WIRE_CONVERSIONS: Partial<Record<SqlType, (column: string) => string>> = {
+  timestamptz: (column) => `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
+  time: (column) => `to_char(${column}, 'HH24:MI')`,
+  numeric: (column) => `${column}::text`,
+};
 
 export const RECORD_SQL = Object.fromEntries(
-  KIND_NAMES.map((kind) => [kind, sqlFor(kind)])
+  KIND_NAMES.map((kind) => [kind, buildRecordSql(describeTable(kind))])
 ) as Record<Kind, RecordSql>;
 
-function sqlFor(kind: Kind): RecordSql {
-  const { fields, serverFields } = definitionOf(kind);
-  const table = `${snakeCase(kind).replace(/y$/, 'ie')}s`;
-  const columns = Object.keys({ ...fields, ...serverFields }).map(
-    (field) => [field, snakeCase(field)] as const
-  );
-  const selected = columns.map(([field, column]) => `"${column}" as "${field}"`).join(', ');
-  const updated = ['version', 'json_bytes', 'history', ...columns.map(([, column]) => column)]
-    .map((column) => `"${column}" = excluded."${column}"`)
+function buildRecordSql(table: Table): RecordSql {
+  const selected = table.fieldColumns.map(({ field, name }) => `"${name}" as "${field}"`);
+  const updated = [VERSION, JSON_BYTES, HISTORY, ...table.fieldColumns]
+    .map(({ name }) => `"${name}" = excluded."${name}"`)
     .join(', ');
 
   // A lateral subquery with a limit is always one index look-up, whatever the statistics say.
   const find = `
-    select record.scope_id as "scopeId", record.id, history, ${selected}
-    from unnest($1::uuid[], $2::uuid[]) as key (scope_id, id),
+    select record.scope_id as "scopeId", record.id, history, ${selected.join(', ')}
+    from (${buildRowsSql([SCOPE_ID, ID])}) as key,
       lateral (
-        select * from ${table} where scope_id = key.scope_id and id = key.id limit 1
+        select * from ${table.name} where scope_id = key.scope_id and id = key.id limit 1
       ) as record`;
 
   const findErasable = `
-    select scope_id as "scopeId", id from ${table}
+    select scope_id as "scopeId", id from ${table.name}
     where deleted and history ->> 'erased' is null and updated_at < $1
     order by updated_at limit $2`;
 
   return {
-    columns,
+    table,
     find,
     findErasable,
-    since: buildSinceSql(kind, table),
-    insert: buildWriteSql(kind, table, ''),
-    upsert: buildWriteSql(kind, table, `on conflict (scope_id, id) do update set ${updated}`),
+    since: buildSinceSql(table),
+    insert: buildWriteSql(table, ''),
+    upsert: buildWriteSql(table, `on conflict (scope_id, id) do update set ${updated}`),
   };
 }
 
 /** PostgreSQL serializes the records: parsing columns and stringifying them costs Node far more. */
-function buildSinceSql(kind: Kind, table: string): string {
-  const { fields, serverFields } = definitionOf(kind);
-  const wireFields = Object.entries({ ...fields, ...serverFields }).map(([field, schema]) => {
-    const column = `page."${snakeCase(field)}"`;
-    return `${WIRE_CONVERSIONS.get(unwrapSchema(schema))?.(column) ?? column} as "${field}"`;
+function buildSinceSql({ kind, name, fieldColumns }: Table): string {
+  const wireFields = fieldColumns.map(({ field, name: columnName, type }) => {
+    const column = `page."${columnName}"`;
+    return `${WIRE_CONVERSIONS[type]?.(column) ?? column} as "${field}"`;
   });
   const wireIds = isTripPart(kind) ? 'page.id, page.scope_id as "tripId"' : 'page.id';
 
@@ -94,7 +85,7 @@ function buildSinceSql(kind: Kind, table: string): string {
             sum(json_bytes) over (order by range.index, version rows unbounded preceding) as total_bytes
           from unnest(scope_ids, after_versions) with ordinality as range (scope_id, after, index),
             lateral (
-              select * from ${table}
+              select * from ${name}
               where scope_id = range.scope_id and version > range.after and version > 0
               order by version limit max_count + 1
             ) as record
@@ -108,10 +99,17 @@ function buildSinceSql(kind: Kind, table: string): string {
     order by page.request_index, page.range_index, page.version`;
 }
 
-function buildWriteSql(kind: Kind, table: string, conflictClause: string): string {
+function buildWriteSql(table: Table, conflictClause: string): string {
+  const columns = [...COMMON_COLUMNS, ...table.fieldColumns];
+  const values = columns.map((column) =>
+    column.type === 'json' && column !== HISTORY
+      ? convertFromJson(table, column)
+      : `"${column.name}"`
+  );
   return `
     with written as (
-      insert into ${table} select * from json_populate_recordset(null::${table}, $1)
+      insert into ${table.name} (${columns.map(({ name }) => `"${name}"`).join(', ')})
+      select ${values.join(', ')} from (${buildRowsSql(columns)}) as record
       ${conflictClause}
       returning scope_id, version
     )
@@ -119,17 +117,14 @@ function buildWriteSql(kind: Kind, table: string, conflictClause: string): strin
     set (version, kind_versions) = (
       select
         greatest(scopes.version, max(written.version)),
-        scopes.kind_versions || jsonb_build_object('${kind}', max(written.version))
+        scopes.kind_versions || jsonb_build_object('${table.kind}', max(written.version))
       from written where written.scope_id = scopes.id
     )
-    where id = any($2::uuid[])`;
+    where id = any($${columns.length + 1}::uuid[])`;
 }
 
-function unwrapSchema(schema: z.core.$ZodType): z.core.$ZodType {
-  const isWrapper = schema instanceof z.ZodDefault || schema instanceof z.ZodNullable;
-  return isWrapper ? unwrapSchema(schema.unwrap()) : schema;
-}
-
-function snakeCase(name: string): string {
-  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+/** Converts a JSON value to the column's declared type, and JSON's null to SQL's. */
+function convertFromJson(table: Table, { name }: Column): string {
+  const object = `json_build_object('${name}', "${name}")`;
+  return `(json_populate_record(null::${table.name}, ${object}))."${name}"`;
 }

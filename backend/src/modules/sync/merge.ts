@@ -1,15 +1,15 @@
-import { newRecord, type CreationContext } from '@dayfarer/core/records';
+import { newRecord } from '@dayfarer/core/records';
 import { restamp, stampOf, type MergeableRecord } from '../records';
 import type { Edit } from './edits';
 
 /** Fields that the edit leaves out get their defaults, and no stamp. */
-export function createRecord(edit: Edit, context: CreationContext): MergeableRecord {
-  const { kind, scopeId, id, fields, stamp, at } = edit;
+export function createRecord(edit: Edit, homeCurrency?: string): MergeableRecord {
+  const { kind, scopeId, id, userId, fields, stamp, at } = edit;
   return {
     kind,
     scopeId,
     id,
-    fields: newRecord(kind, fields, { ...context, stamp }),
+    fields: newRecord(kind, fields, { userId, homeCurrency, stamp }),
     history: { stamps: restamp([], Object.keys(fields), at) },
     isNew: true,
   };

@@ -5,7 +5,7 @@ import { Draft } from './draft';
 import { hasPlannerKind, readChanges } from './edits';
 import { editRecords, listRequiredKeys } from './recordEdits';
 
-const CHANGES_PER_SLICE = 64;
+const CHANGES_PER_SLICE = 125;
 
 export function canPipeline(changes: readonly unknown[]): boolean {
   return changes.length > CHANGES_PER_SLICE && changes.every(hasPlannerKind);

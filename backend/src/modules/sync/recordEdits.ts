@@ -46,9 +46,7 @@ export function editRecord(draft: Draft, given: Edit, trip?: Fields<'trip'>): Pr
   const { prepare, merge = mergeFields, forbid, checkUpdate } = SERVER_RULES[given.kind] ?? {};
   const stored = draft.get(given);
   const edit = prepare?.(given, stored, trip) ?? given;
-  const merged = stored
-    ? merge(stored, edit)
-    : createRecord(edit, { userId, homeCurrency: trip?.homeCurrency });
+  const merged = stored ? merge(stored, edit) : createRecord(edit, trip?.homeCurrency);
   if (merged === stored) return null;
 
   const denial = (trip && checkRights(edit.kind, trip, userId)) ?? forbid?.(merged.fields);
@@ -85,7 +83,9 @@ function referencesIn(
   { kind, scopeId }: RecordKey,
   fields: FieldValues
 ): (RecordKey & { field: string })[] {
-  return Object.entries(definitionOf(kind).references ?? {}).flatMap(([field, target]) => {
+  const { references } = definitionOf(kind);
+  if (!references) return [];
+  return Object.entries(references).flatMap(([field, target]) => {
     const id = fields[field];
     return typeof id === 'string' ? [{ kind: target as Kind, scopeId, id, field }] : [];
   });

@@ -38,7 +38,7 @@ async function createTrip(draft: Draft, edit: Edit): Promise<Problem | null> {
   const { userId } = edit;
   const owner = await readAccount(draft.tx, userId);
   const fields = { ...edit.fields, ownerIsPremium: owner.isPremium };
-  const trip = createRecord({ ...edit, fields }, { userId });
+  const trip = createRecord({ ...edit, fields });
   const errors = checkRecord('trip', trip.fields);
   if (errors) return deletesTrip(edit) ? TRIP_NOT_FOUND : createValidationProblem(errors);
 
@@ -53,7 +53,7 @@ async function createTrip(draft: Draft, edit: Edit): Promise<Problem | null> {
     fields: toTravellerFields(owner),
   };
   draft.put(trip);
-  draft.put(createRecord(traveller, { userId }));
+  draft.put(createRecord(traveller));
   if (deletesTrip(edit)) draft.deletedTripIds.add(edit.id);
   return null;
 }
