@@ -1,48 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { newEmail } from '../support/apiClient';
 import { createIn, edit, newTask, newTrip } from '../support/changes';
-import { DATABASE_URL, runSql } from '../support/database';
 import { waitUntil } from '../support/waitUntil';
 import { createEveryKind } from '../support/everyKind';
 import { attachFile, pdfBytes } from '../support/files';
-import { createBackup, restoreDatabase, restoreFiles } from './support/backup';
-import { describeRelease } from './support/describeRelease';
+import { describeRestore } from './support/describeRestore';
 import { HeadlessApp } from './support/HeadlessApp';
 import { waitForContent } from './support/waitForContent';
 
-const SETUP_TIMEOUT_MS = 120_000;
-
-const listReasons = (app) =>
-  app.listNotSynced().flatMap(({ changes }) => changes.map(({ reason }) => reason));
-
-async function restoreBackup({ databaseUrl, env, release }, directory: string) {
-  const name = new URL(databaseUrl).pathname.slice(1);
-  await runSql(DATABASE_URL, `drop database ${name} with (force)`);
-  await runSql(DATABASE_URL, `create database ${name} encoding 'UTF8' template template0`);
-  await restoreDatabase(directory, databaseUrl);
-  await rm(env.FILES_DIR, { recursive: true });
-  await restoreFiles(directory, env.FILES_DIR);
-  await release.runAdmin(env, 'renew-epoch');
-}
-
-describeRelease('after a restore from a backup', (server) => {
-  // A restore takes seconds, so all scenarios share one. Each registers its steps in these lists.
-  const [beforeBackup, afterBackup, duringOutage] = [[], [], []];
-  beforeAll(async () => {
-    for (const step of beforeBackup) await step();
-    const backup = await mkdtemp(path.join(tmpdir(), 'dayfarer-backup-'));
-    await createBackup(backup, server.databaseUrl, server.env.FILES_DIR);
-    for (const step of afterBackup) await step();
-    await server.process().stop();
-    for (const step of duringOutage) await step();
-    await restoreBackup(server, backup);
-    await rm(backup, { recursive: true });
-    await server.restart();
-  }, SETUP_TIMEOUT_MS);
-  afterAll(() => HeadlessApp.stopAll());
+describeRestore('after a restore from a backup', (server, steps) => {
+  const { beforeBackup, afterBackup, duringOutage } = steps;
 
   async function signInAgain(app, email) {
     app.workspace?.syncNow().catch(() => undefined);
@@ -85,7 +52,7 @@ describeRelease('after a restore from a backup', (server) => {
       await app.syncUntilIdle();
 
       expect(await user.all('trip')).toEqual([]);
-      expect(new Set(listReasons(app))).toEqual(
+      expect(new Set(app.listNotSyncedReasons())).toEqual(
         new Set(['Dayfarer was restored from a backup that did not have this yet.'])
       );
     });
@@ -97,7 +64,7 @@ describeRelease('after a restore from a backup', (server) => {
       });
 
       test('restores every field', async () => {
-        expect(listReasons(app)).toEqual([]);
+        expect(app.listNotSyncedReasons()).toEqual([]);
         for (const change of changes) expect(await user.read(change)).toMatchObject(change.fields);
       });
 
@@ -243,7 +210,9 @@ describeRelease('after a restore from a backup', (server) => {
     test('asks its owner to invite the member again', async () => {
       await ownerApp.syncUntilIdle();
 
-      expect(listReasons(ownerApp)).toContainEqual(expect.stringContaining('Invite them again.'));
+      expect(ownerApp.listNotSyncedReasons()).toContainEqual(
+        expect.stringContaining('Invite them again.')
+      );
     });
 
     describe("on its owner's Retry", () => {

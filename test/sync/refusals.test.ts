@@ -28,6 +28,20 @@ describeInMemory('a change that cannot be synced', (server) => {
     return { user, first, phone, tripId };
   }
 
+  test('is sent again if a restore lost it between its push and the next pull', async () => {
+    const user = await server.signIn();
+    const transport = transportTo(server, user);
+    const phone = await openEngine(server, user, { transport });
+    await phone.sync();
+    jest.spyOn(transport, 'push').mockResolvedValueOnce({ refused: [] });
+    await server.services.stores.scopes.renewEpoch();
+
+    phone.write.create('task', { title: 'Acknowledged' });
+    await syncAll(phone);
+
+    expect(await user.all('task')).toMatchObject([{ title: 'Acknowledged' }]);
+  });
+
   test('is not listed by a tab that repeats what another tab has synced', async () => {
     const [user, openTab] = [await server.signIn(), createBrowserTabs()];
     const firstTab = await openEngine(server, user, { tabs: openTab() });

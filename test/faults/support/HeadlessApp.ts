@@ -52,6 +52,10 @@ export class HeadlessApp {
     return groupRefused(this.workspace.local.getState().refused, this.plans);
   }
 
+  listNotSyncedReasons() {
+    return this.listNotSynced().flatMap(({ changes }) => changes.map(({ reason }) => reason));
+  }
+
   async signIn(user) {
     await this.session.signIn(user.session);
     await this.syncUntilIdle();

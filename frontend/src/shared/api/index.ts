@@ -1,2 +1,3 @@
 export * from './apiClient';
 export * from './ApiError';
+export * from './removeMember';

@@ -1,5 +1,5 @@
 import type { Trip } from '@dayfarer/core/records';
-import { hasCode, messageOf } from '@/shared/api';
+import { messageOf, removeMember } from '@/shared/api';
 import { useWorkspace, type Workspace } from '@/shared/sync';
 import { useConfirm } from '@/shared/ui/useConfirm';
 import { useToast } from '@/shared/ui/useToast';
@@ -63,12 +63,7 @@ async function endMembership(
   trip: Trip,
   userId: string
 ): Promise<void> {
-  await api
-    .send({ method: 'DELETE', url: `/trips/${trip.id}/members/${userId}` })
-    .catch((error: unknown) => {
-      const isAlreadyOut = hasCode(error, 'not_found');
-      if (!isAlreadyOut) throw error;
-    });
+  await removeMember(api, { tripId: trip.id, id: userId });
   // It is done whether or not this sync gets through.
   syncNow().catch(() => undefined);
 }

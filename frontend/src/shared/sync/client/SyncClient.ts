@@ -3,6 +3,7 @@ import { ApiError, hasCode } from '@/shared/api';
 import { splitIntoBatches } from '../splitIntoBatches';
 import type { LocalData } from '../LocalData';
 import type { Entry } from '../storage/Outbox';
+import { isMemberRemoval } from './memberRemovals';
 import { createRefusal, reviewRefusedTrips, refuseLostTripChanges } from './refusals';
 import { queueRollbacks } from './rollbacks';
 import type { Transport } from './transport';
@@ -68,7 +69,11 @@ export class SyncClient {
     const entries = this.listUnsent();
     // If storage is full they are sent all the same: the server is then their only safe place.
     await this.local.saveQueue();
-    for (const batch of splitIntoBatches(entries)) {
+    for (const { id, change } of entries.filter(isMemberRemoval)) {
+      await this.transport.removeMember(change, signal);
+      this.acknowledged.add(id);
+    }
+    for (const batch of splitIntoBatches(entries.filter((entry) => !isMemberRemoval(entry)))) {
       const refusals = await this.send(batch, signal);
       if (signal.aborted) throw new Error('The push was abandoned.');
       await this.recordPushResult(batch, refusals);
@@ -133,6 +138,8 @@ export class SyncClient {
     local.clock.observeServerTime(answer.clock);
     refuseLostTripChanges(local, answer.removedTripIds, acknowledged);
     queueRollbacks(local, local.replica.apply(answer));
+    // An acknowledgement may predate the restore, so those changes are sent again.
+    if (answer.reset) acknowledged.clear();
     // The queue goes first, as it may now hold the only copy of what the answer takes away.
     const isStored = (await local.saveQueue()) && (await local.saveReplica());
     if (answer.more || !isStored) return;

@@ -1,5 +1,5 @@
 import { LIMITS } from '@dayfarer/core/limits';
-import { tripScopeOf } from '@dayfarer/core/records';
+import { tripScopeOf, type FieldValues } from '@dayfarer/core/records';
 import { getRecordKey, type Address } from '../localRecord';
 import type { LocalData } from '../LocalData';
 import { TRIP_LOST_CODE, type Entry } from '../storage/Outbox';
@@ -20,16 +20,21 @@ export function createRefusal(
   change: Address,
   { code, message }: Reason
 ): Entry['refusal'] {
-  const record = local.index.fields(change) ?? {};
+  const record = findFields(local, change);
   const title = [record.title, record.name, record.fileName, record.note].find(Boolean);
   const tripId = tripScopeOf(change);
-  const trip = tripId ? local.index.get({ kind: 'trip', id: tripId }) : undefined;
+  const tripName = tripId && findFields(local, { kind: 'trip', id: tripId }).name;
   return {
     code,
     message,
     title: typeof title === 'string' ? title : null,
-    tripName: trip?.name ?? null,
+    tripName: typeof tripName === 'string' ? tripName : null,
   };
+}
+
+/** A record that the current pull has added is in the replica, but not in the index yet. */
+function findFields({ index, replica }: LocalData, address: Address): FieldValues {
+  return index.fields(address) ?? replica.get(getRecordKey(address))?.entity ?? {};
 }
 
 /** Unsent work in a trip that is gone is kept for the user to save, unless they deleted it here. */
@@ -42,7 +47,8 @@ export function refuseLostTripChanges(
   local.outbox.revise((entry) => {
     const tripId = tripScopeOf(entry.change);
     if (!tripId || !tripIds.includes(tripId)) return entry;
-    if (acknowledged.has(entry.id) || isDeletedHere(local, tripId)) return null;
+    const deletesTrip = entry.change.kind === 'trip' && entry.change.fields.deleted === true;
+    if (acknowledged.has(entry.id) || deletesTrip || isDeletedHere(local, tripId)) return null;
     return { ...entry, refusal: createRefusal(local, entry.change, TRIP_LOST) };
   });
 }

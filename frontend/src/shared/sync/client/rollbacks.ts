@@ -5,11 +5,17 @@ import type { LocalData } from '../LocalData';
 import { TRIP_LOST_CODE, type NewEntry } from '../storage/Outbox';
 import type { Rollback } from '../storage/Replica';
 import { getChangedFields } from '../writer';
+import { createMemberRemoval } from './memberRemovals';
 import { createRefusal, type Reason } from './refusals';
 
 const ROLLED_BACK: Reason = {
   code: 'rolled_back',
   message: 'Dayfarer was restored from a backup that did not have this yet.',
+};
+const DELETION_ROLLED_BACK: Reason = {
+  code: ROLLED_BACK.code,
+  message:
+    'Dayfarer was restored from a backup from before this was deleted. Retry deletes it again.',
 };
 const MEMBER_ROLLED_BACK: Reason = {
   code: ROLLED_BACK.code,
@@ -30,7 +36,10 @@ export function queueRollbacks(local: LocalData, rollbacks: readonly Rollback[])
     .filter((rollback) => canRedo(local, rollback))
     .flatMap((rollback) => createEntries(local, rollback))
     .sort((a, b) => KIND_NAMES.indexOf(a.change.kind) - KIND_NAMES.indexOf(b.change.kind));
-  local.outbox.prepend(entries);
+  const memberRemovals = rollbacks
+    .filter((rollback) => isMemberRestored(rollback) && !isCollaborator(local, rollback))
+    .map(({ before }) => createMemberRemoval(before));
+  local.outbox.prepend([...entries, ...memberRemovals]);
 }
 
 function canRedo(local: LocalData, rollback: Rollback): boolean {
@@ -40,7 +49,8 @@ function canRedo(local: LocalData, rollback: Rollback): boolean {
   if (rollback.now) return kind !== 'traveller' || entity.role === 'companion';
   // A missing member returns as a companion, so that their expenses stay valid until they rejoin.
   if (kind === 'traveller') return entity.id !== local.plans.account.id;
-  return !entity.deleted || ('done' in entity && entity.done) || isParentTask(local, rollback);
+  // A missing tombstone is redone too, or an outdated device would create the record again.
+  return !entity.deleted || !isAccessLost(local, rollback);
 }
 
 function createEntries(local: LocalData, rollback: Rollback): NewEntry[] {
@@ -57,10 +67,9 @@ function createEntries(local: LocalData, rollback: Rollback): NewEntry[] {
  */
 function chooseReason(local: LocalData, rollback: Rollback): Reason | null {
   const { before, now } = rollback;
-  if (now) return now.entity.updatedAt > before.entity.updatedAt ? null : ROLLED_BACK;
-  const id = tripScopeOf(getAddress(before));
-  const isTripMissing = id !== undefined && !local.replica.get(getRecordKey({ kind: 'trip', id }));
-  if (isTripMissing && isCollaborator(local, rollback)) return ACCESS_ROLLED_BACK;
+  if (now && now.entity.updatedAt > before.entity.updatedAt) return null;
+  if (isAccessLost(local, rollback)) return ACCESS_ROLLED_BACK;
+  if (before.entity.deleted) return DELETION_ROLLED_BACK;
   const isMember = before.kind === 'traveller' && before.entity.role === 'member';
   return isMember ? MEMBER_ROLLED_BACK : ROLLED_BACK;
 }
@@ -87,9 +96,20 @@ function createOtherTextChanges({ before, now }: Rollback): Change[] {
 
 function isCollaborator({ index, plans }: LocalData, { before }: Rollback): boolean {
   const id = tripScopeOf(getAddress(before));
-  return id !== undefined && index.get({ kind: 'trip', id })?.ownerId !== plans.account.id;
+  if (id === undefined) return false;
+  const trip = before.kind === 'trip' ? before.entity : index.get({ kind: 'trip', id });
+  return trip?.ownerId !== plans.account.id;
 }
 
-function isParentTask({ plans }: LocalData, { before }: Rollback): boolean {
-  return before.kind === 'task' && plans.subtasksOf(before.entity.id).length > 0;
+function isAccessLost(local: LocalData, rollback: Rollback): boolean {
+  const id = tripScopeOf(getAddress(rollback.before));
+  const isTripMissing = id !== undefined && !local.replica.get(getRecordKey({ kind: 'trip', id }));
+  return isTripMissing && isCollaborator(local, rollback);
+}
+
+/** A later `now.updatedAt` means that the member rejoined while this device was offline. */
+function isMemberRestored({ before, now }: Rollback): boolean {
+  if (before.kind !== 'traveller' || now?.kind !== 'traveller') return false;
+  const hasRoleReverted = before.entity.role === 'former' && now.entity.role === 'member';
+  return hasRoleReverted && before.entity.updatedAt > now.entity.updatedAt;
 }

@@ -7,7 +7,8 @@ import {
   type PullRequest,
   type PushAnswer,
 } from '@dayfarer/core/api';
-import type { Api } from '@/shared/api';
+import type { Ref } from '@dayfarer/core/records';
+import { removeMember, type Api } from '@/shared/api';
 
 // Long enough for a full batch on a poor mobile connection.
 const TIMEOUT_MS = 45_000;
@@ -15,6 +16,7 @@ const TIMEOUT_MS = 45_000;
 export interface Transport {
   push(changes: readonly Change[], signal: AbortSignal): Promise<PushAnswer>;
   pull(request: PullRequest, signal: AbortSignal): Promise<PullAnswer>;
+  removeMember(traveller: Ref<'traveller'>, signal: AbortSignal): Promise<void>;
 }
 
 export function createTransport(api: Api): Transport {
@@ -35,5 +37,6 @@ export function createTransport(api: Api): Transport {
         timeout: TIMEOUT_MS + (request.wait ? MAX_WAIT_MS : 0),
         signal,
       }),
+    removeMember: (traveller, signal) => removeMember(api, traveller, signal),
   };
 }

@@ -13,6 +13,7 @@ import { ChunkSet, type Chunk } from './ChunkSet';
 import { getTripPartition } from './partitions';
 
 const MANIFEST = 'manifest';
+const MAX_REMOVED_TRIP_IDS = 100;
 
 const manifestSchema = z.object({
   cursor: z.string().nullable(),
@@ -21,6 +22,8 @@ const manifestSchema = z.object({
   generation: z.int(),
   /** The fresh pull under way follows a restore of the server. */
   afterRestore: z.boolean(),
+  /** The trips that were last deleted or unshared. Other kinds keep a tombstone in a chunk. */
+  removedTripIds: z.array(z.string()).default([]),
   chunks: z.array(z.string()),
 });
 type Manifest = z.output<typeof manifestSchema>;
@@ -30,6 +33,7 @@ const EMPTY: Manifest = {
   pulled: false,
   generation: 0,
   afterRestore: false,
+  removedTripIds: [],
   chunks: [],
 };
 
@@ -122,7 +126,9 @@ export class Replica {
   apply(answer: PullAnswer): Rollback[] {
     if (answer.reset) this.beginFreshPull(true);
     const { generation, afterRestore, pulled } = this.manifest;
+    const removedTripIds = new Set([...this.manifest.removedTripIds, ...answer.removedTripIds]);
     const rollbacks: Rollback[] = [];
+    const returnedTrips: Rollback[] = [];
 
     for (const tripId of answer.removedTripIds) this.removeTrip(tripId);
     for (const record of answer.records) {
@@ -131,6 +137,10 @@ export class Replica {
       const before = this.chunks.get(key);
       if (before && this.chunks.findChunk(key)?.generation !== generation)
         rollbacks.push({ before, now });
+      if (record.kind === 'trip' && removedTripIds.delete(record.id)) {
+        const tombstone = createLocalRecord(record, { ...record.fields, deleted: true });
+        returnedTrips.push({ before: tombstone, now });
+      }
       this.chunks.put(now, generation);
       this.onChange(key);
     }
@@ -146,8 +156,10 @@ export class Replica {
       cursor: answer.cursor,
       pulled: pulled || !answer.more,
       afterRestore: afterRestore && answer.more,
+      removedTripIds: [...removedTripIds].slice(-MAX_REMOVED_TRIP_IDS),
     };
-    return afterRestore ? rollbacks : [];
+    // An outdated device can create a deleted trip again long after the restore.
+    return afterRestore ? [...rollbacks, ...returnedTrips] : returnedTrips;
   }
 
   /** Returns whether there was anything to store. */
