@@ -18,7 +18,7 @@ create table synced_record (
   id uuid not null,
   version bigint not null,
   updated_at timestamptz not null,
-  -- A lower bound of the record's size in a pull's response.
+  -- The size of the record's values in a pull's response, by which pages are cut.
   json_bytes integer not null,
   deleted boolean not null,
   history json not null,
@@ -78,7 +78,8 @@ create table tasks (
 
 -- These two triggers act as `foreign key (scope_id) references users (id) on delete cascade`, checked
 -- once for each statement. A foreign key runs a query for each row, a quarter of a bulk insert's time.
-create function check_task_owners() returns trigger language plpgsql as $$
+create function check_task_owners() returns trigger
+  language plpgsql set search_path from current as $$
 declare
   user_id uuid;
 begin
@@ -94,7 +95,8 @@ create trigger check_task_owners after insert on tasks
   referencing new table as inserted_tasks
   for each statement execute function check_task_owners();
 
-create function delete_user_tasks() returns trigger language plpgsql as $$
+create function delete_user_tasks() returns trigger
+  language plpgsql set search_path from current as $$
 begin
   delete from tasks where scope_id = old.id;
   return null;

@@ -3,6 +3,7 @@ export * from './auth';
 export * from './calendars';
 export * from './errors';
 export * from './places';
+export * from './pullLayouts';
 export * from './purchases';
 export * from './sharing';
 export * from './sights';

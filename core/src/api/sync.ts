@@ -43,9 +43,13 @@ export type PushAnswer = z.output<typeof pushAnswerSchema>;
 /** The body of a 409 `clock_ahead`: `clock` is the server's time. */
 export const clockAheadSchema = z.object({ error: problemSchema, clock: instantSchema });
 
+const pullLayoutSchema = z.enum(['records', 'columns']);
+export type PullLayout = z.output<typeof pullLayoutSchema>;
+
 export const pullRequestSchema = z.object({
   cursor: z.string().nullable(),
   wait: z.boolean().optional(),
+  layout: pullLayoutSchema.optional(),
 });
 export type PullRequest = z.output<typeof pullRequestSchema>;
 

@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import type { ColumnBatch, PullLayout, SyncRecord } from '@dayfarer/core/api';
 import { KIND_NAMES, type Fields, type Kind } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
 import {
   serializeKey,
   syncRecordOf,
+  TABLES,
   type PageLimit,
   type RecordStore,
   type Scope,
   type ScopeHead,
   type ScopeStore,
-  type SerializedRecord,
+  type SerializedBatch,
   type StoredRecord,
 } from '../../../backend/src/modules/records';
 import type { MemoryDatabase, Table } from './database';
@@ -31,12 +33,12 @@ export function createMemoryRecordStore(db: MemoryDatabase): RecordStore {
     find: async (kind, keys) =>
       keys.flatMap((key) => recordTable(db, kind).get(serializeKey(key)) ?? []),
 
-    async listSince(kind, ranges, pageLimit) {
+    async listSince(kind, ranges, layout, pageLimit) {
       const records = ranges.flatMap(({ scopeId, after }) =>
         recordTable(db, kind)
           .where((record) => record.scopeId === scopeId && record.version > after)
           .sort((a, b) => a.version - b.version)
-          .map(serializeRecord)
+          .map((record) => serializeRecord(record, layout))
       );
       return pageLimit ? records.slice(0, countFitting(records, pageLimit) + 1) : records;
     },
@@ -108,17 +110,36 @@ export function createMemoryScopeStore(db: MemoryDatabase): ScopeStore {
   };
 }
 
-function serializeRecord(record: StoredRecord): SerializedRecord {
+/** Each record is a batch of its own. */
+function serializeRecord(record: StoredRecord, layout: PullLayout): SerializedBatch {
   const { kind, scopeId, version, fields } = record;
-  const json = JSON.stringify(syncRecordOf(record));
-  const jsonBytes = Buffer.byteLength(json) + ','.length;
-  return { kind, scopeId, version, jsonBytes, updatedAt: String(fields.updatedAt), json };
+  const syncRecord = syncRecordOf(record);
+  const json = JSON.stringify(layout === 'columns' ? toColumnBatch(syncRecord) : syncRecord);
+  const maxJsonBytes = Buffer.byteLength(json) + ','.length;
+  const updatedAt = String(fields.updatedAt);
+  return { kind, scopeId, version, updatedAt, recordCount: 1, json, maxJsonBytes };
 }
 
-function countFitting(records: readonly SerializedRecord[], pageLimit: PageLimit): number {
+function toColumnBatch({ kind, id, tripId, fields }: SyncRecord): ColumnBatch {
+  const batch: ColumnBatch = {
+    kind,
+    tripId,
+    ids: [id.replaceAll('-', '')],
+    fields: {},
+    instants: {},
+  };
+  for (const { field, type } of TABLES[kind].fieldColumns) {
+    const value = fields[field];
+    if (type === 'timestamptz') batch.instants[field] = [value ? Date.parse(String(value)) : null];
+    else batch.fields[field] = [value];
+  }
+  return batch;
+}
+
+function countFitting(records: readonly SerializedBatch[], pageLimit: PageLimit): number {
   let bytes = 0;
   const firstTooMany = records.findIndex((record, index) => {
-    bytes += record.jsonBytes;
+    bytes += record.maxJsonBytes;
     return index >= pageLimit.count || bytes > pageLimit.bytes;
   });
   return firstTooMany === -1 ? records.length : firstTooMany;

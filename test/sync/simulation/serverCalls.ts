@@ -1,4 +1,4 @@
-import { ERROR_STATUS } from '@dayfarer/core/api';
+import { decodePullResponse, ERROR_STATUS } from '@dayfarer/core/api';
 import { ApiError } from '@/shared/api';
 import { ApiError as ServerError } from '../../../backend/src/common/errors';
 import { authenticate } from '../../../backend/src/modules/auth';
@@ -26,8 +26,8 @@ export function createServiceTransport(services, user) {
   return {
     push: wrap((changes) => push(services, user.id, changes, groupCommit)),
     pull: wrap(async ({ cursor }) => {
-      const { answer } = await pull(services, user.id, cursor && decodeCursor(cursor));
-      return JSON.parse(stringifyPullAnswer(answer));
+      const { answer } = await pull(services, user.id, cursor && decodeCursor(cursor), 'columns');
+      return decodePullResponse(JSON.parse(stringifyPullAnswer(answer)));
     }),
   };
 }

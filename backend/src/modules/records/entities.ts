@@ -1,3 +1,4 @@
+import type { SyncRecord } from '@dayfarer/core/api';
 import {
   checkRecord,
   definitionOf,
@@ -15,7 +16,7 @@ import { ApiError, createUnauthorizedError } from '../../common/errors';
 import type { Stores, Transaction } from '../../services';
 import { altersValues, saveRecords, syncRecordOf, tripKey } from './saving';
 import { restamp } from './stamps';
-import type { MergeableRecord, PageLimit, RecordKey, SerializedRecord } from './store';
+import type { MergeableRecord, PageLimit, RecordKey, SerializedBatch } from './store';
 
 /** The kinds whose `Ref` tells their scope. */
 type LocatedKind = 'user' | 'trip' | TripPartKind;
@@ -45,8 +46,8 @@ export async function listRecords<K extends Kind>(
   kind: K,
   scopeId: string
 ): Promise<Entity<K>[]> {
-  const records = await stores.records.listSince(kind, [{ scopeId, after: 0 }]);
-  return records.map(parseEntity<K>).filter((entity: FieldValues) => !entity.deleted);
+  const batches = await stores.records.listSince(kind, [{ scopeId, after: 0 }], 'records');
+  return batches.flatMap(parseEntities<K>).filter((entity: FieldValues) => !entity.deleted);
 }
 
 /** All of a scope's records of one kind, deleted ones too, for more than should be held at once. */
@@ -59,12 +60,13 @@ export async function* readRecordPages<K extends Kind>(
   const seen = new Set<string>();
   let after: number | undefined = 0;
   while (after !== undefined) {
-    const page: SerializedRecord[] = await stores.records.listSince(
+    const page: SerializedBatch[] = await stores.records.listSince(
       kind,
       [{ scopeId, after }],
+      'records',
       PAGE
     );
-    const entities = page.map(parseEntity<K>);
+    const entities = page.flatMap(parseEntities<K>);
     yield entities.filter(({ id }) => !seen.has(id));
     for (const { id } of entities) seen.add(id);
     after = page.at(-1)?.version;
@@ -136,7 +138,7 @@ function entityOf<K extends Kind>(record: RecordKey & { fields: FieldValues }): 
   return { ...ref, ...fields } as Entity<K>;
 }
 
-function parseEntity<K extends Kind>({ json }: SerializedRecord): Entity<K> {
-  const { kind, fields, ...ref } = JSON.parse(json);
-  return { ...ref, ...fields };
+function parseEntities<K extends Kind>({ json }: SerializedBatch): Entity<K>[] {
+  const records: SyncRecord[] = JSON.parse(`[${json}]`);
+  return records.map(({ kind, fields, ...ref }) => ({ ...ref, ...fields }) as Entity<K>);
 }

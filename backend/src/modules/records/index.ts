@@ -20,3 +20,4 @@ export {
 } from './saving';
 export { restamp, stampOf } from './stamps';
 export type * from './store';
+export { TABLES } from './tables';

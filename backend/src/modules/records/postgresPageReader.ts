@@ -1,8 +1,9 @@
+import type { PullLayout } from '@dayfarer/core/api';
 import type { Kind } from '@dayfarer/core/records';
 import { batchCalls } from '../../common/batching';
 import type { Database } from '../../common/postgres/database';
 import { RECORD_SQL } from './recordSql';
-import type { PageLimit, RecordStore, SerializedRecord, VersionRange } from './store';
+import type { PageLimit, RecordStore, SerializedBatch, VersionRange } from './store';
 
 const UNLIMITED: PageLimit = { count: Number.MAX_SAFE_INTEGER, bytes: Number.MAX_SAFE_INTEGER };
 /** A read that may be larger runs alone, so that it delays no other. */
@@ -13,19 +14,19 @@ interface PageRequest {
   pageLimit: PageLimit;
 }
 
-type PageReader = (request: PageRequest) => Promise<SerializedRecord[]>;
-type PageRow = Omit<SerializedRecord, 'kind' | 'jsonBytes'> & { requestIndex: number };
+type PageReader = (request: PageRequest) => Promise<SerializedBatch[]>;
+type PageRow = Omit<SerializedBatch, 'kind'> & { requestIndex: number };
 
 /** Simultaneous small reads of one kind share a statement. */
 export function createPageReader(db: Database): RecordStore['listSince'] {
-  const batchedReaders: Partial<Record<Kind, PageReader>> = {};
-  return async (kind, ranges, pageLimit = UNLIMITED) => {
+  const batchedReaders: Partial<Record<`${Kind}/${PullLayout}`, PageReader>> = {};
+  return async (kind, ranges, layout, pageLimit = UNLIMITED) => {
     if (estimateRecordCount(ranges) > MAX_BATCHED_RECORDS) {
-      const [page = []] = await readPages(db, kind, [{ ranges, pageLimit }]);
+      const [page = []] = await readPages(db, kind, layout, [{ ranges, pageLimit }]);
       return page;
     }
-    const readInBatch = (batchedReaders[kind] ??= batchCalls((requests) =>
-      readPages(db, kind, requests)
+    const readInBatch = (batchedReaders[`${kind}/${layout}`] ??= batchCalls((requests) =>
+      readPages(db, kind, layout, requests)
     ));
     return readInBatch({ ranges, pageLimit });
   };
@@ -38,8 +39,9 @@ function estimateRecordCount(ranges: readonly VersionRange[]): number {
 async function readPages(
   db: Database,
   kind: Kind,
+  layout: PullLayout,
   requests: readonly PageRequest[]
-): Promise<SerializedRecord[][]> {
+): Promise<SerializedBatch[][]> {
   const parameters = requests.map(({ ranges, pageLimit }, index) => ({
     index,
     scope_ids: ranges.map((range) => range.scopeId),
@@ -47,12 +49,9 @@ async function readPages(
     max_count: pageLimit.count,
     max_bytes: pageLimit.bytes,
   }));
-  const rows = await db.rows<PageRow>(RECORD_SQL[kind].since, [JSON.stringify(parameters)]);
+  const rows = await db.rows<PageRow>(RECORD_SQL[kind].since[layout], [JSON.stringify(parameters)]);
 
-  const pages = requests.map((): SerializedRecord[] => []);
-  for (const { requestIndex, scopeId, version, updatedAt, json } of rows) {
-    const jsonBytes = Buffer.byteLength(json) + ','.length;
-    pages[requestIndex]?.push({ kind, scopeId, version, updatedAt, json, jsonBytes });
-  }
+  const pages = requests.map((): SerializedBatch[] => []);
+  for (const { requestIndex, ...batch } of rows) pages[requestIndex]?.push({ kind, ...batch });
   return pages;
 }

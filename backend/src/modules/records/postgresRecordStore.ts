@@ -1,10 +1,11 @@
 import type { FieldValues } from '@dayfarer/core/records';
 import type { Database } from '../../common/postgres/database';
 import { encodeColumn } from './columnParameters';
+import { measureValueBytes } from './jsonSize';
 import { createPageReader } from './postgresPageReader';
 import { HISTORY, ID, JSON_BYTES, RECORD_SQL, SCOPE_ID, VERSION } from './recordSql';
 import type { RecordStore, StoredRecord } from './store';
-import type { Column, SqlType, Table } from './tables';
+import type { Column, Table } from './tables';
 
 type Row<Columns extends keyof StoredRecord> = Pick<StoredRecord, 'scopeId' | 'id' | Columns> &
   FieldValues;
@@ -55,19 +56,8 @@ function encodeRecords(table: Table, records: readonly StoredRecord[]): unknown[
     encode(SCOPE_ID, (record) => record.scopeId),
     encode(ID, (record) => record.id),
     encode(VERSION, (record) => record.version),
-    encode(JSON_BYTES, (record) => measureFields(table, record.fields)),
+    encode(JSON_BYTES, (record) => measureValueBytes(table, record.fields)),
     encode(HISTORY, (record) => record.history),
     ...table.fieldColumns.map((column) => encode(column, (record) => record.fields[column.field])),
   ];
-}
-
-function measureFields({ fieldColumns }: Table, fields: FieldValues): number {
-  let bytes = 0;
-  for (const { field, type } of fieldColumns) bytes += measureValue(type, fields[field]);
-  return bytes;
-}
-
-function measureValue(type: SqlType, value: unknown): number {
-  if (typeof value === 'string') return value.length;
-  return type === 'json' ? JSON.stringify(value).length : 1;
 }

@@ -1,3 +1,4 @@
+import type { PullLayout } from '@dayfarer/core/api';
 import type { FieldValues, Kind } from '@dayfarer/core/records';
 import type { Stamps } from './stamps';
 
@@ -30,12 +31,14 @@ interface Versioned {
 
 export type StoredRecord = Omit<MergeableRecord, 'isNew'> & Versioned;
 
-export interface SerializedRecord extends Versioned, Omit<RecordKey, 'id'> {
+/** Consecutive records of one kind and scope, with the highest `version` and `updatedAt` among them. */
+export interface SerializedBatch extends Versioned, Omit<RecordKey, 'id'> {
   updatedAt: string;
-  /** The `SyncRecord` as JSON. */
+  recordCount: number;
+  /** By layout: one `ColumnBatch`, or `SyncRecord`s separated by commas. */
   json: string;
-  /** Its size in a pull's response. */
-  jsonBytes: number;
+  /** An upper bound of its size in a pull's response. */
+  maxJsonBytes: number;
 }
 
 export interface VersionRange {
@@ -55,14 +58,15 @@ export interface RecordStore {
   /** Those of the records that exist. */
   find(kind: Kind, keys: readonly RecordKey[]): Promise<MergeableRecord[]>;
   /**
-   * Records in the order of `ranges`, then of version. Given `pageLimit`, it includes the first record
-   * that does not fit, so that the caller can tell that there are more.
+   * Records in the order of `ranges`, then of version. The first record that exceeds `pageLimit` comes
+   * as a last batch of its own, so that the caller can tell that there are more.
    */
   listSince(
     kind: Kind,
     ranges: readonly VersionRange[],
+    layout: PullLayout,
     pageLimit?: PageLimit
-  ): Promise<SerializedRecord[]>;
+  ): Promise<SerializedBatch[]>;
   /** Deleted records that are not yet erased and whose `updatedAt` is before `cutoff`. */
   findErasable(kind: Kind, cutoff: string, limit: number): Promise<RecordKey[]>;
   /** Writes whole records, each at most once, and raises their scopes' versions to theirs. */

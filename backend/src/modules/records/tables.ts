@@ -4,6 +4,8 @@ import {
   definitionOf,
   idSchema,
   instantSchema,
+  isTripPart,
+  KIND_NAMES,
   positiveDecimalSchema,
   timeSchema,
   type Kind,
@@ -35,6 +37,7 @@ export interface FieldColumn extends Column {
 export interface Table {
   kind: Kind;
   name: string;
+  hasTripId: boolean;
   fieldColumns: FieldColumn[];
 }
 
@@ -47,12 +50,17 @@ const STRING_TYPES = new Map<z.core.$ZodType, SqlType>([
   [positiveDecimalSchema, 'numeric'],
 ]);
 
-/** Derives a kind's table from its definition alone. */
-export function describeTable(kind: Kind): Table {
+/** Each kind's table, derived from its definition alone. */
+export const TABLES = Object.fromEntries(
+  KIND_NAMES.map((kind) => [kind, describeTable(kind)])
+) as Record<Kind, Table>;
+
+function describeTable(kind: Kind): Table {
   const { fields, serverFields } = definitionOf(kind);
   return {
     kind,
     name: `${toSnakeCase(kind).replace(/y$/, 'ie')}s`,
+    hasTripId: isTripPart(kind),
     fieldColumns: Object.entries({ ...fields, ...serverFields }).map(([field, schema]) => ({
       field,
       name: toSnakeCase(field),

@@ -1,3 +1,4 @@
+import type { PullLayout } from '@dayfarer/core/api';
 import type { Services } from '../../services';
 import type { Cursor } from './cursor';
 import { pull, type SerializedPullAnswer } from './pull';
@@ -10,6 +11,7 @@ export async function heldPull(
   services: Services,
   userId: string,
   cursor: Cursor,
+  layout: PullLayout,
   until: AbortSignal
 ): Promise<SerializedPullAnswer> {
   let wake = (): void => undefined;
@@ -23,7 +25,7 @@ export async function heldPull(
       const woken = new Promise<void>((resolve) => {
         wake = resolve;
       });
-      const { answer, hasPriority } = await pull(services, userId, cursor);
+      const { answer, hasPriority } = await pull(services, userId, cursor, layout);
       if (isLastRead || !hasPriority || hasChanges(answer)) return answer;
       await woken;
     }
@@ -32,6 +34,6 @@ export async function heldPull(
   }
 }
 
-function hasChanges({ records, removedTripIds, more }: SerializedPullAnswer): boolean {
-  return records.length > 0 || removedTripIds.length > 0 || more;
+function hasChanges({ batches, removedTripIds, more }: SerializedPullAnswer): boolean {
+  return batches.length > 0 || removedTripIds.length > 0 || more;
 }

@@ -1,7 +1,8 @@
+import type { PullLayout } from '@dayfarer/core/api';
 import { LIMITS } from '@dayfarer/core/limits';
 import { KIND_NAMES, type Kind } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
-import type { PageLimit, RecordStore, ScopeHead, SerializedRecord, VersionRange } from '../records';
+import type { PageLimit, RecordStore, ScopeHead, SerializedBatch, VersionRange } from '../records';
 import type { Cursor } from './cursor';
 
 const RECORDS_PER_PAGE = 2500;
@@ -18,7 +19,7 @@ interface ScopePass {
 }
 
 export interface Page {
-  records: SerializedRecord[];
+  batches: SerializedBatch[];
   next: Position;
   more: boolean;
 }
@@ -27,10 +28,11 @@ export interface Page {
 export async function readPage(
   store: RecordStore,
   heads: readonly ScopeHead[],
-  from: Position
+  from: Position,
+  layout: PullLayout
 ): Promise<Page> {
   const passes = passesFrom(from, heads);
-  const records: SerializedRecord[] = [];
+  const batches: SerializedBatch[] = [];
   const remaining: PageLimit = {
     count: RECORDS_PER_PAGE,
     bytes:
@@ -40,18 +42,18 @@ export async function readPage(
   for (const kind of KIND_NAMES.slice(from.last ? KIND_NAMES.indexOf(from.last.kind) : 0)) {
     const ranges = unreadRanges(kind, passes, from.last);
     if (ranges.length === 0) continue;
-    for (const record of await store.listSince(kind, ranges, remaining)) {
-      const last = records.at(-1);
-      if (last && (remaining.count === 0 || record.jsonBytes > remaining.bytes)) {
-        return { records, next: pausedAt(last, passes), more: true };
+    for (const batch of await store.listSince(kind, ranges, layout, remaining)) {
+      const last = batches.at(-1);
+      if (last && (batch.recordCount > remaining.count || batch.maxJsonBytes > remaining.bytes)) {
+        return { batches, next: pausedAt(last, passes), more: true };
       }
-      records.push(record);
-      remaining.count -= 1;
-      remaining.bytes = Math.max(0, remaining.bytes - record.jsonBytes);
+      batches.push(batch);
+      remaining.count -= batch.recordCount;
+      remaining.bytes = Math.max(0, remaining.bytes - batch.maxJsonBytes);
     }
   }
   return {
-    records,
+    batches,
     next: { scopes: passes.map(({ head, goal }) => [head.id, goal, goal]) },
     more: passes.some(({ head, goal }) => goal < head.version),
   };
@@ -78,7 +80,7 @@ function unreadRanges(kind: Kind, passes: ScopePass[], last: Position['last']): 
   });
 }
 
-function pausedAt({ kind, scopeId, version }: SerializedRecord, passes: ScopePass[]): Position {
+function pausedAt({ kind, scopeId, version }: SerializedBatch, passes: ScopePass[]): Position {
   return {
     scopes: passes.map(({ head, had, goal }) => [head.id, had, goal]),
     last: { kind, scopeId, version },

@@ -1,13 +1,13 @@
-import type { PullAnswer } from '@dayfarer/core/api';
+import type { PullAnswer, PullLayout } from '@dayfarer/core/api';
 import { createUnauthorizedError } from '../../common/errors';
 import type { Services } from '../../services';
-import type { SerializedRecord, VisibleScopes } from '../records';
+import type { SerializedBatch, VisibleScopes } from '../records';
 import { encodeCursor, type Cursor } from './cursor';
 import { readPage } from './page';
 
 export interface SerializedPullAnswer extends Omit<PullAnswer, 'records'> {
-  /** Each `SyncRecord` as JSON. */
-  records: string[];
+  layout: PullLayout;
+  batches: SerializedBatch[];
 }
 
 export interface Pulled {
@@ -18,31 +18,44 @@ export interface Pulled {
 export async function pull(
   services: Services,
   userId: string,
-  cursor: Cursor | null
+  cursor: Cursor | null,
+  layout: PullLayout
 ): Promise<Pulled> {
   const visible = await visibleScopes(services, userId);
   const reset = cursor !== null && !isCursorValid(cursor, visible, userId);
   const from = cursor && !reset ? cursor : { scopes: [] };
-  const { records, next, more } = await readPage(services.stores.records, visible.heads, from);
-  if (await containsRevokedRecords(services, userId, visible, records)) {
-    return pull(services, userId, cursor);
+  const { batches, next, more } = await readPage(
+    services.stores.records,
+    visible.heads,
+    from,
+    layout
+  );
+  if (await containsRevokedRecords(services, userId, visible, batches)) {
+    return pull(services, userId, cursor, layout);
   }
 
   const versions = versionsOf(visible);
   const missingIds = (cursor?.scopes ?? []).map(([id]) => id).filter((id) => !versions.has(id));
   const answer: SerializedPullAnswer = {
-    records: records.map((record) => record.json),
+    layout,
+    batches,
     removedTripIds: reset ? await selectDeletedTripIds(services, missingIds) : missingIds,
     cursor: encodeCursor({ epoch: visible.epoch, ...next }),
     more,
-    clock: records.reduce(laterStamp, services.clock().toISOString()),
+    clock: batches.reduce(laterStamp, services.clock().toISOString()),
   };
   if (reset) answer.reset = true;
   return { answer, hasPriority: hasPriority(visible) };
 }
 
-export function stringifyPullAnswer({ records, ...envelope }: SerializedPullAnswer): string {
-  return `{"records":[${records.join(',')}],${JSON.stringify(envelope).slice('{'.length)}`;
+export function stringifyPullAnswer({
+  layout,
+  batches,
+  ...envelope
+}: SerializedPullAnswer): string {
+  const key = layout === 'columns' ? 'batches' : 'records';
+  const items = batches.map((batch) => batch.json).join(',');
+  return `{"${key}":[${items}],${JSON.stringify(envelope).slice('{'.length)}`;
 }
 
 /** The user is Premium, or a member of a Premium owner's trip. */
@@ -77,10 +90,10 @@ async function containsRevokedRecords(
   services: Services,
   userId: string,
   visible: VisibleScopes,
-  records: readonly SerializedRecord[]
+  batches: readonly SerializedBatch[]
 ): Promise<boolean> {
   const versions = versionsOf(visible);
-  const newer = records.filter(({ scopeId, version }) => version > (versions.get(scopeId) ?? 0));
+  const newer = batches.filter(({ scopeId, version }) => version > (versions.get(scopeId) ?? 0));
   if (newer.length === 0) return false;
   const stillVisible = versionsOf(await visibleScopes(services, userId));
   return newer.some(({ scopeId }) => !stillVisible.has(scopeId));
@@ -90,6 +103,6 @@ function versionsOf({ heads }: VisibleScopes): Map<string, number> {
   return new Map(heads.map((head) => [head.id, head.version]));
 }
 
-function laterStamp(stamp: string, { updatedAt }: SerializedRecord): string {
+function laterStamp(stamp: string, { updatedAt }: SerializedBatch): string {
   return updatedAt > stamp ? updatedAt : stamp;
 }

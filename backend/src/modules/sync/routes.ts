@@ -1,7 +1,7 @@
 import {
   clockAheadSchema,
   MAX_WAIT_MS,
-  pullAnswerSchema,
+  pullResponseSchema,
   pullRequestSchema,
   pushAnswerSchema,
   pushRequestSchema,
@@ -42,22 +42,23 @@ export const syncRoutes: Routes = (api, services) => {
       schema: {
         summary: 'Fetch what changed since a cursor',
         body: pullRequestSchema,
-        response: { 200: pullAnswerSchema },
+        response: { 200: pullResponseSchema },
       },
     },
     async ({ caller, body, headers }, reply) => {
       const cursor = body.cursor === null ? null : decodeCursor(body.cursor);
+      const { layout = 'records' } = body;
       if (!body.wait || !cursor) {
         const { answer } = await loadShedder.run(caller.id, () =>
-          pull(services, caller.id, cursor)
+          pull(services, caller.id, cursor, layout)
         );
         return sendPullAnswer(reply, answer);
       }
 
       await loadShedder.admit(caller.id);
-      const answer = await heldPull(services, caller.id, cursor, createHoldSignal(reply));
+      const answer = await heldPull(services, caller.id, cursor, layout, createHoldSignal(reply));
       // The device may have signed out while it waited.
-      if (answer.records.length > 0) await authenticate(services, headers.authorization);
+      if (answer.batches.length > 0) await authenticate(services, headers.authorization);
       return sendPullAnswer(reply, answer);
     }
   );

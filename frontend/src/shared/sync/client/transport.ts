@@ -1,6 +1,7 @@
 import {
+  decodePullResponse,
   MAX_WAIT_MS,
-  pullAnswerSchema,
+  pullResponseSchema,
   pushAnswerSchema,
   type Change,
   type PullAnswer,
@@ -30,13 +31,15 @@ export function createTransport(api: Api): Transport {
         signal,
       }),
     pull: (request, signal) =>
-      api.fetch(pullAnswerSchema, {
-        method: 'POST',
-        url: '/sync/pull',
-        data: request,
-        timeout: TIMEOUT_MS + (request.wait ? MAX_WAIT_MS : 0),
-        signal,
-      }),
+      api
+        .fetch(pullResponseSchema, {
+          method: 'POST',
+          url: '/sync/pull',
+          data: { ...request, layout: 'columns' } satisfies PullRequest,
+          timeout: TIMEOUT_MS + (request.wait ? MAX_WAIT_MS : 0),
+          signal,
+        })
+        .then(decodePullResponse),
     removeMember: (traveller, signal) => removeMember(api, traveller, signal),
   };
 }
