@@ -106,15 +106,15 @@ describeOnEachStore('merging', (server) => {
   });
 
   test('a stamp over a minute ahead refuses the whole push and tells the time', async () => {
-    const ahead = (ms) => ({ ...newTask(), updatedAt: new Date(Date.now() + ms).toISOString() });
-    const before = new Date().toISOString();
+    const ahead = (ms) => ({ ...newTask(), updatedAt: new Date(server.now().getTime() + ms).toISOString() });
+    const before = server.now().toISOString();
 
     const { status, body, headers } = await user.request('POST', '/sync/push', {
       changes: [ahead(0), ahead(365 * DAY_MS)],
     });
 
     expect([status, body.error.code]).toEqual([409, 'clock_ahead']);
-    expect(body.clock >= before && body.clock <= new Date().toISOString()).toBe(true);
+    expect(body.clock >= before && body.clock <= server.now().toISOString()).toBe(true);
     expect(headers.get('date')).toMatch(/GMT$/);
     expect(await user.all('task')).toEqual([]);
 
@@ -178,9 +178,11 @@ describeOnEachStore('merging', (server) => {
   });
 
   test('XP and streaks come from ticks, those of deleted tasks too', async () => {
+    // Moves to the start of the next UTC day, so that midnight cannot fall within the test.
+    server.advanceClock(DAY_MS - (server.now().getTime() % DAY_MS));
     const tick = (daysAgo: number, xpGranted: number) => ({
       done: true,
-      doneAt: new Date(Date.now() - daysAgo * DAY_MS).toISOString(),
+      doneAt: new Date(server.now().getTime() - daysAgo * DAY_MS).toISOString(),
       doneUtcOffsetMin: 0,
       xpGranted,
     });

@@ -7,6 +7,7 @@ import {
   field,
   heading,
   openApp,
+  setClock,
   sheet,
   tab,
   test,
@@ -91,7 +92,10 @@ test('SCREEN_CONTENT lists every route', () => {
 test.describe('axe finds no serious violation', () => {
   test.beforeEach(async ({ page, newUser }) => {
     const user = await newUser({ premium: true });
-    routeParams = await seedSampleAccount(user, await newUser({ premium: true }));
+    // The server's clock is real, so the date is today's. Midnight is a whole day away.
+    const now = `${new Date().toISOString().slice(0, 10)}T00:00:00Z`;
+    routeParams = await seedSampleAccount(user, await newUser({ premium: true }), new Date(now));
+    await setClock(page, now);
     await openApp(page, user);
   });
 

@@ -1,10 +1,11 @@
 import { newEmail } from '../support/apiClient';
 import { newTask, newTrip } from '../support/changes';
-import { button, expect, field, heading, openApp, question, sheet, tab, test } from './support';
+import { button, expect, field, heading, openApp, question, setClock, sheet, tab, test } from './support';
 import { expectItinerary } from './support/itinerary';
 import { activateControl, tabTo, typeIntoField } from './support/keyboard';
 
 test.use({ viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false });
+test.beforeEach(({ page }) => setClock(page, '2027-01-13T09:00:00Z'));
 
 test('a user signs in by keyboard', async ({ page, server }) => {
   const email = newEmail();

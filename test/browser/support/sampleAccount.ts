@@ -4,8 +4,8 @@ import { newTrip } from '../../support/changes';
 import { attachFile } from '../../support/files';
 
 /** Gives `user` the sample plans, a document and an invite from `inviter`. Returns route params. */
-export async function seedSampleAccount(user: TestUser, inviter: TestUser) {
-  const changes = samplePlans(user.id, 'UTC', new Date());
+export async function seedSampleAccount(user: TestUser, inviter: TestUser, now: Date) {
+  const changes = samplePlans(user.id, 'UTC', now);
   const trip = changes.find(({ kind }) => kind === 'trip')!;
   const subtask = changes.find(({ kind }) => kind === 'subtask')!;
   await user.save(...changes);

@@ -33,6 +33,15 @@ jest.mock('expo-linking', () => ({
   clearInitialURL: jest.fn(),
 }));
 
+// `Date` starts on a Wednesday morning and runs on, so no test depends on the day or meets midnight.
+jest.useFakeTimers({
+  now: new Date('2027-01-13T09:00:00Z'),
+  advanceTimers: true,
+  doNotFake: [
+    'hrtime', 'nextTick', 'performance', 'queueMicrotask', 'requestAnimationFrame', 'cancelAnimationFrame', 'requestIdleCallback', 'cancelIdleCallback', 'setImmediate', 'clearImmediate', 'setInterval', 'clearInterval', 'setTimeout', 'clearTimeout',
+  ],
+});
+
 // Generous, so that no test depends on the machine's speed.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
 
