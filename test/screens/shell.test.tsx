@@ -75,4 +75,25 @@ test('plans saved by a newer version are left alone', async () => {
   const storage = createMemoryStorage(new Map([['format', '999']]));
   await renderApp({ account: null, services: { storage } });
   expect(screen.getByText('Update Dayfarer to go on')).toBeOnTheScreen();
+  expect(screen.queryByRole('button')).toBeNull();
+});
+
+describe('Try again on unreadable storage', () => {
+  let getMany;
+  beforeEach(async () => {
+    const storage = createMemoryStorage();
+    getMany = jest.spyOn(storage, 'getMany').mockRejectedValue(new Error('I/O error'));
+    await renderApp({ account: null, services: { storage } });
+  });
+
+  test('says so if it fails again', async () => {
+    await press('Try again');
+    expect(await screen.findByText(/^That did not work/)).toBeOnTheScreen();
+  });
+
+  test('opens the app once the storage works', async () => {
+    getMany.mockRestore();
+    await press('Try again');
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  });
 });

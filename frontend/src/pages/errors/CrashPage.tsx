@@ -18,7 +18,7 @@ export function CrashPage({ onRetry, onBack }: CrashPageProps): ReactNode {
         icon="alert-circle-outline"
         tint="bad"
         title="Something went wrong"
-        message="This screen could not be shown. Your saved plans are safe."
+        message="This screen could not be shown. Your saved plans are safe. If it keeps happening, close Dayfarer and open it again."
         action={{ label: 'Try again', onPress: onRetry }}
       />
     </Screen>
