@@ -106,7 +106,10 @@ describeOnEachStore('merging', (server) => {
   });
 
   test('a stamp over a minute ahead refuses the whole push and tells the time', async () => {
-    const ahead = (ms) => ({ ...newTask(), updatedAt: new Date(server.now().getTime() + ms).toISOString() });
+    const ahead = (ms) => ({
+      ...newTask(),
+      updatedAt: new Date(server.now().getTime() + ms).toISOString(),
+    });
     const before = server.now().toISOString();
 
     const { status, body, headers } = await user.request('POST', '/sync/push', {

@@ -1,6 +1,17 @@
 import { newEmail } from '../support/apiClient';
 import { newTask, newTrip } from '../support/changes';
-import { button, expect, field, heading, openApp, question, setClock, sheet, tab, test } from './support';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  openApp,
+  question,
+  setClock,
+  sheet,
+  tab,
+  test,
+} from './support';
 import { expectItinerary } from './support/itinerary';
 import { activateControl, tabTo, typeIntoField } from './support/keyboard';
 

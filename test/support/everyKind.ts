@@ -40,7 +40,7 @@ export function createEveryKind(userId: string) {
     dueDate: date,
     dueTime: '23:59',
     reminderOffsetMin: 0,
-    xpGranted: 10,
+    xpGranted: 5,
     routineId: routine.id,
     order: -order,
     forTripId: trip.id,

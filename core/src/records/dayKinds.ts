@@ -70,6 +70,10 @@ export const task = defineKind({
   },
   serverFields: { ownerId: idSchema },
   together: [TICK, ['forTripId', 'daysBeforeTrip']],
+  check: ({ routineId, xpGranted }) =>
+    routineId !== null && xpGranted > XP.routineInstance
+      ? { xpGranted: `A routine earns at most ${XP.routineInstance} XP.` }
+      : null,
 });
 
 export const subtask = defineKind({
@@ -83,7 +87,7 @@ export const subtask = defineKind({
   },
   serverFields: {},
   together: [TICK],
-  references: { taskId: 'task' },
+  listReferences: ({ taskId }) => [{ field: 'taskId', kind: 'task', id: taskId }],
 });
 
 export const routine = defineKind({

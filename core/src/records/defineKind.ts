@@ -14,6 +14,13 @@ export interface CreationContext {
   homeCurrency?: string;
 }
 
+interface Reference<Field extends string> {
+  field: Field;
+  kind: string;
+  /** Undefined if a change leaves `field` out. */
+  id: string | undefined;
+}
+
 export interface KindRules<Values> {
   /** A trip's own record lives in the trip's scope, with everything inside it. */
   scope: 'user' | 'trip';
@@ -23,8 +30,8 @@ export interface KindRules<Values> {
   together?: readonly (readonly (keyof Values & string)[])[];
   /** Lists that the server adds up across changes, so no change's share may be left unsent. */
   cumulative?: readonly (keyof Values & string)[];
-  /** Fields that hold the id of another record in the same scope, with that record's kind. */
-  references?: Partial<Record<keyof Values & string, string>>;
+  /** The records in the same scope that `values` point to. They must exist, but may be deleted. */
+  listReferences?(values: Partial<Values>): Reference<keyof Values & string>[];
   /** Defaults that depend on who creates the record, and where. */
   contextDefaults?(given: Partial<Values>, context: CreationContext): Partial<Values>;
   /** Rules that span fields, run on the whole record. */

@@ -1,7 +1,13 @@
 export type { CreationContext, FieldErrors } from './defineKind';
 export * from './ids';
 export * from './kinds';
-export { checkDecimals, EXPENSE_CATEGORIES, type Price, type Split } from './moneyKinds';
+export {
+  checkDecimals,
+  EXPENSE_CATEGORIES,
+  listTravellerIds,
+  type Price,
+  type Split,
+} from './moneyKinds';
 export { checkTripDates, PLACE_KINDS, RIDE_KINDS, TRIP_COLOR_COUNT } from './tripKinds';
 export * from './validation';
 export * from './values';

@@ -61,7 +61,14 @@ export const expense = defineKind({
   },
   serverFields: {},
   together: [[...PRICE, 'split']],
-  references: { payerId: 'traveller' },
+  listReferences: ({ payerId, split }) => [
+    { field: 'payerId', kind: 'traveller', id: payerId },
+    ...(split ? listTravellerIds(split) : []).map((id) => ({
+      field: 'split' as const,
+      kind: 'traveller',
+      id,
+    })),
+  ],
   contextDefaults: (given, context) => ({
     ...priceDefaults(given, context),
     payerId: context.userId,
@@ -75,11 +82,18 @@ export const settlement = defineKind({
   fields: { ...priceFields, fromId: idSchema, toId: idSchema, date: dateSchema },
   serverFields: {},
   together: [PRICE, ['fromId', 'toId']],
-  references: { fromId: 'traveller', toId: 'traveller' },
+  listReferences: ({ fromId, toId }) => [
+    { field: 'fromId', kind: 'traveller', id: fromId },
+    { field: 'toId', kind: 'traveller', id: toId },
+  ],
   contextDefaults: priceDefaults,
   check: (record) =>
     record.fromId === record.toId ? { toId: 'Pick two different people.' } : checkPrice(record),
 });
+
+export function listTravellerIds(split: Split): string[] {
+  return split.mode === 'equal' ? split.travellerIds : split.shares.map((each) => each.travellerId);
+}
 
 export function checkDecimals(
   field: string,
@@ -104,6 +118,9 @@ function checkPrice({ amount, currency }: Price): FieldErrors | null {
 
 function checkSplit(split: Split | null, { amount, currency }: Price): FieldErrors | null {
   if (split?.mode !== 'amounts') return null;
+  if (new Set(listTravellerIds(split)).size < split.shares.length) {
+    return { split: 'Give each person one share.' };
+  }
   for (const share of split.shares) {
     const errors = checkDecimals('split', share.amount, currency);
     if (errors) return errors;

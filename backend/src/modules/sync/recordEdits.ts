@@ -83,12 +83,10 @@ function referencesIn(
   { kind, scopeId }: RecordKey,
   fields: FieldValues
 ): (RecordKey & { field: string })[] {
-  const { references } = definitionOf(kind);
-  if (!references) return [];
-  return Object.entries(references).flatMap(([field, target]) => {
-    const id = fields[field];
-    return typeof id === 'string' ? [{ kind: target as Kind, scopeId, id, field }] : [];
-  });
+  const references = definitionOf(kind).listReferences?.(fields) ?? [];
+  return references.flatMap(({ id, field, kind: targetKind }) =>
+    id === undefined ? [] : [{ kind: targetKind as Kind, scopeId, id, field }]
+  );
 }
 
 function checkRights(kind: Kind, trip: Fields<'trip'>, userId: string): Problem | null {
@@ -101,8 +99,10 @@ function checkReferences(
   merged: MergeableRecord,
   stored: MergeableRecord | undefined
 ): FieldErrors | null {
+  // The stored references were checked when they were written, and the draft has not loaded them.
+  const storedIds = stored ? referencesIn(stored, stored.fields).map(({ id }) => id) : [];
   const broken = referencesIn(merged, merged.fields).find(
-    (target) => target.id !== stored?.fields[target.field] && !draft.get(target)
+    (target) => !draft.get(target) && !storedIds.includes(target.id)
   );
   return broken ? { [broken.field]: `This ${broken.kind} does not exist.` } : null;
 }

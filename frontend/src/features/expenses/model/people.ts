@@ -1,4 +1,9 @@
-import type { Expense, Settlement, Traveller } from '@dayfarer/core/records';
+import {
+  listTravellerIds,
+  type Expense,
+  type Settlement,
+  type Traveller,
+} from '@dayfarer/core/records';
 import { compareText, foldText } from '@dayfarer/core/text';
 import type { Plans } from '@/shared/sync';
 import type { Option } from '@/shared/ui/option';
@@ -59,8 +64,7 @@ function idsInCosts({ expenses, settlements }: CostRecords): Set<string> {
 
 /** Whom an expense was for. */
 export function sharerIds({ payerId, split }: Expense): string[] {
-  if (split === null) return [payerId];
-  return split.mode === 'equal' ? split.travellerIds : split.shares.map((each) => each.travellerId);
+  return split === null ? [payerId] : listTravellerIds(split);
 }
 
 export function personOptions(people: readonly Person[]): Option<string>[] {
