@@ -8,6 +8,10 @@ export const LIMITS = {
   journalLength: 50_000,
   tripDays: 60,
   freeTrips: 2,
+  /** These three count deleted ones too, because a tombstone is never removed. */
+  accountRecords: 1_000_000,
+  tripRecords: 100_000,
+  accountTrips: 5000,
   /** Members and pending invites together. */
   tripMembers: 50,
   invitesPerDay: 60,

@@ -3,6 +3,7 @@ import type { ColumnBatch, PullLayout, SyncRecord } from '@dayfarer/core/api';
 import { KIND_NAMES, type Fields, type Kind } from '@dayfarer/core/records';
 import { compareText } from '@dayfarer/core/text';
 import {
+  createEmptyScope,
   serializeKey,
   syncRecordOf,
   TABLES,
@@ -54,9 +55,11 @@ export function createMemoryRecordStore(db: MemoryDatabase): RecordStore {
       for (const record of records) {
         const scope = scopes.get(record.scopeId);
         if (!scope) throw new Error('A record needs a scope.');
+        const isNew = !recordTable(db, kind).get(serializeKey(record));
         db.table<StoredRecord>(kind).set(serializeKey(record), record);
         scopes.update(scope.id, {
           version: Math.max(scope.version, record.version),
+          recordCount: scope.recordCount + (isNew ? 1 : 0),
           kindVersions: { ...scope.kindVersions, [kind]: record.version },
         });
       }
@@ -80,7 +83,9 @@ export function createMemoryScopeStore(db: MemoryDatabase): ScopeStore {
   return {
     async create(id, ownerId) {
       if (scopes.get(id)) return false;
-      scopes.set(id, { id, ownerId, version: 0, kindVersions: {}, closed: false });
+      const owner = scopes.get(ownerId);
+      if (owner) scopes.update(ownerId, { tripCount: owner.tripCount + 1 });
+      scopes.set(id, { ...createEmptyScope(id, ownerId), kindVersions: {} });
       return true;
     },
 

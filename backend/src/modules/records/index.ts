@@ -12,6 +12,7 @@ export { createPostgresRecordStore } from './postgresRecordStore';
 export { createPostgresScopeStore } from './postgresScopeStore';
 export {
   altersValues,
+  createEmptyScope,
   groupByKind,
   saveRecords,
   serializeKey,

@@ -3,15 +3,25 @@ import type { Database } from '../../common/postgres/database';
 import type { Scope, ScopeHead, ScopeStore, VisibleScopes } from './store';
 
 const CREATE = `
-  insert into scopes (id, owner_id) values ($1, $2) on conflict do nothing returning id`;
+  with created as (
+      insert into scopes (id, owner_id) values ($1, $2) on conflict do nothing returning id, owner_id
+    ),
+    counted as (
+      update scopes set trip_count = trip_count + 1
+      where id = (select owner_id from created where id <> owner_id)
+    )
+  select id from created`;
+
+const SCOPE_COLUMNS = `
+  id, owner_id as "ownerId", version, record_count as "recordCount", trip_count as "tripCount", closed`;
 
 const LOCK = `
-  select id, owner_id as "ownerId", version, closed from scopes
+  select ${SCOPE_COLUMNS} from scopes
   where id = any($1::uuid[]) and (id = owner_id) = $2
   order by id for no key update`;
 
 const TRY_LOCK = `
-  select id, owner_id as "ownerId", version, closed from scopes
+  select ${SCOPE_COLUMNS} from scopes
   where id = any($1::uuid[]) and not closed
   for no key update skip locked`;
 

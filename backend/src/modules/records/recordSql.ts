@@ -65,17 +65,19 @@ function buildWriteSql(table: Table, conflictClause: string): string {
       ? convertFromJson(table, column)
       : `"${column.name}"`
   );
+  // `xmax` is 0 on an inserted row, and holds the upsert's row lock on an updated one.
   return `
     with written as (
       insert into ${table.name} (${columns.map(({ name }) => `"${name}"`).join(', ')})
       select ${values.join(', ')} from (${buildRowsSql(columns)}) as record
       ${conflictClause}
-      returning scope_id, version
+      returning scope_id, version, xmax = 0 as is_inserted
     )
     update scopes
-    set (version, kind_versions) = (
+    set (version, record_count, kind_versions) = (
       select
         greatest(scopes.version, max(written.version)),
+        scopes.record_count + count(*) filter (where is_inserted),
         scopes.kind_versions || jsonb_build_object('${table.kind}', max(written.version))
       from written where written.scope_id = scopes.id
     )

@@ -12,6 +12,10 @@ export function tripKey(tripId: string): RecordKey {
   return { kind: 'trip', scopeId: tripId, id: tripId };
 }
 
+export function createEmptyScope(id: string, ownerId: string): Scope {
+  return { id, ownerId, version: 0, recordCount: 0, tripCount: 0, closed: false };
+}
+
 export function syncRecordOf(record: RecordKey & { fields: FieldValues }): SyncRecord {
   const { kind, id, scopeId, fields } = record;
   return isTripPart(kind) ? { kind, id, tripId: scopeId, fields } : { kind, id, fields };

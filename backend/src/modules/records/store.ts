@@ -69,7 +69,7 @@ export interface RecordStore {
   ): Promise<SerializedBatch[]>;
   /** Deleted records that are not yet erased and whose `updatedAt` is before `cutoff`. */
   findErasable(kind: Kind, cutoff: string, limit: number): Promise<RecordKey[]>;
-  /** Writes whole records, each at most once, and raises their scopes' versions to theirs. */
+  /** Writes whole records, each at most once, and updates their scopes' versions and counts. */
   save(kind: Kind, records: readonly StoredRecord[], hints: { allNew: boolean }): Promise<void>;
 }
 
@@ -78,6 +78,10 @@ export interface Scope {
   /** A user's scope is its own owner. */
   ownerId: string;
   version: number;
+  /** Includes deleted records. */
+  recordCount: number;
+  /** In a user's scope, the trips that the user has ever created. */
+  tripCount: number;
   closed: boolean;
 }
 

@@ -1,5 +1,6 @@
 import type { Transaction } from '../../services';
 import {
+  createEmptyScope,
   groupByKind,
   saveRecords,
   serializeKey,
@@ -41,7 +42,9 @@ export class Draft {
 
   put(record: MergeableRecord): void {
     const key = serializeKey(record);
-    const wasSaved = this.changed.has(key) && !this.unsaved.has(key);
+    const wasChanged = this.changed.has(key);
+    if (record.isNew && !wasChanged) this.requireScope(record.scopeId).recordCount += 1;
+    const wasSaved = wasChanged && !this.unsaved.has(key);
     const next = wasSaved ? { ...record, isNew: false } : record;
     this.changed.set(key, next);
     this.unsaved.set(key, next);
@@ -55,10 +58,18 @@ export class Draft {
     return this.locked.find((scope) => scope.id === id);
   }
 
+  /** Its counts include this draft's new records and trips. */
+  requireScope(id: string): Scope {
+    const scope = this.scope(id);
+    if (!scope) throw new Error(`Scope ${id} is not locked.`);
+    return scope;
+  }
+
   /** False if the id is taken. */
   async claimTripId(id: string, ownerId: string): Promise<boolean> {
     if (!(await this.tx.scopes.create(id, ownerId))) return false;
-    this.locked.push({ id, ownerId, version: 0, closed: false });
+    this.locked.push(createEmptyScope(id, ownerId));
+    this.requireScope(ownerId).tripCount += 1;
     this.createdTripIds.add(id);
     // The owner's other devices are not yet waiting on the trip itself.
     this.tx.notifyScopeChanged(ownerId);

@@ -17,6 +17,7 @@ import {
   type RecordKey,
 } from '../records';
 import { READ_ONLY_TRIP } from '../trips';
+import { checkRecordCapacity } from './capacity';
 import type { Draft } from './draft';
 import type { Edit } from './edits';
 import { SERVER_RULES } from './kindRules';
@@ -58,6 +59,8 @@ export function editRecord(draft: Draft, given: Edit, trip?: Fields<'trip'>): Pr
     (stored && checkUpdate?.(edit, stored, merged));
   if (errors) return createValidationProblem(errors);
   if (merged.history.erased) return editErasedRecord(draft, merged, edit);
+  const overLimit = stored ? null : checkRecordCapacity(draft.requireScope(edit.scopeId));
+  if (overLimit) return overLimit;
   draft.put(merged);
   return null;
 }

@@ -5,6 +5,7 @@ import { checkRecord, type Fields } from '@dayfarer/core/records';
 import { createValidationProblem } from '../../common/errors';
 import { listTrips, readAccount, tripKey } from '../records';
 import { toTravellerFields, TRIP_NOT_FOUND } from '../trips';
+import { checkTripCapacity } from './capacity';
 import type { Draft } from './draft';
 import { deletesTrip, type Edit } from './edits';
 import { createRecord } from './merge';
@@ -42,6 +43,8 @@ async function createTrip(draft: Draft, edit: Edit): Promise<Problem | null> {
   const errors = checkRecord('trip', trip.fields);
   if (errors) return deletesTrip(edit) ? TRIP_NOT_FOUND : createValidationProblem(errors);
 
+  const overLimit = checkTripCapacity(draft.requireScope(userId));
+  if (overLimit) return overLimit;
   const needsRoom = !owner.isPremium && !deletesTrip(edit);
   if (needsRoom && (await countOwnedTrips(draft, userId)) >= LIMITS.freeTrips) return TRIP_LIMIT;
   if (!(await draft.claimTripId(edit.id, userId))) return TRIP_NOT_FOUND;
