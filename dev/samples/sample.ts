@@ -36,7 +36,11 @@ export class Sample {
     { id = randomUUID(), tripId }: { id?: string; tripId?: string } = {}
   ): string {
     const order = orderAfter([], this.changes.length);
-    const fields = 'order' in definitionOf(kind).fields ? { order, ...given } : given;
+    const values = 'order' in definitionOf(kind).fields ? { order, ...given } : given;
+    // The seeding calls `push` directly, so no JSON encoding removes `undefined` values.
+    const fields = Object.fromEntries(
+      Object.entries(values).filter(([, value]) => value !== undefined)
+    );
     this.changes.push({ kind, id, tripId, fields, updatedAt: this.now.toISOString() });
     return id;
   }
