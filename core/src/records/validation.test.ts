@@ -1,4 +1,4 @@
-import { checkRecord, newRecord, parseFields, routineInstanceId } from '.';
+import { checkRecord, derivedId, newRecord, parseFields, routineInstanceId } from '.';
 
 const userId = '0b0e7c1c-6f0a-4a53-9a53-3f1f2b6d7a10';
 const context = { userId, homeCurrency: 'EUR', stamp: '2027-01-07T10:00:00.000Z' };
@@ -71,7 +71,7 @@ describe('a new record', () => {
   });
 
   test('has no share with more decimals than its currency', () => {
-    const shares = ['9.995', '0.005'].map((amount) => ({ travellerId: userId, amount }));
+    const shares = ['9.995', '0.005'].map((amount) => ({ travellerId: derivedId(amount), amount }));
     const split = { mode: 'amounts', shares };
     expect(errorsOf('expense', { ...expense, currency: 'EUR', split })).toEqual({
       split: 'Amounts in Euro have at most 2 decimals.',

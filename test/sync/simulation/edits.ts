@@ -1,5 +1,5 @@
 import { addDays } from '@dayfarer/core/dates';
-import { tickAt, UNTICKED } from '@dayfarer/core/progress';
+import { tickAt, UNTICKED, XP } from '@dayfarer/core/progress';
 import { journalDayId, routineInstanceId } from '@dayfarer/core/records';
 
 const DAY = '2027-04-05';
@@ -31,7 +31,16 @@ const EDITS = [
   [4, ({ write, text }) => write.create('task', { title: text })],
   [3, withTask((task, { write, text }) => write.update('task', task, { title: text }))],
   [2, withTask((task, { write, text }) => write.update('task', task, { notes: text }))],
-  [4, withTask((task, context) => context.write.update('task', task, toggled(task, 10, context)))],
+  [
+    4,
+    withTask((task, context) =>
+      context.write.update(
+        'task',
+        task,
+        toggled(task, task.routineId ? XP.routineInstance : XP.task, context)
+      )
+    ),
+  ],
   [
     2,
     withTask((task, { write, text }) => write.create('subtask', { taskId: task.id, title: text })),
