@@ -9,6 +9,9 @@ create table scopes (
   owner_id uuid not null,
   version bigint not null default 0,
   kind_versions jsonb not null default '{}',
+  -- Both include deleted ones. Only a user's scope counts trips.
+  record_count integer not null default 0,
+  trip_count integer not null default 0,
   closed boolean not null default false
 ) with (fillfactor = 70);
 
@@ -190,6 +193,7 @@ create table itinerary_items (
   from_name text,
   to_name text,
   arrival_date date,
+  arrival_day_offset integer,
   arrival_time time,
   tz text,
   arrival_tz text,

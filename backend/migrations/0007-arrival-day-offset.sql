@@ -1,1 +1,0 @@
-alter table itinerary_items add column arrival_day_offset integer;
