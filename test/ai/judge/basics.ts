@@ -15,6 +15,10 @@ export interface Point {
   lng: number | string | null;
 }
 
+export type GuideSight = Point & Record<string, string>;
+
+const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+
 export function km(a: Point, b: Point) {
   const [latA, lngA, latB, lngB] = [a.lat, a.lng, b.lat, b.lng].map(
     (degrees) => (Number(degrees) * Math.PI) / 180
@@ -42,11 +46,26 @@ function readTable(file: string) {
 }
 
 export const GUIDE = readTable('towns.csv').map((town) => ({
+  id: town.id,
   name: town.name,
   lat: Number(town.lat),
   lng: Number(town.lng),
-  sights: readTable(`sights/${town.country}/${town.id}.csv`) as (Point & Record<string, string>)[],
+  sights: readTable(`sights/${town.country}/${town.id}.csv`) as GuideSight[],
 }));
+
+/** Each stop of an outing, with the season and closing days of that outing. */
+export const OUTING_STOPS = readTable('outings.csv').map((stop) => ({
+  ...GUIDE.find(({ id }) => id === stop.town)!.sights.find(({ name }) => name === stop.outing)!,
+  ...stop,
+})) as GuideSight[];
+
+export function isOpen(sight: GuideSight, date: string) {
+  const month = Number(date.slice(5, 7));
+  const [first, last] = (sight.months || '1-12').split('-').map(Number);
+  const inSeason =
+    first <= last ? month >= first && month <= last : month >= first || month <= last;
+  return inSeason && !sight.closed.includes(WEEKDAYS[new Date(date).getUTCDay()]);
+}
 
 /** Each date with its items, and with its destination when the days are shared out in order. */
 export function daysOf({ snapshot, plan }: Case) {

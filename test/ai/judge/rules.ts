@@ -1,10 +1,7 @@
-import { daysOf, GUIDE, km, minutesOf, type Case, type Day } from './basics';
+import { daysOf, GUIDE, isOpen, km, minutesOf, OUTING_STOPS, type Case } from './basics';
+import { findDaysLackingSights } from './fullDays';
 
-const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
-/** 60 km/h, on roads that are a quarter longer than the straight line. */
-const ROAD_MIN_PER_KM = 1.25;
-const SIGHTS = GUIDE.flatMap((town) => town.sights);
-type GuideSight = (typeof SIGHTS)[number];
+const SIGHTS = [...GUIDE.flatMap((town) => town.sights), ...OUTING_STOPS];
 
 const pairsOf = <Item>(items: Item[]) => items.slice(1).map((item, index) => [items[index], item]);
 const thousandths = (amount: string) => {
@@ -13,37 +10,6 @@ const thousandths = (amount: string) => {
 };
 const sumOf = (amounts: string[]) => amounts.reduce((sum, amount) => sum + thousandths(amount), 0n);
 const withSwaps = ({ plan }: Case) => plan.items.flatMap((item) => [item, ...item.alternatives]);
-
-function isOpen(sight: GuideSight, date: string) {
-  const month = Number(date.slice(5, 7));
-  const [first, last] = (sight.months || '1-12').split('-').map(Number);
-  const inSeason =
-    first <= last ? month >= first && month <= last : month >= first || month <= last;
-  return inSeason && !sight.closed.includes(WEEKDAYS[new Date(date).getUTCDay()]);
-}
-
-/** Days with no travel in them or just before them, and with nothing of the user's own. */
-export function fullDaysOf(trip: Case) {
-  const travels = (day: Day) => day.items.some(({ kind }) => kind === 'travel');
-  const flies = (day: Day) => day.items.some(({ label }) => label?.startsWith('Flight'));
-  return pairsOf(daysOf(trip))
-    .slice(0, -1)
-    .filter(([before, day]) => day.guide && !travels(day) && !flies(before) && day.own.length === 0)
-    .map(([, day]) => day);
-}
-
-/** A theme park, a long hike or a distant sight: over six hours, with the road there and back. */
-export function isOneBigOuting({ items, guide }: Day) {
-  const sights = items.filter(({ kind }) => kind === 'sight');
-  return (
-    sights.length < 3 &&
-    sights.some(
-      (sight) =>
-        sight.label !== 'Nearby town' &&
-        sight.durationMin + 2 * ROAD_MIN_PER_KM * km(guide!, sight) > 360
-    )
-  );
-}
 
 /** Each rule lists the ways in which a plan breaks it. */
 export const RULES: Record<string, (trip: Case) => string[]> = {
@@ -171,33 +137,5 @@ export const RULES: Record<string, (trip: Case) => string[]> = {
     ];
   },
 
-  'a full day has three named sights or one big outing, until the guide runs out'(trip) {
-    const used = [...trip.plan.items, ...trip.snapshot.itineraryItems].map(
-      ({ placeName }) => placeName?.split(',')[0]
-    );
-    const isSaving = trip.plan.notices.some((notice) => /save money|cheapest/.test(notice));
-    const isOtherStop = (town: (typeof GUIDE)[number]) =>
-      trip.plan.days.some(({ placeName }) => placeName === town.name);
-    return fullDaysOf(trip).flatMap((day) => {
-      const named = day.items.filter(({ kind }) => kind === 'sight').length;
-      if (named >= 3 || isOneBigOuting(day)) return [];
-      const left = day.guide!.sights.filter(
-        (sight) =>
-          !used.includes(sight.name) &&
-          isOpen(sight, day.date) &&
-          !(isSaving && sight.price !== '0') &&
-          !sight.time &&
-          sight.kind !== 'nightlife' &&
-          Number(sight.minutes) <= 120 &&
-          GUIDE.filter(isOtherStop).every(
-            (town) => km(day.guide!, sight) <= Math.min(15, km(town, sight))
-          )
-      );
-      return named + left.length >= 3
-        ? [
-            `${day.date} in ${day.guide!.name} has ${named}; unused: ${left.map(({ name }) => name)}`,
-          ]
-        : [];
-    });
-  },
+  'a full day has three named sights until the guide runs out': findDaysLackingSights,
 };

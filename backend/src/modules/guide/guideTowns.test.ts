@@ -4,7 +4,7 @@ import { getDistanceKm } from '@dayfarer/core/geo';
 import { foldText } from '@dayfarer/core/text';
 import { dataPath } from '../../common/paths';
 import { townsNear } from './findTowns';
-import { guideTowns } from './guideTowns';
+import { getOutingStops, guideTowns } from './guideTowns';
 
 const FARTHEST_SIGHT_KM = { city: 130, region: 240 };
 const TYPICAL_SIGHT_KM = { city: 20, region: 65 };
@@ -79,6 +79,53 @@ describe('duplicates', () => {
 
   test('no two sights share a spot', () => {
     expect(duplicatesBy((a, b) => getDistanceKm(a, b) < SAME_SPOT_KM)).toEqual([]);
+  });
+});
+
+describe('outings', () => {
+  const sights = towns.flatMap((town) => town.sights);
+  const outings = sights.filter(({ outingStops }) => outingStops.length > 0);
+  const getFirstVisitMin = ({ durationMin, outingStops }) =>
+    outingStops.reduce(
+      (minutes, stop) => minutes - stop.travelMin - stop.durationMin - stop.returnMin,
+      durationMin
+    );
+
+  test('every stop belongs to a sight', () => {
+    const attachedStops = new Set(outings.flatMap(({ outingStops }) => outingStops));
+    expect(
+      getOutingStops()
+        .filter((stop) => !attachedStops.has(stop))
+        .map(label)
+    ).toEqual([]);
+  });
+
+  test('a stop’s name is unique in the guide', () => {
+    const names = [...sights, ...getOutingStops()].map(({ name }) => name);
+    const repeats = getOutingStops().filter(
+      ({ name }) => names.indexOf(name) !== names.lastIndexOf(name)
+    );
+    expect(repeats.map(label)).toEqual([]);
+  });
+
+  test('the stops leave time for the first visit', () => {
+    expect(outings.filter((outing) => getFirstVisitMin(outing) < 15).map(label)).toEqual([]);
+  });
+
+  test('each has three sights, besides a pier, station or gate', () => {
+    const countSights = (outing) =>
+      outing.outingStops.length + Number(getFirstVisitMin(outing) >= 50);
+    expect(outings.filter((outing) => countSights(outing) < 3).map(label)).toEqual([]);
+  });
+
+  test('each stop can be reached from the previous one at 80 km/h', () => {
+    const unreachableStops = outings.flatMap((outing) =>
+      outing.outingStops.filter(
+        (stop, index, stops) =>
+          getDistanceKm(stops[index - 1] ?? outing, stop) > (80 * stop.travelMin) / 60
+      )
+    );
+    expect(unreachableStops.map(label)).toEqual([]);
   });
 });
 

@@ -1,4 +1,10 @@
 export { townsNear, townsOfCountry } from './findTowns';
-export { guideTowns } from './guideTowns';
+export { getOutingStops, guideTowns } from './guideTowns';
 export { guideRoutes } from './routes';
-export { type GuideTown, PRICE_BAND_USD, type Sight, type SightKind } from './schemas';
+export {
+  type GuideTown,
+  type OutingStop,
+  PRICE_BAND_USD,
+  type Sight,
+  type SightKind,
+} from './schemas';

@@ -52,7 +52,7 @@ export const sightRowSchema = z
     kind: z.enum(SIGHT_KINDS),
     lat: latitudeCell,
     lng: longitudeCell,
-    minutes: numberCell.pipe(z.int().min(10).max(600)),
+    minutes: numberCell.pipe(z.int().min(10).max(780)),
     price: numberCell.pipe(z.literal([0, 1, 2, 3, 4, 5])),
     setting: z.enum(['in', 'out']),
     time: z.enum(['morning', 'sunset', 'evening', 'dark']).optional(),
@@ -70,6 +70,29 @@ export const sightRowSchema = z
     months: months ?? null,
     /** 1 is Monday. */
     closedWeekdays: closed ?? [],
+  }));
+
+export const outingStopRowSchema = z
+  .strictObject({
+    town: nameCell,
+    outing: nameCell,
+    name: nameCell,
+    kind: z.enum(SIGHT_KINDS),
+    lat: latitudeCell,
+    lng: longitudeCell,
+    travel: numberCell.pipe(z.int().min(5)),
+    minutes: numberCell.pipe(z.int().min(15)),
+    back: numberCell.pipe(z.int().min(5)).optional(),
+  })
+  .transform(({ town, outing, travel, minutes, back, ...place }) => ({
+    ...place,
+    townId: town,
+    outingName: outing,
+    /** From the previous stop. */
+    travelMin: travel,
+    durationMin: minutes,
+    /** From the last stop to the outing's coordinates; 0 when the outing ends at this stop. */
+    returnMin: back ?? 0,
   }));
 
 export const townRowSchema = z
@@ -91,10 +114,14 @@ export const townRowSchema = z
     baseName: base ?? town.name,
   }));
 
+export type OutingStop = z.output<typeof outingStopRowSchema>;
+
 export type Sight = z.output<typeof sightRowSchema> & {
   townId: string;
   /** 1 is the best known of its town. */
   rank: number;
+  /** The further places that an outing visits within its `durationMin`, in order. */
+  outingStops: readonly OutingStop[];
 };
 
 export type GuideTown = z.output<typeof townRowSchema> & {

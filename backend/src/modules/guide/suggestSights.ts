@@ -14,7 +14,7 @@ export function suggestSights(typed: string, point: Coordinates): SightSuggestio
   const typedWords = wordsOf(typed);
   return townsNear(point, DAY_TRIP_KM)
     .flatMap(({ name: townName, sights }) =>
-      sights
+      [...sights, ...sights.flatMap(({ outingStops }) => outingStops)]
         .filter((sight) => matches(sight.name, typedWords))
         .map(({ name, lat, lng, durationMin }) => ({ name, townName, lat, lng, durationMin }))
     )

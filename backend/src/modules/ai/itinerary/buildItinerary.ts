@@ -9,7 +9,13 @@ import { frameDays } from './days/frames';
 import { findAlternatives } from './output/alternatives';
 import { assembleBudget, assembleDays } from './output/assemble';
 import { findViolations } from './output/checkPlan';
-import { budgetNotices, getShortfallNotices, pricingNotices, stopNotices } from './output/notices';
+import {
+  budgetNotices,
+  getOmittedOutingNotices,
+  getShortfallNotices,
+  pricingNotices,
+  stopNotices,
+} from './output/notices';
 import { getSeasonNotices } from './output/seasonNotices';
 import { generateCandidatePools } from './stops/candidates';
 import { groupIntoDays } from './stops/groupIntoDays';
@@ -80,6 +86,7 @@ export async function buildItinerary(
       ...stopNotices(days, pools),
       ...getSeasonNotices(days),
       ...(fit ? budgetNotices(fullPlan, fit, funds) : []),
+      ...getOmittedOutingNotices([...fullPlan, ...days], pools),
       ...pricingNotices(pricing, snapshot.trip.currency),
     ],
   };

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@dayfarer/core/dates';
 import type { Coordinates } from '@dayfarer/core/geo';
-import type { GuideTown, Sight } from '../../guide';
+import type { GuideTown, OutingStop, Sight } from '../../guide';
 
 // Throughout the planner, a time of day is minutes after midnight on the town's own clock.
 
@@ -44,6 +44,10 @@ export interface Candidate extends SightTraits {
   appeal: number;
   /** The lowest `DayFrame.dayInTown` on which it can be scheduled. */
   minDayInTown?: number;
+  /** Set on the one candidate that the trip's first day must have. */
+  isPinned?: boolean;
+  /** An outing is scheduled and priced as one visit, and split into its stops on output. */
+  outingStops: readonly OutingStop[];
 }
 
 export interface Span {

@@ -77,6 +77,7 @@ async function askAbout(
       timeOfDay: null,
       months: null,
       closedWeekdays: [],
+      outingStops: [],
     }));
   return sights.length > 0 ? { value: sights } : { failure: 'wrong' };
 }

@@ -5,6 +5,7 @@ import { sortByDescending } from '../../lists';
 import { unusedOf } from '../stops/fillGaps';
 import { hopBetween } from '../stops/hops';
 import { startWindowOf } from '../stops/openingHours';
+import { getEndPosition, isOuting } from '../stops/outings';
 import type { Candidate, DayPlan, Span, StopVisit, Town } from '../types';
 
 const ALTERNATIVES_A_STOP = 3;
@@ -39,11 +40,15 @@ export async function findAlternatives(
     for (const day of days) {
       const candidates = unused.get(day.frame.town) ?? new Set();
       for (const visit of day.visits.filter((each) => each.type === 'stop')) {
+        // A swap replaces one item, and an outing is several.
+        if (isOuting(visit.stop)) continue;
         const extraCost = (swap: StopVisit): Big =>
           visitCost(swap, day, pricing).minus(visitCost(visit, day, pricing));
         // A general idea replaces a sight only when no other sight can.
         const takesIdea = visit.stop.origin === 'idea' || !alternatives.has(visit);
-        const options = [...candidates].filter(({ origin }) => takesIdea || origin !== 'idea');
+        const options = [...candidates].filter(
+          (stop) => !isOuting(stop) && (takesIdea || stop.origin !== 'idea')
+        );
         const swap = swapsFor(visit, day, options).find(
           (each) => !moneyLeft || extraCost(each).lte(moneyLeft)
         );
@@ -91,7 +96,7 @@ function swapsFor(visit: StopVisit, day: DayPlan, candidates: Candidate[]): Stop
 function edgesOf(visit: StopVisit, { visits, frame }: DayPlan): { before: Edge; after: Edge } {
   const stops = visits.flatMap((each) =>
     each.type === 'stop'
-      ? [{ ...each, startsAt: each.stop.position, endsAt: each.stop.position }]
+      ? [{ ...each, startsAt: each.stop.position, endsAt: getEndPosition(each.stop) }]
       : []
   );
   const placed = [...stops, ...frame.commitments].sort((a, b) => a.start - b.start);

@@ -5,8 +5,10 @@ import type Big from 'big.js';
 import type { BudgetFit } from '../costs/fitBudget';
 import type { Funds } from '../costs/funds';
 import { sumMoney, type Pricing } from '../costs/prices';
+import { isOuting } from '../stops/outings';
 import type { DayPlan, StopVisit } from '../types';
 import { describeMeal, describeStop, describeTransfer } from './describe';
+import { describeOuting } from './describeOuting';
 
 type Alternatives = ReadonlyMap<StopVisit, StopVisit[]>;
 
@@ -41,8 +43,10 @@ export function assembleBudget(
 
 function itemsOf(day: DayPlan, alternatives: Alternatives, pricing: Pricing): SuggestedItem[] {
   const { transfer } = day.frame;
-  const items = day.visits.map((visit): SuggestedItem => {
+  const items = day.visits.flatMap((visit): SuggestedItem | SuggestedItem[] => {
     if (visit.type === 'meal') return { ...describeMeal(visit, day, pricing), alternatives: [] };
+    if (isOuting(visit.stop))
+      return describeOuting(visit, day, pricing).map((item) => ({ ...item, alternatives: [] }));
     const swaps = (alternatives.get(visit) ?? []).map((swap) => describeStop(swap, day, pricing));
     return { ...describeStop(visit, day, pricing), alternatives: swaps };
   });

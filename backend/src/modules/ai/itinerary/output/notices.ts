@@ -4,12 +4,15 @@ import type { BudgetFit } from '../costs/fitBudget';
 import type { Funds } from '../costs/funds';
 import type { Pricing } from '../costs/prices';
 import { sortByDescending } from '../../lists';
-import { MUST_SEE_APPEAL } from '../stops/appeal';
+import { isMustSee } from '../stops/appeal';
 import { isSight } from '../stops/candidates';
 import { unusedOf } from '../stops/fillGaps';
 import { isOpenOn } from '../stops/openingHours';
+import { isOuting } from '../stops/outings';
 import type { Candidate, DayPlan, Town } from '../types';
 import { listOf } from '../../words';
+
+const HALF_DAY_MIN = 240;
 
 /** Tells of each fallback in the choice of stops, and of famous sights that are missing. */
 export function stopNotices(
@@ -56,9 +59,24 @@ export function stopNotices(
 function closedThroughout(town: Town, pool: Candidate[], days: readonly DayPlan[]): string[] {
   const frames = days.map(({ frame }) => frame).filter((frame) => frame.town === town);
   return pool
-    .filter((sight) => isSight(sight) && sight.appeal >= MUST_SEE_APPEAL)
+    .filter((sight) => isSight(sight) && isMustSee(sight))
     .filter((sight) => !frames.some((frame) => isOpenOn(sight, frame)))
     .map(({ title }) => title);
+}
+
+/** Names the famous sights that `days` omit and that are too long to be offered as a swap. */
+export function getOmittedOutingNotices(
+  days: readonly DayPlan[],
+  pools: ReadonlyMap<Town, Candidate[]>
+): string[] {
+  const titles = [...pools].flatMap(([town, pool]) =>
+    unusedOf(pool, days)
+      .filter((sight) => isSight(sight) && isMustSee(sight))
+      .filter((sight) => isOuting(sight) || sight.durationMin >= HALF_DAY_MIN)
+      .filter((sight) => days.some(({ frame }) => frame.town === town && isOpenOn(sight, frame)))
+      .map(({ title }) => title)
+  );
+  return titles.length > 0 ? [`With another day, consider: ${listOf(titles, 3)}.`] : [];
 }
 
 export function getShortfallNotices({ spare }: BudgetFit, { currency }: Pricing): string[] {

@@ -34,6 +34,6 @@ function nextTo({ placeName, kind }: Candidate): string {
   const name = (placeName ?? '').replace(/ \(.*\)/, '');
   const isArea =
     kind === 'district' &&
-    !/street|road|avenue|lane|boulevard|promenade|rambla|square|piazza|plaza/i.test(name);
+    !/street|road|avenue|avenida|lane|boulevard|promenade|rambla|square|piazza|plaza/i.test(name);
   return `${isArea ? 'in' : 'near'} ${name}`;
 }

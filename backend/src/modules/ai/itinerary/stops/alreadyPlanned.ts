@@ -15,14 +15,14 @@ const SAME_GROUNDS_KM = 0.2;
 /** Further apart than this, two places only share a name. */
 export const NAMESAKE_KM = 30;
 
-/** Tells whether a candidate is among `items`, however its owner wrote it. */
+/** Tells whether a candidate, or a stop of its outing, is among `items`, however its owner wrote it. */
 export function plannedAmong(
   items: readonly ItineraryItem[]
 ): (candidate: Candidate, town: Town) => boolean {
   const titles = new Set(items.map((item) => wordsOf(item.title).join(' ')));
   const visits = items.filter((item) => !item.ride).map(readVisit);
 
-  return ({ title, placeName, position }, town) => {
+  const isPlanned = ({ title, placeName, position }: Place, town: Town): boolean => {
     if (titles.has(wordsOf(title).join(' '))) return true;
     if (placeName === null || position === null || visits.length === 0) return false;
     const names = shortNamesOf(placeName, town);
@@ -36,7 +36,15 @@ export function plannedAmong(
       return isNamedIn(km < SAME_GROUNDS_KM ? visit.words : visit.wordsBesidePlace);
     });
   };
+
+  return (candidate, town) =>
+    isPlanned(candidate, town) ||
+    candidate.outingStops.some((stop) =>
+      isPlanned({ title: stop.name, placeName: stop.name, position: stop }, town)
+    );
 }
+
+type Place = Pick<Candidate, 'title' | 'placeName' | 'position'>;
 
 interface OwnVisit {
   placeName: string | null;

@@ -10,6 +10,10 @@ const INTEREST_BOOST = 1.9;
 const FAMILY_SIGHT_FOR_ADULTS = 0.65;
 const VARIATION_SPREAD = 0.8;
 
+export function isMustSee({ appeal }: Candidate): boolean {
+  return appeal >= MUST_SEE_APPEAL;
+}
+
 /** 1 for the best-known sight, a half for the 7th, a quarter for the 19th. */
 export function appealOfRank(rank: number): number {
   return 6 / (rank + 5);
@@ -21,12 +25,12 @@ export function appealTo(
   { appeal, kind, title }: Candidate
 ): number {
   const { interest, forChildren } = KIND_RULES[kind];
-  const isMustSee = appeal >= MUST_SEE_APPEAL;
-  const forAdults = kind === 'family' && !isMustSee ? FAMILY_SIGHT_FOR_ADULTS : 1;
+  const isFamous = appeal >= MUST_SEE_APPEAL;
+  const forAdults = kind === 'family' && !isFamous ? FAMILY_SIGHT_FOR_ADULTS : 1;
   const forParty = parameters.withChildren ? forChildren : forAdults;
   const forInterests = interest && parameters.interests.includes(interest) ? INTEREST_BOOST : 1;
   const weighed = appeal * forParty * forInterests * variationFactor(title, parameters.variation);
-  return isMustSee && weighed > 0 ? Math.max(weighed, MUST_SEE_APPEAL) : weighed;
+  return isFamous && weighed > 0 ? Math.max(weighed, MUST_SEE_APPEAL) : weighed;
 }
 
 function variationFactor(title: string, variation: number): number {

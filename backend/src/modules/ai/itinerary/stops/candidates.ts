@@ -12,11 +12,11 @@ import { NAMESAKE_KM, plannedAmong } from './alreadyPlanned';
 import { appealOfRank, appealTo, MUST_SEE_APPEAL } from './appeal';
 import { inColdWeather, isTooColdToBathe } from './coldWeather';
 import { ideasFor } from './ideas';
+import { isOutingStopName, LOCAL_RADIUS_KM, omitRideToBase } from './outings';
 
 /** Guide towns this far away may list a sight that is close by. */
 const GUIDE_SEARCH_KM = 220;
 const DAY_TRIP_KM = 80;
-const LOCAL_RADIUS_KM = 8;
 /** A neighbouring town's sights wait until the better part of the town's own have been seen. */
 const NEIGHBOUR_APPEAL = 0.45;
 const IDEA_APPEAL = 0.2;
@@ -80,8 +80,10 @@ function namedCandidates(
   proposals: ProposedSight[]
 ): NamedCandidate[] {
   const sights = [
-    ...guideSights(town),
-    ...proposals.map((sight) => fromSight(sight, 'model', town)),
+    ...guideSights(town, bases),
+    ...proposals
+      .filter(({ name }) => !isOutingStopName(name))
+      .map((sight) => fromSight(sight, 'model', town)),
   ];
   // What lies nearer to another of the trip's towns is seen from there.
   return [...sights, ...nearbyTowns(town, sights)].filter(({ position, kmFromTown }) =>
@@ -89,13 +91,15 @@ function namedCandidates(
   );
 }
 
-function guideSights(town: LocatedTown): NamedCandidate[] {
-  const own = (town.guide?.sights ?? []).map((sight) => fromSight(sight, 'guide', town));
+function guideSights(town: LocatedTown, bases: LocatedTown[]): NamedCandidate[] {
+  const toCandidate = (sight: guide.Sight): NamedCandidate =>
+    fromSight(omitRideToBase(sight, bases), 'guide', town);
+  const own = (town.guide?.sights ?? []).map(toCandidate);
   const neighbours = guide
     .townsNear(town.position, GUIDE_SEARCH_KM)
     .filter((other) => other !== town.guide && other.countryCode === town.countryCode)
     .filter((other) => mayLieOn(town, other.landmass))
-    .flatMap((other) => other.sights.map((sight) => fromSight(sight, 'guide', town)))
+    .flatMap((other) => other.sights.map(toCandidate))
     .filter(({ kmFromTown }) => kmFromTown <= DAY_TRIP_KM)
     .map((sight) => {
       const isLocalHighlight = !town.guide && sight.kmFromTown <= LOCAL_RADIUS_KM;
@@ -127,13 +131,14 @@ function fromSight(
     timeOfDay,
     months,
     closedWeekdays,
+    outingStops: sight.outingStops,
   };
 }
 
 /** Real towns within a day trip, leaving out suburbs and those whose sights are already listed. */
 function nearbyTowns(town: LocatedTown, sights: NamedCandidate[]): NamedCandidate[] {
   const suburbsKm = Math.min(35, 8 + Math.sqrt(town.population) / 80);
-  const covered = sights.map(({ position }) => position);
+  const covered = sights.flatMap(({ position, outingStops }) => [position, ...outingStops]);
   // From a village, a smaller village still makes a day trip.
   const minPopulation = Math.min(NEARBY_TOWNS.minPopulation, town.population / 10);
   const outings: NamedCandidate[] = [];
@@ -162,6 +167,7 @@ function nearbyTowns(town: LocatedTown, sights: NamedCandidate[]): NamedCandidat
       timeOfDay: null,
       months: null,
       closedWeekdays: [],
+      outingStops: [],
     });
   }
   return outings.slice(0, NEARBY_TOWNS.kept);
@@ -179,6 +185,7 @@ function ideasIn(town: Town, towns: readonly Town[]): Candidate[] {
     kmFromTown: 0,
     ticketUsd: priceUsd * town.priceLevel,
     appeal: appealOfRank(index + 1) * IDEA_APPEAL,
+    outingStops: [],
     ...traits,
   }));
 }

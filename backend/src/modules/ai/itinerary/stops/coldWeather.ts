@@ -1,6 +1,7 @@
 import { getMonthNumber } from '@dayfarer/core/dates';
 import { usualWeather } from '../../../climate';
 import type { Candidate, Town, TownDay } from '../types';
+import { isOuting } from './outings';
 
 const BATHING_HIGH_C = 21;
 const BEACH_WALK_MIN = 60;
@@ -13,12 +14,12 @@ export function isTooColdToBathe(town: Town, days: readonly TownDay[]): boolean 
   return usualWeather({ ...town.position, elevationM: 0 }, month).highC < BATHING_HIGH_C;
 }
 
-/** An afternoon on a beach becomes a walk along it, and a lesser draw. */
+/** An afternoon on a beach becomes a walk along it, and a lesser draw. An outing keeps its length. */
 export function inColdWeather(candidate: Candidate): Candidate {
   if (candidate.kind !== 'beach' || candidate.durationMin <= BEACH_WALK_MIN) return candidate;
   return {
     ...candidate,
-    durationMin: BEACH_WALK_MIN,
+    durationMin: isOuting(candidate) ? candidate.durationMin : BEACH_WALK_MIN,
     appeal: candidate.appeal * BEACH_WALK_APPEAL,
   };
 }

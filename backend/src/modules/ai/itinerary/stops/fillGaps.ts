@@ -1,24 +1,26 @@
 import { sortByDescending } from '../../lists';
 import { spansOverlap, toMinutes } from '../numbers';
 import type { Candidate, DayPlan } from '../types';
+import { isMustSee } from './appeal';
 import { isSight } from './candidates';
+import { findCompleteDay } from './completeDay';
 import {
   affinity,
   effortOf,
   growNearby,
   lacksSights,
-  liesTogether,
+  maySeed,
+  withSeed,
   topUp,
   travelMinOf,
 } from './growDay';
 import { isOutOfTown } from './hops';
+import { isOuting } from './outings';
 import { solveDay } from './solver';
 
 /** A day that uses less of its time than this is given general ideas. */
 const THIN_DAY_SHARE = { withSights: 0.5, withoutEnough: 0.6 };
 const MOST_IDEAS_A_DAY = { full: 4, light: 2 };
-const SMALL_EXTRA_MIN = 90;
-const EXTRAS_TRIED = 30;
 const AFTERNOON = { start: toMinutes(14), end: toMinutes(17) };
 /** In order of preference. The second still allows a stop that must start in the morning. */
 const LATE_START_TIMES = [toMinutes(10, 45), toMinutes(10, 15)];
@@ -40,7 +42,7 @@ export function withoutStops(day: DayPlan, dropped: readonly Candidate[]): DayPl
 
 /**
  * Gives each thin day of one town what is left: sights first, then a nearby town, then general
- * ideas. With `onlyIndex`, the other days change only by giving up a sight that they can spare.
+ * ideas. With `onlyIndex`, the other days change only when they give up a sight.
  */
 export function fillGaps(
   townDays: readonly DayPlan[],
@@ -48,8 +50,13 @@ export function fillGaps(
   onlyIndex?: number
 ): DayPlan[] {
   let days = [...townDays];
-  const indexes = onlyIndex === undefined ? [...days.keys()] : [onlyIndex];
-  for (const index of indexes) days = withEnoughSights(days, index, candidates);
+  const indexes: number[] = [];
+  for (const index of townDays.keys()) {
+    const hasLostSights = days[index] !== townDays[index];
+    if (index !== (onlyIndex ?? index) && !hasLostSights) continue;
+    days = withEnoughSights(days, index, candidates);
+    indexes.push(index);
+  }
   for (const [turn, index] of indexes.entries()) {
     const day = days[index];
     const thinDays = days.filter((each, at) => indexes.includes(at, turn) && isThin(each)).length;
@@ -65,11 +72,19 @@ function withEnoughSights(
 ): DayPlan[] {
   const day = days[index];
   if (!day || !lacksSights(day)) return days;
-  const toppedUp = topUp(day, unusedOf(candidates, days).filter(isSight));
+  const unusedSights = unusedOf(candidates, days).filter(isSight);
+  const toppedUp = topUp(day, unusedSights);
   if (!lacksSights(toppedUp)) return days.with(index, toppedUp);
 
-  const spare = days.flatMap(spareSightOf).filter((sight) => candidates.includes(sight));
-  const helped = topUp(toppedUp, spare);
+  const isAvailable = (stop: Candidate): boolean => isSight(stop) && candidates.includes(stop);
+  const spare = days.flatMap(spareSightOf).filter(isAvailable);
+  let helped = topUp(toppedUp, spare);
+  if (lacksSights(helped) && day.frame.isFull) {
+    // Taking from the last days first leaves the thin days at the end of the stay.
+    const laterStops = days.slice(index + 1).flatMap(({ stops }) => stops);
+    const others = [...unusedSights, ...spare, ...laterStops.filter(isAvailable).reverse()];
+    helped = rebuildDay(day, others) ?? reseedDay(helped, unusedSights);
+  }
   return days.map((other) =>
     other === day
       ? helped
@@ -80,6 +95,28 @@ function withEnoughSights(
   );
 }
 
+/** A day with its `minSights`, which keeps the best of its own sights that it can. */
+function rebuildDay(day: DayPlan, otherSights: Candidate[]): DayPlan | null {
+  const emptyDay = withoutStops(day, day.stops);
+  const ownSights = sortByDescending(day.stops.filter(isSight), ({ appeal }) => appeal);
+  const sights = [...new Set([...ownSights, ...otherSights])];
+  return findCompleteDay(
+    emptyDay,
+    sights.filter((sight) => maySeed(emptyDay, sight))
+  );
+}
+
+/** Once the guide has run out, an empty day takes any of `sights`, and a minor day a must-see. */
+function reseedDay(day: DayPlan, sights: Candidate[]): DayPlan {
+  if (day.stops.some(isMustSee)) return day;
+  const emptyDay = withoutStops(day, day.stops);
+  for (const sight of day.stops.length > 0 ? sights.filter(isMustSee) : sights) {
+    const seeded = withSeed(emptyDay, sight);
+    if (seeded) return topUp(seeded, day.stops.filter(isSight));
+  }
+  return day;
+}
+
 /** Of a day with more sights than it needs, the one that belongs there least. */
 function spareSightOf(day: DayPlan): Candidate[] {
   const sights = day.stops.filter(isSight);
@@ -87,7 +124,7 @@ function spareSightOf(day: DayPlan): Candidate[] {
   const looseness = (sight: Candidate): number =>
     sight.appeal / affinity({ ...day, stops: day.stops.filter((stop) => stop !== sight) }, sight);
   return sortByDescending(
-    sights.filter((sight) => !isOutOfTown(sight)),
+    sights.filter((sight) => !isOutOfTown(sight) && !isOuting(sight) && !sight.isPinned),
     looseness
   ).slice(0, 1);
 }
@@ -112,18 +149,6 @@ function withFallbacks(start: DayPlan, unused: Candidate[], thinDays: number): D
     const share = Math.min(most - day.stops.length, Math.floor(ideas.length / thinDays));
     day = growNearby(day, ideas, day.stops.length + Math.max(1, share));
   }
-  return day.visits.length === 0 && !day.frame.transfer ? withSmallExtra(day, unused) : day;
-}
-
-/** A day that its own items already fill still gets one small suggestion, if the clock allows. */
-function withSmallExtra(day: DayPlan, unused: Candidate[]): DayPlan {
-  const small = unused.filter((stop) => stop.durationMin <= SMALL_EXTRA_MIN && !isOutOfTown(stop));
-  const ranked = sortByDescending(small, (each) => affinity(day, each));
-  const nearbySights = ranked.filter((stop) => isSight(stop) && liesTogether(day, stop));
-  for (const stop of [nearbySights, ranked].flatMap((stops) => stops.slice(0, EXTRAS_TRIED))) {
-    const solved = solveDay(day.frame, [stop]);
-    if (solved) return solved;
-  }
   return day;
 }
 
@@ -136,7 +161,7 @@ function delayStart(day: DayPlan): DayPlan {
   if (!frame.isFull || usesAfternoon) return day;
   for (const firstStopAt of LATE_START_TIMES) {
     const delayedDay = solveDay({ ...frame, firstStopAt }, stops);
-    if (delayedDay && travelMinOf(delayedDay) <= travelMinOf(day)) return delayedDay;
+    if (delayedDay && travelMinOf(delayedDay) <= travelMinOf(day)) return { ...delayedDay, frame };
   }
   return day;
 }

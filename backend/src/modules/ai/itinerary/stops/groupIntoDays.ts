@@ -1,7 +1,7 @@
 import { LIGHT_DAY_SHARE, SIGHTS_ON_A_FULL_DAY } from '../days/frames';
 import { sortByDescending, sumBy } from '../../lists';
 import type { Candidate, DayFrame, DayPlan } from '../types';
-import { MUST_SEE_APPEAL } from './appeal';
+import { isMustSee } from './appeal';
 import { isSight } from './candidates';
 import { fillGaps, unusedOf } from './fillGaps';
 import {
@@ -15,6 +15,7 @@ import {
   withSeed,
 } from './growDay';
 import { regroup, type Choice } from './regroup';
+import { restoreMustSee } from './restoreMustSee';
 import { createEmptyDayPlan } from './solver';
 
 const SEEDS_TRIED = 8;
@@ -39,6 +40,9 @@ export async function groupIntoDays(
   }
 
   days = await regroup(days, choice, () => pause(days.length - 1));
+  for (const sight of unusedOf(choice.sights, days).filter(isMustSee)) {
+    days = restoreMustSee(days, sight, choice);
+  }
   for (const [index, day] of days.entries()) {
     days[index] = growNearby(day, unusedOf(choice.sights, days), choice.stopsOn(day) + 1);
   }
@@ -87,7 +91,7 @@ function startDay(day: DayPlan, days: DayPlan[], choice: Choice): DayPlan {
     if (!seeded) continue;
     const grown = topUp(growNearby(seeded, shortlist, choice.stopsOn(day)), sights);
     const filled = lacksSights(grown) ? topUp(seeded, sights) : grown;
-    if (!lacksSights(filled) || seed.appeal >= MUST_SEE_APPEAL) return filled;
+    if (!lacksSights(filled) || isMustSee(seed)) return filled;
     if (thinDays.push(filled) === SEEDS_TRIED) break;
   }
   return thinDays[0] ?? day;

@@ -1,7 +1,7 @@
 import { getDistanceKm, type Coordinates } from '@dayfarer/core/geo';
 import { minBy, sumBy } from '../../lists';
 import type { Candidate, DayFrame, DayPlan } from '../types';
-import { MUST_SEE_APPEAL } from './appeal';
+import { isMustSee } from './appeal';
 import { isSight } from './candidates';
 import { isOutOfTown } from './hops';
 import { KIND_RULES } from './kinds';
@@ -14,9 +14,10 @@ const SAME_DIRECTION_SHARE = 0.7;
 const SAME_KIND_FACTOR = 0.8;
 const SETTLING_IN_MIN = 10;
 /** How far past its pace a day may go to reach its fewest sights. */
-const STRETCH = { usual: 1.8, afterBigOuting: 1.4 };
-const BIG_OUTING_MIN = 6 * 60;
-const SEED_STRETCH = { full: 2, light: 1.15 };
+export const TOP_UP_STRETCH = 1.8;
+const SEED_STRETCH = { mustSee: 2.5, full: 2, light: 1.15 };
+/** Only a single sight or outing may make a day longer than this. */
+const MAX_COMBINED_EFFORT_MIN = 12 * 60;
 const MOST_ROAD_MIN = 9.5 * 60;
 const MOST_FAILED_TRIES = 14;
 const SMALL_TOWN_POPULATION = 30_000;
@@ -39,37 +40,44 @@ export function travelMinOf({ visits, wayBack }: DayPlan): number {
   return sumBy(visits, ({ hop }) => hop.minutes) + wayBack.minutes;
 }
 
-/** A theme park, a long hike or a distant sight, at a minute a kilometre there and back. */
-export function hasBigOuting({ stops }: DayPlan): boolean {
-  return stops.some(({ durationMin, kmFromTown }) => durationMin + 2 * kmFromTown > BIG_OUTING_MIN);
+export function countSights({ stops }: DayPlan): number {
+  return sumBy(stops, (stop) => (isSight(stop) ? 1 + stop.outingStops.length : 0));
 }
 
 export function lacksSights(day: DayPlan): boolean {
-  return day.stops.filter(isSight).length < day.frame.minSights;
+  return countSights(day) < day.frame.minSights;
 }
 
-/** The day with one more stop, if it fits the clock and `stretch` times the day's pace. */
+/** The day with one more stop, if it suits the day and fits `stretch` times its pace. */
 export function withStop(day: DayPlan, stop: Candidate, stretch = 1): DayPlan | null {
-  if (!mayJoin(day, stop, stretch)) return null;
+  return mayJoin(day, stop, stretch) ? solveWithStop(day, stop, stretch) : null;
+}
+
+/** Like `withStop`, but checks only the clock and the pace. */
+export function solveWithStop(day: DayPlan, stop: Candidate, stretch: number): DayPlan | null {
+  const effortLimit = getEffortLimit(day, stretch);
+  if (effortOf(day) + effortOfStop(stop) > effortLimit) return null;
   const grown = solveDay(day.frame, [...day.stops, stop]);
-  const fits =
-    grown &&
-    effortOf(grown) <= day.frame.effortMin * stretch &&
-    travelMinOf(grown) <= MOST_ROAD_MIN;
+  const fits = grown && effortOf(grown) <= effortLimit && travelMinOf(grown) <= MOST_ROAD_MIN;
   return fits ? grown : null;
+}
+
+function getEffortLimit({ frame, stops }: DayPlan, stretch: number): number {
+  return Math.min(frame.effortMin * stretch, stops.length > 0 ? MAX_COMBINED_EFFORT_MIN : Infinity);
 }
 
 /** The day with its first sight, which may take all of a full day at any pace. */
 export function withSeed(day: DayPlan, sight: Candidate): DayPlan | null {
-  return withStop(day, sight, seedStretch(day));
+  return withStop(day, sight, getSeedStretch(day, sight));
 }
 
 export function maySeed(day: DayPlan, sight: Candidate): boolean {
-  return mayJoin(day, sight, seedStretch(day));
+  return mayJoin(day, sight, getSeedStretch(day, sight));
 }
 
-function seedStretch({ frame }: DayPlan): number {
-  return frame.isFull ? SEED_STRETCH.full : SEED_STRETCH.light;
+function getSeedStretch({ frame }: DayPlan, sight: Candidate): number {
+  if (!frame.isFull) return SEED_STRETCH.light;
+  return isMustSee(sight) ? SEED_STRETCH.mustSee : SEED_STRETCH.full;
 }
 
 /** Adds the best of the candidates that lie together with the day's stops, up to `maxStops`. */
@@ -93,7 +101,7 @@ export function topUp(day: DayPlan, candidates: readonly Candidate[]): DayPlan {
   if (!lacksSights(atPace) || !day.frame.isFull) return atPace;
 
   const shortFirst: Growth = {
-    stretch: hasBigOuting(day) ? STRETCH.afterBigOuting : STRETCH.usual,
+    stretch: TOP_UP_STRETCH,
     wantsMore: lacksSights,
     valueOf: (current, stop) => valueOf(current, stop) / effortOfStop(stop) ** 2,
   };
@@ -157,7 +165,7 @@ function mayJoin(day: DayPlan, stop: Candidate, stretch: number): boolean {
   return (
     stops.length < frame.maxStops &&
     !stops.includes(stop) &&
-    effortOf(day) + effortOfStop(stop) <= frame.effortMin * stretch &&
+    effortOf(day) + effortOfStop(stop) <= getEffortLimit(day, stretch) &&
     stops.filter(({ kind }) => kind === stop.kind).length < getDailyKindLimit(stop, frame) &&
     suitsDay(stop, frame) &&
     startWindowOf(stop, frame) !== null
@@ -185,6 +193,6 @@ function suitsDay(stop: Candidate, { town, isFull, dayInTown, transfer }: DayFra
     );
   }
   if (transfer?.journey) return false;
-  if (stop.appeal >= MUST_SEE_APPEAL || town.guide.spread === 'region') return true;
+  if (isMustSee(stop) || town.guide.spread === 'region') return true;
   return isFull && !isEveningOut(stop);
 }

@@ -6,6 +6,11 @@ const LATEST_MORNING_START = toMinutes(10, 15);
 const MORNING_REACH_KM = 120;
 /** An outing this long begins and ends on the road, which needs no daylight. */
 const TOUR_WITH_ROAD_MIN = toMinutes(9);
+/** A morning tour of at least `durationMin` leaves at `start` at any pace. Longest first. */
+const EARLY_DEPARTURES = [
+  { durationMin: toMinutes(11), start: toMinutes(7) },
+  { durationMin: toMinutes(7), start: toMinutes(8, 30) },
+];
 /** Squares, parks and streets have no closing time, but a day's sightseeing has. */
 const OPEN_AIR_CLOSES = toMinutes(19, 30);
 
@@ -18,7 +23,11 @@ export function startWindowOf(stop: Candidate, frame: DayFrame): StartWindow | n
   if (frame.dayInTown < (stop.minDayInTown ?? 0)) return null;
   const hours = isOpenOn(stop, frame) ? visitingHours(stop, frame) : null;
   if (!hours) return null;
-  const earliest = Math.max(hours.start, frame.hours.start, frame.firstStopAt);
+  const departure = EARLY_DEPARTURES.find(
+    ({ durationMin }) => stop.timeOfDay === 'morning' && stop.durationMin >= durationMin
+  );
+  const firstStart = departure?.start ?? Math.max(hours.start, frame.firstStopAt);
+  const earliest = Math.max(firstStart, frame.hours.start);
   const lastStart = Math.min(hours.end, frame.hours.end) - stop.durationMin;
   const morningEnds = Math.max(LATEST_MORNING_START, hours.start + 30);
   const needsMorning = stop.timeOfDay === 'morning' && stop.kmFromTown <= MORNING_REACH_KM;

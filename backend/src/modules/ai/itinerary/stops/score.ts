@@ -2,7 +2,7 @@ import { getDistanceKm } from '@dayfarer/core/geo';
 import { sumBy } from '../../lists';
 import type { Candidate, DayPlan } from '../types';
 import { MUST_SEE_APPEAL } from './appeal';
-import { effortOf, effortOfStop, hasBigOuting, travelMinOf } from './growDay';
+import { countSights, effortOf, effortOfStop, travelMinOf } from './growDay';
 
 // For scale: a town's best-known sight is worth about 22, and its twentieth about 1.5.
 const ANY_SIGHT_WORTH = 0.1;
@@ -11,7 +11,6 @@ const PENALTIES = {
   travelMin: 0.02,
   betweenStopsMin: 0.03,
   missingSight: 12,
-  missingAfterBigOuting: 2.5,
   sameKind: 0.2,
   emptyDay: 3,
 };
@@ -21,15 +20,12 @@ const NEXT_DOOR_KM = 0.8;
 export function scoreOf(day: DayPlan): number {
   const { stops, visits, frame } = day;
   const laterStops = visits.filter(({ type }) => type === 'stop').slice(1);
-  const perMissingSight = hasBigOuting(day)
-    ? PENALTIES.missingAfterBigOuting
-    : PENALTIES.missingSight;
   const unusedShare = Math.max(0, 1 - effortOf(day) / frame.effortMin);
   return (
     sumBy(stops, (stop) => worthOf(stop) + nextDoorBonus(stop, stops)) -
     PENALTIES.travelMin * travelMinOf(day) -
     PENALTIES.betweenStopsMin * sumBy(laterStops, ({ hop }) => hop.minutes) -
-    perMissingSight * Math.max(0, frame.minSights - stops.length) -
+    PENALTIES.missingSight * Math.max(0, frame.minSights - countSights(day)) -
     PENALTIES.sameKind * (stops.length - new Set(stops.map(({ kind }) => kind)).size) -
     PENALTIES.emptyDay * unusedShare ** 2
   );

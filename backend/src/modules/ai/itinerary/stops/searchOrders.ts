@@ -3,6 +3,7 @@ import { roundUp, toMinutes } from '../numbers';
 import type { Candidate, DayFrame, DayPlan, Hop, Meal, StartWindow, Visit } from '../types';
 import { hopBetween, NO_HOP } from './hops';
 import { startWindowOf } from './openingHours';
+import { getEndPosition, isOuting } from './outings';
 
 // An order costs its kilometres between stops. These small weights settle near ties.
 const KM_PER_AWKWARD_MIN = 0.003;
@@ -17,7 +18,7 @@ const TOWN = 0;
 
 /** Each task has one bit in `State.todo`. */
 type Task = StopTask | MealTask;
-type StopTask = StartWindow & { bit: number; stop: Candidate; place: number };
+type StopTask = StartWindow & { bit: number; stop: Candidate; place: number; endPlace: number };
 type MealTask = StartWindow & { bit: number; meal: Meal };
 
 interface State {
@@ -58,6 +59,7 @@ export function searchOrders(frame: DayFrame, stops: Candidate[]): DayPlan | nul
       bit: 1 << tasks.length,
       stop,
       place: places.push(stop.position) - 1,
+      endPlace: (isOuting(stop) ? places.push(getEndPosition(stop)) : places.length) - 1,
     });
   }
   for (const meal of frame.meals) {
@@ -108,7 +110,7 @@ function getLowerBoundKm(search: Search, state: State, open: Task[]): number {
     let nearest = hopOf(search, state.place, task.place).km;
     for (const other of open) {
       if (other !== task && 'stop' in other)
-        nearest = Math.min(nearest, hopOf(search, other.place, task.place).km);
+        nearest = Math.min(nearest, hopOf(search, other.endPlace, task.place).km);
     }
     km += nearest;
   }
@@ -163,7 +165,7 @@ function afterStop(search: Search, state: State, task: StopTask): State | null {
   const idleMin = start < FREE_TIME_FROM ? start - readyAt : 0;
   return {
     todo: state.todo & ~task.bit & ~(included?.bit ?? 0),
-    place,
+    place: task.endPlace,
     now: end,
     commitmentsKept: state.commitmentsKept,
     hasSetOut: true,
