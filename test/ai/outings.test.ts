@@ -24,6 +24,15 @@ describe.each([
   );
 });
 
+test.each([1, 2, 3])(
+  'variation %i with other interests keeps the best-known outing',
+  async (variation) => {
+    const trip = tripOf({ days: 3, to: ['Cairns'] });
+    const { items } = await planOf(trip, { variation, interests: ['beaches'], withChildren: true });
+    expect(getTitles(items)).toContain('Great Barrier Reef boat trip');
+  }
+);
+
 test('an outing lists its stops in order, with lunch between two of them', async () => {
   const items = await getDayItems('Machu Picchu citadel', { days: 5, to: ['Cusco'] });
   expect(getTitles(items)).toEqual([

@@ -2,6 +2,10 @@ import { minutesOf } from './judge/basics';
 import { accepting, planOf, tripOf } from './trips';
 
 const includeAlternatives = (items) => items.flatMap((item) => [item, ...item.alternatives]);
+const getStopTitles = ({ items }, date) =>
+  items
+    .filter(({ kind, dayDate }) => dayDate === date && (kind === 'sight' || kind === 'idea'))
+    .map(({ title }) => title);
 
 test.each([
   ['Iceland', '2027-12-10', 'If you go home from Reykjavík, allow about 3 h 30'],
@@ -58,6 +62,40 @@ test.each(['Siena', 'Rome'])('consecutive variations of one day in %s differ', a
     expect(titles).not.toEqual(previousTitles);
     previousTitles = titles;
   }
+});
+
+test.each([
+  ['Kyoto', 4],
+  ['Rome', 2],
+  ['Cairns', 5],
+  ['Orlando', 4],
+  ['Tartu', 4],
+])('consecutive variations in %s have different stops on day 1 of %i', async (town, days) => {
+  const trip = tripOf({ days, to: [town] });
+  let previousTitles: string[] = [];
+  for (const variation of [0, 1, 2, 3, 4]) {
+    const titles = getStopTitles(await planOf(trip, { variation }), '2027-04-13').sort();
+    expect(titles).not.toEqual(previousTitles);
+    previousTitles = titles;
+  }
+});
+
+test.each(['Rome', 'Cairns'])('a second plan adds nothing to the full days in %s', async (town) => {
+  const trip = tripOf({ days: 5, to: [town] });
+  const secondPlan = await planOf(accepting(trip, await planOf(trip)), { variation: 1 });
+  expect(secondPlan.items).toEqual([]);
+  expect(secondPlan.notices).toContainEqual(expect.stringContaining('Nothing was added on 5 days'));
+});
+
+test('a second plan refills a day whose stops were removed', async () => {
+  const trip = tripOf({ days: 4, to: ['Rome'] });
+  const firstPlan = await planOf(trip);
+  const items = firstPlan.items.filter(
+    ({ kind, dayDate }) => kind !== 'sight' || dayDate > '2027-04-14'
+  );
+  const secondPlan = await planOf(accepting(trip, { ...firstPlan, items }));
+  expect(getStopTitles(secondPlan, '2027-04-13')).not.toEqual([]);
+  expect(getStopTitles(secondPlan, '2027-04-14').length).toBeGreaterThanOrEqual(3);
 });
 
 test('a second plan keeps the lodging allowance of the accepted one', async () => {

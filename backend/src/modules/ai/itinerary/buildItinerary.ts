@@ -59,13 +59,14 @@ export async function buildItinerary(
   const proposed = await hooks.proposeSights?.(
     towns.filter(isLocated).filter(({ guide }) => !guide)
   );
-  const sources = { days: route.value, items, parameters, proposals: proposed?.value ?? new Map() };
+  const frames = frameDays(route.value, items, parameters);
+  const sources = { frames, items, parameters, proposals: proposed?.value ?? new Map() };
   const pools = new Map<Town, Candidate[]>();
   for (const [town, candidates] of generateCandidatePools(towns, sources)) {
     pools.set(town, candidates);
     await pause(PROGRESS.daysBegun);
   }
-  const fullPlan = await planDays(frameDays(route.value, items, parameters), pools, pause);
+  const fullPlan = await planDays(frames, pools, pause);
 
   const usualPricing = pricingFor(snapshot, parameters);
   const funds = fundsOf(snapshot, route.value, usualPricing);

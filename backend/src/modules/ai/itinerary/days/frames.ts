@@ -6,7 +6,7 @@ import { sumBy } from '../../lists';
 import { DAY_MIN, toMinutes } from '../numbers';
 import type { Commitment, DayFrame, Daylight, Meal, Town, TownDay } from '../types';
 import { daylightOn } from './daylight';
-import { ASSUMED_DURATION_MIN, coversMeal, isRide, mealOf, positionOf } from './ownItems';
+import { ASSUMED_DURATION_MIN, coversMeal, isActivity, isArrival, positionOf } from './ownItems';
 import { addTravel, type TravelDay } from './transfers';
 
 const PACES: Record<Pace, Pick<DayFrame, 'firstStopAt' | 'effortMin' | 'maxStops'>> = {
@@ -20,6 +20,8 @@ const SHORT_TRIP_SHARE = 0.8;
 /** A trip this long has later evenings for shows and nightlife. */
 const MIN_TRIP_DAYS_FOR_EARLY_FIRST_NIGHT = 4;
 const CHILDREN_SHARE = 0.85;
+/** A day gets no more stops when its items take this share of the pace. */
+const FILLED_SHARE = { own: 0.8, accepted: 0.38 };
 /** A day trip may set out this long before the usual first stop. */
 const EARLY_START_MIN = 180;
 /** An item further away than this is at home or on the way, and says nothing about the day. */
@@ -99,14 +101,25 @@ function loadOf(
   { pace, withChildren }: ItineraryParameters
 ): Pick<DayFrame, 'effortMin' | 'minSights' | 'maxStops'> {
   const share = dayShare * (withChildren ? CHILDREN_SHARE : 1);
-  const activities = ownItems.filter((item) => !isRide(item) && !mealOf(item));
+  const activities = ownItems.filter(isActivity);
   const takenMin = sumBy(activities, (item) => (item.durationMin ?? ASSUMED_DURATION_MIN) + 25);
   const ownSights = activities.filter((item) => item.placeName !== null).length;
+  const paceMin = PACES[pace].effortMin * share;
+  if (isFilled(ownItems, takenMin / paceMin, fewestSights(dayShare)))
+    return { effortMin: 0, minSights: 0, maxStops: 0 };
   return {
-    effortMin: PACES[pace].effortMin * share - takenMin,
+    effortMin: paceMin - takenMin,
     minSights: fewestSights(dayShare) - ownSights,
     maxStops: Math.round(PACES[pace].maxStops * share) - ownSights,
   };
+}
+
+/** An accepted day counts as filled, unless the user has removed most of its stops. */
+function isFilled(ownItems: ItineraryItem[], takenShare: number, minSights: number): boolean {
+  const stopCount = ownItems.filter((item) => isActivity(item) && !isArrival(item)).length;
+  if (stopCount === 0) return false;
+  if (ownItems.every(({ source }) => source !== 'ai')) return takenShare >= FILLED_SHARE.own;
+  return stopCount >= minSights || takenShare >= FILLED_SHARE.accepted;
 }
 
 function inReach(position: Coordinates | null, town: Town): Coordinates | null {

@@ -25,6 +25,15 @@ export function isRide(item: ItineraryItem): boolean {
   return item.ride !== null || TYPED_RIDE.test(item.title);
 }
 
+export function isActivity(item: ItineraryItem): boolean {
+  return !isRide(item) && !mealOf(item);
+}
+
+/** The first item of an accepted plan. */
+export function isArrival({ source, title }: ItineraryItem): boolean {
+  return source === 'ai' && title.startsWith('Arrive ');
+}
+
 /** Ends the note of a stop that takes the place of a meal. */
 export function includedMealNote(name: Meal['name']): string {
   return `Have ${name.toLowerCase()} there; the estimate includes it.`;

@@ -6,13 +6,14 @@ import * as guide from '../../../guide';
 import { townsNear } from '../../../places';
 import { mayLieOn } from '../days/journeys';
 import { sortByDescending } from '../../lists';
-import type { Candidate, LocatedTown, ProposedSight, Town, TownDay } from '../types';
+import type { Candidate, DayFrame, LocatedTown, ProposedSight, Town } from '../types';
 import { inTown, isLocated } from '../where/towns';
 import { NAMESAKE_KM, plannedAmong } from './alreadyPlanned';
 import { appealOfRank, appealTo, MUST_SEE_APPEAL } from './appeal';
 import { inColdWeather, isTooColdToBathe } from './coldWeather';
 import { ideasFor } from './ideas';
 import { isOutingStopName, LOCAL_RADIUS_KM, omitRideToBase } from './outings';
+import { applyVariation } from './variation';
 
 /** Guide towns this far away may list a sight that is close by. */
 const GUIDE_SEARCH_KM = 220;
@@ -20,13 +21,10 @@ const DAY_TRIP_KM = 80;
 /** A neighbouring town's sights wait until the better part of the town's own have been seen. */
 const NEIGHBOUR_APPEAL = 0.45;
 const IDEA_APPEAL = 0.2;
-const SHORT_TRIP_MAX_DAYS = 2;
-const ALWAYS_KEPT_SIGHT_COUNT = 2;
-const OMISSION_INTERVAL = 4;
 const NEARBY_TOWNS = { withinKm: 60, searched: 60, kept: 10, visitMin: 240, minPopulation: 5000 };
 
 interface Sources {
-  days: readonly TownDay[];
+  frames: readonly DayFrame[];
   items: readonly ItineraryItem[];
   proposals: ReadonlyMap<Town, ProposedSight[]>;
   parameters: ItineraryParameters;
@@ -41,31 +39,29 @@ export function* generateCandidatePools(
   const isPlanned = plannedAmong(sources.items);
   const distinct = namesakeFilter();
   for (const town of towns) {
-    const isCold = isTooColdToBathe(town, sources.days);
+    const isCold = isTooColdToBathe(town, sources.frames);
     const proposals = sources.proposals.get(town) ?? [];
     const named = isLocated(town) ? namedCandidates(town, bases, proposals) : [];
     const unplanned = [
       ...named.flatMap((place) => distinct(place, town)),
       ...ideasIn(town, towns),
     ].filter((candidate) => !isPlanned(candidate, town));
-    const candidates = omitSightsForVariation(unplanned, sources)
+    const candidates = applyVariation(unplanned, town, sources.frames, sources.parameters.variation)
       .map((candidate) => (isCold ? inColdWeather(candidate) : candidate))
       .map((candidate) => ({ ...candidate, appeal: appealTo(sources.parameters, candidate) }))
       .filter(({ appeal }) => appeal > 0);
-    yield [town, sortByDescending(candidates, ({ appeal }) => appeal)];
+    yield [town, sortByAppeal(candidates, town)];
   }
 }
 
-/**
- * The best-known sights fill a short trip, so reweighting alone would repeat the same plan. Each
- * variation omits a different quarter of the sights, but never the two best known.
- */
-function omitSightsForVariation(byRank: Candidate[], { days, parameters }: Sources): Candidate[] {
-  const { variation } = parameters;
-  if (variation === 0 || days.length > SHORT_TRIP_MAX_DAYS) return byRank;
-  const isOmitted = (index: number): boolean =>
-    index >= ALWAYS_KEPT_SIGHT_COUNT && (index + variation) % OMISSION_INTERVAL === 0;
-  return byRank.filter((candidate, index) => !(isSight(candidate) && isOmitted(index)));
+/** The town's best-known sight stays first, whatever the interests and the variation. */
+function sortByAppeal(candidates: Candidate[], town: Town): Candidate[] {
+  const bestKnownTitle = town.guide?.sights[0]?.name;
+  const maxAppeal = Math.max(...candidates.map(({ appeal }) => appeal));
+  const adjusted = candidates.map((candidate) =>
+    candidate.title === bestKnownTitle ? { ...candidate, appeal: maxAppeal } : candidate
+  );
+  return sortByDescending(adjusted, ({ appeal }) => appeal);
 }
 
 export function isSight({ origin }: Candidate): boolean {

@@ -1,13 +1,13 @@
 import { getMonthNumber } from '@dayfarer/core/dates';
 import { usualWeather } from '../../../climate';
-import type { Candidate, Town, TownDay } from '../types';
+import type { Candidate, DayFrame, Town } from '../types';
 import { isOuting } from './outings';
 
 const BATHING_HIGH_C = 21;
 const BEACH_WALK_MIN = 60;
 const BEACH_WALK_APPEAL = 0.5;
 
-export function isTooColdToBathe(town: Town, days: readonly TownDay[]): boolean {
+export function isTooColdToBathe(town: Town, days: readonly DayFrame[]): boolean {
   const arrival = days.find((day) => day.town === town);
   if (!town.position || !arrival) return false;
   const month = getMonthNumber(arrival.date);

@@ -16,7 +16,7 @@ import {
 } from './growDay';
 import { regroup, type Choice } from './regroup';
 import { restoreMustSee } from './restoreMustSee';
-import { createEmptyDayPlan } from './solver';
+import { createEmptyDayPlan, solveDay } from './solver';
 
 const SEEDS_TRIED = 8;
 const TYPICAL_HOP_MIN = 15;
@@ -34,6 +34,7 @@ export async function groupIntoDays(
 ): Promise<DayPlan[]> {
   let days = frames.map(createEmptyDayPlan);
   const choice = choiceFor(days, candidates);
+  days = addPinnedStop(days, candidates);
   for (const [turn, day] of inPlanningOrder(days).entries()) {
     days = days.with(days.indexOf(day), startDay(day, days, choice));
     await pause(turn);
@@ -67,6 +68,12 @@ function choiceFor(days: DayPlan[], candidates: readonly Candidate[]): Choice {
     Math.floor(sights.length / sumBy(days, shareOf))
   );
   return { sights, shortlist, stopsOn: (day) => Math.round(stopsADay * shareOf(day)) };
+}
+
+function addPinnedStop(days: DayPlan[], candidates: readonly Candidate[]): DayPlan[] {
+  const pinned = candidates.find(({ isPinned }) => isPinned);
+  const firstDay = days[0] && pinned && solveDay(days[0].frame, [pinned]);
+  return firstDay ? days.with(0, firstDay) : days;
 }
 
 /** The day of arrival chooses after the next few, which leaves it the easier sights. */

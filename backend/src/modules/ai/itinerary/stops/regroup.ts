@@ -62,8 +62,8 @@ function refill(
   random: SeededRandom
 ): DayPlan[] {
   const leftovers = unusedOf(choice.shortlist, all).slice(0, LEFTOVERS_TRIED);
-  const waiting = [...emptied.flatMap(({ stops }) => stops), ...leftovers];
-  const days = emptied.map((day) => withoutStops(day, day.stops));
+  const waiting = [...emptied.flatMap(getMovableStops), ...leftovers];
+  const days = emptied.map((day) => withoutStops(day, getMovableStops(day)));
 
   // A famous sight that was left out needs a head start, or the days fill up without it again.
   const missed = leftovers.filter(({ appeal }) => appeal >= MUST_SEE_APPEAL);
@@ -85,6 +85,10 @@ function refill(
     days[index] = topUp(day, unusedOf(choice.sights, [...kept, ...days]));
   }
   return days;
+}
+
+function getMovableStops({ stops }: DayPlan): Candidate[] {
+  return stops.filter(({ isPinned }) => !isPinned);
 }
 
 function minutesFrom(day: DayPlan, sight: Candidate, random: SeededRandom): number {
