@@ -1,4 +1,4 @@
-export type { CreationContext, FieldErrors } from './defineKind';
+export type { FieldErrors } from './defineKind';
 export * from './ids';
 export * from './kinds';
 export {
