@@ -24,6 +24,12 @@ const getTravelMin = (from: Point, to: Point) => 20 + 2 * km(from, to);
 const isPastBedtime = ({ kind, time, minutes }: GuideSight) =>
   kind === 'nightlife' || (kind === 'show' && time === 'evening' && Number(minutes) > 120);
 
+/** In the far north, darkness falls too late in the evening from April to September. */
+function lacksDarkness({ time, lat }: GuideSight, date: string) {
+  const month = Number(date.slice(5, 7));
+  return time === 'dark' && Number(lat) > 55 && month >= 4 && month <= 9;
+}
+
 /** Whether the journey on `day` ends after midnight, with the time zones estimated from longitude. */
 function arrivesNextDay(day: Day, previousDay?: Day) {
   const journey = day.items.find(({ title }) => title.startsWith('Travel to'));
@@ -76,6 +82,7 @@ export function getRemainingSights(trip: Case, day: Day) {
       !usedNames.includes(sight.name) &&
       isOpen(sight, day.date) &&
       isAffordable(sight) &&
+      !lacksDarkness(sight, day.date) &&
       !(parameters.withChildren && isPastBedtime(sight)) &&
       days.every(({ guide }) => !guide || km(town, sight) <= km(guide, sight))
   );

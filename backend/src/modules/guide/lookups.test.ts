@@ -43,6 +43,10 @@ describe('suggesting sights', () => {
     expect(suggestSights(typed, ROME)).toEqual([]);
   });
 
+  test('finds a stop of an outing', () => {
+    expect(names(suggestSights('discoveryland', PARIS))).toEqual(['Discoveryland']);
+  });
+
   test('puts the nearest town before its neighbours', () => {
     expect(names(suggestSights('castle', KYOTO)).slice(0, 2)).toEqual([
       'Nijō Castle',

@@ -100,17 +100,25 @@ function rebuildDay(day: DayPlan, otherSights: Candidate[]): DayPlan | null {
   const emptyDay = withoutStops(day, day.stops);
   const ownSights = sortByDescending(day.stops.filter(isSight), ({ appeal }) => appeal);
   const sights = [...new Set([...ownSights, ...otherSights])];
-  return findCompleteDay(
-    emptyDay,
-    sights.filter((sight) => maySeed(emptyDay, sight))
-  );
+  // With no sunset to wait for, a sunset spot is visited by day.
+  const daylight = { ...day.frame.daylight, sunset: null };
+  for (const start of [emptyDay, { ...emptyDay, frame: { ...day.frame, daylight } }]) {
+    const completeDay = findCompleteDay(
+      start,
+      sights.filter((sight) => maySeed(start, sight))
+    );
+    if (completeDay) return completeDay;
+  }
+  return null;
 }
 
-/** Once the guide has run out, an empty day takes any of `sights`, and a minor day a must-see. */
+/** Once the guide has run out, an empty day takes any of `sights`, and a thin one a better must-see. */
 function reseedDay(day: DayPlan, sights: Candidate[]): DayPlan {
-  if (day.stops.some(isMustSee)) return day;
   const emptyDay = withoutStops(day, day.stops);
-  for (const sight of day.stops.length > 0 ? sights.filter(isMustSee) : sights) {
+  const seeds = sights.filter((sight) =>
+    day.stops.every((stop) => isMustSee(sight) && sight.appeal > stop.appeal)
+  );
+  for (const sight of seeds) {
     const seeded = withSeed(emptyDay, sight);
     if (seeded) return topUp(seeded, day.stops.filter(isSight));
   }
