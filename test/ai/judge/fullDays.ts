@@ -62,7 +62,7 @@ export function countNamedSights({ items, own }: Day) {
 }
 
 /** The town's sights that no earlier day has used, and that this party can visit on `day`. */
-export function getRemainingSights(trip: Case, day: Day) {
+function getRemainingSights(trip: Case, day: Day) {
   const { plan, snapshot, parameters } = trip;
   const town = day.guide!;
   const days = daysOf(trip);

@@ -43,7 +43,7 @@ export function coversMeal(item: ItineraryItem, name: Meal['name']): boolean {
   return mealOf(item) === name || item.note.includes(includedMealNote(name));
 }
 
-export function mealOf({ title, time }: ItineraryItem): Meal['name'] | null {
+function mealOf({ title, time }: ItineraryItem): Meal['name'] | null {
   if (/\b(lunch|brunch)\b/i.test(title)) return 'Lunch';
   if (/\b(dinner|supper)\b/i.test(title)) return 'Dinner';
   if (time === null || !/\b(restaurant|ristorante|trattoria|bistro|table)\b/i.test(title))
