@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useNotificationPermission } from '@/shared/notifications/permission';
 import { useServices } from '@/shared/services';
-import { usePlans } from '@/shared/sync';
+import { usePlans, useWorkspace } from '@/shared/sync';
 import { useNow } from '@/shared/time/useNow';
 import { replan } from './replan';
 
@@ -12,17 +12,27 @@ const REPLAN_AFTER_MS = 150;
 export function useReminderPlanning(): void {
   const { notifications } = useServices();
   const { status } = useNotificationPermission();
-  const plans = usePlans((current) => current);
+  const workspace = useWorkspace();
   const minute = useNow();
 
   useEffect(() => {
     if (status !== 'granted') return;
-    const timer = setTimeout(() => {
+    function runReplan(): void {
       // This effect runs every minute, which retries a failure.
-      replan(notifications, plans, new Date()).catch(() => undefined);
-    }, REPLAN_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [notifications, status, plans, minute]);
+      replan(notifications, workspace.plans(), new Date()).catch(() => undefined);
+    }
+    let timer = setTimeout(runReplan, REPLAN_AFTER_MS);
+    // Not `usePlans`: a render for each change of the store would restart background renders.
+    const unsubscribe = workspace.local.subscribe((state, previousState) => {
+      if (state.plans === previousState.plans) return;
+      clearTimeout(timer);
+      timer = setTimeout(runReplan, REPLAN_AFTER_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [notifications, status, workspace, minute]);
 }
 
 export function useHasReminders(): boolean {
