@@ -14,6 +14,8 @@ module.exports = {
   darkMode: 'class',
   // The class is set at run time, so Tailwind would not otherwise keep its rule.
   safelist: ['dark'],
+  // React Native's components bring their own reset, and this one styles two pseudo-elements of each.
+  corePlugins: { preflight: false },
   future: { hoverOnlyWhenSupported: true },
   // Otherwise a `*` rule sets 50 custom properties on every element, which slows style resolution.
   experimental: { optimizeUniversalDefaults: true },

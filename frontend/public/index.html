@@ -18,6 +18,7 @@
         height: 100%;
       }
       body {
+        margin: 0;
         overflow: hidden;
       }
       #root {
@@ -31,6 +32,7 @@
         justify-items: center;
         gap: 16px;
         padding: 16px;
+        font-family: system-ui, sans-serif;
         background: #ffffff;
         color: #211f1e;
       }

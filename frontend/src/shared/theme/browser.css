@@ -1,6 +1,8 @@
 html {
   color-scheme: light;
   background: rgb(var(--page));
+  -webkit-text-size-adjust: 100%;
+  -webkit-tap-highlight-color: transparent;
 }
 
 html.dark {
@@ -32,11 +34,6 @@ main :focus-within {
 /* A text field shows its focus on its own border. */
 body :is(input, textarea, dialog):focus-visible {
   outline: none;
-}
-
-/* The compiled reset would give an empty field, and so its caret, a pale grey. */
-body :placeholder-shown:is(input, textarea) {
-  color: rgb(var(--text));
 }
 
 dialog::backdrop {

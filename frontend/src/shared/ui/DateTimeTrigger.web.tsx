@@ -44,7 +44,7 @@ export function DateTimeTrigger(props: DateTimeTriggerProps): ReactNode {
           setUnfinished(null);
         }}
         className={classes(
-          'absolute inset-0 h-full w-full appearance-none rounded-control border-2 border-brand bg-transparent pl-3 pr-9 font-inter-regular text-body text-text enabled:cursor-pointer',
+          'absolute inset-0 box-border h-full w-full appearance-none rounded-control border-2 border-solid border-brand bg-transparent py-0 pl-3 pr-9 font-inter-regular text-body text-text enabled:cursor-pointer',
           !typing && 'opacity-0'
         )}
       />
