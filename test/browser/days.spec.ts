@@ -143,6 +143,8 @@ test('tasks are added in a row from plain words, moved, swiped away and brought 
   await page.keyboard.press('Enter');
   await expect(field(page, 'Title')).toBeEmpty();
   await page.keyboard.type('Watch Freaky Friday');
+  // The hint makes the sheet taller, and the chips move until it has slid up.
+  await expect(page.getByTestId('tasks-new-sheet')).toBeInViewport({ ratio: 1 });
   await button(page, 'Clear Date').tap();
   await button(page, 'Add task').tap();
   await expect(field(page, 'Title')).toBeFocused();

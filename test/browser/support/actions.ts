@@ -37,7 +37,7 @@ export async function openApp(page: Page, { session }: TestUser, path = 'today')
     Object.entries({ account: JSON.stringify(session.user), 'session-token': session.token })
   );
   await page.goto(`/app/${path}`);
-  await expect(page.getByRole('main')).toBeVisible();
+  await expect(page.getByRole('main').getByTestId('screen-body')).toBeVisible();
 }
 
 /** Signs in through the form that is showing, with the code from the mail. */

@@ -27,6 +27,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// A body mounts with its header, so that no test can assert an absence before the body is there.
+jest.mock('@/shared/ui/Deferred', () => ({ Deferred: ({ children }) => children }));
+
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   getLinkingURL: jest.fn(() => null),

@@ -50,6 +50,7 @@ export function TodayPage(): ReactNode {
         </>
       }
       scroll={false}
+      eager
       floating={<AddButton label="New task" onPress={add} />}
       testID="tasks-today-screen"
     >

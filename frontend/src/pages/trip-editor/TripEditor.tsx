@@ -1,4 +1,5 @@
 import { checkTripDates, type Trip } from '@dayfarer/core/records';
+import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -9,6 +10,7 @@ import { MovePlanDialog } from '@/features/trips/ui/MovePlanDialog';
 import { TripColorField } from '@/features/trips/ui/TripColorField';
 import { TripDatesFields } from '@/features/trips/ui/TripDatesFields';
 import { TripMoneyFields } from '@/features/trips/ui/TripMoneyFields';
+import type { PageProps } from '@/shared/navigation/routes';
 import { useToday } from '@/shared/time/useToday';
 import { Button } from '@/shared/ui/Button';
 import { FormTextField } from '@/shared/ui/form/FormTextField';
@@ -22,6 +24,7 @@ export function TripEditor({ trip }: { trip?: Trip }): ReactNode {
   const { form, opened, destinations, lodgings, moveQuestion, submit, allowLeaving } =
     useTripEditor(trip);
   const today = useToday();
+  const focusedField = useRoute<PageProps<'TripEditor'>['route']>().params?.focusedField;
   const [startDate, endDate] = useWatch({ control: form.control, name: ['startDate', 'endDate'] });
   const picked = startDate && endDate ? { startDate, endDate } : null;
   const dates = picked && !checkTripDates(picked) ? picked : null;
@@ -63,6 +66,7 @@ export function TripEditor({ trip }: { trip?: Trip }): ReactNode {
       <TripMoneyFields
         form={form}
         opened={opened}
+        autoFocus={focusedField === 'budget'}
         localCurrencies={destinations.items.flatMap(({ currency }) => currency ?? [])}
       />
       <View className="pt-5">

@@ -1,7 +1,7 @@
 import type { Trip } from '@dayfarer/core/records';
 import { countOf } from '@dayfarer/core/text';
-import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import type { DestinationValues } from '@/features/destinations/model/destinations';
 import type { LodgingValues } from '@/features/lodging/model/lodgingForm';
@@ -15,7 +15,6 @@ import {
 import type { CheckedTrip, TripValues } from '@/features/trips/model/tripForm';
 import { updateTrip } from '@/features/trips/model/updateTrip';
 import { useTripForm } from '@/features/trips/model/useTripForm';
-import type { PageProps } from '@/shared/navigation/routes';
 import { useServices } from '@/shared/services';
 import { useWorkspace } from '@/shared/sync';
 import { useLeaveGuard } from '@/shared/ui/useLeaveGuard';
@@ -57,12 +56,6 @@ export function useTripEditor(trip: Trip | undefined): TripEditorState {
   const allowLeaving = useLeaveGuard(isDirty);
   // The screen still takes taps while it slides away.
   const isSaved = useRef(false);
-
-  const focusedField = useRoute<PageProps<'TripEditor'>['route']>().params?.focusedField;
-  const { setFocus } = form;
-  useEffect(() => {
-    if (focusedField === 'budget') setFocus(focusedField);
-  }, [focusedField, setFocus]);
 
   function saveWithLists(writeTrip: () => string): string {
     const tripId = write.batch(() => {

@@ -3,6 +3,7 @@ import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from './classes';
+import { Deferred } from './Deferred';
 import { Footer } from './Footer';
 import { BottomInsetContext, TAB_BAR_HEIGHT, useIsWide, useTabBarGap } from './layout';
 import { ScreenScroll } from './ScreenScroll';
@@ -14,6 +15,8 @@ export interface ScreenProps {
   floating?: ReactNode;
   /** Turn it off when the body brings its own scroller, such as a `ScreenList`. */
   scroll?: boolean;
+  /** Mounts the body in the same frame as the header. For the screen that replaces the splash. */
+  eager?: boolean;
   children: ReactNode;
   testID?: string;
 }
@@ -31,12 +34,24 @@ export function Screen({
   footer,
   floating,
   scroll = true,
+  eager,
   children,
   testID,
 }: FrameProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const hasInsetCover = useIsWide() && underStatusBar;
+  const body = (
+    <>
+      <BottomInsetContext value={footer ? 0 : bottomInset}>
+        <View testID="screen-body" className="flex-1">
+          {scroll ? <ScreenScroll>{children}</ScreenScroll> : children}
+          {floating}
+        </View>
+      </BottomInsetContext>
+      {footer && <Footer>{footer}</Footer>}
+    </>
+  );
   return (
     <View
       role="main"
@@ -48,13 +63,7 @@ export function Screen({
         <View className={classes(hasInsetCover && 'mx-4 overflow-hidden rounded-b-sheet')}>
           {header}
         </View>
-        <BottomInsetContext value={footer ? 0 : bottomInset}>
-          <View className="flex-1">
-            {scroll ? <ScreenScroll>{children}</ScreenScroll> : children}
-            {floating}
-          </View>
-        </BottomInsetContext>
-        {footer && <Footer>{footer}</Footer>}
+        {eager ? body : <Deferred>{body}</Deferred>}
       </KeyboardAvoidingView>
     </View>
   );

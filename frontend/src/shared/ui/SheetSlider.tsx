@@ -1,9 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { createContext, use, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Easing } from 'react-native-reanimated';
 import { MOTION_MS } from '../theme/tokens';
-import { Scrim } from './Scrim';
 import { SheetTitleBar } from './SheetTitleBar';
 import type { SheetControl } from './useSheet';
 
@@ -26,21 +24,17 @@ interface SheetSliderProps {
   control: SheetControl;
   canDragAway: boolean;
   sideMargin: number;
-  onPressOutside: () => void;
   children: ReactNode;
 }
 
-/** The motion of a sheet: it slides to the height of its content while the scrim fades in. */
+/** The motion of a sheet: it slides to the height of its content. */
 export function SheetSlider({
   control,
   canDragAway,
   sideMargin,
-  onPressOutside,
   children,
 }: SheetSliderProps): ReactNode {
   const sheet = useRef<BottomSheet>(null);
-  const position = useSharedValue(-1);
-  const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
   const margins = useMemo(() => ({ marginHorizontal: sideMargin }), [sideMargin]);
 
   useEffect(() => {
@@ -49,9 +43,6 @@ export function SheetSlider({
 
   return (
     <BodyContext value={children}>
-      <Animated.View style={[StyleSheet.absoluteFill, fade]}>
-        <Scrim onPress={onPressOutside} />
-      </Animated.View>
       <BottomSheet
         ref={sheet}
         // Unclipped, or a browser scrolls the sheet's frame to reach a field that has the focus.
@@ -59,7 +50,6 @@ export function SheetSlider({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        animatedIndex={position}
         animationConfigs={SLIDE}
         backgroundComponent={null}
         handleComponent={SheetTitleBar}

@@ -12,12 +12,15 @@ interface TripMoneyFieldsProps {
   opened: OpenedTrip | null;
   /** Those of the destinations. */
   localCurrencies: readonly string[];
+  /** Focuses the budget. */
+  autoFocus: boolean;
 }
 
 export function TripMoneyFields({
   form,
   opened,
   localCurrencies,
+  autoFocus,
 }: TripMoneyFieldsProps): ReactNode {
   const { control, setValue } = form;
   const [budget, currency, homeCurrency] = useWatch({
@@ -41,6 +44,7 @@ export function TripMoneyFields({
           label="Budget"
           placeholder="No limit"
           currency={currency}
+          autoFocus={autoFocus}
           className="flex-[3]"
         />
         <FormCurrencyField
