@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Span } from './types';
 
 export const DAY_MIN = 24 * 60;
@@ -17,5 +17,5 @@ export function spansOverlap(a: Span, b: Span): boolean {
 
 /** From 0 to 1: as good as random, but always the same for one seed. */
 export function seededFraction(seed: string): number {
-  return createHash('sha256').update(seed).digest().readUInt16BE() / 0xffff;
+  return parseInt(hash('sha256', seed).slice(0, 4), 16) / 0xffff;
 }
