@@ -1,3 +1,4 @@
+import { PDF } from '@dayfarer/core/files';
 import type { Attachment, Trip } from '@dayfarer/core/records';
 import { useEffect, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -16,11 +17,12 @@ import { Text } from '@/shared/ui/Text';
 import { useSheet } from '@/shared/ui/useSheet';
 import { useFileActions } from '../model/useFileActions';
 import { FilePreview } from './FilePreview';
+import { CAN_PREVIEW_PDF } from './PdfPreview';
 import { PhotoPager } from './PhotoPager';
 import { STATUS_STYLES } from './statusStyles';
 
 const PREVIEW_SHARE_OF_SCREEN = 0.42;
-const LEAST_PREVIEW_HEIGHT = 130;
+const MIN_PREVIEW_HEIGHT = 130;
 
 interface AttachmentSheetProps {
   trip: Trip;
@@ -44,6 +46,8 @@ export function AttachmentSheet({
   const actions = useFileActions(attachment);
   const height = useWindowDimensions().height * PREVIEW_SHARE_OF_SCREEN;
   const isPhoto = attachment.kind === 'photo';
+  // Its height is reserved while the file loads, so that the sheet's controls do not move.
+  const hasPreview = attachment.mime !== PDF || CAN_PREVIEW_PDF;
 
   const { close } = sheet;
   useEffect(() => {
@@ -66,7 +70,7 @@ export function AttachmentSheet({
     >
       <View
         className="justify-center overflow-hidden rounded-card bg-well"
-        style={{ minHeight: isPhoto ? height : LEAST_PREVIEW_HEIGHT }}
+        style={{ minHeight: hasPreview ? height : MIN_PREVIEW_HEIGHT }}
       >
         <FilePreview attachment={attachment} uri={uri} status={status} height={height} />
         {isPhoto && <PhotoPager trip={trip} photo={attachment} onOpen={onOpen} />}
