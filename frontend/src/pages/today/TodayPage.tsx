@@ -1,5 +1,6 @@
+import type { CalendarDate } from '@dayfarer/core/dates';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ProgressPills } from '@/features/progress/ui/ProgressPills';
 import { useHasReminders } from '@/features/reminders/model/useReminders';
@@ -21,15 +22,29 @@ const MAX_DATE_LENGTH = 18;
 const MIN_WIDTH_FOR_LONG_DATE = 360;
 
 export function TodayPage(): ReactNode {
-  const navigation = useNavigation();
   const today = useToday();
+  const [isAdding, setIsAdding] = useState(false);
+  const startAdding = useCallback(() => setIsAdding(true), []);
+  return (
+    <>
+      <TodayScreen today={today} onAdd={startAdding} />
+      {isAdding && <NewTaskSheet date={today} onClose={() => setIsAdding(false)} />}
+    </>
+  );
+}
+
+interface TodayScreenProps {
+  today: CalendarDate;
+  onAdd: () => void;
+}
+
+const TodayScreen = memo(function TodayScreen({ today, onAdd }: TodayScreenProps): ReactNode {
+  const navigation = useNavigation();
   const longDate = formatDate(today, 'long');
   const { width } = useWindowDimensions();
   const fitsLongDate = width >= MIN_WIDTH_FOR_LONG_DATE && longDate.length <= MAX_DATE_LENGTH;
   const openTask = useOpenTask();
   const hasReminders = useHasReminders();
-  const [adding, setAdding] = useState(false);
-  const add = (): void => setAdding(true);
 
   const aboveTasks = (
     <View className="gap-3">
@@ -51,7 +66,7 @@ export function TodayPage(): ReactNode {
       }
       scroll={false}
       eager
-      floating={<AddButton label="New task" onPress={add} />}
+      floating={<AddButton label="New task" onPress={onAdd} />}
       testID="tasks-today-screen"
     >
       <TodayTasks
@@ -61,9 +76,8 @@ export function TodayPage(): ReactNode {
         header={aboveTasks}
         footer={<RestingNote today={today} />}
         onOpen={openTask}
-        onAdd={add}
+        onAdd={onAdd}
       />
-      {adding && <NewTaskSheet date={today} onClose={() => setAdding(false)} />}
     </TabScreen>
   );
-}
+});

@@ -14,7 +14,8 @@ export function ToastOutlet({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
   const id = useId();
   useLayoutEffect(() => registerToastOutlet(id), [id]);
   const toast = useToastStore((state) => (state.outletIds.at(-1) === id ? state.toast : null));
-  const clearance = useToastStore((state) => state.clearance?.height ?? 0);
+  // Each navigation changes the clearance, which matters only while there is a toast.
+  const clearance = useToastStore((state) => (state.toast && state.clearance?.height) ?? 0);
   const covered = {
     top: useSafeAreaInsets().top,
     bottom: Math.max(clearance, useTabBarGap() + TAB_BAR_HEIGHT),

@@ -52,8 +52,11 @@ export function itineraryRows(
   days: readonly Day[],
   items: readonly ItineraryItem[]
 ): ItineraryRow[] {
+  const itemsBySection = new Map(days.map(({ date }) => [date, [] as ItineraryItem[]]));
+  for (const item of items) itemsBySection.get(sectionOf(item.dayDate, trip))?.push(item);
+
   return days.flatMap((day): ItineraryRow[] => {
-    const stops = stopsIn(items, day.date, trip);
+    const stops = stopsIn(itemsBySection.get(day.date) ?? [], day.date, trip);
     const timingOf = timingsOf(stops);
     return [
       { type: 'heading', key: `heading-${day.date}`, day, stopCount: stops.length },

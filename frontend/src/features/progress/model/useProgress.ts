@@ -1,10 +1,11 @@
 import { momentOf, progressOf, type Progress } from '@dayfarer/core/progress';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { usePlans } from '@/shared/sync';
 import { useNow } from '@/shared/time/useNow';
 
 export function useProgress(): Progress {
-  const days = usePlans((plans) => plans.tickDays());
+  // Deferred, so that a tick is drawn before the streak is recomputed from every past day.
+  const days = useDeferredValue(usePlans((plans) => plans.tickDays()));
   const now = useNow();
   return useMemo(() => progressOf(days, momentOf(now)), [days, now]);
 }

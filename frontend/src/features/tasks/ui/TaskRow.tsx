@@ -39,50 +39,60 @@ interface TaskRowProps extends TaskRowContext {
 }
 
 export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
-  const { taskId, first, last, expanded, renderActions, onOpen, onToggle } = props;
-  const { tick, remove } = useTaskActions();
+  const { first, last, ...content } = props;
+  const { taskId, expanded } = content;
+  const { remove } = useTaskActions();
+  const removeTask = useCallback(() => remove('task', taskId), [remove, taskId]);
+  return (
+    <CardRow first={first} last={last}>
+      <SwipeToDelete id={taskId} onDelete={removeTask}>
+        <TaskRowContent {...content} />
+      </SwipeToDelete>
+      {expanded && <SubtaskChecklist taskId={taskId} />}
+    </CardRow>
+  );
+});
+
+/** Subscribes to the task itself, so that an edit does not re-render the swipe gesture around it. */
+function TaskRowContent(props: Omit<TaskRowProps, 'first' | 'last'>): ReactNode {
+  const { taskId, expanded, renderActions, onOpen, onToggle } = props;
+  const { tick } = useTaskActions();
   const task = usePlans((plans) => plans.find('task', { id: taskId }));
   const subtasks = usePlans((plans) => plans.subtasksOf(taskId));
   const tripName = usePlans((plans) => task && tripOf(task, plans)?.name);
-  const removeTask = useCallback(() => remove('task', taskId), [remove, taskId]);
   if (!task) return null;
   const hasSubtasks = subtasks.length > 0;
 
   return (
-    <CardRow first={first} last={last}>
-      <SwipeToDelete id={task.id} onDelete={removeTask}>
-        <ListRow
-          title={task.title}
-          subtitle={factsOf(task, props, subtasks, tripName)}
-          done={task.done}
-          trailing={<EarnedXp tick={task} />}
-          onPress={() => onOpen(task.id)}
-          startControl={
-            <Checkbox
-              label={task.title}
-              checked={task.done}
-              onChange={(done) => tick('task', task.id, done)}
-            />
-          }
-          endControl={
-            renderActions?.(task) ??
-            (hasSubtasks && (
-              <IconButton
-                icon={expanded ? 'chevron-up' : 'chevron-down'}
-                size={20}
-                tone="quiet"
-                label={`${expanded ? 'Hide' : 'Show'} subtasks of ${task.title}`}
-                onPress={() => onToggle(task.id)}
-              />
-            ))
-          }
-          testID="tasks-list-row"
+    <ListRow
+      title={task.title}
+      subtitle={factsOf(task, props, subtasks, tripName)}
+      done={task.done}
+      trailing={<EarnedXp tick={task} />}
+      onPress={() => onOpen(task.id)}
+      startControl={
+        <Checkbox
+          label={task.title}
+          checked={task.done}
+          onChange={(done) => tick('task', task.id, done)}
         />
-      </SwipeToDelete>
-      {expanded && hasSubtasks && <SubtaskChecklist subtasks={subtasks} />}
-    </CardRow>
+      }
+      endControl={
+        renderActions?.(task) ??
+        (hasSubtasks && (
+          <IconButton
+            icon={expanded ? 'chevron-up' : 'chevron-down'}
+            size={20}
+            tone="quiet"
+            label={`${expanded ? 'Hide' : 'Show'} subtasks of ${task.title}`}
+            onPress={() => onToggle(task.id)}
+          />
+        ))
+      }
+      testID="tasks-list-row"
+    />
   );
-});
+}
 
 function factsOf(
   task: Task,
@@ -108,8 +118,10 @@ function factsOf(
   ]);
 }
 
-function SubtaskChecklist({ subtasks }: { subtasks: readonly Subtask[] }): ReactNode {
+function SubtaskChecklist({ taskId }: { taskId: string }): ReactNode {
   const { tick } = useTaskActions();
+  const subtasks = usePlans((plans) => plans.subtasksOf(taskId));
+  if (subtasks.length === 0) return null;
   return (
     <View className="pb-1.5 pl-10 pr-3.5">
       {[...subtasks].sort(byOrder).map((subtask) => (
