@@ -34,7 +34,12 @@ export function PressTarget({
       aria-disabled={disabled}
       {...props}
       {...(!disabled && handlers)}
-      className={classes(!disabled && 'cursor-pointer touch-manipulation', className)}
+      // A caret left in the label costs Chromium milliseconds a frame once a sheet covers it.
+      className={classes(
+        'select-none',
+        !disabled && 'cursor-pointer touch-manipulation',
+        className
+      )}
     />
   );
 }
