@@ -1,4 +1,5 @@
-import { tallyTicks, type TickDays } from '@dayfarer/core/progress';
+import type { CalendarDate } from '@dayfarer/core/dates';
+import { tallyTicks, type DayTicks, type TickDays } from '@dayfarer/core/progress';
 import { KINDS } from '@dayfarer/core/records';
 import { z } from 'zod';
 import { parseStoredJson, type KeyValueStorage } from '@/shared/services';
@@ -15,11 +16,16 @@ const recordsSchema = z.custom<LocalRecord[]>(
   (records) =>
     Array.isArray(records) && records.every((each) => each.kind in KINDS && each.entity.id)
 );
-const ticksSchema = z.array(
-  z.tuple([
-    z.string(),
-    z.object({ granted: z.number(), tasks: z.number(), offsets: z.array(z.number()) }),
-  ])
+const ticksSchema = z.custom<[CalendarDate, DayTicks][]>(
+  (entries) =>
+    Array.isArray(entries) &&
+    entries.every(
+      ([date, { granted, tasks, offsets }]) =>
+        typeof date === 'string' &&
+        Number.isFinite(granted) &&
+        Number.isFinite(tasks) &&
+        offsets.every(Number.isFinite)
+    )
 );
 
 /** A chunk's name is `generation/partition/id`. */
