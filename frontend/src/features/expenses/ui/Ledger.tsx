@@ -65,7 +65,7 @@ export function Ledger({
   return (
     <ScreenList
       data={rows}
-      initialScrollIndex={firstIndex > 0 ? firstIndex : undefined}
+      initialIndex={firstIndex}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}

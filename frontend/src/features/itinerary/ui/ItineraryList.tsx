@@ -82,7 +82,7 @@ export const ItineraryList = memo(function ItineraryList(props: ItineraryListPro
             keyExtractor={keyOf}
             getItemType={typeOf}
             renderItem={renderRow}
-            initialScrollIndex={firstIndex > 0 ? firstIndex : undefined}
+            initialIndex={firstIndex}
             ListHeaderComponent={header}
             onScroll={dayInView.onScroll}
           />

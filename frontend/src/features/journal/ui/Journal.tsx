@@ -34,7 +34,7 @@ export function Journal({ trip, firstDate, ...card }: JournalProps): ReactNode {
       ref={list}
       testID="journal-trip-list"
       data={pages}
-      initialScrollIndex={firstIndex > 0 ? firstIndex : undefined}
+      initialIndex={firstIndex}
       keyExtractor={({ entryKey }) => entryKey.id}
       renderItem={({ item }) => <PageCard page={item} {...card} />}
     />
