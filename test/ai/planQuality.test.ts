@@ -21,6 +21,11 @@ test('a plan in the dry season has no weather notice', async () => {
   expect(notices.join(' ')).not.toMatch(/rainy|icy/);
 });
 
+test('a day whose sun sets after midnight is not treated as short', async () => {
+  const { notices } = await planOf(tripOf({ days: 3, startDate: '2027-06-20', to: ['Reykjavík'] }));
+  expect(notices.join(' ')).not.toContain('Days are short');
+});
+
 test.each(['New York', 'Tokyo'])('no day in %s has two viewpoints', async (city) => {
   const { items } = await planOf(tripOf({ days: 5, startDate: '2027-02-04', to: [city] }));
   const dates = items.filter(({ label }) => label === 'Viewpoint').map(({ dayDate }) => dayDate);
@@ -115,4 +120,10 @@ test('a meal near a stop references that stop by title', async () => {
   const lunch = items.find(({ title }) => title.startsWith('Lunch near'))!;
   expect(lunch.titleDependency!.fallbackTitle).toBe('Lunch');
   expect(items.map(({ title }) => title)).toContain(lunch.titleDependency!.stopTitle);
+});
+
+test('a meal before a ride is not named after the stop at the end of the ride', async () => {
+  const { items } = await planOf(tripOf({ days: 6, startDate: '2027-12-10', to: ['Iceland'] }));
+  const transferIndex = items.findIndex(({ title }) => title === 'Travel to South Iceland');
+  expect(items[transferIndex + 1].title).toBe('Lunch in Vík');
 });

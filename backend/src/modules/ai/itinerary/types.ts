@@ -50,6 +50,9 @@ export interface Candidate extends SightTraits {
   outingStops: readonly OutingStop[];
 }
 
+/** A candidate, or a stop of an outing. */
+export type Place = Pick<Candidate, 'title' | 'placeName' | 'kind' | 'position'>;
+
 export interface Span {
   start: number;
   end: number;

@@ -30,7 +30,8 @@ export function daylightOn(town: Town, date: CalendarDate): Daylight {
   const offset = utcOffsetMin(town, date);
   const midnight = dayjs(`${date}T00:00Z`).subtract(offset, 'minute');
   const { lat, lng } = town.position;
-  const sun = getTimes(midnight.add(12, 'hour').toDate(), lat, lng, 0, offset);
+  // No `utcOffset`: with it, a sunset after midnight would be the previous evening's.
+  const sun = getTimes(midnight.add(12, 'hour').toDate(), lat, lng);
   if (sun.alwaysUp) return MIDNIGHT_SUN;
 
   const timeOf = (instant: Date): number => dayjs(instant).diff(midnight, 'minute');

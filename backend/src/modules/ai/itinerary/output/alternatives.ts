@@ -5,7 +5,7 @@ import { sortByDescending } from '../../lists';
 import { unusedOf } from '../stops/fillGaps';
 import { hopBetween } from '../stops/hops';
 import { startWindowOf } from '../stops/openingHours';
-import { getEndPosition, isOuting } from '../stops/outings';
+import { getEndPlace, isOuting } from '../stops/outings';
 import type { Candidate, DayPlan, Span, StopVisit, Town } from '../types';
 
 const ALTERNATIVES_A_STOP = 3;
@@ -96,7 +96,7 @@ function swapsFor(visit: StopVisit, day: DayPlan, candidates: Candidate[]): Stop
 function edgesOf(visit: StopVisit, { visits, frame }: DayPlan): { before: Edge; after: Edge } {
   const stops = visits.flatMap((each) =>
     each.type === 'stop'
-      ? [{ ...each, startsAt: each.stop.position, endsAt: getEndPosition(each.stop) }]
+      ? [{ ...each, startsAt: each.stop.position, endsAt: getEndPlace(each.stop).position }]
       : []
   );
   const placed = [...stops, ...frame.commitments].sort((a, b) => a.start - b.start);

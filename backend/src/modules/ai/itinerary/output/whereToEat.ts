@@ -1,4 +1,5 @@
-import type { Candidate, DayPlan, MealVisit } from '../types';
+import { getEndPlace } from '../stops/outings';
+import type { DayPlan, MealVisit, Place } from '../types';
 import { inTown } from '../where/towns';
 
 /** After a longer break, people have wandered off or gone back to their lodging. */
@@ -12,7 +13,7 @@ interface MealLocation {
   /** "near Nishiki Market", "in Trastevere", "in Kyoto". */
   phrase: string;
   /** The stop that `phrase` names, if any. */
-  stop?: Candidate;
+  stop?: Place;
 }
 
 export function whereToEat(meal: MealVisit, { visits, frame }: DayPlan): MealLocation {
@@ -20,17 +21,19 @@ export function whereToEat(meal: MealVisit, { visits, frame }: DayPlan): MealLoc
   const [before, after] = [visits[index - 1], visits[index + 1]];
   const cameFrom = before?.type === 'stop' && meal.hop.km === 0 ? before : null;
 
-  const neighbours: Candidate[] = [];
-  if (cameFrom && meal.start - cameFrom.end <= STILL_THERE_MIN) neighbours.push(cameFrom.stop);
-  if (after?.type === 'stop' && after.start - meal.end <= STILL_THERE_MIN)
-    neighbours.push(after.stop);
+  const neighbours: Place[] = [];
+  if (cameFrom && meal.start - cameFrom.end <= STILL_THERE_MIN)
+    neighbours.push(getEndPlace(cameFrom.stop));
+  // A meal is scheduled before the hop to the next stop.
+  const isNextNear = after?.type === 'stop' && after.hop.mode === 'walk';
+  if (isNextNear && after.start - meal.end <= STILL_THERE_MIN) neighbours.push(after.stop);
   const stop = neighbours.find(({ placeName }) => placeName && !NOT_A_PLACE.test(placeName));
   if (stop) return { phrase: nextTo(stop), stop };
   const isOutOfTown = cameFrom && cameFrom.stop.kmFromTown > OUTSKIRTS_KM;
   return { phrase: isOutOfTown ? 'on the way' : inTown(frame.town) };
 }
 
-function nextTo({ placeName, kind }: Candidate): string {
+function nextTo({ placeName, kind }: Place): string {
   const name = (placeName ?? '').replace(/ \(.*\)/, '');
   const isArea =
     kind === 'district' &&

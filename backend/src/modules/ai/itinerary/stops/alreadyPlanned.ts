@@ -2,7 +2,8 @@ import { getDistanceKm, type Coordinates } from '@dayfarer/core/geo';
 import type { ItineraryItem } from '@dayfarer/core/records';
 import { wordsOf } from '@dayfarer/core/text';
 import { positionOf } from '../days/ownItems';
-import type { Candidate, Town } from '../types';
+import type { Candidate, Place, Town } from '../types';
+import { toPlace } from './outings';
 
 /** Words that people leave out when they name a sight: "Louvre" is the Louvre Museum. */
 const OPTIONAL_WORDS = new Set(
@@ -38,13 +39,8 @@ export function plannedAmong(
   };
 
   return (candidate, town) =>
-    isPlanned(candidate, town) ||
-    candidate.outingStops.some((stop) =>
-      isPlanned({ title: stop.name, placeName: stop.name, position: stop }, town)
-    );
+    [candidate, ...candidate.outingStops.map(toPlace)].some((place) => isPlanned(place, town));
 }
-
-type Place = Pick<Candidate, 'title' | 'placeName' | 'position'>;
 
 interface OwnVisit {
   placeName: string | null;

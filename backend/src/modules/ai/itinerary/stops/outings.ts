@@ -1,8 +1,8 @@
 import { getDistanceKm, type Coordinates } from '@dayfarer/core/geo';
 import { foldText } from '@dayfarer/core/text';
-import { getOutingStops, type Sight } from '../../../guide';
+import { getOutingStops, type OutingStop, type Sight } from '../../../guide';
 import { sumBy } from '../../lists';
-import type { Candidate, LocatedTown } from '../types';
+import type { Candidate, LocatedTown, Place } from '../types';
 
 export const LOCAL_RADIUS_KM = 8;
 
@@ -15,10 +15,14 @@ export function sumOutingStopMinutes({ outingStops }: Pick<Sight, 'outingStops'>
   return sumBy(outingStops, (stop) => stop.travelMin + stop.durationMin + stop.returnMin);
 }
 
+export function toPlace({ name, kind, lat, lng }: OutingStop): Place {
+  return { title: name, placeName: name, kind, position: { lat, lng } };
+}
+
 /** Where a visit ends: the last stop of a one-way outing, or else where it started. */
-export function getEndPosition({ position, outingStops }: Candidate): Coordinates | null {
-  const lastStop = outingStops.at(-1);
-  return lastStop?.returnMin === 0 ? lastStop : position;
+export function getEndPlace(candidate: Candidate): Place {
+  const lastStop = candidate.outingStops.at(-1);
+  return lastStop?.returnMin === 0 ? toPlace(lastStop) : candidate;
 }
 
 export function isOutingStopName(name: string): boolean {

@@ -3,7 +3,7 @@ import { roundUp, toMinutes } from '../numbers';
 import type { Candidate, DayFrame, DayPlan, Hop, Meal, StartWindow, Visit } from '../types';
 import { hopBetween, NO_HOP } from './hops';
 import { startWindowOf } from './openingHours';
-import { getEndPosition, isOuting } from './outings';
+import { getEndPlace, isOuting } from './outings';
 
 // An order costs its kilometres between stops. These small weights settle near ties.
 const KM_PER_AWKWARD_MIN = 0.003;
@@ -53,13 +53,14 @@ export function searchOrders(frame: DayFrame, stops: Candidate[]): DayPlan | nul
   for (const stop of stops) {
     const window = startWindowOf(stop, frame);
     if (!window) return null;
+    const place = places.push(stop.position) - 1;
     tasks.push({
       earliest: window.earliest,
       latest: window.latest,
       bit: 1 << tasks.length,
       stop,
-      place: places.push(stop.position) - 1,
-      endPlace: (isOuting(stop) ? places.push(getEndPosition(stop)) : places.length) - 1,
+      place,
+      endPlace: isOuting(stop) ? places.push(getEndPlace(stop).position) - 1 : place,
     });
   }
   for (const meal of frame.meals) {
