@@ -86,6 +86,19 @@ test('Accept adds the previewed stops, without the removed ones', async () => {
   expect(screen.queryByText('Gion')).toBeNull();
 });
 
+test('the first stop of an outing shows the duration of the whole outing', async () => {
+  const outing = { title: 'Reef boat trip', durationMin: 480 };
+  const firstStop = createSuggestedItem({ title: outing.title, durationMin: 15, outing });
+  await requestPlan({ result: createItineraryResult([firstStop]) });
+  expect(await screen.findByText('Whole visit · 8 h')).toBeOnTheScreen();
+});
+
+test('a plan with no items says so, and has no Try another', async () => {
+  await requestPlan({ result: { ...PLAN, items: [] } });
+  expect(await screen.findByText('Nothing to add')).toBeOnTheScreen();
+  expect(screen.queryByText('Try another')).toBeNull();
+});
+
 test('Discard adds nothing', async () => {
   await requestPlan({ result: PLAN });
   await pressButton('Discard');

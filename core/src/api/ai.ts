@@ -97,6 +97,8 @@ const suggestedStopSchema = z.object({
   unverified: z.boolean(),
   /** Set on a meal whose title names a stop. Without that stop, its title is `fallbackTitle`. */
   titleDependency: z.object({ stopTitle: z.string(), fallbackTitle: z.string() }).optional(),
+  /** Set on each stop of an outing. The first has this `title`, and the cost of them all. */
+  outing: z.object({ title: z.string(), durationMin: z.int() }).optional(),
 });
 export type SuggestedStop = z.output<typeof suggestedStopSchema>;
 

@@ -41,18 +41,29 @@ export function applyChoices(items: readonly SuggestedItem[], choices: Choices):
     const stop = options[swaps % options.length] ?? item;
     return { position, stop, canSwap: options.length > 1, isRemoved };
   });
-  const activeTitles = new Set(
-    suggestions.filter(({ isRemoved }) => !isRemoved).map(({ stop }) => stop.title)
-  );
-  return suggestions.map((suggestion) => ({
-    ...suggestion,
-    stop: resolveTitle(suggestion.stop, activeTitles),
-  }));
+  return resolveTitles(removeOutingStops(suggestions));
+}
+
+function getActiveTitles(suggestions: readonly Suggestion[]): Set<string> {
+  return new Set(suggestions.filter(({ isRemoved }) => !isRemoved).map(({ stop }) => stop.title));
+}
+
+/** An outing's first stop has its tickets and fares, so the later stops are removed with it. */
+function removeOutingStops(suggestions: readonly Suggestion[]): Suggestion[] {
+  const activeTitles = getActiveTitles(suggestions);
+  return suggestions.map((suggestion) => {
+    const { outing } = suggestion.stop;
+    if (!outing || activeTitles.has(outing.title)) return suggestion;
+    return { ...suggestion, isRemoved: true };
+  });
 }
 
 /** "Lunch near Gion" becomes "Lunch" once Gion is swapped or removed. */
-function resolveTitle(stop: SuggestedStop, activeTitles: ReadonlySet<string>): SuggestedStop {
-  const { titleDependency } = stop;
-  if (!titleDependency || activeTitles.has(titleDependency.stopTitle)) return stop;
-  return { ...stop, title: titleDependency.fallbackTitle };
+function resolveTitles(suggestions: readonly Suggestion[]): Suggestion[] {
+  const activeTitles = getActiveTitles(suggestions);
+  return suggestions.map((suggestion) => {
+    const { titleDependency } = suggestion.stop;
+    if (!titleDependency || activeTitles.has(titleDependency.stopTitle)) return suggestion;
+    return { ...suggestion, stop: { ...suggestion.stop, title: titleDependency.fallbackTitle } };
+  });
 }

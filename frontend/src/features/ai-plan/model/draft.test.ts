@@ -68,6 +68,39 @@ describe('draftOf', () => {
   });
 });
 
+describe('draftOf with an outing', () => {
+  const outing = { title: 'Reef boat trip', durationMin: 480 };
+  const plan = createItineraryResult([
+    createSuggestedItem({ title: 'Reef boat trip', estimatedCost: '149.00', outing }),
+    createSuggestedItem({ title: 'Green Island', time: '10:00', outing }),
+    createSuggestedItem({
+      title: 'Lunch near Green Island',
+      time: '12:00',
+      estimatedCost: '20.00',
+      titleDependency: { stopTitle: 'Green Island', fallbackTitle: 'Lunch' },
+    }),
+    createSuggestedItem({ title: 'Moore Reef', time: '14:00', outing }),
+  ]);
+
+  test('removing the first stop removes the stops that its cost covers', () => {
+    const draft = draftOf(plan, withRemoved({}, [0], true), []);
+    expect(getTitles(draft)).toEqual(['Lunch']);
+    expect(draft.cost).toBe('20.00');
+  });
+
+  test('removing a later stop keeps the other stops and the cost', () => {
+    const draft = draftOf(plan, withRemoved({}, [3], true), []);
+    expect(draft).toMatchObject({ newStopCount: 3, cost: '169.00' });
+  });
+
+  test('restoring the removed positions restores the whole outing', () => {
+    const removed = withRemoved({}, [0], true);
+    const { removedPositions } = draftOf(plan, removed, []).days[0];
+    const draft = draftOf(plan, withRemoved(removed, removedPositions, false), []);
+    expect(draft).toEqual(draftOf(plan, {}, []));
+  });
+});
+
 describe('acceptDraft', () => {
   test('inserts items with source ai around the existing ones, by time', async () => {
     const { getItems, acceptPlan } = await createTripWithItem();

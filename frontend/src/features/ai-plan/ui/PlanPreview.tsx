@@ -62,7 +62,7 @@ function Plan({ trip, plan, attempts, onLeave }: PlanProps): ReactNode {
   return (
     <StackScreen
       title={variation === 0 ? JOB_LABELS.title : `${JOB_LABELS.title} ${variation + 1}`}
-      action={<TextLink label="Try another" onPress={tryAnother} />}
+      action={plan.items.length > 0 && <TextLink label="Try another" onPress={tryAnother} />}
       scroll={false}
       footer={
         <AcceptOrDiscard canAccept={draft.newStopCount > 0} onAccept={accept} onDiscard={onLeave} />

@@ -13,6 +13,15 @@ import type { Draft } from '../model/draft';
 const CAUTION = 'Prices are estimates; check opening hours before you go.';
 
 export function PlanSummary({ plan, draft }: { plan: ItineraryResult; draft: Draft }): ReactNode {
+  if (plan.items.length === 0) {
+    return (
+      <ResultCard title="Nothing to add">
+        <Text variant="secondary">
+          Your days are already full. For new ideas, remove some stops and build again.
+        </Text>
+      </ResultCard>
+    );
+  }
   const fit = budgetFit(plan, draft.cost);
   const setAside = setAsideSentence(plan);
   return (

@@ -117,11 +117,15 @@ function TimeAndMarker(props: { time: ClockTime | null; marker: number | null })
 }
 
 function factsOf(stop: SuggestedStop, currency: string): ReactNode {
-  const { unverified, label, durationMin, estimatedCost } = stop;
+  const { unverified, outing, estimatedCost } = stop;
+  const startsOuting = outing?.title === stop.title;
+  const label = startsOuting ? 'Whole visit' : stop.label;
+  const { durationMin } = startsOuting ? outing : stop;
   return factsLine([
     unverified && { text: 'Unverified', icon: 'help-circle-outline', tone: 'warn' },
     label !== null && { text: label },
     durationMin > 0 && { text: formatDuration(durationMin) },
     signOf(estimatedCost) > 0 && { text: `about ${formatRoughAmount(estimatedCost, currency)}` },
+    outing !== undefined && !startsOuting && { text: 'included' },
   ]);
 }

@@ -6,7 +6,7 @@ import { minBy, sumBy } from '../../lists';
 import { durationText } from '../../words';
 import { visitCost, type Pricing } from '../costs/prices';
 import { NO_HOP } from '../stops/hops';
-import { sumOutingStopMinutes } from '../stops/outings';
+import { sumOutingStopMinutes, toPlace } from '../stops/outings';
 import type { Candidate, DayPlan, Meal, MealVisit, StopVisit, Town, Visit } from '../types';
 import { describeMeal, describeStop } from './describe';
 
@@ -20,11 +20,12 @@ export function describeOuting(outing: StopVisit, day: DayPlan, pricing: Pricing
   const mealCost = mealVisit ? visitCost(mealVisit, day, pricing) : 0;
   // Subtracting keeps the sum equal to the rounded cost that was fitted to the budget.
   const outingCost = roundMoney(visitCost(outing, day, pricing).minus(mealCost), pricing.currency);
-  const overview = `An outing of about ${durationText(outing.stop.durationMin)}, with the stops that follow.`;
+  const { title, durationMin } = outing.stop;
+  const overview = `About ${durationText(durationMin)} in all, with the stops that follow.`;
 
   return visits.map((visit) => {
     if (visit.type === 'meal') return describeMeal(visit, { ...day, visits }, pricing);
-    const item = describeStop(visit, day, pricing);
+    const item = { ...describeStop(visit, day, pricing), outing: { title, durationMin } };
     const stop = outing.stop.outingStops.find(({ name }) => name === visit.stop.title);
     return stop
       ? { ...item, note: getStopNote(stop, outing.stop) }
@@ -42,7 +43,8 @@ function splitIntoStops(outing: StopVisit, town: Town): StopVisit[] {
     Math.floor((minutes * scale) / TIME_STEP_MIN) * TIME_STEP_MIN;
 
   let end = outing.start + scaleDuration(firstVisitMin);
-  const visits: StopVisit[] = [{ ...outing, end, includedMeal: null }];
+  const firstStop = { ...stop, outingStops: [] };
+  const visits: StopVisit[] = [{ ...outing, stop: firstStop, end, includedMeal: null }];
   for (const outingStop of stop.outingStops) {
     const start = end + outingStop.travelMin;
     end = start + scaleDuration(outingStop.durationMin);
@@ -52,19 +54,14 @@ function splitIntoStops(outing: StopVisit, town: Town): StopVisit[] {
   return visits;
 }
 
-function toCandidate(
-  { name, kind, lat, lng }: OutingStop,
-  outing: Candidate,
-  town: Town
-): Candidate {
-  const position = { lat, lng };
-  const kmFromTown = getDistanceKm(town.position ?? position, position);
-  return { ...outing, title: name, placeName: name, kind, position, kmFromTown, ticketUsd: 0 };
+function toCandidate(stop: OutingStop, outing: Candidate, town: Town): Candidate {
+  const kmFromTown = getDistanceKm(town.position ?? stop, stop);
+  return { ...outing, ...toPlace(stop), kmFromTown, ticketUsd: 0, outingStops: [] };
 }
 
 /** Inserts `meal` after the visit that ends nearest its time, and delays the later visits. */
 function insertMeal(visits: StopVisit[], meal: Meal): Visit[] {
-  const previous = minBy(visits, ({ end }) => Math.max(meal.earliest - end, end - meal.latest));
+  const previous = minBy(visits, ({ end }) => Math.abs(end - meal.ideal));
   if (!previous) return visits;
   const { durationMin } = meal;
   const start = previous.end;
