@@ -13,6 +13,8 @@ describe.each([
   ['Cairns', 'Great Barrier Reef boat trip'],
   ['Orlando', 'Magic Kingdom'],
   ['Cancún', 'Chichén Itzá'],
+  ['Aswan', 'Great Temple of Abu Simbel'],
+  ['Hobart', 'Port Arthur Historic Site'],
   ['Beijing', 'Great Wall at Mutianyu'],
 ])('five days in %s', (town, title) => {
   test.each([{ pace: 'relaxed', withChildren: true }, { pace: 'balanced' }, { pace: 'packed' }])(
@@ -44,6 +46,26 @@ test('an outing lists its stops in order, with lunch between two of them', async
     'Dinner in Cusco',
   ]);
 });
+
+test('each stop of an outing references its first stop and total duration', async () => {
+  const items = await getDayItems('Machu Picchu citadel', { days: 5, to: ['Cusco'] });
+  const outings = items.filter(({ kind }) => kind === 'sight').map(({ outing }) => outing);
+  expect(outings).toEqual(Array(4).fill({ title: 'Machu Picchu by train', durationMin: 780 }));
+});
+
+test('a meal after a one-way outing is near its last stop', async () => {
+  const sketch = { days: 6, startDate: '2027-12-10', to: ['Iceland'] };
+  expect(getTitles(await getDayItems('Fjallsárlón', sketch))).toContain('Lunch near Fjallsárlón');
+});
+
+test.each(['2027-04-15', '2027-06-15', '2027-07-16'])(
+  'a variation keeps a famous outing in place of a lesser one, on a trip from %s',
+  async (startDate) => {
+    const trip = tripOf({ days: 5, startDate, to: ['Hobart'] });
+    const { items } = await planOf(trip, { variation: 1 });
+    expect(getTitles(items)).toContain('Port Arthur Historic Site');
+  }
+);
 
 test('dinner waits for the way back from an outing', async () => {
   const items = await getDayItems('Machu Picchu citadel', { days: 5, to: ['Cusco'] });

@@ -41,7 +41,8 @@ export async function groupIntoDays(
   }
 
   days = await regroup(days, choice, () => pause(days.length - 1));
-  for (const sight of unusedOf(choice.sights, days).filter(isMustSee)) {
+  // Best first, so that a must-see displaced by a better one is restored in its turn.
+  for (const sight of choice.sights.filter(isMustSee)) {
     days = restoreMustSee(days, sight, choice);
   }
   for (const [index, day] of days.entries()) {

@@ -1,4 +1,4 @@
-import { minBy } from '../../lists';
+import { minBy, sumBy } from '../../lists';
 import type { Candidate, DayPlan } from '../types';
 import { isMustSee } from './appeal';
 import { unusedOf, withoutStops } from './fillGaps';
@@ -9,13 +9,15 @@ import { scoreOf } from './score';
 const MAX_DAYS_TRIED = 4;
 
 /**
- * Rebuilds a full day of minor sights around `sight`, a must-see that the plan omits. A day that
- * has its `minSights` keeps that many.
+ * If `days` omit the must-see `sight`, rebuilds around it a full day whose own must-sees have less
+ * appeal in total. A day that has its `minSights` keeps that many.
  */
 export function restoreMustSee(days: DayPlan[], sight: Candidate, choice: Choice): DayPlan[] {
   const unusedSights = unusedOf(choice.sights, days);
   if (!unusedSights.includes(sight)) return days;
-  const minorDays = days.filter(({ frame, stops }) => frame.isFull && !stops.some(isMustSee));
+  const minorDays = days
+    .filter((day) => day.frame.isFull && sumMustSeeAppeal(day) < sight.appeal)
+    .sort((a, b) => sumMustSeeAppeal(a) - sumMustSeeAppeal(b));
   const options = minorDays.slice(0, MAX_DAYS_TRIED).flatMap((day) => {
     const seeded = withSeed(withoutStops(day, day.stops), sight);
     const rebuilt = seeded && topUp(seeded, [...day.stops, ...unusedSights]);
@@ -23,4 +25,8 @@ export function restoreMustSee(days: DayPlan[], sight: Candidate, choice: Choice
   });
   const best = minBy(options, ({ day, rebuilt }) => scoreOf(day) - scoreOf(rebuilt));
   return best ? days.with(days.indexOf(best.day), best.rebuilt) : days;
+}
+
+function sumMustSeeAppeal({ stops }: DayPlan): number {
+  return sumBy(stops.filter(isMustSee), ({ appeal }) => appeal);
 }
