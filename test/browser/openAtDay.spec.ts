@@ -48,6 +48,17 @@ test('the itinerary opens at a day with no blank space', async ({ page, user }) 
   await expectListToOpenAt(page, `trips/${trip.id}/itinerary`, 14);
 });
 
+test('the itinerary selects the last day, which cannot reach the top', async ({ page, user }) => {
+  const trip = newTrip(DATES);
+  await user.save(trip);
+  await openApp(page, user, `trips/${trip.id}/itinerary?date=${DATES.endDate}`);
+
+  await expect(heading(page, 'Day 30')).toBeInViewport();
+  const chip = page.getByRole('radio', { name: 'Fri 30' });
+  await expect(chip).toBeInViewport();
+  await expect(chip).toBeChecked();
+});
+
 test('a journal of long entries opens at a day with no blank space', async ({ page, user }) => {
   const trip = newTrip(DATES);
   const random = createRandom(1);

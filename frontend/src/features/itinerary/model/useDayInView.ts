@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type RefObject } from 'react';
 import type { Day, ItineraryRow } from './rows';
-import { getViewportOffset } from './viewportOffset';
+import { getViewportOffset, isScrolledToEnd } from './viewportOffset';
 
 /** A top row with less than this height in the viewport does not select its day. */
 const MIN_VISIBLE_PX = 64;
@@ -18,7 +18,7 @@ export function useDayInView(
   firstDate: Day['date']
 ): DayInView {
   const [date, setDate] = useState(firstDate);
-  // The last days cannot reach the top, so a jump's own scrolling must not choose another day.
+  // Momentum scrolling continues until the jump starts, and must not select another day.
   const jumpsUnderWay = useRef(0);
 
   const jumpTo = useCallback(
@@ -41,7 +41,12 @@ export function useDayInView(
     const topIndex = list.getFirstVisibleIndex();
     const isTopRowVisible = getViewportOffset(list, topIndex + 1) >= MIN_VISIBLE_PX;
     const row = list.props.data?.[isTopRowVisible ? topIndex : topIndex + 1];
-    if (row) setDate(row.day.date);
+    if (!row) return;
+    // The last days cannot reach the top, so at the end any visible day stays selected.
+    const lastRows = isScrolledToEnd(list) ? list.props.data?.slice(topIndex + 1) : [];
+    setDate((selected) =>
+      lastRows?.some(({ day }) => day.date === selected) ? selected : row.day.date
+    );
   }, [listRef]);
 
   return { date, jumpTo, onScroll };
