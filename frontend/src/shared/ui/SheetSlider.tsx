@@ -54,7 +54,8 @@ export function SheetSlider({
         backgroundComponent={null}
         handleComponent={SheetTitleBar}
         enableContentPanningGesture={false}
-        enableOverDrag={false}
+        // Without it, a drag that ends below the closed position never calls `onClose`.
+        enableOverDrag
         enablePanDownToClose={canDragAway}
         onClose={control.close}
         style={margins}
