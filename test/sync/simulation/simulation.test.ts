@@ -83,6 +83,7 @@ async function expectToShow(tab, records, xp) {
 
   expect([shown(tab.engine.plans()), shownXp()]).toEqual([expected, xp]);
   await tab.start();
+  await tab.engine.local.loadTickTotals();
   expect(shownXp()).toBe(xp);
   await tab.engine.loadHistory();
   expect([shown(tab.engine.plans()), shownXp()]).toEqual([expected, xp]);

@@ -61,6 +61,7 @@ export class LocalData {
   private readonly accountKey: string;
   private clockSavedAtCursor: string | null = null;
   private hasHistory = false;
+  private hasTickTotals = false;
   private hasLostEdit = false;
 
   constructor(readonly options: LocalOptions) {
@@ -91,9 +92,18 @@ export class LocalData {
       await this.reloadQueue();
       await this.replica.reloadManifest();
       await this.loadRecent();
-      this.ticks.setStoredTotals(await this.replica.readUnloadedTicks());
       this.hasHistory = this.replica.listUnloadedChunks().length === 0;
+      this.hasTickTotals = this.hasHistory;
       this.publish();
+    });
+  }
+
+  /** Reads the stored totals of the unloaded months, which give XP and streaks before `loadHistory`. */
+  async loadTickTotals(): Promise<void> {
+    if (this.hasTickTotals) return;
+    await this.runExclusive(async () => {
+      this.ticks.setStoredTotals(await this.replica.readUnloadedTicks());
+      this.hasTickTotals = true;
     });
   }
 
@@ -193,6 +203,7 @@ export class LocalData {
     const isChanged =
       this.changedKeys.size > 0 ||
       before.plans.hasHistory !== this.hasHistory ||
+      before.plans.hasTickTotals !== this.hasTickTotals ||
       before.plans.hasPulled !== this.replica.hasPulled;
     for (const key of this.changedKeys) {
       this.index.set(
@@ -234,6 +245,7 @@ export class LocalData {
       account: this.index.get({ kind: 'user', id: account.id }) ?? account,
       hasPulled: this.replica.hasPulled,
       hasHistory: this.hasHistory,
+      hasTickTotals: this.hasTickTotals,
     });
   }
 }

@@ -94,7 +94,7 @@ function createScheduler(
     {
       async sync(signal) {
         // A pull replaces records wherever they are stored, so it needs all of them in memory.
-        if (!hasLoaded) await local.loadHistory(() => sleep(0, signal));
+        if (!hasLoaded) await loadInBackground(local, signal);
         hasLoaded = true;
         await client.sync(signal);
       },
@@ -104,6 +104,13 @@ function createScheduler(
     },
     deviceStatus
   );
+}
+
+async function loadInBackground(local: LocalData, signal: AbortSignal): Promise<void> {
+  const yieldToUi = (): Promise<void> => sleep(0, signal);
+  await yieldToUi();
+  await local.loadTickTotals();
+  await local.loadHistory(yieldToUi);
 }
 
 function hasPriority(plans: Plans): boolean {

@@ -14,13 +14,16 @@ const WINDOW_PX_PER_WEEK = 23;
 const MAX_WEEKS = 34;
 
 export function ProgressCard(): ReactNode {
-  const { streakCurrent, streakBest, xp } = useProgress();
+  const progress = useProgress();
   const days = usePlans((plans) => plans.tickDays());
   const today = useToday();
   const weekCount = Math.min(
     Math.round(useWindowDimensions().width / WINDOW_PX_PER_WEEK),
     MAX_WEEKS
   );
+  if (!progress) return null;
+
+  const { streakCurrent, streakBest, xp } = progress;
   return (
     <Card padded className="gap-3.5">
       <View className="flex-row flex-wrap gap-2">

@@ -6,7 +6,8 @@ import { Pill } from '@/shared/ui/Pill';
 import { useProgress } from '../model/useProgress';
 
 export const ProgressPills = memo(function ProgressPills(): ReactNode {
-  const { streakCurrent, xp } = useProgress();
+  const progress = useProgress();
+  const { streakCurrent = 0, xp = 0 } = progress ?? {};
   const streak = countOf(streakCurrent, 'day');
   const points = `${formatNumber(xp)} XP`;
   return (
@@ -14,6 +15,9 @@ export const ProgressPills = memo(function ProgressPills(): ReactNode {
       accessible
       role="group"
       aria-label={`Streak of ${streak}, ${points}`}
+      // Hidden but laid out while loading, so that the header keeps its height.
+      aria-hidden={!progress}
+      style={{ opacity: progress ? 1 : 0 }}
       className="shrink flex-row flex-wrap gap-2 py-1"
     >
       <Pill

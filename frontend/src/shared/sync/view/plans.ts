@@ -25,6 +25,8 @@ export interface Plans {
   hasPulled: boolean;
   /** False for a moment after a start, while old months and past trips' contents are read. */
   hasHistory: boolean;
+  /** Until this is true, shortly after the first paint, `tickDays` has only the recent days. */
+  hasTickTotals: boolean;
   find<K extends Kind>(kind: K, ref: Ref<K>): Entity<K> | undefined;
   findEvenIfDeleted<K extends Kind>(kind: K, ref: Ref<K>): Entity<K> | undefined;
   /** True for a deleted record too. */
@@ -45,7 +47,7 @@ export interface Plans {
   tickDays(): TickDays;
 }
 
-interface Sources extends Pick<Plans, 'account' | 'hasPulled' | 'hasHistory'> {
+interface Sources extends Pick<Plans, 'account' | 'hasPulled' | 'hasHistory' | 'hasTickTotals'> {
   index: RecordIndex;
   ticks: TickTotals;
   isOnServer(address: Address): boolean;
