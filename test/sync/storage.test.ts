@@ -52,6 +52,9 @@ describeInMemory('three years of eight daily routines', (server) => {
     });
     const whole = { today: 8, open: ['Unsent'], streakCurrent: DAYS, xp: DAYS * 40 };
 
+    expect(phone.plans().hasTickTotals).toBe(false);
+    await phone.local.loadTickTotals();
+    expect(phone.plans().hasTickTotals).toBe(true);
     expect(phone.plans().all('task').length).toBeLessThan(500);
     expect(summary()).toMatchObject(whole);
 
