@@ -70,10 +70,6 @@ export const task = defineKind({
   },
   serverFields: { ownerId: idSchema },
   together: [TICK, ['forTripId', 'daysBeforeTrip']],
-  check: ({ routineId, xpGranted }) =>
-    routineId !== null && xpGranted > XP.routineInstance
-      ? { xpGranted: `A routine earns at most ${XP.routineInstance} XP.` }
-      : null,
 });
 
 export const subtask = defineKind({
