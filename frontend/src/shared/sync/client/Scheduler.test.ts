@@ -59,6 +59,18 @@ test('backs off further after each failure, up to 30 seconds, and says it is off
   expect(scheduler.store.getState().link).toBe('offline');
 });
 
+test('ends offline when the network drops while a successful sync is finishing', async () => {
+  const sync = jest
+    .fn()
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 100)))
+    .mockRejectedValue(new ApiError(null));
+  const { deviceStatus } = start({ sync });
+  deviceStatus.setConnected(false);
+  await pass(200);
+
+  expect(scheduler.store.getState().link).toBe('offline');
+});
+
 test('stays away for as long as Retry-After says, whatever is edited meanwhile', async () => {
   const busy = new ApiError({ status: 503, body: null, retryAfter: '60' });
   const { syncedAt } = start({ fail: () => (Date.now() === 0 ? busy : null) });

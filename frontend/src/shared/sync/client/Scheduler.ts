@@ -45,8 +45,9 @@ export class Scheduler {
     const subscriptions = [
       this.deviceStatus.onForegroundChange((isForeground) => isForeground && this.wake()),
       this.deviceStatus.onNetworkChange((isConnected) => {
-        if (isConnected) this.wake();
-        else this.store.setState({ link: 'offline' });
+        if (!isConnected) this.store.setState({ link: 'offline' });
+        // On a disconnect too, because a sync that is just finishing sets `link` back to online.
+        this.wake();
       }),
     ];
     for (let failures = 0; !this.stopController.signal.aborted;) {
