@@ -1,7 +1,7 @@
 import { sortByDescending, sumBy } from '../../lists';
 import { seededFraction } from '../numbers';
 import type { Candidate, DayPlan } from '../types';
-import { MUST_SEE_APPEAL } from './appeal';
+import { isMustSee } from './appeal';
 import { unusedOf, withoutStops } from './fillGaps';
 import { isEveningOut, liesTogether, topUp, placesOf, withSeed, withStop } from './growDay';
 import { hopBetween, isOutOfTown } from './hops';
@@ -66,7 +66,7 @@ function refill(
   const days = emptied.map((day) => withoutStops(day, getMovableStops(day)));
 
   // A famous sight that was left out needs a head start, or the days fill up without it again.
-  const missed = leftovers.filter(({ appeal }) => appeal >= MUST_SEE_APPEAL);
+  const missed = leftovers.filter(isMustSee);
   const urgencyOf = (sight: Candidate): number =>
     sight.appeal * (0.5 + random(sight.title)) * (missed.includes(sight) ? MISSED_SIGHT_BOOST : 1);
 
