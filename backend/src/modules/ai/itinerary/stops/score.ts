@@ -1,7 +1,7 @@
 import { getDistanceKm } from '@dayfarer/core/geo';
 import { sumBy } from '../../lists';
 import type { Candidate, DayPlan } from '../types';
-import { MUST_SEE_APPEAL } from './appeal';
+import { isMustSee } from './appeal';
 import { countSights, effortOf, effortOfStop, travelMinOf } from './growDay';
 
 // For scale: a town's best-known sight is worth about 22, and its twentieth about 1.5.
@@ -34,7 +34,7 @@ export function scoreOf(day: DayPlan): number {
 /** A longer visit is worth more, or three fountains would push out a great museum. */
 function worthOf(stop: Candidate): number {
   const worth = (stop.appeal ** 2 + ANY_SIGHT_WORTH) * Math.sqrt(effortOfStop(stop));
-  return worth + (stop.appeal >= MUST_SEE_APPEAL ? BONUSES.mustSee * stop.appeal : 0);
+  return worth + (isMustSee(stop) ? BONUSES.mustSee * stop.appeal : 0);
 }
 
 /** Keeps the Colosseum and the Forum on one day. */
